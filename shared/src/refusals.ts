@@ -1,0 +1,64 @@
+import * as z from 'zod';
+import { LIMITS } from './limits';
+
+/** Every way in which the server says no: its HTTP status and its English message. */
+export const REFUSALS = {
+  invalid: [400, 'The request is not valid.'],
+  tooManyFiles: [400, `Up to ${LIMITS.filesPerMeeting} files per meeting.`],
+  uploadMismatch: [400, 'The file does not match its declared size and SHA-256.'],
+  unknownPage: [400, 'This meeting has no such page.'],
+  protocolMismatch: [400, 'The app and the server use different protocol versions.'],
+  seatKeyNeeded: [401, 'Send the seat key, 64 hex digits, as a bearer token.'],
+  passwordNeeded: [401, 'This meeting needs a password.'],
+  wrongPassword: [401, 'Wrong password.'],
+  hostingKeyNeeded: [401, 'This server needs its hosting key to create a meeting.'],
+  noSeat: [403, 'This device has no seat in the meeting.'],
+  meetingFull: [403, `Meeting is full (${LIMITS.devicesPerMeeting} devices).`],
+  hostOnly: [403, 'Only the organiser can do this.'],
+  presenterOnly: [403, 'Only the presenter can do this.'],
+  unknownRoute: [404, 'There is nothing at this address.'],
+  unknownMeeting: [404, 'There is no such meeting.'],
+  unknownMaterial: [404, 'This meeting has no such file.'],
+  unknownAttendee: [404, 'That device is not another attendee of this meeting.'],
+  unknownQuestion: [404, 'There is no such question.'],
+  idTaken: [409, 'That id is already in use.'],
+  notOpen: [409, 'The meeting has not begun.'],
+  alreadyOpen: [409, 'The meeting has already begun.'],
+  filesMissing: [409, 'Upload every file before the meeting begins.'],
+  stillSeated: [409, 'This device is still in the meeting.'],
+  attendeeOffline: [409, 'That device is offline.'],
+  offerPending: [409, 'Another hand-over is waiting for an answer.'],
+  noOffer: [409, 'The hand-over is no longer on offer.'],
+  voteAlreadyOpen: [409, 'Close the open vote first.'],
+  voteNotOpen: [409, 'This vote is not open.'],
+  notOwnLastStroke: [409, 'Only your own last stroke can be undone.'],
+  tooManySeats: [409, `Up to ${LIMITS.seatsPerMeeting} joins per meeting.`],
+  tooManyPages: [409, `Up to ${LIMITS.whiteboardPages} whiteboard pages.`],
+  whiteboardFull: [409, 'The whiteboard is full.'],
+  tooManyQuestions: [409, `Up to ${LIMITS.questionsPerMeeting} questions per meeting.`],
+  tooManyVotes: [409, `Up to ${LIMITS.votesPerMeeting} votes per meeting.`],
+  meetingEnded: [410, 'This meeting has ended.'],
+  seatGone: [410, 'This seat was given up.'],
+  fileTooLarge: [413, `A file may have at most 1 MB (${LIMITS.fileBytes} bytes).`],
+  requestTooLarge: [413, 'The request is too large.'],
+  joinLocked: [429, 'Too many wrong passwords. Joining is locked for a minute.'],
+  tooManyDrafts: [429, 'Too many meetings from this address are waiting to begin.'],
+  tooFast: [429, 'Too many requests. Try again in a moment.'],
+  serverFault: [500, 'The server failed. Try again.'],
+  unavailable: [503, 'The server cannot reach its database. Try again.'],
+  storageFull: [507, 'The server has no room left.'],
+} as const satisfies Record<string, readonly [status: number, message: string]>;
+
+export type RefusalCode = keyof typeof REFUSALS;
+
+export const refusalSchema = z.object({
+  code: z.enum(Object.keys(REFUSALS) as RefusalCode[]),
+  message: z.string(),
+  triesLeft: z.int().optional(),
+  retryAfterMs: z.number().optional(),
+});
+export type Refusal = z.infer<typeof refusalSchema>;
+
+export function refusal(code: RefusalCode, details?: Partial<Omit<Refusal, 'code'>>): Refusal {
+  return { code, message: REFUSALS[code][1], ...details };
+}
