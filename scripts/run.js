@@ -1,0 +1,4 @@
+import { runTypeScript } from './bootstrap.js';
+
+const [script, ...args] = process.argv.slice(2);
+runTypeScript(script, args);
