@@ -16,6 +16,8 @@ export interface BuildStep {
   /** Files and folders, relative to the repository, whose content decides the result. */
   inputs: string[];
   output: string;
+  /** A quick run accepts any current output, and its own is replaced by the next full run. */
+  quick?: boolean;
   run: () => Promise<void>;
 }
 
@@ -35,12 +37,13 @@ function fingerprint(inputs: string[]): string {
   return hash.digest('hex');
 }
 
-/** Runs a step unless its output was made by the same step from the same inputs. */
-export async function runIfStale({ name, inputs, output, run }: BuildStep): Promise<void> {
+/** Runs a step unless its output was made from the same inputs. */
+export async function runIfStale({ name, inputs, output, quick, run }: BuildStep): Promise<void> {
   const stamp = fromRoot('dist/stamps', output.replaceAll('/', '-'));
-  const wanted = `${name} ${fingerprint(['package-lock.json', 'scripts/build', ...inputs])}`;
-  const current = existsSync(stamp) && existsSync(fromRoot(output)) && readFileSync(stamp, 'utf8');
-  if (current === wanted) return;
+  const sources = fingerprint(['package-lock.json', 'scripts/build', ...inputs]);
+  const wanted = quick ? sources : `${sources} full`;
+  const exists = existsSync(stamp) && existsSync(fromRoot(output));
+  if (exists && readFileSync(stamp, 'utf8').startsWith(wanted)) return;
 
   console.log(`Building ${name}…`);
   rmSync(stamp, { force: true });

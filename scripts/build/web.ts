@@ -20,7 +20,8 @@ async function copyPdfJs(): Promise<void> {
 
 export function webStep({ quick }: { quick: boolean }): BuildStep {
   return {
-    name: quick ? 'the web app (quick)' : 'the web app',
+    name: 'the web app',
+    quick,
     inputs: [
       'shared/src',
       ...['src', 'assets', 'public', 'App.tsx', 'index.ts', 'app.config.ts', 'metro.config.js'].map(
