@@ -1,0 +1,26 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { Toasts } from './src/components/Toasts';
+import { launch, type Launched } from './src/launch';
+import { RootNavigator } from './src/navigation/RootNavigator';
+
+export function App(): ReactElement | null {
+  const [launched, setLaunched] = useState<Launched>();
+  useEffect(() => void launch().then(setLaunched), []);
+  if (!launched) return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <Provider store={launched.store}>
+          <Toasts>
+            <RootNavigator />
+          </Toasts>
+        </Provider>
+        <StatusBar />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

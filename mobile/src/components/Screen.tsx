@@ -1,0 +1,101 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SPACE, TARGET, useColors, WIDTH } from '../theme';
+import { Actions } from './Actions';
+import { Button } from './Button';
+import { Stage } from './Stage';
+import { Text } from './Text';
+
+interface Props {
+  /** Without one there is no header. */
+  title?: string;
+  onBack?: () => void;
+  headerActions?: ReactNode;
+  /** Notices that run from edge to edge under the header. */
+  strips?: ReactNode;
+  /** Buttons that stay in view at the bottom. */
+  footer?: ReactNode;
+  overlays?: ReactNode;
+  width?: keyof typeof WIDTH;
+  /** False where the content scrolls by itself, as a FlatList does. */
+  scrolls?: boolean;
+  children: ReactNode;
+}
+
+/** A header, a centred column and a footer. */
+export function Screen(props: Props): ReactElement {
+  const {
+    title,
+    onBack,
+    headerActions,
+    strips,
+    footer,
+    overlays,
+    width = 'column',
+    scrolls = true,
+    children,
+  } = props;
+  const { t } = useTranslation();
+  const colors = useColors();
+  const bar = { backgroundColor: colors.card, borderColor: colors.border };
+  const column = [styles.column, { maxWidth: WIDTH[width] }];
+  return (
+    <Stage overlays={overlays}>
+      {title !== undefined && (
+        <View style={[styles.header, bar]}>
+          {onBack && (
+            <Button
+              label={t('common.back')}
+              icon={ArrowLeft}
+              iconOnly
+              look="plain"
+              onPress={onBack}
+            />
+          )}
+          <Text size="heading" numberOfLines={1} style={[styles.fill, !onBack && styles.indented]}>
+            {title}
+          </Text>
+          {headerActions}
+        </View>
+      )}
+      {strips}
+      {scrolls ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[column, styles.content]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[column, styles.content, styles.fill, styles.openEnded]}>{children}</View>
+      )}
+      {footer ? (
+        <View style={[styles.footer, bar]}>
+          <View style={column}>
+            <Actions>{footer}</Actions>
+          </View>
+        </View>
+      ) : null}
+    </Stage>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    minHeight: TARGET + SPACE.lg,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderBottomWidth: 1,
+  },
+  indented: { marginStart: SPACE.md },
+  column: { width: '100%', alignSelf: 'center', paddingHorizontal: SPACE.xl },
+  content: { flexGrow: 1, gap: SPACE.lg, paddingTop: SPACE.xl, paddingBottom: SPACE.xl },
+  openEnded: { paddingBottom: 0 },
+  footer: { borderTopWidth: 1, paddingVertical: SPACE.md },
+});

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+import { FONTS } from '../platform/fonts';
+import { TYPE, useColors, type Palette } from '../theme';
+
+interface Props extends TextProps {
+  size?: keyof typeof TYPE;
+  weight?: keyof typeof FONTS;
+  color?: keyof Palette;
+  centered?: boolean;
+}
+
+/** The two large sizes are headings, to the eye and to a screen reader. */
+export function Text({
+  size = 'body',
+  weight,
+  color = 'text',
+  centered,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const colors = useColors();
+  const isHeading = size === 'heading' || size === 'title';
+  return (
+    <NativeText
+      role={isHeading ? 'heading' : undefined}
+      {...rest}
+      style={[
+        TYPE[size],
+        FONTS[weight ?? (isHeading ? 'semibold' : 'regular')],
+        { color: colors[color], textAlign: centered ? 'center' : undefined },
+        style,
+      ]}
+    />
+  );
+}

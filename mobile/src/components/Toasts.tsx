@@ -1,0 +1,51 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ToastProvider } from 'react-native-toast-notifications';
+import { ICON, SPACE, toneColors, useColors, WIDTH } from '../theme';
+import { Card } from './Card';
+import { Text } from './Text';
+
+const ICONS = { accent: Info, success: CircleCheck, danger: CircleAlert };
+export type ToastTone = keyof typeof ICONS;
+
+/** Above the footers and the room's page bar. */
+const BOTTOM_OFFSET = 80;
+
+function ToastCard({ tone, message }: { tone: ToastTone; message: ReactNode }): ReactElement {
+  const { ink } = toneColors(useColors(), tone);
+  const Icon = ICONS[tone];
+  return (
+    <Card testID="toast" style={styles.toast}>
+      <Icon size={ICON.regular} color={ink} />
+      <Text style={styles.message}>{message}</Text>
+    </Card>
+  );
+}
+
+export function Toasts({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ToastProvider
+      offsetBottom={BOTTOM_OFFSET}
+      swipeEnabled={false}
+      renderToast={({ type, message }) => <ToastCard tone={type as ToastTone} message={message} />}
+    >
+      {children}
+    </ToastProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: WIDTH.sheet,
+    marginTop: SPACE.sm,
+    pointerEvents: 'none',
+    paddingVertical: SPACE.md,
+    boxShadow: '0 2px 8px rgba(0, 0, 0, 0.15)',
+  },
+  message: { flexShrink: 1 },
+});

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { TARGET } from '../theme';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of everything that can be tapped: large enough, labelled by role, visibly pressed. */
+export function Touchable({
+  style,
+  role = 'button',
+  onPress,
+  ...rest
+}: TouchableProps): ReactElement {
+  // react-native-web lets the space bar press buttons only.
+  const keyboard = role !== 'button' && {
+    onKeyDown: (event: { key: string; preventDefault: () => void }): void => {
+      if (event.key !== ' ' || rest.disabled) return;
+      event.preventDefault();
+      onPress();
+    },
+  };
+  return (
+    <Pressable
+      {...rest}
+      {...keyboard}
+      role={role}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TARGET, minWidth: TARGET },
+  pressed: { opacity: 0.6 },
+});

@@ -1,0 +1,10 @@
+import { Toast } from 'react-native-toast-notifications';
+import { announce } from '../platform/announce';
+import type { ToastTone } from './Toasts';
+
+/** Shows a toast and says it to a screen reader. The same text is never shown twice at once. */
+export function notify(text: string, tone: ToastTone = 'accent'): void {
+  if (Toast.isOpen(text)) return;
+  Toast.show(text, { id: text, type: tone });
+  announce(text);
+}

@@ -1,0 +1,12 @@
+import common from './common.json';
+import ending from './ending.json';
+import failures from './failures.json';
+import home from './home.json';
+import host from './host.json';
+import join from './join.json';
+import library from './library.json';
+import room from './room.json';
+import tools from './tools.json';
+import viewer from './viewer.json';
+
+export const ja = { common, failures, home, library, host, join, viewer, room, tools, ending };

@@ -1,0 +1,27 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { persistStore } from 'redux-persist';
+import { i18n } from './i18n';
+import { defaultServerUrl } from './platform/defaultServer';
+import { loadFonts } from './platform/fonts';
+import { newId } from './platform/ids';
+import { createAppStore, type AppStore } from './store';
+import { deviceDefaulted } from './store/deviceSlice';
+
+export interface Launched {
+  store: AppStore;
+}
+
+async function openStore(): Promise<AppStore> {
+  const store = createAppStore(AsyncStorage);
+  await new Promise<void>((restored) => persistStore(store, null, restored));
+  const id = newId();
+  const name = i18n.t('common.defaultDeviceName', { code: id.slice(0, 4).toUpperCase() });
+  store.dispatch(deviceDefaulted({ id, name, serverUrl: defaultServerUrl() }));
+  return store;
+}
+
+/** All that has to happen before anything is shown. */
+export async function launch(): Promise<Launched> {
+  const [store] = await Promise.all([openStore(), loadFonts()]);
+  return { store };
+}

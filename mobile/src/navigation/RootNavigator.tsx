@@ -1,0 +1,20 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { HomeScreen } from '../screens/HomeScreen';
+import { useColors } from '../theme';
+import type { Routes } from './routes';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function RootNavigator(): ReactElement {
+  const colors = useColors();
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } };
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Home" component={HomeScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,3 @@
+export function defaultServerUrl(): string | null {
+  return location.origin;
+}
