@@ -28,6 +28,8 @@ export const LIMITS = {
   votesPerMeeting: 200,
   /** Commands that a device may have unanswered. The server remembers as many ids per seat. */
   commandsInFlight: 16,
+  /** The largest frame that a device may send: twice the longest stroke. */
+  frameBytes: 131_072,
 } as const;
 
 const SECOND = 1_000;

@@ -3,7 +3,7 @@ import { connect, disconnect, type Arrival } from './connections';
 import { accept, refuse, type Decision } from './decision';
 import { join, type JoinAttempt } from './joining';
 import { openMeeting, recordUpload, type Upload } from './lifecycle';
-import { seatOfKey, type LiveMeeting, type Meeting } from './meeting';
+import { seatOfKey, whyNoSeat, type LiveMeeting, type Meeting } from './meeting';
 import { recordReceipt } from './receipts';
 import { decideRoomCommand } from './room';
 import { leave } from './seats';
@@ -22,7 +22,7 @@ export type Command =
   | ({ type: 'join' } & JoinAttempt)
   | { type: 'receipt'; erasedAgoMs: number }
   | { type: 'heard'; heardAt: Record<string, number> }
-  | { type: 'resume' }
+  | { type: 'resume'; socketsSurvived?: boolean }
   | { type: 'tick' };
 
 /** The actor of `heard`, `resume` and `tick`. It is the hash of no seat key. */
@@ -35,10 +35,7 @@ function decideForSeat(
   now: number,
 ): Decision {
   const seat = seatOfKey(meeting, actor);
-  if (!seat) {
-    const gone = meeting.formerSeats.some(({ keyHash }) => keyHash === actor);
-    return refuse(meeting, gone ? 'seatGone' : 'noSeat');
-  }
+  if (!seat) return refuse(meeting, whyNoSeat(meeting, actor));
   const hosts = seat.deviceId === meeting.hostDeviceId;
   switch (command.type) {
     case 'upload':
@@ -64,7 +61,7 @@ function route(meeting: Meeting, command: Command, actor: string, now: number): 
     case 'heard':
       return recordHeard(meeting, command.heardAt);
     case 'resume':
-      return resume(meeting, now);
+      return resume(meeting, command.socketsSurvived ?? false, now);
     case 'join':
       return join(meeting, command, actor, now);
     default:

@@ -122,3 +122,7 @@ export function openVoteOf(meeting: LiveMeeting): VoteRecord | undefined {
   const last = meeting.votes.at(-1);
   return last?.result === null ? last : undefined;
 }
+
+export function whyNoSeat(meeting: LiveMeeting, keyHash: string): 'seatGone' | 'noSeat' {
+  return meeting.formerSeats.some((seat) => seat.keyHash === keyHash) ? 'seatGone' : 'noSeat';
+}

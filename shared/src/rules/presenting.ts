@@ -1,5 +1,5 @@
 import { TIMINGS } from '../limits';
-import { WHITEBOARD_ID } from '../model';
+import { WHITEBOARD_ID, type ViewState } from '../model';
 import { accept, refuse, type RoomRule } from './decision';
 import type { LiveMeeting } from './meeting';
 import { presenceOf } from './visibility';
@@ -13,6 +13,10 @@ const STATES_PER_TERM = 1e9;
 export function startTerm(meeting: LiveMeeting): LiveMeeting {
   const seq = (Math.floor(meeting.view.seq / STATES_PER_TERM) + 1) * STATES_PER_TERM;
   return { ...meeting, view: { ...meeting.view, seq } };
+}
+
+export function opensTerm(view: ViewState): boolean {
+  return view.seq % STATES_PER_TERM === 0;
 }
 
 function hasPage(meeting: LiveMeeting, materialId: string, page: number): boolean {

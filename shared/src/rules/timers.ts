@@ -78,7 +78,10 @@ export function tick(meeting: Meeting, now: number): Decision {
 }
 
 /** Notes when each device, by id, was last heard. */
-export function recordHeard(meeting: LiveMeeting, heardAt: Record<string, number>): Decision {
+export function recordHeard(
+  meeting: LiveMeeting,
+  heardAt: Record<string, number>,
+): Decision<LiveMeeting> {
   const seats = meeting.seats.map((seat) => ({
     ...seat,
     lastSeen: Math.max(seat.lastSeen, heardAt[seat.deviceId] ?? seat.lastSeen),
@@ -87,7 +90,11 @@ export function recordHeard(meeting: LiveMeeting, heardAt: Record<string, number
 }
 
 /** After a time in which no server ran, every deadline starts afresh. */
-export function resume(meeting: LiveMeeting, now: number): Decision {
-  const seats = meeting.seats.map((seat) => ({ ...seat, connection: null, lastSeen: now }));
+export function resume(meeting: LiveMeeting, socketsSurvived: boolean, now: number): Decision {
+  const seats = meeting.seats.map((seat) => ({
+    ...seat,
+    connection: socketsSurvived ? seat.connection : null,
+    lastSeen: now,
+  }));
   return accept(startTerm({ ...meeting, seats, activeAt: now }));
 }

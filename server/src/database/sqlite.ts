@@ -1,0 +1,123 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { Kysely, sql as raw, SqliteDialect } from 'kysely';
+import { codeOf, Refused } from '../errors';
+import type { Database, Lock, Sql, Tables, Write } from './database';
+import { DiskReserve } from './diskReserve';
+import { migrate } from './migrate';
+import { openSqliteFile, type SqliteFile } from './sqliteFile';
+
+interface Waiting {
+  write: Write;
+  resolve: () => void;
+  reject: (error: unknown) => void;
+}
+
+function refusalFor(error: unknown): unknown {
+  const code = codeOf(error);
+  if (!code?.startsWith('SQLITE_')) return error;
+  return new Refused(code === 'SQLITE_FULL' ? 'storageFull' : 'unavailable', { cause: error });
+}
+
+class Sqlite implements Database {
+  readonly peers = null;
+  private readonly waiting: Waiting[] = [];
+  private committing: Promise<void> | null = null;
+  /** True at first, since the last run may have died between an erasure and its scrub. */
+  private scrubOwed = true;
+
+  constructor(
+    private readonly sql: Sql,
+    private readonly file: SqliteFile,
+    private readonly reserve: DiskReserve,
+  ) {}
+
+  async read<Result>(query: (sql: Sql) => Promise<Result>): Promise<Result> {
+    try {
+      return await query(this.sql);
+    } catch (error) {
+      throw refusalFor(error);
+    }
+  }
+
+  write(write: Write): Promise<void> {
+    return new Promise((resolve, reject) => {
+      this.waiting.push({ write, resolve, reject });
+      this.committing ??= this.commitWaiting();
+    });
+  }
+
+  withLock<Result>(_meetingId: string, work: (lock: Lock) => Promise<Result>): Promise<Result> {
+    return this.read((sql) => work({ sql, write: (write) => this.write(write) }));
+  }
+
+  hasRoomFor(bytes: number): boolean {
+    // Each byte passes through the log before it reaches the database.
+    return this.reserve.holdBeside(2 * bytes);
+  }
+
+  async close(): Promise<void> {
+    await this.committing;
+    await this.sql.destroy();
+  }
+
+  /** Writes that arrive in one turn of the event loop share one transaction and one fsync. */
+  private async commitWaiting(): Promise<void> {
+    while (this.waiting.length > 0) {
+      await nextTurn();
+      await this.settle(this.waiting.splice(0));
+    }
+    this.committing = null;
+  }
+
+  private async settle(batch: Waiting[]): Promise<void> {
+    try {
+      await this.commit(batch.map(({ write }) => write));
+      for (const { resolve } of batch) resolve();
+    } catch (error) {
+      if (batch.length === 1) batch[0]?.reject(refusalFor(error));
+      else for (const alone of batch) await this.settle([alone]);
+    }
+  }
+
+  private commit(writes: Write[]): Promise<void> {
+    const erases = writes.some((write) => write.erases);
+    return this.sql.connection().execute(async (sql) => {
+      try {
+        await transact(sql, writes);
+      } catch (error) {
+        if (!erases || codeOf(error) !== 'SQLITE_FULL') throw error;
+        this.reserve.release();
+        await transact(sql, writes);
+      }
+      if (erases || this.scrubOwed) this.scrub();
+    });
+  }
+
+  /** A backup that is reading, or a full disk, puts it off until the next write. */
+  private scrub(): void {
+    try {
+      this.scrubOwed = !this.file.scrub();
+    } catch {
+      this.scrubOwed = true;
+    }
+  }
+}
+
+/** Kysely's own transaction would hide a full disk behind the failure of its rollback. */
+async function transact(sql: Sql, writes: Write[]): Promise<void> {
+  await raw`begin`.execute(sql);
+  try {
+    for (const write of writes) await write.run(sql);
+    await raw`commit`.execute(sql);
+  } catch (error) {
+    await Promise.allSettled([raw`rollback`.execute(sql)]);
+    throw error;
+  }
+}
+
+export async function openSqlite(folder: string): Promise<Database> {
+  const file = openSqliteFile(folder);
+  const sql = new Kysely<Tables>({ dialect: new SqliteDialect({ database: file }) });
+  await migrate(sql, 'blob');
+  return new Sqlite(sql, file, new DiskReserve(folder));
+}

@@ -1,0 +1,94 @@
+import {
+  admissionSchema,
+  draftRequestSchema,
+  healthSchema,
+  HOSTING_KEY_HEADER,
+  listedMeetingSchema,
+  meetingStatusSchema,
+  PRODUCT_ID,
+  PROTOCOL_VERSION,
+  type Health,
+} from '@paperless/shared';
+import type { FastifyRequest } from 'fastify';
+import * as z from 'zod';
+import { Refused } from '../errors';
+import type { MeetingService } from '../meetings/service';
+import { isSameSecret } from '../secrets';
+import { callerOf, meetingParams, refusals, requireSeatKey, seatKeySecurity } from './api';
+import type { Api } from './api';
+
+/** Five files of 5,000 pages, each with its own size. */
+const DRAFT_BYTES = 1_200_000;
+
+export function meetingRoutes(api: Api, service: MeetingService, hostingKey?: string): void {
+  function requireHostingKey(request: FastifyRequest, _reply: unknown, done: () => void): void {
+    const given = String(request.headers[HOSTING_KEY_HEADER] ?? '');
+    if (hostingKey && !isSameSecret(given, hostingKey)) throw new Refused('hostingKeyNeeded');
+    done();
+  }
+
+  api.get(
+    '/health',
+    { schema: { summary: 'Check the server', response: { 200: healthSchema, ...refusals } } },
+    async (): Promise<Health> => ({
+      product: PRODUCT_ID,
+      protocol: PROTOCOL_VERSION,
+      serverId: await service.readServerId(),
+      hostingKeyNeeded: hostingKey !== undefined,
+    }),
+  );
+
+  api.post(
+    '/meetings',
+    {
+      onRequest: [requireSeatKey, requireHostingKey],
+      bodyLimit: DRAFT_BYTES,
+      schema: {
+        summary: "Create a draft. The bearer's key becomes the host's",
+        security: [...seatKeySecurity, { seatKey: [], hostingKey: [] }],
+        body: draftRequestSchema,
+        response: { 201: meetingStatusSchema, ...refusals },
+      },
+    },
+    async (request, reply) =>
+      reply.code(201).send(await service.create(request.body, callerOf(request))),
+  );
+
+  api.post(
+    '/meetings/:id/open',
+    {
+      onRequest: requireSeatKey,
+      schema: {
+        summary: 'Begin a meeting whose files are all uploaded',
+        security: seatKeySecurity,
+        params: meetingParams,
+        response: { 200: admissionSchema, ...refusals },
+      },
+    },
+    (request) => service.open(request.params.id, callerOf(request)),
+  );
+
+  api.get(
+    '/meetings',
+    {
+      schema: {
+        summary: 'List the open meetings, newest first',
+        querystring: z.object({ state: z.literal('open').optional() }),
+        response: { 200: z.array(listedMeetingSchema), ...refusals },
+      },
+    },
+    () => service.listOpen(),
+  );
+
+  api.get(
+    '/meetings/:id',
+    {
+      schema: {
+        summary: "Read a meeting's state, also after its end",
+        params: meetingParams,
+        response: { 200: meetingStatusSchema, ...refusals },
+      },
+    },
+    (request) => service.status(request.params.id),
+  );
+}

@@ -1,0 +1,23 @@
+import { createHash, pbkdf2, timingSafeEqual } from 'node:crypto';
+import { promisify } from 'node:util';
+import { parsePasswordHash } from '@paperless/shared';
+
+export function sha256Of(content: string | Buffer): string {
+  return createHash('sha256').update(content).digest('hex');
+}
+
+export function hashSeatKey(seatKey: string): string {
+  return sha256Of(seatKey.toLowerCase());
+}
+
+export function isSameSecret(given: string, expected: string): boolean {
+  return timingSafeEqual(Buffer.from(sha256Of(given)), Buffer.from(sha256Of(expected)));
+}
+
+export async function matchesPassword(password: string, passwordHash: string): Promise<boolean> {
+  const stored = parsePasswordHash(passwordHash);
+  if (!stored) return false;
+  const salt = Buffer.from(stored.saltHex, 'hex');
+  const key = await promisify(pbkdf2)(password.normalize('NFC'), salt, stored.rounds, 32, 'sha256');
+  return timingSafeEqual(key, Buffer.from(stored.keyHex, 'hex'));
+}

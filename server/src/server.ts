@@ -1,0 +1,69 @@
+import { randomBytes } from 'node:crypto';
+import type { AddressInfo } from 'node:net';
+import { addRoutes, createApi } from './app';
+import { listenHostOf, type Config } from './config';
+import { readServer } from './database/nodeQueries';
+import { openPostgres } from './database/postgres';
+import { openSqlite } from './database/sqlite';
+import { codeOf, StartupError } from './errors';
+import type { Api } from './handlers/api';
+import type { NodeContext } from './meetings/context';
+import { Quotas } from './meetings/quotas';
+import { Rooms } from './meetings/rooms';
+import { MeetingService } from './meetings/service';
+import { Sweeper } from './meetings/sweeper';
+import { Gateway } from './realtime/gateway';
+
+export interface RunningServer {
+  address: AddressInfo;
+  rooms: Rooms;
+  sweeper: Sweeper;
+  gateway: Gateway;
+  close: () => Promise<void>;
+}
+
+async function listen(api: Api, config: Config): Promise<AddressInfo> {
+  const [host, port] = [listenHostOf(config), config.PORT];
+  try {
+    await api.ready();
+    // Fastify's `listen` would log each of this machine's addresses.
+    await new Promise<void>((resolve, reject) => {
+      api.server.once('error', reject).listen({ host, port, backlog: 4_096 }, resolve);
+    });
+  } catch (error) {
+    if (codeOf(error) === 'EADDRINUSE') {
+      throw new StartupError(`Port ${port} is taken. Stop what uses it, or set PORT to another.`);
+    }
+    throw new StartupError(`Cannot listen on ${host}:${port}: ${(error as Error).message}.`);
+  }
+  return api.server.address() as AddressInfo;
+}
+
+export async function startServer(config: Config, now: () => number): Promise<RunningServer> {
+  const api = createApi(config);
+  const database = await (config.DATABASE_URL
+    ? openPostgres(config.DATABASE_URL)
+    : openSqlite(config.DATA_DIR));
+  const { id: serverId } = await database.read(readServer);
+  const nodeId = randomBytes(6).toString('base64url');
+  const node: NodeContext = { database, serverId, nodeId, now, log: api.log };
+
+  const rooms = new Rooms(node);
+  const sweeper = new Sweeper(node, rooms);
+  const gateway = new Gateway(node, rooms, config.MAX_SOCKETS_PER_ADDRESS);
+  const service = new MeetingService(node, rooms, new Quotas(config, database, rooms));
+  await addRoutes(api, { config, service, gateway });
+  await sweeper.recover();
+  const address = await listen(api, config);
+  sweeper.start();
+
+  const close = async (): Promise<void> => {
+    api.server.close();
+    await Promise.all([sweeper.stop(), gateway.close()]);
+    await Promise.allSettled([sweeper.savePulses()]);
+    api.server.closeAllConnections();
+    await api.close();
+    await database.close();
+  };
+  return { address, rooms, sweeper, gateway, close };
+}

@@ -1,0 +1,61 @@
+// The real server on a clock that its parent process can move.
+import { runCommand } from '../server/src/command';
+import type { RunningServer } from '../server/src/server';
+
+export type ServerOrder =
+  | { type: 'hold' }
+  | { type: 'shift'; ms: number; silent: string[] | 'all' }
+  | { type: 'sleep'; ms: number }
+  | { type: 'sweep' }
+  | { type: 'inspect' };
+
+export interface ServerInsides {
+  rooms: number;
+  sockets: number;
+  /** After a garbage collection. */
+  heapBytes: number;
+}
+
+let aheadMs = Number(process.env.TEST_CLOCK_AHEAD_MS ?? 0);
+const now = (): number => Date.now() + aheadMs;
+
+async function obey(server: RunningServer, order: ServerOrder): Promise<ServerInsides | void> {
+  const { sweeper, gateway, rooms } = server;
+  switch (order.type) {
+    case 'hold':
+      return sweeper.stop();
+    case 'shift':
+      aheadMs += order.ms;
+      for (const socket of gateway.sockets) {
+        if (order.silent !== 'all' && !order.silent.includes(socket.deviceId)) {
+          socket.heardAt = now();
+        }
+      }
+      for (const { replica } of rooms.all()) replica.pulseUnsaved = true;
+      return sweeper.savePulses();
+    case 'sleep': {
+      const machineTime = Date.now;
+      Date.now = (): number => machineTime() + order.ms;
+      return;
+    }
+    case 'sweep':
+      await sweeper.sweep();
+      return sweeper.start();
+    case 'inspect':
+      globalThis.gc?.();
+      return {
+        rooms: rooms.all().length,
+        sockets: gateway.sockets.size,
+        heapBytes: process.memoryUsage().heapUsed,
+      };
+  }
+}
+
+void runCommand({ now }).then((server) => {
+  if (!server) return process.disconnect();
+  process.on('disconnect', () => process.exit());
+  process.on('message', (order: ServerOrder) => {
+    void obey(server, order).then((answer) => process.send?.({ answer }));
+  });
+  process.send?.({ answer: server.address.port });
+});
