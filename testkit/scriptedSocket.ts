@@ -2,13 +2,13 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import type { ServerMessage, ServerMessageOf } from '@paperless/shared';
 import type { WebSocket } from 'ws';
-import { projectRoot } from './serverBundle';
+import { repositoryRoot } from './repository';
 
 const PATIENCE_MS = 20_000;
 
 /** By its path, because Jest's presets would resolve the name to its stub for browsers. */
-const NodeSocket = createRequire(join(projectRoot(), 'package.json'))(
-  join(projectRoot(), 'node_modules/ws/index.js'),
+const NodeSocket = createRequire(join(repositoryRoot, 'package.json'))(
+  join(repositoryRoot, 'node_modules/ws/index.js'),
 ) as typeof WebSocket;
 
 /** One socket to a meeting, which keeps what it is sent and answers heartbeats. */

@@ -2,11 +2,12 @@ import { fork, type ChildProcess } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { repositoryRoot } from './repository';
 import { serverBundle } from './serverBundle';
 import type { ServerInsides, ServerOrder } from './serverEntry';
 
 export interface TestServerOptions {
-  /** Settings such as WEB_DIR, DATABASE_URL or HOSTING_KEY. */
+  /** Settings such as DATABASE_URL or HOSTING_KEY. The web build is served if there is one. */
   env?: Record<string, string>;
   args?: string[];
 }
@@ -95,6 +96,7 @@ export class TestServer {
       HOST: '127.0.0.1',
       PORT: String(this.port),
       DATA_DIR: this.dataDir,
+      WEB_DIR: join(repositoryRoot, 'dist/web'),
       TEST_CLOCK_AHEAD_MS: String(this.aheadMs),
       ...this.options.env,
     };

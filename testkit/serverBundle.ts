@@ -2,19 +2,13 @@ import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, renameSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
+import { repositoryRoot as root } from './repository';
 
 const SOURCES = ['server/src', 'shared/src'];
 const ENTRY = 'testkit/serverEntry.ts';
 
-/** Found from the working folder, because Jest has no `import.meta` and vitest no `__dirname`. */
-export function projectRoot(folder = process.cwd()): string {
-  if (existsSync(join(folder, ENTRY))) return folder;
-  if (dirname(folder) === folder) throw new Error('Run the tests from inside the project.');
-  return projectRoot(dirname(folder));
-}
-
-function fingerprint(root: string): string {
+function fingerprint(): string {
   const sources = SOURCES.flatMap((folder) =>
     readdirSync(join(root, folder), { recursive: true, encoding: 'utf8' })
       .filter((name) => name.endsWith('.ts'))
@@ -32,8 +26,7 @@ let bundle: string | undefined;
 /** The path of the bundled test server, built only when its sources have changed. */
 export function serverBundle(): string {
   if (bundle) return bundle;
-  const root = projectRoot();
-  const path = join(root, 'node_modules/.cache/test-server', `${fingerprint(root)}.cjs`);
+  const path = join(root, 'node_modules/.cache/test-server', `${fingerprint()}.cjs`);
   if (!existsSync(path)) {
     const outfile = `${path}.${process.pid}`;
     const options = {

@@ -6,7 +6,7 @@ import { createMeetingTables } from './migrations/001-meetings';
 /** Kysely's migrator takes a database-wide lock, so nodes that start together migrate once. */
 export async function migrate(sql: Sql, binary: 'blob' | 'bytea'): Promise<void> {
   const migrations: Record<string, Migration> = {
-    '001-meetings': { up: (target) => createMeetingTables(target, binary) },
+    '001-meetings': { up: (target: Sql) => createMeetingTables(target, binary) },
   };
   const migrator = new Migrator({
     db: sql,

@@ -46,7 +46,7 @@ export function openSqliteFile(folder: string): SqliteFile {
   `);
   const statements = new Map<string, SqliteStatement>();
   const prepare = (text: string): SqliteStatement => {
-    const statement = statements.get(text) ?? (file.prepare(text) as SqliteStatement);
+    const statement = statements.get(text) ?? file.prepare(text);
     statements.set(text, statement);
     return statement;
   };

@@ -1,8 +1,15 @@
 import { LIMITS } from '@paperless/shared';
 import * as z from 'zod';
 import type { MeetingService } from '../meetings/service';
-import { callerOf, meetingParams, noContent, refusals, requireSeatKey } from './api';
-import { seatKeySecurity, type Api } from './api';
+import {
+  callerOf,
+  meetingParams,
+  noContent,
+  refusals,
+  requireSeatKey,
+  seatKeySecurity,
+  type Api,
+} from './api';
 
 const PATH = '/meetings/:id/materials/:mid';
 const BYTES = 'application/octet-stream';

@@ -14,8 +14,14 @@ import * as z from 'zod';
 import { Refused } from '../errors';
 import type { MeetingService } from '../meetings/service';
 import { isSameSecret } from '../secrets';
-import { callerOf, meetingParams, refusals, requireSeatKey, seatKeySecurity } from './api';
-import type { Api } from './api';
+import {
+  callerOf,
+  meetingParams,
+  refusals,
+  requireSeatKey,
+  seatKeySecurity,
+  type Api,
+} from './api';
 
 /** Five files of 5,000 pages, each with its own size. */
 const DRAFT_BYTES = 1_200_000;

@@ -6,8 +6,15 @@ import {
 } from '@paperless/shared';
 import * as z from 'zod';
 import type { MeetingService } from '../meetings/service';
-import { callerOf, meetingParams, noContent, refusals, requireSeatKey } from './api';
-import { seatKeySecurity, type Api } from './api';
+import {
+  callerOf,
+  meetingParams,
+  noContent,
+  refusals,
+  requireSeatKey,
+  seatKeySecurity,
+  type Api,
+} from './api';
 
 const seated = { security: seatKeySecurity, params: meetingParams };
 

@@ -1,5 +1,9 @@
-import { clientMessageSchema, refusal, type ClientMessage } from '@paperless/shared';
-import type { ServerMessageOf } from '@paperless/shared';
+import {
+  clientMessageSchema,
+  refusal,
+  type ClientMessage,
+  type ServerMessageOf,
+} from '@paperless/shared';
 import * as z from 'zod';
 import { firstProblemOf } from '../errors';
 
