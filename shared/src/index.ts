@@ -1,3 +1,5 @@
+export * from './geometry';
+export * from './geometryMarks';
 export * from './http';
 export * from './limits';
 export * from './model';

@@ -1,0 +1,70 @@
+import type * as PdfJs from 'pdfjs-dist';
+
+interface Engine {
+  pdfjs: typeof PdfJs;
+  worker: PdfJs.PDFWorker;
+  assets: string;
+}
+
+let engine: Promise<Engine> | undefined;
+const documents = new Map<string, Promise<PdfJs.PDFDocumentLoadingTask>>();
+
+async function loadEngine(): Promise<Engine> {
+  const pdfjs = await import('pdfjs-dist/legacy/build/pdf.mjs');
+  const assets = `${location.origin}/pdfjs/${pdfjs.version}/`;
+  pdfjs.GlobalWorkerOptions.workerSrc = `${assets}pdf.worker.min.mjs`;
+  const worker = new pdfjs.PDFWorker({ verbosity: pdfjs.VerbosityLevel.ERRORS });
+  return { pdfjs, worker, assets };
+}
+
+/** One worker serves every document. */
+export function startEngine(): Promise<Engine> {
+  engine ??= loadEngine().catch((error: unknown) => {
+    engine = undefined;
+    throw error;
+  });
+  return engine;
+}
+
+async function loadDocument(uri: string): Promise<PdfJs.PDFDocumentLoadingTask> {
+  const [{ pdfjs, worker, assets }, data] = await Promise.all([
+    startEngine(),
+    fetch(uri).then((response) => response.arrayBuffer()),
+  ]);
+  return pdfjs.getDocument({
+    data,
+    worker,
+    verbosity: pdfjs.VerbosityLevel.ERRORS,
+    cMapUrl: `${assets}cmaps/`,
+    standardFontDataUrl: `${assets}standard_fonts/`,
+    wasmUrl: `${assets}wasm/`,
+    iccUrl: `${assets}iccs/`,
+  });
+}
+
+export async function openDocument(uri: string): Promise<PdfJs.PDFDocumentProxy> {
+  const loading = documents.get(uri) ?? loadDocument(uri);
+  documents.set(uri, loading);
+  try {
+    return await (
+      await loading
+    ).promise;
+  } catch (error) {
+    if (documents.get(uri) === loading) void closeDocument(uri);
+    throw error;
+  }
+}
+
+export async function closeDocument(uri: string): Promise<void> {
+  const loading = documents.get(uri);
+  documents.delete(uri);
+  // A document that never opened holds nothing.
+  await loading?.then((task) => task.destroy()).catch(() => undefined);
+}
+
+export async function closeEngine(): Promise<void> {
+  const closing = engine;
+  engine = undefined;
+  await Promise.all([...documents.keys()].map(closeDocument));
+  await closing?.then(({ worker }) => worker.destroy()).catch(() => undefined);
+}

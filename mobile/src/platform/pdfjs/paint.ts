@@ -1,0 +1,49 @@
+import { fitted, type PageSize } from '@paperless/shared';
+import type { PDFPageProxy } from 'pdfjs-dist';
+import { openDocument } from './documents';
+import type { Order } from './orders';
+
+export interface Picture {
+  order: Order;
+  canvas: HTMLCanvasElement;
+  pageSize: PageSize;
+  source: PDFPageProxy;
+}
+
+const WHOLE_PAGE = { x: 0, y: 0, w: 1, h: 1 };
+
+/** Frees a canvas's pixels now, and not when it happens to be collected. */
+export function wipe(canvas: HTMLCanvasElement): void {
+  canvas.remove();
+  canvas.width = canvas.height = 0;
+}
+
+export async function paint(order: Order, signal: AbortSignal): Promise<Picture> {
+  const source = await (await openDocument(order.uri)).getPage(order.page);
+  signal.throwIfAborted();
+  const natural = source.getViewport({ scale: 1 });
+  const pageSize: PageSize = [natural.width, natural.height];
+  const { width, height } = fitted(pageSize, order.box);
+  const { x, y, w, h } = order.region ?? WHOLE_PAGE;
+
+  const canvas = document.createElement('canvas');
+  canvas.width = Math.max(1, Math.round(width * w));
+  canvas.height = Math.max(1, Math.round(height * h));
+  const task = source.render({
+    canvas,
+    viewport: source.getViewport({
+      scale: width / natural.width,
+      offsetX: -x * width,
+      offsetY: -y * height,
+    }),
+  });
+  signal.addEventListener('abort', () => task.cancel());
+  try {
+    await task.promise;
+    signal.throwIfAborted();
+  } catch (error) {
+    wipe(canvas);
+    throw error;
+  }
+  return { order, canvas, pageSize, source };
+}

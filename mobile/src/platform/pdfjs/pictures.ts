@@ -1,0 +1,135 @@
+import type { Order } from './orders';
+import { paint, wipe, type Picture } from './paint';
+
+/** What one view wants painted. It may change its lists, and then calls `wish` again. */
+export interface Wishes {
+  uri: string;
+  now: Order[];
+  ahead: Order[];
+  /** Called when a picture in `now` is ready or has failed. */
+  onResult?: () => void;
+}
+
+/** Pictures that nobody wishes for are dropped beyond this many pixels: 96 MB. */
+const KEPT_PIXELS = 24_000_000;
+/** Painting ahead waits this long, so that the frame that was asked for goes out first. */
+const AHEAD_DELAY_MS = 50;
+
+/** Least recently used first. */
+const pictures = new Map<string, Picture>();
+const failures = new Map<string, Order>();
+const wishers = new Set<Wishes>();
+let running: { order: Order; controller: AbortController } | undefined;
+let aheadTimer: ReturnType<typeof setTimeout> | undefined;
+
+export function pictureFor({ key }: Order): Picture | undefined {
+  const picture = pictures.get(key);
+  if (picture) {
+    pictures.delete(key);
+    pictures.set(key, picture);
+  }
+  return picture;
+}
+
+export function hasFailed({ key }: Order): boolean {
+  return failures.has(key);
+}
+
+function missing(list: 'now' | 'ahead'): Order[] {
+  return [...wishers]
+    .flatMap((wishes) => wishes[list])
+    .filter(({ key }) => !pictures.has(key) && !failures.has(key));
+}
+
+function drop({ order, canvas }: Picture): void {
+  pictures.delete(order.key);
+  wipe(canvas);
+}
+
+function trim(): void {
+  const wished = [...wishers].flatMap(({ now, ahead }) => [...now, ...ahead]);
+  const keys = new Set(wished.map(({ key }) => key));
+  const pixelsOf = ({ canvas }: Picture): number => canvas.width * canvas.height;
+  let pixels = [...pictures.values()].reduce((sum, picture) => sum + pixelsOf(picture), 0);
+  for (const picture of pictures.values()) {
+    if (keys.has(picture.order.key) || picture.canvas.isConnected) continue;
+    if (pixels <= KEPT_PIXELS && picture.order.quality !== 'detail') continue;
+    pixels -= pixelsOf(picture);
+    drop(picture);
+  }
+
+  // pdf.js keeps a painted page's decoded images, which for a scan outweigh its picture many times.
+  const near = [...wishers].flatMap(({ now, ahead }) => [
+    ...now,
+    ...ahead.filter(({ quality }) => quality !== 'sketch'),
+  ]);
+  for (const { order, source } of pictures.values()) {
+    const isNear = near.some(({ uri, page }) => uri === order.uri && page === order.page);
+    if (!isNear && order.page !== 1) source.cleanup();
+  }
+}
+
+async function run(order: Order): Promise<void> {
+  const controller = new AbortController();
+  running = { order, controller };
+  const picture = await paint(order, controller.signal).catch(() => undefined);
+  if (controller.signal.aborted) return;
+  running = undefined;
+  if (picture) pictures.set(order.key, picture);
+  else failures.set(order.key, order);
+  for (const wishes of [...wishers]) {
+    if (wishes.now.some(({ key }) => key === order.key)) wishes.onResult?.();
+  }
+  trim();
+  schedule();
+}
+
+function stop(): void {
+  running?.controller.abort();
+  running = undefined;
+}
+
+/** One picture is painted at a time, and one that is wanted now interrupts any other. */
+function schedule(): void {
+  clearTimeout(aheadTimer);
+  const urgent = missing('now');
+  if (urgent[0] && !urgent.some(({ key }) => key === running?.order.key)) {
+    stop();
+    void run(urgent[0]);
+  } else if (!running) {
+    aheadTimer = setTimeout(() => {
+      const [next] = missing('ahead');
+      if (next) void run(next);
+    }, AHEAD_DELAY_MS);
+  }
+}
+
+export function wish(wishes: Wishes): void {
+  wishers.add(wishes);
+  schedule();
+}
+
+export function withdraw(wishes: Wishes): void {
+  wishers.delete(wishes);
+  // Whoever comes to these pages next tries again.
+  for (const { key } of [...wishes.now, ...wishes.ahead]) failures.delete(key);
+}
+
+export function paintOnce(order: Order): void {
+  const wishes: Wishes = {
+    uri: order.uri,
+    now: [order],
+    ahead: [],
+    onResult: () => withdraw(wishes),
+  };
+  if (!pictures.has(order.key)) wish(wishes);
+}
+
+/** Also silences the views of these files, which would otherwise open them again. */
+export function forgetPictures(isGone: (uri: string) => boolean): void {
+  for (const wishes of wishers) if (isGone(wishes.uri)) wishers.delete(wishes);
+  for (const order of failures.values()) if (isGone(order.uri)) failures.delete(order.key);
+  for (const picture of pictures.values()) if (isGone(picture.order.uri)) drop(picture);
+  if (running && isGone(running.order.uri)) stop();
+  schedule();
+}
