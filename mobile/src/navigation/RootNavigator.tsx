@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { HomeScreen } from '../screens/HomeScreen';
+import { PreviewScreen } from '../screens/PreviewScreen';
 import { useColors } from '../theme';
 import type { Routes } from './routes';
 
@@ -14,6 +15,11 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen
+          name="Preview"
+          component={PreviewScreen}
+          options={{ gestureEnabled: false }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

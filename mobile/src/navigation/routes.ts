@@ -1,8 +1,10 @@
+import type { Material } from '@paperless/shared';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 /** Kept apart from the navigator, so that screens can name routes without an import cycle. */
 export type Routes = {
   Home: undefined;
+  Preview: Pick<Material, 'name' | 'kind' | 'pageCount' | 'pageSizes'> & { uri: string };
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -1,0 +1,105 @@
+import type { Rect as PageRect, Size, Stroke } from '@paperless/shared';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
+import { INK_WIDTH, inkPaths, type Line } from './strokePaths';
+
+/** A new stroke rebuilds only the batch that it joins. */
+const BATCH_SIZE = 50;
+/** The same on light and dark, as the paper is. */
+const HIGHLIGHT = { fill: 'rgba(250, 204, 21, 0.3)', stroke: '#b45309' };
+const HIGHLIGHT_EDGE = 3;
+
+export function inkHeight({ width, height }: Size): number {
+  return Math.round((10 * INK_WIDTH * height) / width) / 10;
+}
+
+interface LayerProps {
+  height: number;
+  testID?: string;
+  children: ReactNode;
+}
+
+/** Covers the page. As a layer of its own, it is not drawn again when another changes. */
+export function InkLayer({ height, testID, children }: LayerProps): ReactElement {
+  return (
+    <View testID={testID} style={styles.layer}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${INK_WIDTH} ${height}`}
+        preserveAspectRatio="none"
+      >
+        {children}
+      </Svg>
+    </View>
+  );
+}
+
+export function Lines({ lines, height }: { lines: readonly Line[]; height: number }): ReactNode {
+  return inkPaths(lines, height).map(({ color, width, outline }, index) => (
+    <Path
+      key={index}
+      d={outline}
+      fill="none"
+      stroke={color}
+      strokeWidth={width}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  ));
+}
+
+const Batch = memo<{ lines: readonly Stroke[]; height: number }>(
+  Lines,
+  (before, after) =>
+    before.height === after.height &&
+    before.lines.length === after.lines.length &&
+    before.lines.every(({ id }, index) => id === after.lines[index]?.id),
+);
+
+interface InkProps {
+  strokes: readonly Stroke[];
+  height: number;
+}
+
+export const Ink = memo(function Ink({ strokes, height }: InkProps): ReactElement {
+  return (
+    <InkLayer height={height} testID="ink">
+      {Array.from({ length: Math.ceil(strokes.length / BATCH_SIZE) }, (_, index) => (
+        <Batch
+          key={index}
+          lines={strokes.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE)}
+          height={height}
+        />
+      ))}
+    </InkLayer>
+  );
+});
+
+interface HighlightProps {
+  rect: PageRect;
+  height: number;
+  /** The page's width on the screen, so that the edge is equally thick at any zoom. */
+  shownWidth: number;
+  testID?: string;
+}
+
+export function HighlightBox({ rect, height, shownWidth, testID }: HighlightProps): ReactElement {
+  return (
+    <Rect
+      testID={testID}
+      x={rect.x * INK_WIDTH}
+      y={rect.y * height}
+      width={rect.w * INK_WIDTH}
+      height={rect.h * height}
+      strokeWidth={(HIGHLIGHT_EDGE * INK_WIDTH) / shownWidth}
+      strokeLinejoin="round"
+      {...HIGHLIGHT}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'none', backfaceVisibility: 'hidden' },
+});

@@ -1,0 +1,107 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import X from 'lucide-react-native/icons/x';
+import { memo, useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../theme';
+import { Button } from '../Button';
+import { TextField } from '../TextField';
+import { BarButton, BarGroup, Readout, sideTestID, type Side } from './BarParts';
+import type { ViewActions } from './useViewActions';
+
+interface GoToProps {
+  pageCount: number;
+  onGo: (page: number) => void;
+  onClose: () => void;
+}
+
+function GoToPage({ pageCount, onGo, onClose }: GoToProps): ReactElement {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const [isRefused, setRefused] = useState(false);
+  const submit = (): void => {
+    // A Japanese keyboard types full-width digits.
+    const page = Number(typed.normalize('NFKC'));
+    if (!Number.isInteger(page) || page < 1 || page > pageCount) return setRefused(true);
+    onGo(page);
+    onClose();
+  };
+  return (
+    <View style={styles.goTo}>
+      <TextField
+        testID="go-to-page"
+        label={t('viewer.goToPage')}
+        placeholder={`1–${pageCount}`}
+        error={isRefused ? t('viewer.pageRange', { last: pageCount }) : undefined}
+        value={typed}
+        autoFocus
+        inputMode="numeric"
+        returnKeyType="go"
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        onChangeText={setTyped}
+        onSubmitEditing={submit}
+        onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && onClose()}
+        trailing={
+          <>
+            <Button look="primary" label={t('viewer.go')} onPress={submit} />
+            <BarButton label={t('common.cancel')} icon={X} onPress={onClose} />
+          </>
+        }
+      />
+    </View>
+  );
+}
+
+interface Props {
+  side: Side;
+  page: number;
+  pageCount: number;
+  actions: ViewActions;
+}
+
+export const PageControls = memo(function PageControls(props: Props): ReactElement {
+  const { side, page, pageCount, actions } = props;
+  const { t } = useTranslation();
+  const [isAsking, setAsking] = useState(false);
+  const back = useCallback(() => actions.turn(-1), [actions]);
+  const forward = useCallback(() => actions.turn(1), [actions]);
+  const position = `${page} / ${pageCount}`;
+  return (
+    <>
+      {isAsking && (
+        <View style={styles.ownLine}>
+          <GoToPage pageCount={pageCount} onGo={actions.goTo} onClose={() => setAsking(false)} />
+        </View>
+      )}
+      <BarGroup>
+        <BarButton
+          testID={sideTestID(side, 'page-previous')}
+          label={t('viewer.previousPage')}
+          icon={ChevronLeft}
+          disabled={page <= 1}
+          onPress={back}
+        />
+        <Readout
+          testID={sideTestID(side, 'page-indicator')}
+          text={position}
+          label={`${position}, ${t('viewer.goToPage')}`}
+          onPress={() => setAsking(!isAsking)}
+        />
+        <BarButton
+          testID={sideTestID(side, 'page-next')}
+          label={t('viewer.nextPage')}
+          icon={ChevronRight}
+          disabled={page >= pageCount}
+          onPress={forward}
+        />
+      </BarGroup>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  ownLine: { width: '100%', alignItems: 'center', paddingVertical: SPACE.sm },
+  goTo: { width: '100%', maxWidth: 280 },
+});

@@ -1,0 +1,102 @@
+import { sheetShift } from '@paperless/shared';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { Magnified } from '../../platform/Magnified';
+import { useColors } from '../../theme';
+import { Draft, type DraftHandle } from './Draft';
+import { HighlightBox, Ink, inkHeight, InkLayer } from './Ink';
+import type { MarkProps, Tool, ViewerDocument } from './types';
+import { useCamera } from './useCamera';
+import type { PageLayout } from './usePageLayout';
+import { usePaneInput } from './usePaneInput';
+import { useTouchGesture } from './useTouchGesture';
+import type { ViewActions } from './useViewActions';
+
+interface Props extends MarkProps {
+  testID: string;
+  document: ViewerDocument;
+  shown: PageLayout;
+  actions: ViewActions;
+  /** The page's content. */
+  children: ReactNode;
+}
+
+const MOVE: Tool = { kind: 'move' };
+
+/** One transform carries the page and all that is drawn on it. */
+export function Pane(props: Props): ReactElement {
+  const { testID, document, shown, actions, strokes, highlight, tool = MOVE, children } = props;
+  const { page, layout } = shown;
+  const { pane, sheet, rotation } = layout;
+  const colors = useColors();
+  const surface = useRef<View>(null);
+  const draft = useRef<DraftHandle>(null);
+
+  const rig = useCamera(shown.camera, `${document.id} ${page} ${rotation}`, actions.move);
+  const { camera } = rig;
+  const pull = useSharedValue(0);
+  const signal = usePaneInput({ pane: surface, layout, rig, draft, actions });
+  const draws = tool.kind !== 'move';
+  const gesture = useTouchGesture({ layout, camera, pull, draws, signal, testID });
+  const transform = useAnimatedStyle(() => {
+    const [x, y] = sheetShift(layout, camera.value);
+    return {
+      transform: [
+        { translateX: x + pull.value },
+        { translateY: y },
+        { rotate: `${layout.rotation}deg` },
+        { scale: camera.value.zoom },
+      ],
+    };
+  }, [layout, camera, pull]);
+
+  const height = inkHeight(sheet);
+  const { zoom } = shown.camera;
+  const shownWidth = sheet.width * zoom;
+  const frame = {
+    ...sheet,
+    left: (pane.width - sheet.width) / 2,
+    top: (pane.height - sheet.height) / 2,
+    backgroundColor: colors.paper,
+  };
+  return (
+    <GestureDetector gesture={gesture}>
+      <View ref={surface} collapsable={false} style={styles.surface}>
+        <Animated.View testID={`${testID}-page`} style={[styles.sheet, frame, transform]}>
+          {children}
+          {!!strokes?.length && (
+            <Magnified size={sheet} zoom={zoom}>
+              <Ink strokes={strokes} height={height} />
+            </Magnified>
+          )}
+          {highlight && (
+            <InkLayer height={height}>
+              <HighlightBox
+                testID="highlight"
+                rect={highlight}
+                height={height}
+                shownWidth={shownWidth}
+              />
+            </InkLayer>
+          )}
+          <Draft
+            ref={draft}
+            tool={tool}
+            place={{ materialId: document.id, page }}
+            height={height}
+            shownWidth={shownWidth}
+            onStroke={props.onStroke}
+            onHighlight={props.onHighlight}
+          />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { flex: 1, overflow: 'hidden' },
+  sheet: { position: 'absolute', pointerEvents: 'none' },
+});

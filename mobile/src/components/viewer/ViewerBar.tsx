@@ -1,0 +1,116 @@
+import { LIMITS } from '@paperless/shared';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Shrink from 'lucide-react-native/icons/shrink';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACE, useColors } from '../../theme';
+import { BarButton, BarGroup, Readout, sideTestID, type Side } from './BarParts';
+import type { ViewActions } from './useViewActions';
+
+interface ZoomProps {
+  side: Side;
+  zoom: number;
+  actions: ViewActions;
+}
+
+const NUDGES = [
+  { name: 'left', icon: ArrowLeft, direction: [-1, 0] },
+  { name: 'up', icon: ArrowUp, direction: [0, -1] },
+  { name: 'down', icon: ArrowDown, direction: [0, 1] },
+  { name: 'right', icon: ArrowRight, direction: [1, 0] },
+] as const;
+
+/** The percentage opens buttons that move the view, for those who cannot drag. */
+const ZoomControls = memo(function ZoomControls({ side, zoom, actions }: ZoomProps): ReactElement {
+  const { t } = useTranslation();
+  const [showsNudges, setShowsNudges] = useState(false);
+  const percent = `${Math.round(zoom * 100)}%`;
+  const isFitted = zoom <= LIMITS.minZoom;
+  return (
+    <>
+      <BarGroup>
+        <BarButton
+          testID={sideTestID(side, 'zoom-out')}
+          label={t('viewer.zoomOut')}
+          icon={Minus}
+          disabled={isFitted}
+          onPress={actions.zoomOut}
+        />
+        <Readout
+          testID={sideTestID(side, 'zoom-indicator')}
+          text={percent}
+          label={t(showsNudges ? 'viewer.hideNudges' : 'viewer.showNudges', { percent })}
+          onPress={() => setShowsNudges(!showsNudges)}
+        />
+        <BarButton
+          testID={sideTestID(side, 'zoom-in')}
+          label={t('viewer.zoomIn')}
+          icon={Plus}
+          disabled={zoom >= LIMITS.maxZoom}
+          onPress={actions.zoomIn}
+        />
+        <BarButton
+          testID={sideTestID(side, 'rotate')}
+          label={t('viewer.rotate')}
+          icon={RotateCw}
+          onPress={actions.rotate}
+        />
+      </BarGroup>
+      {showsNudges && (
+        <BarGroup>
+          {NUDGES.map(({ name, icon, direction }) => (
+            <BarButton
+              key={name}
+              label={t(`viewer.nudge.${name}`)}
+              icon={icon}
+              disabled={isFitted}
+              onPress={() => actions.nudge([...direction])}
+            />
+          ))}
+          <BarButton
+            label={t('viewer.fit')}
+            icon={Shrink}
+            disabled={isFitted}
+            onPress={actions.fit}
+          />
+        </BarGroup>
+      )}
+    </>
+  );
+});
+
+interface Props extends ZoomProps {
+  children: ReactNode;
+  extras: ReactNode;
+}
+
+export function ViewerBar({ children, extras, ...zoomProps }: Props): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={[styles.bar, { backgroundColor: colors.card, borderColor: colors.border }]}>
+      {children}
+      <ZoomControls {...zoomProps} />
+      {extras}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: SPACE.lg,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xs,
+    borderTopWidth: 1,
+  },
+});

@@ -1,0 +1,30 @@
+import { useEffectEvent, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { PageDisplay } from './pdfjs/display';
+import type { PdfPageProps } from './pdfPageProps';
+
+const FILL = { position: 'absolute', inset: 0, pointerEvents: 'none' } as const;
+
+/** The canvases are swapped outside React, so a finished picture costs no render. */
+export function PdfPage(props: PdfPageProps): ReactElement {
+  const { uri, page, pageCount, box, focus } = props;
+  const holder = useRef<HTMLDivElement>(null);
+  const display = useRef<PageDisplay>(undefined);
+  const onShape = useEffectEvent(props.onShape);
+  const onError = useEffectEvent(() => props.onError?.());
+
+  useLayoutEffect(() => {
+    if (!holder.current) return;
+    const opened = new PageDisplay(holder.current, uri, {
+      onShape: (size) => onShape(size),
+      onError: () => onError(),
+    });
+    display.current = opened;
+    return () => opened.close();
+  }, [uri]);
+  useLayoutEffect(
+    () => display.current?.show({ page, pageCount, box, focus }),
+    [uri, page, pageCount, box, focus],
+  );
+
+  return <div ref={holder} style={FILL} />;
+}

@@ -1,0 +1,115 @@
+import { fitted } from '@paperless/shared';
+import type { PdfPageProps } from '../pdfPageProps';
+import { ordersAhead, sharpOrder, sketchOrder, type Order } from './orders';
+import { wipe, type Picture } from './paint';
+import { hasFailed, pictureFor, wish, withdraw, type Wishes } from './pictures';
+
+type Request = Pick<PdfPageProps, 'page' | 'pageCount' | 'box' | 'focus'>;
+type Listeners = Pick<PdfPageProps, 'onShape' | 'onError'>;
+
+/** Longer than the gap between a presenter's states, so that nothing is painted mid-gesture. */
+const SETTLE_MS = 150;
+
+function copyOf(canvas: HTMLCanvasElement): HTMLCanvasElement {
+  const copy = canvas.cloneNode() as HTMLCanvasElement;
+  copy.getContext('2d')?.drawImage(canvas, 0, 0);
+  return copy;
+}
+
+function placement({ order, canvas, pageSize }: Picture, { box }: Request): string {
+  if (!order.region) return 'width:100%;height:100%';
+  // Layout snaps to whole pixels, which the zoom would magnify. A transform does not.
+  const sheet = fitted(pageSize, box);
+  const scale = sheet.width / fitted(pageSize, order.box).width;
+  const shift = `${order.region.x * sheet.width}px,${order.region.y * sheet.height}px`;
+  return `width:${canvas.width}px;height:${canvas.height}px;transform-origin:0 0;transform:translate(${shift}) scale(${scale})`;
+}
+
+/** Keeps the best pictures there are of one page in an element: the whole, and the part in view. */
+export class PageDisplay {
+  private readonly wishes: Wishes;
+  private readonly mounted = new Map<Picture, HTMLCanvasElement>();
+  private request: Request | undefined;
+  private whole: Order | undefined;
+  private detail: Order | undefined;
+  private settling: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    private readonly holder: HTMLElement,
+    private readonly uri: string,
+    private readonly listeners: Listeners,
+  ) {
+    this.wishes = { uri, now: [], ahead: [], onResult: () => this.refresh() };
+  }
+
+  show(request: Request): void {
+    const isTurn = request.page !== this.request?.page;
+    this.request = request;
+    clearTimeout(this.settling);
+    if (isTurn) this.order(request);
+    else this.settling = setTimeout(() => this.order(request), SETTLE_MS);
+    this.refresh();
+  }
+
+  close(): void {
+    clearTimeout(this.settling);
+    withdraw(this.wishes);
+    for (const picture of this.mounted.keys()) this.unmount(picture);
+  }
+
+  private order({ page, pageCount, box, focus }: Request): void {
+    this.whole = sharpOrder(this.uri, page, box);
+    this.detail =
+      focus &&
+      sharpOrder(
+        this.uri,
+        page,
+        { width: box.width * focus.zoom, height: box.height * focus.zoom },
+        focus.region,
+      );
+    this.wishes.now = this.detail ? [this.detail, this.whole] : [this.whole];
+    this.wishes.ahead = pageCount ? ordersAhead(this.uri, page, pageCount, box) : [];
+    wish(this.wishes);
+    this.refresh();
+  }
+
+  private refresh(): void {
+    const { request, whole, detail } = this;
+    if (!request || !whole) return;
+    const shown = [...this.mounted.keys()].filter(({ order }) => order.page === request.page);
+    const base =
+      pictureFor(whole) ??
+      shown.find(({ order }) => !order.region) ??
+      pictureFor(sketchOrder(this.uri, request.page));
+    const closeUp = detail && (pictureFor(detail) ?? shown.find(({ order }) => order.region));
+
+    for (const picture of this.mounted.keys()) {
+      if (picture !== base && picture !== closeUp) this.unmount(picture);
+    }
+    if (base) this.mount(base, request);
+    if (closeUp) this.mount(closeUp, request);
+    if (!base && hasFailed(whole)) this.listeners.onError?.();
+  }
+
+  private mount(picture: Picture, request: Request): void {
+    const { order, canvas, pageSize } = picture;
+    let element = this.mounted.get(picture);
+    if (!element) {
+      // The other pane may be showing the same page.
+      element = canvas.isConnected ? copyOf(canvas) : canvas;
+      Object.assign(element.dataset, { page: order.page, quality: order.quality });
+      this.mounted.set(picture, element);
+      if (order.region) this.holder.append(element);
+      else this.holder.prepend(element);
+      this.listeners.onShape(pageSize);
+    }
+    element.style.cssText = `position:absolute;left:0;top:0;${placement(picture, request)}`;
+  }
+
+  private unmount(picture: Picture): void {
+    const element = this.mounted.get(picture);
+    this.mounted.delete(picture);
+    if (element === picture.canvas) element.remove();
+    else if (element) wipe(element);
+  }
+}
