@@ -18,7 +18,8 @@ interface Props {
   /** Buttons that stay in view at the bottom. */
   footer?: ReactNode;
   overlays?: ReactNode;
-  width?: keyof typeof WIDTH;
+  /** `full` leaves out the column and its margins, and does not scroll. */
+  width?: keyof typeof WIDTH | 'full';
   /** False where the content scrolls by itself, as a FlatList does. */
   scrolls?: boolean;
   children: ReactNode;
@@ -40,7 +41,7 @@ export function Screen(props: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const bar = { backgroundColor: colors.card, borderColor: colors.border };
-  const column = [styles.column, { maxWidth: WIDTH[width] }];
+  const column = [styles.column, width !== 'full' && { maxWidth: WIDTH[width] }];
   return (
     <Stage overlays={overlays}>
       {title !== undefined && (
@@ -61,7 +62,9 @@ export function Screen(props: Props): ReactElement {
         </View>
       )}
       {strips}
-      {scrolls ? (
+      {width === 'full' ? (
+        children
+      ) : scrolls ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[column, styles.content]}

@@ -13,7 +13,7 @@ export function PreviewScreen({ navigation, route }: ScreenProps<'Preview'>): Re
   const apply = (change: ViewChange): void => setView((before) => ({ ...before, ...change }));
   useEffect(() => () => void releasePdf(uri), [uri]);
   return (
-    <Screen title={name} onBack={() => navigation.goBack()} width="wide" scrolls={false}>
+    <Screen title={name} onBack={() => navigation.goBack()} width="full">
       <Viewer
         document={{ id: uri, ...route.params }}
         view={view}

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../theme';
 import { Button } from '../Button';
+import { Card } from '../Card';
 import { TextField } from '../TextField';
 import { BarButton, BarGroup, Readout, sideTestID, type Side } from './BarParts';
 import type { ViewActions } from './useViewActions';
@@ -28,7 +29,7 @@ function GoToPage({ pageCount, onGo, onClose }: GoToProps): ReactElement {
     onClose();
   };
   return (
-    <View style={styles.goTo}>
+    <Card style={styles.goTo}>
       <TextField
         testID="go-to-page"
         label={t('viewer.goToPage')}
@@ -50,7 +51,7 @@ function GoToPage({ pageCount, onGo, onClose }: GoToProps): ReactElement {
           </>
         }
       />
-    </View>
+    </Card>
   );
 }
 
@@ -71,7 +72,7 @@ export const PageControls = memo(function PageControls(props: Props): ReactEleme
   return (
     <>
       {isAsking && (
-        <View style={styles.ownLine}>
+        <View style={styles.aboveBar}>
           <GoToPage pageCount={pageCount} onGo={actions.goTo} onClose={() => setAsking(false)} />
         </View>
       )}
@@ -102,6 +103,15 @@ export const PageControls = memo(function PageControls(props: Props): ReactEleme
 });
 
 const styles = StyleSheet.create({
-  ownLine: { width: '100%', alignItems: 'center', paddingVertical: SPACE.sm },
-  goTo: { width: '100%', maxWidth: 280 },
+  // Floating, since a pane that changed shape would move every follower's view.
+  aboveBar: {
+    position: 'absolute',
+    bottom: '100%',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    padding: SPACE.md,
+    pointerEvents: 'box-none',
+  },
+  goTo: { width: '100%', maxWidth: 300 },
 });

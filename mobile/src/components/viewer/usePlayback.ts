@@ -70,8 +70,8 @@ export function usePlayback(props: ViewerProps): Playback {
 
   const onTick = useEffectEvent(() => {
     if (follows) return catchUp();
+    if (performance.now() - heldAt.current < REPORT_MS - TICK_MS / 2) return;
     // The system pauses a video while the app is away, and the view then has to say so.
-    if (performance.now() - heldAt.current < REPORT_MS) return;
     onReport({ videoPosMs: positionMs(), videoPlaying: player.playing });
   });
   useEffect(() => {
