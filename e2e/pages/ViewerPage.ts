@@ -114,6 +114,16 @@ export class ViewerPage {
     return { x: origin.x + left, y: origin.y + top, width: right - left, height: bottom - top };
   }
 
+  /** The pixels of this colour are centred on these shares of the page as it is shown. */
+  async expectColorAt(rgb: Rgb, across: number, down: number) {
+    const distance = async () => {
+      const [x, y] = await this.at(across, down);
+      const found = await this.find(rgb);
+      return found ? Math.hypot(centreOf(found)[0] - x, centreOf(found)[1] - y) : Infinity;
+    };
+    await expect.poll(distance).toBeLessThan(3);
+  }
+
   /** The share of the painted page that is not white. */
   inkShare(page: number): Promise<number> {
     return this.picture(page).evaluate((canvas: HTMLCanvasElement) => {
@@ -133,4 +143,33 @@ export class ViewerPage {
       muted,
     }));
   }
+}
+
+/** Goes from Home into the only open meeting. */
+export async function enterMeeting(page: Page): Promise<ViewerPage> {
+  await page.getByRole('button', { name: 'Join a meeting' }).click();
+  await page.getByTestId('meeting-row').click();
+  const viewer = new ViewerPage(page);
+  await viewer.sheet.waitFor();
+  return viewer;
+}
+
+/** Goes from Home to presenting one file in a new meeting. */
+export async function presentFile(
+  page: Page,
+  { name, content }: { name: string; content: Uint8Array },
+): Promise<ViewerPage> {
+  const press = (label: string) => page.getByRole('button', { name: label, exact: true }).click();
+  await press('Host a meeting');
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByTestId('library-import').click();
+  await (await chooser).setFiles({ name, mimeType: '', buffer: Buffer.from(content) });
+  await page.getByTestId('library-row').waitFor();
+  await press('Register meeting');
+  await page.getByTestId('register-title').fill('Budget review');
+  await page.getByTestId('material-option').click();
+  for (const label of ['Review', 'Start meeting', 'Begin']) await press(label);
+  const viewer = new ViewerPage(page);
+  await viewer.sheet.waitFor();
+  return viewer;
 }
