@@ -1,0 +1,70 @@
+import * as fs from 'node:fs';
+import { join } from 'node:path';
+import type { AppProcess } from '../appProcess';
+import { isAndroid } from './disk';
+import { uriBelow } from './uris';
+
+export function createDirectoryClass(app: AppProcess, Entry) {
+  const { disk } = app.device;
+
+  return class FileSystemDirectory extends Entry {
+    get uri() {
+      return this.location.replace(/\/?$/, '/');
+    }
+
+    get exists() {
+      return this.stats?.isDirectory() ?? false;
+    }
+
+    get size() {
+      if (!this.exists) return null;
+      const sizes = disk
+        .filesIn(this.realPath)
+        .map((file) => fs.statSync(join(this.realPath, file)).size);
+      return sizes.reduce((sum, size) => sum + size, 0);
+    }
+
+    info() {
+      const { exists, uri, size, modificationTime, creationTime } = this;
+      if (!exists) return { exists, uri };
+      const files = fs.readdirSync(this.realPath);
+      return { exists, uri, size, modificationTime, creationTime, files };
+    }
+
+    create({ intermediates = false, idempotent = false, overwrite = false } = {}) {
+      this.refuseContentUri('Directory.create');
+      if (this.exists && idempotent) return;
+      this.change('create', this.realPath, () => {
+        if (!this.exists) fs.mkdirSync(this.realPath, { recursive: intermediates });
+        else if (!overwrite) throw new Error('Unable to create: it already exists');
+      });
+    }
+
+    createFile(name: string) {
+      return this.createChild(name, (path) => fs.writeFileSync(path, '', { flag: 'wx' }));
+    }
+
+    createDirectory(name: string) {
+      return this.createChild(name, (path) => fs.mkdirSync(path));
+    }
+
+    listAsRecords() {
+      // A missing folder or a lost grant is an error on iOS, and an empty list on Android.
+      if (isAndroid && !this.exists) return [];
+      const path = this.realPath;
+      return disk
+        .perform('list', path, () => fs.readdirSync(path, { withFileTypes: true }))
+        .map((entry) => {
+          const uri = uriBelow(disk, this.location, join(path, entry.name));
+          return { isDirectory: entry.isDirectory(), uri: entry.isDirectory() ? `${uri}/` : uri };
+        });
+    }
+
+    private createChild(name: string, create: (path: string) => void) {
+      if (/^\.{0,2}$|[/\\]/.test(name)) throw new Error('child name must be a single path segment');
+      const path = join(this.realPath, name);
+      this.change('create', path, () => create(path));
+      return { uri: uriBelow(disk, this.location, path) };
+    }
+  };
+}

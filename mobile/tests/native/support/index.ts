@@ -1,0 +1,2 @@
+export { isAndroid } from './files/disk';
+export { Tablet, launchTablet } from './tablet';

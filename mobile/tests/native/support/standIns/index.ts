@@ -1,0 +1,40 @@
+import { dirname, join } from 'node:path';
+import type { AppProcess } from '../appProcess';
+import { createFileSystemModule } from '../files/nativeModule';
+import { createDocumentPicker } from './documentPicker';
+import { createPdf } from './pdf';
+import { createAsyncStorage, createSecureStore } from './storage';
+import * as system from './system';
+import { createVideo } from './video';
+
+const FILE_SYSTEM_MODULE = join(dirname(require.resolve('expo-file-system')), 'ExpoFileSystem.ts');
+
+const asDefault = (value) => ({ __esModule: true, default: value });
+const nothing = async () => {};
+
+/** The whole native edge. Everything that is not listed here is the real code. */
+export function installStandIns(app: AppProcess) {
+  const { serverUrl, bugsnag, standIns } = app.device.options;
+  const netInfo = system.createNetInfo(app);
+  const modules = {
+    [FILE_SYSTEM_MODULE]: asDefault(createFileSystemModule(app)),
+    '@react-native-async-storage/async-storage': asDefault(createAsyncStorage(app)),
+    '@react-native-community/netinfo': { ...netInfo, ...asDefault(netInfo) },
+    'expo-constants': asDefault({
+      expoConfig: { version: '0.0.0', extra: { serverUrl, bugsnag } },
+    }),
+    'expo-crypto': system.createCrypto(app),
+    'expo-document-picker': createDocumentPicker(app),
+    'expo-font': { loadAsync: nothing },
+    'expo-keep-awake': system.createKeepAwake(app),
+    'expo-localization': system.createLocalization(app),
+    'expo-screen-capture': system.createScreenCapture(app),
+    'expo-secure-store': createSecureStore(app),
+    'expo-splash-screen': { preventAutoHideAsync: nothing, hideAsync: nothing, hide() {} },
+    'expo-video': createVideo(app),
+    'react-native': system.createReactNative(app),
+    'react-native-pdf': asDefault(createPdf(app)),
+    ...standIns,
+  };
+  for (const [name, module] of Object.entries(modules)) app.standIns.set(name, module);
+}
