@@ -22,7 +22,7 @@ export const serverStep: BuildStep = {
       target: 'node20',
       format: 'esm',
       external: ['libsql'],
-      banner: { js: REQUIRE_SHIM },
+      banner: { js: `#!/usr/bin/env node\n${REQUIRE_SHIM}` },
       logLevel: 'warning',
     });
   },

@@ -45,7 +45,7 @@ export async function runIfStale({ name, inputs, output, quick, run }: BuildStep
   const exists = existsSync(stamp) && existsSync(fromRoot(output));
   if (exists && readFileSync(stamp, 'utf8').startsWith(wanted)) return;
 
-  console.log(`Building ${name}…`);
+  console.error(`Building ${name}…`);
   rmSync(stamp, { force: true });
   await run();
   mkdirSync(dirname(stamp), { recursive: true });

@@ -1,0 +1,13 @@
+import { spawn } from 'node:child_process';
+import { root } from '../paths';
+
+/** Runs a shell command in the repository with its output shown, and says whether it succeeded. */
+export function succeeds(command: string, env: NodeJS.ProcessEnv = {}): Promise<boolean> {
+  const child = spawn(command, {
+    cwd: root,
+    shell: true,
+    stdio: 'inherit',
+    env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', ...env },
+  });
+  return new Promise((resolve) => child.on('close', (status) => resolve(status === 0)));
+}
