@@ -127,7 +127,9 @@ export class ViewerPage {
   /** The share of the painted page that is not white. */
   inkShare(page: number): Promise<number> {
     return this.picture(page).evaluate((canvas: HTMLCanvasElement) => {
-      const { data } = canvas.getContext('2d')!.getImageData(0, 0, canvas.width, canvas.height);
+      const copy = new OffscreenCanvas(canvas.width, canvas.height).getContext('2d')!;
+      copy.drawImage(canvas, 0, 0);
+      const { data } = copy.getImageData(0, 0, canvas.width, canvas.height);
       let inked = 0;
       for (let i = 0; i < data.length; i += 4) {
         if (Math.min(data[i]!, data[i + 1]!, data[i + 2]!) < 200) inked++;

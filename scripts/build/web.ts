@@ -6,7 +6,14 @@ import { compressFolder } from './compress';
 import type { BuildStep } from './step';
 
 const OUTPUT = 'dist/web';
-const PDFJS_FILES = ['legacy/build/pdf.worker.min.mjs', 'cmaps', 'standard_fonts', 'wasm', 'iccs'];
+const PDFJS_FILES = [
+  'legacy/build/pdf.worker.min.mjs',
+  'legacy/build/pdf.renderer.min.mjs',
+  'cmaps',
+  'standard_fonts',
+  'wasm',
+  'iccs',
+];
 
 async function copyPdfJs(): Promise<void> {
   const source = fromRoot('node_modules/pdfjs-dist');

@@ -38,6 +38,7 @@ const Painter = memo(function Painter({ uri, page, onLoad, onError }: PainterPro
           setLoadedPage(page);
           onLoad(page, [width, height]);
         }}
+        onPageChanged={() => setLoadedPage(page)}
         onError={() => onError(page)}
         style={styles.pdf}
       />

@@ -2,7 +2,7 @@ import { useEffectEvent, useLayoutEffect, useRef, type ReactElement } from 'reac
 import { PageDisplay } from './pdfjs/display';
 import type { PdfPageProps } from './pdfPageProps';
 
-const FILL = { position: 'absolute', inset: 0, pointerEvents: 'none' } as const;
+const FILL = { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' } as const;
 
 /** The canvases are swapped outside React, so a finished picture costs no render. */
 export function PdfPage(props: PdfPageProps): ReactElement {

@@ -1,6 +1,6 @@
 import { closeDocument, closeEngine, startEngine } from './pdfjs/documents';
 import { sketchOrder } from './pdfjs/orders';
-import { forgetPictures, paintOnce } from './pdfjs/pictures';
+import { forgetPictures, paintAhead } from './pdfjs/pictures';
 
 export function warmPdfEngine(): void {
   // A failure shows when a page is wanted, which also tries again.
@@ -8,7 +8,7 @@ export function warmPdfEngine(): void {
 }
 
 export function preparePdf(uri: string): void {
-  paintOnce(sketchOrder(uri, 1));
+  paintAhead(sketchOrder(uri, 1));
 }
 
 export async function releasePdf(uri: string): Promise<void> {

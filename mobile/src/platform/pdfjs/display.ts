@@ -1,4 +1,4 @@
-import { fitted } from '@paperless/shared';
+import { fitted, type Rect, type Size } from '@paperless/shared';
 import type { PdfPageProps } from '../pdfPageProps';
 import { ordersAhead, sharpOrder, sketchOrder, type Order } from './orders';
 import { wipe, type Picture } from './paint';
@@ -16,13 +16,17 @@ function copyOf(canvas: HTMLCanvasElement): HTMLCanvasElement {
   return copy;
 }
 
-function placement({ order, canvas, pageSize }: Picture, { box }: Request): string {
-  if (!order.region) return 'width:100%;height:100%';
-  // Layout snaps to whole pixels, which the zoom would magnify. A transform does not.
+/** Layout snaps to whole pixels, which the zoom would magnify. A transform does not. */
+function placement(picture: Picture, { x, y }: Rect, box: Size): Partial<CSSStyleDeclaration> {
+  const { order, canvas, pageSize } = picture;
   const sheet = fitted(pageSize, box);
   const scale = sheet.width / fitted(pageSize, order.box).width;
-  const shift = `${order.region.x * sheet.width}px,${order.region.y * sheet.height}px`;
-  return `width:${canvas.width}px;height:${canvas.height}px;transform-origin:0 0;transform:translate(${shift}) scale(${scale})`;
+  return {
+    width: `${canvas.width}px`,
+    height: `${canvas.height}px`,
+    transformOrigin: '0 0',
+    transform: `translate(${x * sheet.width}px, ${y * sheet.height}px) scale(${scale})`,
+  };
 }
 
 /** Keeps the best pictures there are of one page in an element: the whole, and the part in view. */
@@ -46,8 +50,8 @@ export class PageDisplay {
     const isTurn = request.page !== this.request?.page;
     this.request = request;
     clearTimeout(this.settling);
-    if (isTurn) this.order(request);
-    else this.settling = setTimeout(() => this.order(request), SETTLE_MS);
+    if (isTurn) return this.order(request);
+    this.settling = setTimeout(() => this.order(request), SETTLE_MS);
     this.refresh();
   }
 
@@ -83,27 +87,35 @@ export class PageDisplay {
       pictureFor(sketchOrder(this.uri, request.page));
     const closeUp = detail && (pictureFor(detail) ?? shown.find(({ order }) => order.region));
 
-    for (const picture of this.mounted.keys()) {
-      if (picture !== base && picture !== closeUp) this.unmount(picture);
-    }
-    if (base) this.mount(base, request);
-    if (closeUp) this.mount(closeUp, request);
-    if (!base && hasFailed(whole)) this.listeners.onError?.();
+    // A neighbour waits out of sight, so that a turn has no pixels to hand to the compositor.
+    // Were it hidden or transparent, the browser would put that off.
+    const waiting = this.wishes.ahead.filter(({ quality }) => quality === 'sharp').map(pictureFor);
+
+    const wanted = [base, closeUp, ...waiting];
+    for (const picture of this.mounted.keys()) if (!wanted.includes(picture)) this.unmount(picture);
+    for (const picture of wanted) if (picture) this.mount(picture, request);
+    if (base) this.listeners.onShape(base.pageSize);
+    else if (hasFailed(whole)) this.listeners.onError?.();
   }
 
   private mount(picture: Picture, request: Request): void {
-    const { order, canvas, pageSize } = picture;
+    const { order, canvas } = picture;
     let element = this.mounted.get(picture);
     if (!element) {
       // The other pane may be showing the same page.
       element = canvas.isConnected ? copyOf(canvas) : canvas;
-      Object.assign(element.dataset, { page: order.page, quality: order.quality });
+      element.style.cssText =
+        'position:absolute;left:0;top:0;width:100%;height:100%;will-change:transform';
+      element.dataset.quality = order.quality;
       this.mounted.set(picture, element);
       if (order.region) this.holder.append(element);
       else this.holder.prepend(element);
-      this.listeners.onShape(pageSize);
     }
-    element.style.cssText = `position:absolute;left:0;top:0;${placement(picture, request)}`;
+    if (order.region) Object.assign(element.style, placement(picture, order.region, request.box));
+    const isShown = order.page === request.page;
+    if (!order.region) element.style.transform = isShown ? 'translateX(0)' : 'translateX(200%)';
+    if (isShown) element.dataset.page = String(order.page);
+    else delete element.dataset.page;
   }
 
   private unmount(picture: Picture): void {

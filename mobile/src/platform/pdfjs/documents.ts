@@ -3,6 +3,7 @@ import type * as PdfJs from 'pdfjs-dist';
 interface Engine {
   pdfjs: typeof PdfJs;
   worker: PdfJs.PDFWorker;
+  renderer: Worker;
   assets: string;
 }
 
@@ -14,10 +15,15 @@ async function loadEngine(): Promise<Engine> {
   const assets = `${location.origin}/pdfjs/${pdfjs.version}/`;
   pdfjs.GlobalWorkerOptions.workerSrc = `${assets}pdf.worker.min.mjs`;
   const worker = new pdfjs.PDFWorker({ verbosity: pdfjs.VerbosityLevel.ERRORS });
-  return { pdfjs, worker, assets };
+  // Each document is drawn in a worker of its own, off the thread that handles touches. The first
+  // finds this one running.
+  const rendererSrc = `${assets}pdf.renderer.min.mjs`;
+  const renderer = new Worker(rendererSrc, { type: 'module' });
+  Object.assign(pdfjs.GlobalWorkerOptions, { rendererSrc, rendererPorts: [renderer] });
+  return { pdfjs, worker, renderer, assets };
 }
 
-/** One worker serves every document. */
+/** One worker parses every document. */
 export function startEngine(): Promise<Engine> {
   engine ??= loadEngine().catch((error: unknown) => {
     engine = undefined;
@@ -66,5 +72,7 @@ export async function closeEngine(): Promise<void> {
   const closing = engine;
   engine = undefined;
   await Promise.all([...documents.keys()].map(closeDocument));
-  await closing?.then(({ worker }) => worker.destroy()).catch(() => undefined);
+  const started = await closing?.catch(() => undefined);
+  started?.worker.destroy();
+  started?.renderer.terminate();
 }

@@ -16,6 +16,19 @@ const WHOLE_PAGE = { x: 0, y: 0, w: 1, h: 1 };
 export function wipe(canvas: HTMLCanvasElement): void {
   canvas.remove();
   canvas.width = canvas.height = 0;
+  canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(null);
+}
+
+/**
+ * Chromium copies a 2D canvas's pixels whenever it is moved, and a bitmap's only once. The
+ * conversion is itself a copy, so it pays only where there is time for it.
+ */
+export async function quickToShow(picture: Picture): Promise<Picture> {
+  const bitmap = await createImageBitmap(picture.canvas);
+  const canvas = picture.canvas.cloneNode() as HTMLCanvasElement;
+  canvas.getContext('bitmaprenderer', { alpha: false })?.transferFromImageBitmap(bitmap);
+  wipe(picture.canvas);
+  return { ...picture, canvas };
 }
 
 export async function paint(order: Order, signal: AbortSignal): Promise<Picture> {
@@ -40,7 +53,6 @@ export async function paint(order: Order, signal: AbortSignal): Promise<Picture>
   signal.addEventListener('abort', () => task.cancel());
   try {
     await task.promise;
-    signal.throwIfAborted();
   } catch (error) {
     wipe(canvas);
     throw error;

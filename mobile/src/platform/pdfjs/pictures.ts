@@ -1,12 +1,12 @@
 import type { Order } from './orders';
-import { paint, wipe, type Picture } from './paint';
+import { paint, quickToShow, wipe, type Picture } from './paint';
 
 /** What one view wants painted. It may change its lists, and then calls `wish` again. */
 export interface Wishes {
   uri: string;
   now: Order[];
   ahead: Order[];
-  /** Called when a picture in `now` is ready or has failed. */
+  /** Called when a picture in either list is ready or has failed. */
   onResult?: () => void;
 }
 
@@ -41,9 +41,10 @@ function missing(list: 'now' | 'ahead'): Order[] {
     .filter(({ key }) => !pictures.has(key) && !failures.has(key));
 }
 
-function drop({ order, canvas }: Picture): void {
+function drop({ order, canvas, source }: Picture): void {
   pictures.delete(order.key);
   wipe(canvas);
+  if (![...pictures.values()].some((other) => other.source === source)) source.cleanup();
 }
 
 function trim(): void {
@@ -58,27 +59,31 @@ function trim(): void {
     drop(picture);
   }
 
-  // pdf.js keeps a painted page's decoded images, which for a scan outweigh its picture many times.
-  const near = [...wishers].flatMap(({ now, ahead }) => [
-    ...now,
-    ...ahead.filter(({ quality }) => quality !== 'sketch'),
-  ]);
+  // pdf.js keeps a page parsed, which speeds up its next picture. It also keeps the page's decoded
+  // images, which for a scan outweigh that picture many times.
+  const near = wished.filter(({ quality }) => quality !== 'sketch');
   for (const { order, source } of pictures.values()) {
     const isNear = near.some(({ uri, page }) => uri === order.uri && page === order.page);
-    if (!isNear && order.page !== 1) source.cleanup();
+    const holdsImages = [...source.objs].length > 0;
+    if (holdsImages && !isNear && order.page !== 1) source.cleanup();
   }
 }
 
 async function run(order: Order): Promise<void> {
   const controller = new AbortController();
   running = { order, controller };
-  const picture = await paint(order, controller.signal).catch(() => undefined);
-  if (controller.signal.aborted) return;
+  const picture = await paint(order, controller.signal)
+    .then((painted) => {
+      const hasTime = order.quality === 'sharp' && missing('now').length === 0;
+      return hasTime ? quickToShow(painted) : painted;
+    })
+    .catch(() => undefined);
+  if (controller.signal.aborted) return picture && wipe(picture.canvas);
   running = undefined;
   if (picture) pictures.set(order.key, picture);
   else failures.set(order.key, order);
   for (const wishes of [...wishers]) {
-    if (wishes.now.some(({ key }) => key === order.key)) wishes.onResult?.();
+    if ([...wishes.now, ...wishes.ahead].some(({ key }) => key === order.key)) wishes.onResult?.();
   }
   trim();
   schedule();
@@ -115,14 +120,19 @@ export function withdraw(wishes: Wishes): void {
   for (const { key } of [...wishes.now, ...wishes.ahead]) failures.delete(key);
 }
 
-export function paintOnce(order: Order): void {
+/** Starts at once if nothing else is being painted, and gives way to any page in view. */
+export function paintAhead(order: Order): void {
+  if (pictures.has(order.key)) return;
   const wishes: Wishes = {
     uri: order.uri,
-    now: [order],
-    ahead: [],
+    now: [],
+    ahead: [order],
     onResult: () => withdraw(wishes),
   };
-  if (!pictures.has(order.key)) wish(wishes);
+  wishers.add(wishes);
+  if (running) return;
+  clearTimeout(aheadTimer);
+  void run(order);
 }
 
 /** Also silences the views of these files, which would otherwise open them again. */

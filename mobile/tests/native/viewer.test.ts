@@ -1,0 +1,150 @@
+import { waitFor } from '@testing-library/react-native/pure';
+import { StyleSheet } from 'react-native';
+import { sampleMp4, samplePdf } from '../../../testkit/samples';
+import { TABLET_WINDOW } from './support/device';
+import { showViewer, touch } from './viewerSupport';
+
+const [X, Y] = [TABLET_WINDOW.width / 2, TABLET_WINDOW.height / 2];
+const HIDDEN_TOO = { includeHiddenElements: true };
+const PEN = { kind: 'pen', color: '#dc2626' };
+
+async function showPdf(initial = {}) {
+  const document = { kind: 'pdf', pageCount: 9, pageSizes: [[595, 842]] };
+  const viewer = await showViewer('a.pdf', await samplePdf({ pages: 9 }), document, initial);
+  const { screen } = viewer.tablet;
+  const views = () => screen.getAllByTestId('native-pdf', HIDDEN_TOO);
+  await waitFor(() => expect(views().map(({ props }) => props.loaded)).toEqual([true, true, true]));
+  const pageShown = () => screen.getByTestId('native-pdf').props.page;
+  return { viewer, screen, views, pageShown };
+}
+
+function layoutWidthOf(view) {
+  const { width } = StyleSheet.flatten(view.props.style) ?? {};
+  return width ?? layoutWidthOf(view.parent);
+}
+
+test("a pinch and a pan change none of the PDF views' props, and the page is then drawn larger", async () => {
+  const { viewer, screen, views } = await showPdf();
+  const before = views().map(({ props }) => props);
+  const width = layoutWidthOf(screen.getByTestId('native-pdf'));
+
+  touch.down([0, X - 50, Y], [1, X + 50, Y]);
+  for (let reach = 51; reach <= 100; reach++) touch.move([0, X - reach, Y], [1, X + reach, Y]);
+  await screen.findByText('200%');
+  touch.up([1, X + 100, Y]);
+  touch.move([0, X - 100, Y + TABLET_WINDOW.height / 4]);
+  touch.up([0, X - 100, Y + TABLET_WINDOW.height / 4]);
+
+  await waitFor(() => expect(viewer.view).toMatchObject({ zoom: 2, offsetX: 0.5, offsetY: 0.375 }));
+  expect(viewer.changes.length).toBeLessThanOrEqual(4);
+  await waitFor(() =>
+    expect(layoutWidthOf(screen.getByTestId('native-pdf'))).toBeGreaterThan(1.5 * width),
+  );
+  expect(views().map(({ props }) => props)).toEqual(before);
+});
+
+test('a turn shows a page that is already loaded, and reloads only one other view', async () => {
+  const { viewer, screen, views, pageShown } = await showPdf();
+  const pages = () => views().map(({ props }) => props.page);
+  const [first] = views();
+  expect(pages()).toEqual([3, 1, 2]);
+
+  touch.down([0, X, Y]);
+  touch.move([0, X - 120, Y + 10]);
+  touch.up([0, X - 120, Y + 10]);
+  await screen.findByText('2 / 9');
+  expect([pageShown(), pages()]).toEqual([2, [3, 1, 2]]);
+
+  await viewer.tablet.press('Next page');
+  await screen.findByText('3 / 9');
+  expect([pageShown(), pages()]).toEqual([3, [3, 4, 2]]);
+
+  await viewer.tablet.pressTestId('page-indicator');
+  await viewer.tablet.type('Go to page', '9');
+  await viewer.tablet.press('Go');
+  await screen.findByText('9 / 9');
+  expect([pageShown(), pages()]).toEqual([9, [9, 7, 8]]);
+  expect(views()[0]).toBe(first);
+});
+
+test('R9 a second finger turns a stroke into a pinch, but a palm does not stop a stylus', async () => {
+  const { viewer, screen } = await showPdf({ tool: PEN });
+  touch.down([0, X - 40, Y]);
+  touch.move([0, X - 50, Y]);
+  touch.down([1, X + 50, Y]);
+  touch.move([0, X - 150, Y], [1, X + 150, Y]);
+  touch.up([0, X - 150, Y]);
+  touch.move([1, X + 160, Y]);
+  touch.up([1, X + 160, Y]);
+  await screen.findByText('300%');
+  expect(viewer.drawn).toEqual([]);
+
+  touch.stylusDown([0, X, Y]);
+  touch.down([1, X + 200, Y + 200]);
+  touch.move([0, X, Y + 0.3 * TABLET_WINDOW.height], [1, X + 300, Y + 300]);
+  touch.up([0, X, Y]);
+  await waitFor(() => expect(viewer.drawn).toHaveLength(1));
+  expect(viewer.drawn[0].points.map(([, y]) => y)).toEqual([0.5, 0.6]);
+  expect(viewer.view.zoom).toBe(3);
+});
+
+test('a stroke lands on the page where it began, and a long one is split', async () => {
+  const { viewer, screen } = await showPdf({ tool: PEN, control: 'synced' });
+  touch.down([0, X, Y]);
+  for (let step = 1; step <= 1200; step++) touch.move([0, X + (step % 2), Y + step / 10]);
+  await screen.findByTestId('draft');
+  viewer.set({ view: { page: 2 } });
+  await screen.findByText('2 / 9');
+  touch.move([0, X + 50, Y]);
+  touch.up([0, X + 50, Y]);
+
+  await waitFor(() => expect(viewer.drawn).toHaveLength(2));
+  expect(viewer.drawn.map(({ page, points }) => [page, points.length])).toEqual([
+    [1, 1000],
+    [1, 202],
+  ]);
+  expect(viewer.drawn[0].points[0]).toEqual([0.5, 0.5]);
+  expect([viewer.changes, viewer.reports]).toEqual([[], []]);
+});
+
+test('a file that cannot be opened or played says so', async () => {
+  const junk = new TextEncoder().encode('neither');
+  const pdf = await showViewer('a.pdf', junk, { kind: 'pdf', pageCount: 1 });
+  expect(await pdf.tablet.screen.findByText('Cannot open this file.')).toBeOnTheScreen();
+  const video = await showViewer('a.mp4', junk, { kind: 'mp4', pageCount: null });
+  expect(await video.tablet.screen.findByText(/video cannot play/)).toBeOnTheScreen();
+});
+
+test("a video's own progress is reported apart from the user's actions", async () => {
+  const viewer = await showViewer('a.mp4', sampleMp4(), { kind: 'mp4', pageCount: null });
+  const { tablet } = viewer;
+  const { player } = tablet.screen.getByTestId('native-video').props;
+  await tablet.screen.findByText('0:00 / 0:20');
+  await tablet.press('Play');
+  await waitFor(() => expect(player).toMatchObject({ playing: true, muted: false }));
+
+  tablet.skipTime(5_000);
+  await waitFor(() => expect(viewer.view.videoPosMs).toBeGreaterThanOrEqual(5_000));
+  tablet.skipTime(20_000);
+  await waitFor(() =>
+    expect(viewer.view).toMatchObject({ videoPlaying: false, videoPosMs: 20_000 }),
+  );
+  expect(viewer.changes).toEqual([{ videoPlaying: true, videoPosMs: 0 }]);
+  expect(player.seeks).toEqual([]);
+});
+
+test('R7 a follower starts muted, and seeks only beyond a second of drift', async () => {
+  const document = { kind: 'mp4', pageCount: null };
+  const viewer = await showViewer('a.mp4', sampleMp4(), document, { control: 'synced' });
+  const { screen } = viewer.tablet;
+  const { player } = screen.getByTestId('native-video').props;
+  await screen.findByText('0:00 / 0:20');
+
+  viewer.set({ view: { videoPosMs: 900 } });
+  await screen.findByText('0:01 / 0:20');
+  viewer.set({ view: { videoPosMs: 7_000 } });
+  await waitFor(() => expect(player.seeks).toEqual([7]));
+  viewer.set({ view: { videoPlaying: true } });
+  await waitFor(() => expect(player).toMatchObject({ playing: true, muted: true }));
+  expect([viewer.changes, viewer.reports]).toEqual([[], []]);
+});

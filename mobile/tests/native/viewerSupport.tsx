@@ -1,0 +1,63 @@
+import { openingView } from '@paperless/shared';
+import { render } from '@testing-library/react-native/pure';
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { Tablet } from './support';
+
+const MANAGER = { activate() {}, end() {} };
+
+/** Sends the pane the touch events that the system would. A finger is `[id, x, y]`. */
+function send(callback: string, pointerType = 0) {
+  return (...fingers: number[][]) => {
+    const changedTouches = fingers.map(([id, x, y]) => ({ id, x, y }));
+    getByGestureTestId('pane-left').handlers[callback]({ changedTouches, pointerType }, MANAGER);
+  };
+}
+
+export const touch = {
+  down: send('onTouchesDown'),
+  stylusDown: send('onTouchesDown', 1),
+  move: send('onTouchesMove'),
+  up: send('onTouchesUp'),
+};
+
+/** The viewer on a file in a tablet's cache, with a parent that applies what it reports. */
+export async function showViewer(name: string, bytes: Uint8Array, document, initial = {}) {
+  const tablet = new Tablet({});
+  tablet.require('src/i18n');
+  const { Viewer } = tablet.require('src/components/viewer/Viewer');
+  const { File, Paths } = tablet.require('../node_modules/expo-file-system/src');
+  const file = new File(Paths.cache, name);
+  file.create();
+  file.write(bytes);
+
+  const shown = { id: 'material', name, uri: file.uri, ...document };
+  const viewer = { tablet, changes: [], reports: [], drawn: [], view: null, set: null };
+  function Parent() {
+    const [props, setProps] = useState({ control: 'presenter', view: openingView(''), ...initial });
+    viewer.view = props.view;
+    viewer.set = ({ view, ...rest }) =>
+      setProps((old) => ({ ...old, ...rest, view: { ...old.view, ...view } }));
+    const apply = (log) => (view) => {
+      log.push(view);
+      viewer.set({ view });
+    };
+    return (
+      <GestureHandlerRootView>
+        <Viewer
+          {...props}
+          document={shown}
+          onChange={apply(viewer.changes)}
+          onReport={apply(viewer.reports)}
+          onStroke={(stroke) => viewer.drawn.push(stroke)}
+          onHighlight={(highlight) => viewer.drawn.push(highlight)}
+        />
+      </GestureHandlerRootView>
+    );
+  }
+  tablet.screen = render(<Parent />);
+  tablet.process.onKill(() => tablet.screen.unmount());
+  await tablet.screen.findByTestId('pane-left-page');
+  return viewer;
+}
