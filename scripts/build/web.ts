@@ -31,9 +31,16 @@ export function webStep({ quick }: { quick: boolean }): BuildStep {
     quick,
     inputs: [
       'shared/src',
-      ...['src', 'assets', 'public', 'App.tsx', 'index.ts', 'app.config.ts', 'metro.config.js'].map(
-        (path) => `mobile/${path}`,
-      ),
+      ...[
+        'src',
+        'assets',
+        'public',
+        'App.tsx',
+        'index.ts',
+        'app.config.ts',
+        'metro.config.js',
+        'babel.config.js',
+      ].map((path) => `mobile/${path}`),
     ],
     output: OUTPUT,
     async run() {
