@@ -2,7 +2,7 @@ import type { Size } from '@paperless/shared';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { firstSize, useKeys } from '../../platform/viewerInput';
 import { SPACE, useColors } from '../../theme';
 import { Pane } from './Pane';
@@ -84,6 +84,14 @@ export function Frame(props: Props): ReactElement {
           <Pane {...props} testID={testID} shown={shown} actions={actions}>
             {props.renderPage(shown)}
           </Pane>
+        )}
+        {kind !== 'whiteboard' && !document.uri && (
+          <ActivityIndicator
+            aria-label={t('common.loading')}
+            size="large"
+            color={colors.accent}
+            style={StyleSheet.absoluteFill}
+          />
         )}
         {notice ? (
           <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.recess }]}>

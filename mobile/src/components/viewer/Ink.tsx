@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { INK_WIDTH, inkPaths, type Line } from './strokePaths';
 
-/** A new stroke rebuilds only the batch that it joins. */
 const BATCH_SIZE = 50;
 /** The same on light and dark, as the paper is. */
 const HIGHLIGHT = { fill: 'rgba(250, 204, 21, 0.3)', stroke: '#b45309' };
@@ -23,7 +22,7 @@ interface LayerProps {
 /** Covers the page. As a layer of its own, it is not drawn again when another changes. */
 export function InkLayer({ height, testID, children }: LayerProps): ReactElement {
   return (
-    <View testID={testID} style={styles.layer}>
+    <View testID={testID} style={[styles.cover, styles.layer]}>
       <Svg
         width="100%"
         height="100%"
@@ -50,30 +49,45 @@ export function Lines({ lines, height }: { lines: readonly Line[]; height: numbe
   ));
 }
 
-const Batch = memo<{ lines: readonly Stroke[]; height: number }>(
-  Lines,
-  (before, after) =>
-    before.height === after.height &&
-    before.lines.length === after.lines.length &&
-    before.lines.every(({ id }, index) => id === after.lines[index]?.id),
-);
-
 interface InkProps {
   strokes: readonly Stroke[];
   height: number;
 }
 
-export const Ink = memo(function Ink({ strokes, height }: InkProps): ReactElement {
+function isSameInk(before: InkProps, after: InkProps): boolean {
   return (
-    <InkLayer height={height} testID="ink">
+    before.height === after.height &&
+    before.strokes.length === after.strokes.length &&
+    before.strokes.every(({ id }, index) => id === after.strokes[index]?.id)
+  );
+}
+
+const Batch = memo(function Batch({ strokes, height }: InkProps): ReactElement {
+  return <Lines lines={strokes} height={height} />;
+}, isSameInk);
+
+const Batches = memo(function Batches({ strokes, height }: InkProps): ReactElement {
+  return (
+    <InkLayer height={height}>
       {Array.from({ length: Math.ceil(strokes.length / BATCH_SIZE) }, (_, index) => (
         <Batch
           key={index}
-          lines={strokes.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE)}
+          strokes={strokes.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE)}
           height={height}
         />
       ))}
     </InkLayer>
+  );
+}, isSameInk);
+
+/** Full batches share one layer and the newest strokes have another, which alone is drawn again. */
+export const Ink = memo(function Ink({ strokes, height }: InkProps): ReactElement {
+  const settled = strokes.length - (strokes.length % BATCH_SIZE);
+  return (
+    <View testID="ink" style={styles.cover}>
+      {settled > 0 && <Batches strokes={strokes.slice(0, settled)} height={height} />}
+      <Batches strokes={strokes.slice(settled)} height={height} />
+    </View>
   );
 });
 
@@ -101,5 +115,6 @@ export function HighlightBox({ rect, height, shownWidth, testID }: HighlightProp
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'none', backfaceVisibility: 'hidden' },
+  cover: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  layer: { backfaceVisibility: 'hidden' },
 });

@@ -33,6 +33,7 @@ function placement(picture: Picture, { x, y }: Rect, box: Size): Partial<CSSStyl
 export class PageDisplay {
   private readonly wishes: Wishes;
   private readonly mounted = new Map<Picture, HTMLCanvasElement>();
+  private isClosed = false;
   private request: Request | undefined;
   private whole: Order | undefined;
   private detail: Order | undefined;
@@ -43,10 +44,17 @@ export class PageDisplay {
     private readonly uri: string,
     private readonly listeners: Listeners,
   ) {
-    this.wishes = { uri, now: [], ahead: [], onResult: () => this.refresh() };
+    this.wishes = {
+      uri,
+      now: [],
+      ahead: [],
+      onResult: () => this.refresh(),
+      onForgotten: () => this.close(),
+    };
   }
 
   show(request: Request): void {
+    if (this.isClosed) return;
     const isTurn = request.page !== this.request?.page;
     this.request = request;
     clearTimeout(this.settling);
@@ -56,6 +64,7 @@ export class PageDisplay {
   }
 
   close(): void {
+    this.isClosed = true;
     clearTimeout(this.settling);
     withdraw(this.wishes);
     for (const picture of this.mounted.keys()) this.unmount(picture);

@@ -7,6 +7,9 @@ interface Engine {
   assets: string;
 }
 
+/** A worker that is stuck in a page never answers, and must not hold up an erasure. */
+const CLOSING_PATIENCE_MS = 1_000;
+
 let engine: Promise<Engine> | undefined;
 const documents = new Map<string, Promise<PdfJs.PDFDocumentLoadingTask>>();
 
@@ -71,7 +74,10 @@ export async function closeDocument(uri: string): Promise<void> {
 export async function closeEngine(): Promise<void> {
   const closing = engine;
   engine = undefined;
-  await Promise.all([...documents.keys()].map(closeDocument));
+  await Promise.race([
+    Promise.all([...documents.keys()].map(closeDocument)),
+    new Promise((resolve) => setTimeout(resolve, CLOSING_PATIENCE_MS)),
+  ]);
   const started = await closing?.catch(() => undefined);
   started?.worker.destroy();
   started?.renderer.terminate();

@@ -7,7 +7,9 @@ export interface Wishes {
   now: Order[];
   ahead: Order[];
   /** Called when a picture in either list is ready or has failed. */
-  onResult?: () => void;
+  onResult: () => void;
+  /** The file has been released, and must not be wished for again. */
+  onForgotten?: () => void;
 }
 
 /** Pictures that nobody wishes for are dropped beyond this many pixels: 96 MB. */
@@ -83,7 +85,7 @@ async function run(order: Order): Promise<void> {
   if (picture) pictures.set(order.key, picture);
   else failures.set(order.key, order);
   for (const wishes of [...wishers]) {
-    if ([...wishes.now, ...wishes.ahead].some(({ key }) => key === order.key)) wishes.onResult?.();
+    if ([...wishes.now, ...wishes.ahead].some(({ key }) => key === order.key)) wishes.onResult();
   }
   trim();
   schedule();
@@ -135,9 +137,12 @@ export function paintAhead(order: Order): void {
   void run(order);
 }
 
-/** Also silences the views of these files, which would otherwise open them again. */
 export function forgetPictures(isGone: (uri: string) => boolean): void {
-  for (const wishes of wishers) if (isGone(wishes.uri)) wishers.delete(wishes);
+  for (const wishes of wishers) {
+    if (!isGone(wishes.uri)) continue;
+    wishers.delete(wishes);
+    wishes.onForgotten?.();
+  }
   for (const order of failures.values()) if (isGone(order.uri)) failures.delete(order.key);
   for (const picture of pictures.values()) if (isGone(picture.order.uri)) drop(picture);
   if (running && isGone(running.order.uri)) stop();
