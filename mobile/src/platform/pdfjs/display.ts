@@ -8,7 +8,7 @@ type Request = Pick<PdfPageProps, 'page' | 'pageCount' | 'box' | 'focus'>;
 type Listeners = Pick<PdfPageProps, 'onShape' | 'onError'>;
 
 /** Longer than the gap between a presenter's states, so that nothing is painted mid-gesture. */
-const SETTLE_MS = 150;
+const SETTLE_MS = 200;
 
 function copyOf(canvas: HTMLCanvasElement): HTMLCanvasElement {
   const copy = canvas.cloneNode() as HTMLCanvasElement;
@@ -98,7 +98,10 @@ export class PageDisplay {
 
     // A neighbour waits out of sight, so that a turn has no pixels to hand to the compositor.
     // Were it hidden or transparent, the browser would put that off.
-    const waiting = this.wishes.ahead.filter(({ quality }) => quality === 'sharp').map(pictureFor);
+    const waiting = this.wishes.ahead
+      .filter(({ quality }) => quality === 'sharp')
+      .map(pictureFor)
+      .filter((picture) => picture?.isBitmap);
 
     const wanted = [base, closeUp, ...waiting];
     for (const picture of this.mounted.keys()) if (!wanted.includes(picture)) this.unmount(picture);

@@ -8,6 +8,7 @@ export interface Picture {
   canvas: HTMLCanvasElement;
   pageSize: PageSize;
   source: PDFPageProxy;
+  isBitmap?: boolean;
 }
 
 const WHOLE_PAGE = { x: 0, y: 0, w: 1, h: 1 };
@@ -20,15 +21,14 @@ export function wipe(canvas: HTMLCanvasElement): void {
 }
 
 /**
- * Chromium copies a 2D canvas's pixels whenever it is moved, and a bitmap's only once. The
- * conversion is itself a copy, so it pays only where there is time for it.
+ * Chromium copies a 2D canvas's pixels in every frame in which it moves, and a bitmap's only once.
+ * The conversion is itself a copy, so it waits until there is time for it.
  */
-export async function quickToShow(picture: Picture): Promise<Picture> {
+export async function asBitmap(picture: Picture): Promise<Picture> {
   const bitmap = await createImageBitmap(picture.canvas);
   const canvas = picture.canvas.cloneNode() as HTMLCanvasElement;
   canvas.getContext('bitmaprenderer', { alpha: false })?.transferFromImageBitmap(bitmap);
-  wipe(picture.canvas);
-  return { ...picture, canvas };
+  return { ...picture, canvas, isBitmap: true };
 }
 
 export async function paint(order: Order, signal: AbortSignal): Promise<Picture> {

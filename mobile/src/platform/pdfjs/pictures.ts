@@ -1,5 +1,5 @@
 import type { Order } from './orders';
-import { paint, quickToShow, wipe, type Picture } from './paint';
+import { asBitmap, paint, wipe, type Picture } from './paint';
 
 /** What one view wants painted. It may change its lists, and then calls `wish` again. */
 export interface Wishes {
@@ -37,10 +37,13 @@ export function hasFailed({ key }: Order): boolean {
   return failures.has(key);
 }
 
-function missing(list: 'now' | 'ahead'): Order[] {
-  return [...wishers]
-    .flatMap((wishes) => wishes[list])
-    .filter(({ key }) => !pictures.has(key) && !failures.has(key));
+function wished(list: 'now' | 'ahead'): Order[] {
+  return [...wishers].flatMap((wishes) => wishes[list]).filter(({ key }) => !failures.has(key));
+}
+
+function isUnfinished({ key, quality }: Order): boolean {
+  const picture = pictures.get(key);
+  return !picture || (quality !== 'sketch' && !picture.isBitmap);
 }
 
 function drop({ order, canvas, source }: Picture): void {
@@ -50,8 +53,8 @@ function drop({ order, canvas, source }: Picture): void {
 }
 
 function trim(): void {
-  const wished = [...wishers].flatMap(({ now, ahead }) => [...now, ...ahead]);
-  const keys = new Set(wished.map(({ key }) => key));
+  const orders = [...wished('now'), ...wished('ahead')];
+  const keys = new Set(orders.map(({ key }) => key));
   const pixelsOf = ({ canvas }: Picture): number => canvas.width * canvas.height;
   let pixels = [...pictures.values()].reduce((sum, picture) => sum + pixelsOf(picture), 0);
   for (const picture of pictures.values()) {
@@ -63,7 +66,7 @@ function trim(): void {
 
   // pdf.js keeps a page parsed, which speeds up its next picture. It also keeps the page's decoded
   // images, which for a scan outweigh that picture many times.
-  const near = wished.filter(({ quality }) => quality !== 'sketch');
+  const near = orders.filter(({ quality }) => quality !== 'sketch');
   for (const { order, source } of pictures.values()) {
     const isNear = near.some(({ uri, page }) => uri === order.uri && page === order.page);
     const holdsImages = [...source.objs].length > 0;
@@ -71,15 +74,13 @@ function trim(): void {
   }
 }
 
+/** Paints a picture or, if it has been painted, makes it a bitmap. */
 async function run(order: Order): Promise<void> {
   const controller = new AbortController();
   running = { order, controller };
-  const picture = await paint(order, controller.signal)
-    .then((painted) => {
-      const hasTime = order.quality === 'sharp' && missing('now').length === 0;
-      return hasTime ? quickToShow(painted) : painted;
-    })
-    .catch(() => undefined);
+  const before = pictures.get(order.key);
+  const work = before ? asBitmap(before) : paint(order, controller.signal);
+  const picture = await work.catch(() => undefined);
   if (controller.signal.aborted) return picture && wipe(picture.canvas);
   running = undefined;
   if (picture) pictures.set(order.key, picture);
@@ -87,6 +88,7 @@ async function run(order: Order): Promise<void> {
   for (const wishes of [...wishers]) {
     if ([...wishes.now, ...wishes.ahead].some(({ key }) => key === order.key)) wishes.onResult();
   }
+  if (picture && before) wipe(before.canvas);
   trim();
   schedule();
 }
@@ -99,13 +101,13 @@ function stop(): void {
 /** One picture is painted at a time, and one that is wanted now interrupts any other. */
 function schedule(): void {
   clearTimeout(aheadTimer);
-  const urgent = missing('now');
+  const urgent = wished('now').filter(({ key }) => !pictures.has(key));
   if (urgent[0] && !urgent.some(({ key }) => key === running?.order.key)) {
     stop();
     void run(urgent[0]);
   } else if (!running) {
     aheadTimer = setTimeout(() => {
-      const [next] = missing('ahead');
+      const next = [...wished('now'), ...wished('ahead')].find(isUnfinished);
       if (next) void run(next);
     }, AHEAD_DELAY_MS);
   }
