@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { waitFor } from '@testing-library/react-native';
+import { hostMeeting } from '../../../testkit/scriptedDevice';
+import { startTestServer } from '../../../testkit/server';
 import { Tablet, isAndroid, launchTablet } from './support';
 
 const fileSystem = (tablet) => tablet.require('../node_modules/expo-file-system/src');
@@ -49,5 +51,25 @@ test('downloads and axios use real HTTP', async () => {
     await expect(axios.get(url)).rejects.toMatchObject({ code: 'ERR_NETWORK' });
   } finally {
     server.close();
+  }
+});
+
+test('a socket reaches the real server, and breaks when the tablet goes offline', async () => {
+  const server = await startTestServer();
+  try {
+    const { meetingId, deviceId, seatKey } = await hostMeeting(server.url);
+    const tablet = new Tablet({});
+    fileSystem(tablet);
+    const address = `${server.url.replace('http', 'ws')}/meetings/${meetingId}/socket`;
+    const socket = new tablet.process.globals.WebSocket(address);
+    const next = (type) => new Promise((resolve) => (socket[`on${type}`] = resolve));
+
+    await next('open');
+    socket.send(JSON.stringify({ type: 'hello', protocol: 1, deviceId, seatKey }));
+    expect(JSON.parse((await next('message')).data).type).toBe('snapshot');
+    tablet.setOnline(false);
+    expect((await next('close')).code).toBe(1006);
+  } finally {
+    await server.stop();
   }
 });
