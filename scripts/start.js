@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { clearInterval, setInterval } from 'node:timers';
 import { runTypeScript } from './bootstrap.js';
 
 const PARENT_CHECK_MS = 100;
