@@ -34,7 +34,7 @@ export function Pane(props: Props): ReactElement {
   const surface = useRef<View>(null);
   const draft = useRef<DraftHandle>(null);
 
-  const rig = useCamera(shown.camera, `${document.id} ${page} ${rotation}`, actions.move);
+  const rig = useCamera(shown.camera, `${document.id} ${page} ${rotation}`, actions);
   const { camera } = rig;
   const pull = useSharedValue(0);
   const signal = usePaneInput({ pane: surface, layout, rig, draft, actions });

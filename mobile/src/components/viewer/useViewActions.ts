@@ -30,6 +30,8 @@ export interface ViewActions {
   nudge: (direction: Point) => void;
   move: (camera: Camera) => void;
   rotate: () => void;
+  /** Makes the other actions start from a camera that a gesture has moved ahead of the view. */
+  track: (camera: Camera | undefined) => void;
 }
 
 interface Current extends PageLayout {
@@ -42,7 +44,12 @@ const DOUBLE_TAP_ZOOM = 2;
 /** As a share of the pane. */
 const NUDGE = 0.4;
 
-function actionsOn(current: () => Current): ViewActions {
+function actionsOn(rendered: () => Current): ViewActions {
+  let held: Camera | undefined;
+  const current = (): Current => {
+    const last = rendered();
+    return held ? { ...last, camera: held, view: { ...last.view, ...held } } : last;
+  };
   const move = ({ zoom, offsetX, offsetY }: Camera, more?: ViewChange): void =>
     current().onChange({
       zoom: rounded(zoom),
@@ -65,6 +72,7 @@ function actionsOn(current: () => Current): ViewActions {
   return {
     move,
     goTo,
+    track: (camera) => void (held = camera),
     turn: (pages) => goTo(current().page + pages),
     zoomIn: () => zoomTo(nextZoom(current().view.zoom)),
     zoomOut: () => zoomTo(previousZoom(current().view.zoom)),
