@@ -1,0 +1,38 @@
+import type { FileEntry, LibraryStorage } from '../platform/libraryPorts';
+import { pathOf, sameStamp, type LibraryFile } from './libraryFile';
+import type { Sighting } from './walk';
+
+/** The bytes behind the records, in the shared folder or among the imported copies. */
+export class Contents {
+  private entries = new Map<string, FileEntry>();
+
+  constructor(private readonly storage: LibraryStorage) {}
+
+  locate(sightings: Sighting<FileEntry>[]): void {
+    this.entries = new Map(sightings.map((sighting) => [pathOf(sighting), sighting.entry]));
+  }
+
+  /** Exactly the version that the record describes, or what became of it. */
+  async read(file: LibraryFile): Promise<Uint8Array | 'removed' | 'changed' | 'unreadable'> {
+    try {
+      if (file.origin === 'imported') return await this.storage.readContent(file.id);
+      const entry = this.entries.get(pathOf(file));
+      const before = await entry?.stamp();
+      if (!entry || !before) return 'removed';
+      if (!sameStamp(file, before)) return 'changed';
+      const content = await entry.read();
+      // A write during the read would have mixed two versions.
+      const whole = content.length === file.bytes && sameStamp(file, await entry.stamp());
+      return whole ? content : 'changed';
+    } catch {
+      return 'unreadable';
+    }
+  }
+
+  async remove(file: LibraryFile): Promise<void> {
+    if (file.origin === 'imported') return this.storage.removeContent(file.id);
+    const entry = this.entries.get(pathOf(file));
+    if (!entry) throw new Error('The file is out of reach.');
+    if (await entry.stamp()) await entry.remove();
+  }
+}

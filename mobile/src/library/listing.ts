@@ -1,0 +1,37 @@
+import { pathOf, type LibraryFile } from './libraryFile';
+import { searchForm } from './names';
+import { noGaps, type Gaps } from './walk';
+
+/** All that the screens know of the Library. */
+export interface Listing {
+  phase: 'loading' | 'ready' | 'failed';
+  /** In the order of the list. */
+  files: LibraryFile[];
+  folder: 'unchosen' | 'open' | 'lost';
+  folderName: string;
+  gaps: Gaps;
+  /** Records that only a newer version of the app can read. */
+  newerRecords: number;
+  /** A browser could not fetch the code that checks files. */
+  parserMissing: boolean;
+}
+
+export const initialListing: Listing = {
+  phase: 'loading',
+  files: [],
+  folder: 'unchosen',
+  folderName: '',
+  gaps: noGaps(),
+  newerRecords: 0,
+  parserMissing: false,
+};
+
+/** The files whose folder and name hold every word of the query. */
+export function searchFiles(files: LibraryFile[], query: string): LibraryFile[] {
+  const words = searchForm(query).split(/\s+/).filter(Boolean);
+  if (words.length === 0) return files;
+  return files.filter((file) => {
+    const path = searchForm(pathOf(file));
+    return words.every((word) => path.includes(word));
+  });
+}

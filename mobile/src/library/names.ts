@@ -1,0 +1,37 @@
+import { characterCount, LIMITS, tidyText, type MaterialKind } from '@paperless/shared';
+
+/** Hidden files, Office's locks, downloads in progress, and what systems leave in every folder. */
+const CLUTTER =
+  /^(\.|~\$)|\.(crdownload|part|tmp)$|^(thumbs\.db|desktop\.ini|icon\r|__macosx|\$recycle\.bin|lost\.dir|system volume information)$/i;
+const EXTENSION = /\.[a-z\d]*[a-z][a-z\d]*$/i;
+
+export function isClutter(name: string): boolean {
+  return CLUTTER.test(name);
+}
+
+export function kindByName(name: string): MaterialKind | null {
+  if (/\.pdf\s*$/i.test(name)) return 'pdf';
+  return /\.(mp4|m4v)\s*$/i.test(name) ? 'mp4' : null;
+}
+
+/** A name such as "Agenda" or "Budget v1.2" claims no type, so its bytes are worth a look. */
+export function mayHideDocument(name: string): boolean {
+  return !EXTENSION.test(name);
+}
+
+/** The name that a meeting carries. One that is too long loses its middle. */
+export function materialName(name: string, kind: MaterialKind): string {
+  const tidy = tidyText(name) || kind;
+  if (characterCount(tidy) <= LIMITS.fileNameChars) return tidy;
+  const characters = [...tidy];
+  const half = Math.floor((LIMITS.fileNameChars - 1) / 2);
+  return [...characters.slice(0, half), '…', ...characters.slice(-half)].join('');
+}
+
+/** Without case, accents or width, so that "resume" finds "Résumé" and "2" finds "２". */
+export function searchForm(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}

@@ -1,0 +1,6 @@
+import type { DropListener } from './libraryPorts';
+
+/** Tablets take files through the picker and the shared folder only. */
+export function listenForDrops(_listener: DropListener): () => void {
+  return () => undefined;
+}

@@ -1,0 +1,17 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { PICKER_TYPES, type OfferedFile } from './libraryPorts';
+
+export async function pickFiles(): Promise<OfferedFile[]> {
+  const { assets, output } = await getDocumentAsync({
+    type: PICKER_TYPES,
+    multiple: true,
+    base64: false,
+  });
+  assets?.forEach(({ uri }) => URL.revokeObjectURL(uri));
+  return Array.from(output ?? [], (file) => ({
+    name: file.name,
+    folder: '',
+    bytes: file.size,
+    read: async () => new Uint8Array(await file.arrayBuffer()),
+  }));
+}
