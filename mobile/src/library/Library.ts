@@ -37,12 +37,12 @@ export class Library {
   private readonly importInTurn = createQueue();
   private status: Omit<Listing, 'files'> = initialListing;
   private loaded = false;
-  private watchers = 0;
+  private readonly watchers = new Set<object>();
 
   constructor(private readonly parts: LibraryParts) {
     this.catalog = new Catalog(parts.storage, (files) => parts.publish({ files }));
     this.contents = new Contents(parts.storage);
-    this.checker = new Checker(this.catalog, this.contents, () => this.watchers > 0);
+    this.checker = new Checker(this.catalog, this.contents, () => this.watchers.size > 0);
   }
 
   get folderOffer(): SharedFolder['offer'] {
@@ -54,20 +54,18 @@ export class Library {
    * granted folder and iOS reports nothing of subfolders or of a growing file.
    */
   watch(): () => void {
-    let watching = true;
     let timer: ReturnType<typeof setTimeout> | undefined;
     const poll = async (look: () => Promise<void>): Promise<void> => {
       const start = performance.now();
       await look();
       // A large folder never keeps the device busy more than half of the time.
       const pause = Math.max(SCAN_PAUSE_MS, performance.now() - start);
-      if (watching) timer = setTimeout(() => void poll(() => this.scan()), pause);
+      if (this.watchers.has(poll)) timer = setTimeout(() => void poll(() => this.scan()), pause);
     };
-    this.watchers += 1;
+    this.watchers.add(poll);
     void poll(() => this.refresh());
     return () => {
-      watching = false;
-      this.watchers -= 1;
+      this.watchers.delete(poll);
       clearTimeout(timer);
     };
   }

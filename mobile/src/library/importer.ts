@@ -38,7 +38,11 @@ async function isAlreadyThere(
   return false;
 }
 
-async function store(parts: Parts, file: LibraryFile, content: Uint8Array | null): Promise<boolean> {
+async function store(
+  parts: Parts,
+  file: LibraryFile,
+  content: Uint8Array | null,
+): Promise<boolean> {
   try {
     if (content && file.verdict !== 'overLimit') await parts.storage.writeContent(file.id, content);
     await parts.catalog.commit({ changed: [file], removedIds: [] });

@@ -29,7 +29,10 @@ function fromEntry(entry: FileSystemEntry): Dropped {
   const { name } = entry;
   return entry.isDirectory
     ? { name, list: () => readAll((entry as FileSystemDirectoryEntry).createReader()) }
-    : fileEntry(name, () => new Promise((done, fail) => (entry as FileSystemFileEntry).file(done, fail)));
+    : fileEntry(
+        name,
+        () => new Promise((done, fail) => (entry as FileSystemFileEntry).file(done, fail)),
+      );
 }
 
 function fromItem(item: DataTransferItem): Dropped[] {

@@ -1,0 +1,107 @@
+import { LIMITS } from '@paperless/shared';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { notify } from '../../components/notify';
+import { Text } from '../../components/Text';
+import { useAppSelector } from '../../hooks/useStore';
+import { isFit, stateOf, type LibraryFile } from '../../library/libraryFile';
+import { selectFolderLost } from '../../store/librarySlice';
+import { SPACE } from '../../theme';
+import { FileRow } from '../library/FileRow';
+import { ImportStatus } from '../library/ImportStatus';
+import { LibraryNotices } from '../library/LibraryNotices';
+import { LibraryPlaceholder } from '../library/LibraryPlaceholder';
+import { useFileSearch } from '../library/useFileSearch';
+import type { Importing } from '../library/useImport';
+import { ChoiceMark } from './ChoiceMark';
+import type { RegistrationForm } from './registration';
+
+/** Fewer files than this fit on the screen. */
+const SEARCHABLE_FROM = 8;
+
+interface Props {
+  control: Control<RegistrationForm>;
+  importing: Importing;
+  /** The rest of the form, where there is room for one column only. */
+  above?: ReactElement;
+}
+
+export function MaterialPicker({ control, importing, above }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: 'materials' });
+  const folderLost = useAppSelector(selectFolderLost);
+  const search = useFileSearch(SEARCHABLE_FROM);
+  const chosen = field.value;
+  const max = LIMITS.filesPerMeeting;
+
+  const toggle = ({ id, name }: LibraryFile): void => {
+    const others = chosen.filter((file) => file.id !== id);
+    if (others.length < chosen.length) field.onChange(others);
+    else if (chosen.length < max) field.onChange([...chosen, { id, name }]);
+    else notify(t('host.problems.materialsMany', { max }), 'danger');
+  };
+
+  const renderOption = ({ item }: { item: LibraryFile }): ReactElement => {
+    const state = stateOf(item, folderLost);
+    const place = 1 + chosen.findIndex(({ id }) => id === item.id);
+    const disabled = place === 0 && !isFit(state);
+    return (
+      <FileRow
+        testID="material-option"
+        role="checkbox"
+        aria-checked={place > 0}
+        file={item}
+        state={state}
+        selected={place > 0}
+        disabled={disabled}
+        leading={<ChoiceMark place={place} disabled={disabled} />}
+        onPress={() => toggle(item)}
+      />
+    );
+  };
+
+  return (
+    <FlatList
+      data={search.files}
+      renderItem={renderOption}
+      ListHeaderComponent={
+        <>
+          {above}
+          <View style={styles.heading}>
+            <View style={styles.fill}>
+              <Text size="heading">{t('host.materials')}</Text>
+              <Text size="small" color="muted">
+                {t('host.chosenCount', { chosen: chosen.length, max })}
+              </Text>
+            </View>
+            <Button
+              testID="register-import"
+              label={t('library.import')}
+              icon={Plus}
+              onPress={importing.pick}
+            />
+          </View>
+          <ImportStatus importing={importing} />
+          <LibraryNotices />
+          {search.field}
+        </>
+      }
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={<LibraryPlaceholder />}
+      keyboardShouldPersistTaps="handled"
+      style={styles.fill}
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { gap: SPACE.md, marginBottom: SPACE.xs },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  list: { gap: SPACE.sm, paddingBottom: SPACE.xl },
+});

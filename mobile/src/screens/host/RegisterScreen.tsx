@@ -1,0 +1,84 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useWatchedLibrary } from '../../hooks/useLibrary';
+import { useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/routes';
+import { selectFitFiles } from '../../store/librarySlice';
+import { SPACE } from '../../theme';
+import { DropTarget } from '../library/ImportStatus';
+import { useImport } from '../library/useImport';
+import { DetailsFields } from './DetailsFields';
+import { MaterialPicker } from './MaterialPicker';
+import { EMPTY_FORM, registrationSchema, toRegistration } from './registration';
+import { useDiscardQuestion } from './useDiscardQuestion';
+
+const TWO_COLUMNS_FROM = 900;
+
+export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactElement {
+  const { t } = useTranslation();
+  useWatchedLibrary();
+  const importing = useImport();
+  const fitFiles = useAppSelector(selectFitFiles);
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: EMPTY_FORM,
+    resolver: yupResolver(registrationSchema),
+    context: fitFiles,
+  });
+  const discardQuestion = useDiscardQuestion(formState.isDirty);
+  const { width, fontScale } = useWindowDimensions();
+  const twoColumns = width / fontScale >= TWO_COLUMNS_FROM;
+
+  const review = handleSubmit((form) => {
+    Keyboard.dismiss();
+    navigation.navigate('Confirm', toRegistration(form, fitFiles));
+  });
+  const details = <DetailsFields control={control} />;
+
+  return (
+    <Screen
+      title={t('host.register')}
+      onBack={() => navigation.goBack()}
+      width={twoColumns ? 'wide' : 'column'}
+      scrolls={false}
+      footer={
+        <>
+          {/* Here, because the list that it concerns may be scrolled out of view. */}
+          <Text size="small" color="danger" role="alert" style={styles.fill}>
+            {formState.errors.materials?.message}
+          </Text>
+          <Button label={t('host.review')} look="primary" onPress={() => void review()} />
+        </>
+      }
+      overlays={
+        <>
+          {discardQuestion}
+          {importing.hovering && <DropTarget />}
+        </>
+      }
+    >
+      <View style={styles.columns}>
+        {twoColumns && (
+          <ScrollView keyboardShouldPersistTaps="handled" style={styles.fill}>
+            {details}
+          </ScrollView>
+        )}
+        <MaterialPicker
+          control={control}
+          importing={importing}
+          above={twoColumns ? undefined : details}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  columns: { flex: 1, flexDirection: 'row', gap: SPACE.xxl },
+});

@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { SPACE } from '../../theme';
+import { FileRow } from '../library/FileRow';
+import type { Registration } from './registration';
+
+function Fact({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.fact}>
+      <Text size="small" weight="medium" color="muted">
+        {label}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+export function RegistrationSummary({
+  title,
+  agenda,
+  password,
+  files,
+}: Registration): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Card style={styles.details}>
+        <Fact label={t('host.title')}>
+          <Text size="title">{title}</Text>
+        </Fact>
+        <Fact label={t('host.agenda')}>
+          {agenda.length === 0 && <Text>{t('host.noAgenda')}</Text>}
+          {agenda.map((item, index) => (
+            <View key={index} testID="agenda-item" style={styles.item}>
+              <Text aria-hidden color="muted">
+                •
+              </Text>
+              <Text style={styles.fill}>{item}</Text>
+            </View>
+          ))}
+        </Fact>
+        <Fact label={t('host.access')}>
+          <Text>{t(password === null ? 'host.openToAll' : 'host.passwordNeeded')}</Text>
+        </Fact>
+      </Card>
+      <Fact label={t('host.materials')}>
+        <View style={styles.files}>
+          {files.map((file) => (
+            <FileRow key={file.id} testID="confirm-material" file={file} state={file.verdict} />
+          ))}
+        </View>
+      </Fact>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { gap: SPACE.lg },
+  fact: { gap: SPACE.xs },
+  item: { flexDirection: 'row', gap: SPACE.sm },
+  fill: { flex: 1 },
+  files: { gap: SPACE.sm },
+});

@@ -1,0 +1,46 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { SkeletonRows } from '../../components/SkeletonRows';
+import { Text } from '../../components/Text';
+import { useLibrary } from '../../hooks/useLibrary';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectListedFiles } from '../../store/librarySlice';
+import { AddingSteps } from './AddingSteps';
+
+/** Stands in for a list of files that has no rows. */
+export function LibraryPlaceholder({ withSteps }: { withSteps?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const library = useLibrary();
+  const phase = useAppSelector((state) => state.library.phase);
+  const hasFiles = useAppSelector((state) => selectListedFiles(state).length > 0);
+
+  if (hasFiles) {
+    return (
+      <EmptyState icon={SearchX} title={t('library.noMatch')} hint={t('library.noMatchHint')} />
+    );
+  }
+  if (phase === 'loading') return <SkeletonRows />;
+  if (phase === 'failed') {
+    return (
+      <EmptyState icon={CircleAlert} title={t('library.failed')} hint={t('library.failedHint')}>
+        <Button label={t('common.retry')} onPress={() => void library.refresh()} />
+      </EmptyState>
+    );
+  }
+  if (!withSteps) return <Text color="muted">{t('library.empty')}</Text>;
+  return (
+    <>
+      <EmptyState icon={FolderOpen} title={t('library.empty')} hint={t('library.emptyHint')} />
+      <Card>
+        <Text weight="semibold">{t('library.steps.title')}</Text>
+        <AddingSteps />
+      </Card>
+    </>
+  );
+}
