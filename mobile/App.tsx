@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Toasts } from './src/components/Toasts';
+import { LibraryContext } from './src/hooks/useLibrary';
 import { launch, type Launched } from './src/launch';
 import { RootNavigator } from './src/navigation/RootNavigator';
 
@@ -16,7 +17,9 @@ export function App(): ReactElement | null {
       <SafeAreaProvider>
         <Provider store={launched.store}>
           <Toasts>
-            <RootNavigator />
+            <LibraryContext value={launched.library}>
+              <RootNavigator />
+            </LibraryContext>
           </Toasts>
         </Provider>
         <StatusBar />

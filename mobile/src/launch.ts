@@ -1,14 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { persistStore } from 'redux-persist';
 import { i18n } from './i18n';
+import { Library } from './library/Library';
 import { defaultServerUrl } from './platform/defaultServer';
 import { loadFonts } from './platform/fonts';
 import { newId } from './platform/ids';
+import { libraryStorage } from './platform/libraryStorage';
+import { sharedFolder } from './platform/sharedFolder';
 import { createAppStore, type AppStore } from './store';
 import { deviceDefaulted } from './store/deviceSlice';
+import { listingChanged } from './store/librarySlice';
 
 export interface Launched {
   store: AppStore;
+  library: Library;
 }
 
 async function openStore(): Promise<AppStore> {
@@ -23,5 +28,11 @@ async function openStore(): Promise<AppStore> {
 /** All that has to happen before anything is shown. */
 export async function launch(): Promise<Launched> {
   const [store] = await Promise.all([openStore(), loadFonts()]);
-  return { store };
+  const library = new Library({
+    folder: sharedFolder,
+    storage: libraryStorage,
+    newId,
+    publish: (change) => store.dispatch(listingChanged(change)),
+  });
+  return { store, library };
 }
