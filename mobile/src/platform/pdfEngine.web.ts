@@ -1,10 +1,15 @@
-import { closeDocument, closeEngine, startEngine } from './pdfjs/documents';
+import { closeDocument, closeEngine } from './pdfjs/documents';
 import { sketchOrder } from './pdfjs/orders';
 import { forgetPictures, paintAhead } from './pdfjs/pictures';
+import { rehearse } from './pdfjs/rehearsal';
+
+let isWarm = false;
 
 export function warmPdfEngine(): void {
+  if (isWarm) return;
+  isWarm = true;
   // A failure shows when a page is wanted, which also tries again.
-  startEngine().catch(() => undefined);
+  rehearse().catch(() => undefined);
 }
 
 export function preparePdf(uri: string): void {
@@ -17,6 +22,7 @@ export async function releasePdf(uri: string): Promise<void> {
 }
 
 export async function releasePdfs(): Promise<void> {
+  isWarm = false;
   forgetPictures(() => true);
   await closeEngine();
 }

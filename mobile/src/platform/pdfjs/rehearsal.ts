@@ -1,0 +1,25 @@
+import { closeDocument } from './documents';
+import { sketchOrder } from './orders';
+import { paint, wipe } from './paint';
+
+/** A page with a word, a shape and an image. pdf.js rebuilds the missing index. */
+const SAMPLE = `%PDF-1.7
+1 0 obj <</Type/Catalog/Pages 2 0 R>> endobj
+2 0 obj <</Type/Pages/Kids[3 0 R]/Count 1>> endobj
+3 0 obj <</Type/Page/Parent 2 0 R/MediaBox[0 0 400 20]/Contents 4 0 R
+  /Resources<</Font<</F<</Type/Font/Subtype/Type1/BaseFont/Helvetica>>>>>>>> endobj
+4 0 obj <</Length 97>> stream
+BT /F 9 Tf 1 1 Td [(Warm)-200(up)] TJ ET 0 0 9 9 re f BI /W 1 /H 1 /BPC 8 /CS /G /F /AHx ID 80> EI
+endstream endobj
+trailer <</Root 1 0 R>>`;
+
+/** Paints a page that nobody sees, so that all three threads have compiled the code for it. */
+export async function rehearse(): Promise<void> {
+  const uri = URL.createObjectURL(new Blob([SAMPLE]));
+  try {
+    wipe((await paint(sketchOrder(uri, 1), new AbortController().signal)).canvas);
+  } finally {
+    URL.revokeObjectURL(uri);
+    await closeDocument(uri);
+  }
+}
