@@ -66,8 +66,9 @@ export class TestServer {
     this.aheadMs += ms;
   }
 
-  inspect(): Promise<ServerInsides> {
-    return this.order({ type: 'inspect' }) as Promise<ServerInsides>;
+  /** With `collect`, garbage is collected first. */
+  inspect(collect = false): Promise<ServerInsides> {
+    return this.order({ type: 'inspect', collect }) as Promise<ServerInsides>;
   }
 
   /** Resolves with the exit code. The data folder stays. */

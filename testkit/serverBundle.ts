@@ -15,7 +15,7 @@ function fingerprint(): string {
       .map((name) => join(folder, name)),
   );
   const hash = createHash('sha256');
-  for (const path of [...sources.sort(), ENTRY, 'package-lock.json']) {
+  for (const path of [...sources.sort(), ENTRY, 'testkit/serverUsage.ts', 'package-lock.json']) {
     hash.update(readFileSync(join(root, path)));
   }
   return hash.digest('hex').slice(0, 16);

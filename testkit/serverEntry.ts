@@ -1,19 +1,18 @@
 // The real server on a clock that its parent process can move.
 import { runCommand } from '../server/src/command';
 import type { RunningServer } from '../server/src/server';
+import { usage, type ProcessUsage } from './serverUsage';
 
 export type ServerOrder =
   | { type: 'hold' }
   | { type: 'shift'; ms: number; silent: string[] | 'all' }
   | { type: 'sleep'; ms: number }
   | { type: 'sweep' }
-  | { type: 'inspect' };
+  | { type: 'inspect'; collect: boolean };
 
-export interface ServerInsides {
+export interface ServerInsides extends ProcessUsage {
   rooms: number;
   sockets: number;
-  /** After a garbage collection. */
-  heapBytes: number;
 }
 
 let aheadMs = Number(process.env.TEST_CLOCK_AHEAD_MS ?? 0);
@@ -42,12 +41,7 @@ async function obey(server: RunningServer, order: ServerOrder): Promise<ServerIn
       await sweeper.sweep();
       return sweeper.start();
     case 'inspect':
-      globalThis.gc?.();
-      return {
-        rooms: rooms.all().length,
-        sockets: gateway.sockets.size,
-        heapBytes: process.memoryUsage().heapUsed,
-      };
+      return { rooms: rooms.all().length, sockets: gateway.sockets.size, ...usage(order.collect) };
   }
 }
 

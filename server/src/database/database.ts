@@ -1,7 +1,7 @@
 import type { Kysely } from 'kysely';
 
 export interface Tables {
-  /** One row. `alive_at` is when any node last swept. */
+  /** One row. `alive_at` is when any node on a shared database last swept. */
   server: { id: string; alive_at: number };
   meetings: { id: string; ended: 0 | 1; version: number; expires_at: number | null };
   /** A whole meeting as of one version. */
@@ -14,6 +14,7 @@ export interface Tables {
 }
 
 export type Sql = Kysely<Tables>;
+export type Dialect = 'sqlite' | 'postgres';
 
 export interface Write {
   run: (sql: Sql) => Promise<unknown>;

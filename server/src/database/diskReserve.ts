@@ -1,8 +1,8 @@
-import { rmSync, statfsSync, statSync, writeFileSync } from 'node:fs';
+import { statfsSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-/** Erasing overwrites a meeting's pages through the log, which takes room for about a meeting. */
-const RESERVE_BYTES = 8 * 2 ** 20;
+/** Erasing overwrites a meeting through the log, which takes as much room again: half of this. */
+const RESERVE_BYTES = 16 * 2 ** 20;
 
 /** A file that holds disk space back, so that meetings can still end once the disk is full. */
 export class DiskReserve {
@@ -14,14 +14,20 @@ export class DiskReserve {
 
   /** Takes the reserve if it is not held, and says whether `bytes` more fit beside it. */
   holdBeside(bytes: number): boolean {
-    const held = statSync(this.path, { throwIfNoEntry: false })?.size === RESERVE_BYTES;
+    const missing = RESERVE_BYTES - this.heldBytes();
     const { bavail, bsize } = statfsSync(this.folder);
-    if (bavail * bsize < bytes + (held ? 0 : RESERVE_BYTES)) return false;
-    if (!held) writeFileSync(this.path, Buffer.alloc(RESERVE_BYTES));
+    if (bavail * bsize < bytes + missing) return false;
+    if (missing > 0) writeFileSync(this.path, Buffer.alloc(RESERVE_BYTES));
     return true;
   }
 
-  release(): void {
-    rmSync(this.path, { force: true });
+  /** Half keeps running meetings going. The rest is for erasing alone. */
+  release(share: 'half' | 'all'): void {
+    const kept = share === 'half' ? RESERVE_BYTES / 2 : 0;
+    if (this.heldBytes() > kept) truncateSync(this.path, kept);
+  }
+
+  private heldBytes(): number {
+    return statSync(this.path, { throwIfNoEntry: false })?.size ?? 0;
   }
 }

@@ -1,12 +1,12 @@
 import { Migrator, type Migration } from 'kysely';
 import { StartupError } from '../errors';
-import type { Sql } from './database';
+import type { Dialect, Sql } from './database';
 import { createMeetingTables } from './migrations/001-meetings';
 
 /** Kysely's migrator takes a database-wide lock, so nodes that start together migrate once. */
-export async function migrate(sql: Sql, binary: 'blob' | 'bytea'): Promise<void> {
+export async function migrate(sql: Sql, dialect: Dialect): Promise<void> {
   const migrations: Record<string, Migration> = {
-    '001-meetings': { up: (target: Sql) => createMeetingTables(target, binary) },
+    '001-meetings': { up: (target: Sql) => createMeetingTables(target, dialect) },
   };
   const migrator = new Migrator({
     db: sql,

@@ -45,7 +45,7 @@ export async function openPostgres(connectionString: string): Promise<Database> 
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
   const sql = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
-  await migrate(sql, 'bytea');
+  await migrate(sql, 'postgres');
 
   const transact = <Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> =>
     refusingFailure(sql.transaction().execute(work));

@@ -85,8 +85,8 @@ class Sqlite implements Database {
       try {
         await transact(sql, writes);
       } catch (error) {
-        if (!erases || codeOf(error) !== 'SQLITE_FULL') throw error;
-        this.reserve.release();
+        if (codeOf(error) !== 'SQLITE_FULL') throw error;
+        this.reserve.release(erases ? 'all' : 'half');
         await transact(sql, writes);
       }
       if (erases || this.scrubOwed) this.scrub();
@@ -118,6 +118,6 @@ async function transact(sql: Sql, writes: Write[]): Promise<void> {
 export async function openSqlite(folder: string): Promise<Database> {
   const file = openSqliteFile(folder);
   const sql = new Kysely<Tables>({ dialect: new SqliteDialect({ database: file }) });
-  await migrate(sql, 'blob');
+  await migrate(sql, 'sqlite');
   return new Sqlite(sql, file, new DiskReserve(folder));
 }

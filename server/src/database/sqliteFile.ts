@@ -39,6 +39,7 @@ export function openSqliteFile(folder: string): SqliteFile {
   const claim = claimFolder(folder);
   const file = new Libsql(join(folder, 'meetings.db'));
   file.exec(`
+    PRAGMA page_size = 4096;
     PRAGMA journal_mode = WAL;
     PRAGMA synchronous = FULL;
     PRAGMA secure_delete = ON;

@@ -35,9 +35,12 @@ export interface Ledger {
   journalSize: number;
 }
 
+/** What a row takes besides its body, on SQLite. */
+const ROW_BYTES = 4_096;
+
 /** A checkpoint is rewritten only once the journal has outgrown it, so the work stays linear. */
 function wantsCheckpoint({ checkpointSize, journalSize }: Ledger): boolean {
-  return journalSize > 4 * checkpointSize + 256 * 1024;
+  return journalSize > 2 * checkpointSize + 128 * ROW_BYTES;
 }
 
 export function ledgerFrom({ version, body }: Versioned): Ledger {
@@ -46,7 +49,7 @@ export function ledgerFrom({ version, body }: Versioned): Ledger {
 }
 
 export function advance(ledger: Ledger, meeting: Meeting, entryBody: string): Ledger {
-  const journalSize = ledger.journalSize + entryBody.length;
+  const journalSize = ledger.journalSize + ROW_BYTES + entryBody.length;
   return { ...ledger, meeting, version: ledger.version + 1, journalSize };
 }
 

@@ -24,6 +24,7 @@ export class Sweeper {
   private timer: NodeJS.Timeout | undefined;
   private sweeping: Promise<void> | null = null;
   private sweeps = 0;
+  private sweptAt = 0;
   private pulsesReadAt = 0;
   private failing = false;
 
@@ -37,7 +38,8 @@ export class Sweeper {
     await this.rooms.load();
     if (this.node.database.peers?.foundRunning) return;
     await this.resumeAll(false);
-    await this.node.database.write({ run: (sql) => markAlive(sql, Date.now()) });
+    this.sweptAt = Date.now();
+    await this.tellAlive();
   }
 
   start(): void {
@@ -60,7 +62,7 @@ export class Sweeper {
   }
 
   async savePulses(): Promise<void> {
-    const changed = this.rooms.all().filter(({ replica }) => replica.pulseUnsaved);
+    const changed = this.rooms.all().filter((room) => room.replica.pulseUnsaved && liveMeetingOf(room));
     if (changed.length === 0) return;
     const stamp = { node_id: this.node.nodeId, saved_at: Date.now() };
     const rows = changed.map(({ id, replica }) => {
@@ -80,16 +82,22 @@ export class Sweeper {
     // Both are read first, so that a sleep in the middle of a sweep is met by the next one.
     const at = this.node.now();
     const machineTime = Date.now();
-    const { alive_at } = await database.read(readServer);
+    const othersSweptAt = database.peers ? (await database.read(readServer)).alive_at : 0;
     await this.catchUp();
-    if (machineTime - alive_at > OUTAGE_MS) await this.resumeAll(true);
+    if (machineTime - Math.max(this.sweptAt, othersSweptAt) > OUTAGE_MS) await this.resumeAll(true);
+    this.sweptAt = machineTime;
     const tidies = this.sweeps++ % SWEEPS_PER_TIDYING === 0;
     await allOf([
       this.savePulses(),
-      database.write({ run: (sql) => markAlive(sql, machineTime) }),
+      this.tellAlive(),
       tidies && database.write({ run: deleteStrayPulses }),
       this.tickDue(at),
     ]);
+  }
+
+  private async tellAlive(): Promise<void> {
+    const { database } = this.node;
+    if (database.peers) await database.write({ run: (sql) => markAlive(sql, this.sweptAt) });
   }
 
   private async catchUp(): Promise<void> {
@@ -99,7 +107,7 @@ export class Sweeper {
     const readAt = Date.now();
     const since = this.pulsesReadAt - PULSE_OVERLAP_MS;
     for (const row of await database.read((sql) => readOthersPulses(sql, nodeId, since))) {
-      this.rooms.find(row.meeting_id)?.replica.absorb(JSON.parse(row.body) as Pulse | null);
+      this.rooms.find(row.meeting_id)?.replica.absorb(JSON.parse(row.body) as Pulse);
     }
     this.pulsesReadAt = readAt;
   }

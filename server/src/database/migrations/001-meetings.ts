@@ -1,14 +1,23 @@
 import { randomUUID } from 'node:crypto';
-import type { CreateTableBuilder } from 'kysely';
-import type { Sql } from '../database';
+import { sql as raw, type CreateTableBuilder } from 'kysely';
+import type { Dialect, Sql } from '../database';
 
 const TIME = 'double precision';
 
-export async function createMeetingTables(sql: Sql, binary: 'blob' | 'bytea'): Promise<void> {
+export async function createMeetingTables(sql: Sql, dialect: Dialect): Promise<void> {
   const table = (name: string): CreateTableBuilder<string> =>
     sql.schema.createTable(name).ifNotExists();
   const partOfMeeting = (name: string): CreateTableBuilder<string, string> =>
     table(name).addColumn('meeting_id', 'text', (column) => column.notNull());
+  // When SQLite rebalances a table it leaves copies of the start of rows behind, which even
+  // secure_delete misses. A page of zeros comes first, so that the content lies wholly in overflow
+  // pages: those never move, and are overwritten when the row goes.
+  const contentOfMeeting = (name: string): CreateTableBuilder<string, string> =>
+    dialect === 'sqlite'
+      ? partOfMeeting(name).addColumn('spacer', 'blob', (column) =>
+          column.defaultTo(raw`(zeroblob(4096))`),
+        )
+      : partOfMeeting(name);
 
   await table('server')
     .addColumn('id', 'text', (column) => column.primaryKey())
@@ -26,12 +35,12 @@ export async function createMeetingTables(sql: Sql, binary: 'blob' | 'bytea'): P
     .on('meetings')
     .columns(['ended', 'expires_at'])
     .execute();
-  await partOfMeeting('checkpoints')
+  await contentOfMeeting('checkpoints')
     .addColumn('version', 'integer', (column) => column.notNull())
     .addColumn('body', 'text', (column) => column.notNull())
     .addPrimaryKeyConstraint('checkpoints_key', ['meeting_id'])
     .execute();
-  await partOfMeeting('journal')
+  await contentOfMeeting('journal')
     .addColumn('version', 'integer', (column) => column.notNull())
     .addColumn('body', 'text', (column) => column.notNull())
     .addPrimaryKeyConstraint('journal_key', ['meeting_id', 'version'])
@@ -42,9 +51,9 @@ export async function createMeetingTables(sql: Sql, binary: 'blob' | 'bytea'): P
     .addColumn('body', 'text', (column) => column.notNull())
     .addPrimaryKeyConstraint('pulses_key', ['meeting_id', 'node_id'])
     .execute();
-  await partOfMeeting('materials')
+  await contentOfMeeting('materials')
     .addColumn('id', 'text', (column) => column.notNull())
-    .addColumn('content', binary, (column) => column.notNull())
+    .addColumn('content', dialect === 'sqlite' ? 'blob' : 'bytea', (column) => column.notNull())
     .addPrimaryKeyConstraint('materials_key', ['meeting_id', 'id'])
     .execute();
 
