@@ -4,6 +4,7 @@ import { version } from '../../package.json';
 import { bannerFor } from './banner';
 import { readConfig } from './config';
 import { StartupError } from './errors';
+import { keepHeapTight } from './memory';
 import { startServer, type RunningServer } from './server';
 
 const HELP = `Usage: paperless-meeting [--lan]
@@ -55,6 +56,7 @@ async function serve({ now, webDir }: Surroundings): Promise<RunningServer | und
     LAN: options.lan ?? settings.LAN,
     WEB_DIR: settings.WEB_DIR ?? webDir,
   };
+  keepHeapTight();
   const server = await startServer(config, now);
 
   // Ctrl+C under npm arrives twice: from the terminal, and passed on by npm.

@@ -7,6 +7,7 @@ import {
   type Meeting,
   type MeetingEvent,
 } from '@paperless/shared/rules';
+import { encode } from '../realtime/frames';
 
 /** A device that is connected to this node. */
 export interface Member {
@@ -14,7 +15,7 @@ export interface Member {
   readonly keyHash: string;
   readonly connection: Connection;
   readonly heardAt: number;
-  deliver: (json: Buffer) => void;
+  deliver: (frame: Buffer) => void;
   dismiss: (farewell: Farewell) => void;
 }
 
@@ -32,11 +33,11 @@ export class Audience {
 
   publish(events: MeetingEvent[]): void {
     for (const event of events) {
-      let json: Buffer | undefined;
+      let frame: Buffer | undefined;
       for (const member of this.members) {
         if (!reaches(event, member.deviceId)) continue;
-        json ??= Buffer.from(JSON.stringify(event.message));
-        member.deliver(json);
+        frame ??= encode(event.message);
+        member.deliver(frame);
       }
     }
   }

@@ -62,7 +62,9 @@ export class Sweeper {
   }
 
   async savePulses(): Promise<void> {
-    const changed = this.rooms.all().filter((room) => room.replica.pulseUnsaved && liveMeetingOf(room));
+    const changed = this.rooms
+      .all()
+      .filter((room) => room.replica.pulseUnsaved && liveMeetingOf(room));
     if (changed.length === 0) return;
     const stamp = { node_id: this.node.nodeId, saved_at: Date.now() };
     const rows = changed.map(({ id, replica }) => {

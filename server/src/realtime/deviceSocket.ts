@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import type { Socket } from 'node:net';
 import {
   CLOSE_CODES,
   PROTOCOL_VERSION,
@@ -22,10 +23,10 @@ import type { NodeContext } from '../meetings/context';
 import type { Room } from '../meetings/room';
 import type { Rooms } from '../meetings/rooms';
 import { hashSeatKey } from '../secrets';
-import { readFrame } from './frames';
+import { encode, readFrame } from './frames';
 import { PacedSocket } from './pacedSocket';
 
-const HEARTBEAT = Buffer.from(JSON.stringify({ type: 'heartbeat' }));
+const HEARTBEAT = encode({ type: 'heartbeat' });
 /** A heartbeat that follows ours this closely, with nothing between, is the answer to it. */
 const ANSWER_MS = 1_000;
 const HELLO_MS = 10_000;
@@ -51,7 +52,8 @@ export class DeviceSocket extends PacedSocket implements Member {
   private dueAt = 0;
   private answerExpectedUntil = 0;
 
-  begin(host: SocketHost, meetingId: string, address: string): void {
+  begin(host: SocketHost, wire: Socket, meetingId: string, address: string): void {
+    this.wire = wire;
     this.host = host;
     this.meetingId = meetingId;
     this.address = address;

@@ -49,7 +49,7 @@ export class Gateway implements SocketHost {
   accept(request: IncomingMessage, meetingId: string, address: string): void {
     this.handshakes.handleUpgrade(request, request.socket, Buffer.alloc(0), (accepted) => {
       const socket = accepted as DeviceSocket;
-      socket.begin(this, this.rooms.find(meetingId)?.id ?? meetingId, address);
+      socket.begin(this, request.socket, this.rooms.find(meetingId)?.id ?? meetingId, address);
       socket.on('message', onMessage).on('close', onClose).on('error', onError);
       this.sockets.add(socket);
       this.count(address, 1);

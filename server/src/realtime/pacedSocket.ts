@@ -1,6 +1,8 @@
+import type { Socket } from 'node:net';
 import { setTimeout as pause } from 'node:timers/promises';
 import type { ServerMessage } from '@paperless/shared';
 import { WebSocket } from 'ws';
+import { encode } from './frames';
 
 /** A frame uses up 5 ms of its socket's time, and each kilobyte 2 more: 200 small ones a second. */
 const MS_PER_FRAME = 5;
@@ -9,13 +11,13 @@ const MS_PER_BYTE = 0.002;
 const BURST_MS = 3_000;
 /** Unread output past which a device is dropped, to recover by snapshot. */
 const BACKLOG_BYTES = 2 ** 20;
-const AS_TEXT = { binary: false };
 
 /**
  * Hands frames over one at a time and in order. A device that sends too fast is not refused: it
  * is read more slowly, and TCP holds back the rest.
  */
 export abstract class PacedSocket extends WebSocket {
+  protected wire!: Socket;
   /** The frames behind the one in hand, or null when there is none. */
   private waiting: Buffer[] | null = null;
   private spentUntil = 0;
@@ -40,20 +42,21 @@ export abstract class PacedSocket extends WebSocket {
     if (!this.waiting) this.finish();
   }
 
-  deliver(json: Buffer | string): void {
+  /** `frame` is from `encode`. With compression off, `ws` queues nothing that it could overtake. */
+  deliver(frame: Buffer): void {
     if (this.readyState !== WebSocket.OPEN) return;
-    if (this.bufferedAmount > this.backlogLimit) this.terminate();
-    else this.send(json, AS_TEXT);
+    if (this.wire.writableLength > this.backlogLimit) this.terminate();
+    else this.wire.write(frame);
   }
 
   protected say(message: ServerMessage): void {
-    this.deliver(JSON.stringify(message));
+    this.deliver(encode(message));
   }
 
   /** For the snapshot, which alone can be larger than the usual backlog. */
   protected sayAtLength(message: ServerMessage): void {
     this.say(message);
-    this.backlogLimit += this.bufferedAmount;
+    this.backlogLimit += this.wire.writableLength;
   }
 
   protected discardWaiting(): void {
