@@ -1,6 +1,11 @@
-import type { FileEntry, LibraryStorage } from '../platform/libraryPorts';
+import type { FileEntry, LibraryStorage, Stamp } from '../platform/libraryPorts';
 import { pathOf, sameStamp, type LibraryFile } from './libraryFile';
 import type { Sighting } from './walk';
+
+function differenceFrom(file: LibraryFile, stamp: Stamp | null): 'removed' | 'changed' | null {
+  if (stamp === null) return 'removed';
+  return sameStamp(file, stamp) ? null : 'changed';
+}
 
 /** The bytes behind the records, in the shared folder or among the imported copies. */
 export class Contents {
@@ -17,13 +22,13 @@ export class Contents {
     try {
       if (file.origin === 'imported') return await this.storage.readContent(file.id);
       const entry = this.entries.get(pathOf(file));
-      const before = await entry?.stamp();
-      if (!entry || !before) return 'removed';
-      if (!sameStamp(file, before)) return 'changed';
-      const content = await entry.read();
-      // A write during the read would have mixed two versions.
-      const whole = content.length === file.bytes && sameStamp(file, await entry.stamp());
-      return whole ? content : 'changed';
+      if (!entry) return 'removed';
+      const before = differenceFrom(file, await entry.stamp());
+      if (before) return before;
+      const content = await entry.read().catch(() => null);
+      // A write during the read would have mixed two versions, and a rename would have failed it.
+      const after = differenceFrom(file, await entry.stamp());
+      return after ?? (content?.length === file.bytes ? content : 'unreadable');
     } catch {
       return 'unreadable';
     }

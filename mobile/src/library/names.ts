@@ -2,7 +2,7 @@ import { characterCount, LIMITS, tidyText, type MaterialKind } from '@paperless/
 
 /** Hidden files, Office's locks, downloads in progress, and what systems leave in every folder. */
 const CLUTTER =
-  /^(\.|~\$)|\.(crdownload|part|tmp)$|^(thumbs\.db|desktop\.ini|icon\r|__macosx|\$recycle\.bin|lost\.dir|system volume information)$/i;
+  /^(\.|~\$)|\.(crdownload|crswap|part|tmp)$|^(thumbs\.db|desktop\.ini|icon\r|__macosx|\$recycle\.bin|lost\.dir|system volume information)$/i;
 const EXTENSION = /\.[a-z\d]*[a-z][a-z\d]*$/i;
 
 export function isClutter(name: string): boolean {
