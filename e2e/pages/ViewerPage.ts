@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { PNG } from 'pngjs';
+import { hostThroughScreens } from './LibraryPage';
 
 type Point = [x: number, y: number];
 type Rgb = readonly [number, number, number];
@@ -125,8 +126,10 @@ export class ViewerPage {
   }
 
   /** The share of the painted page that is not white. */
-  inkShare(page: number): Promise<number> {
-    return this.picture(page).evaluate((canvas: HTMLCanvasElement) => {
+  inkShare(): Promise<number> {
+    // Found and read in one step, since the viewer swaps its canvases in idle time.
+    return this.pane.evaluate((pane) => {
+      const canvas = pane.querySelector<HTMLCanvasElement>('canvas[data-page]')!;
       const copy = new OffscreenCanvas(canvas.width, canvas.height).getContext('2d')!;
       copy.drawImage(canvas, 0, 0);
       const { data } = copy.getImageData(0, 0, canvas.width, canvas.height);
@@ -136,6 +139,16 @@ export class ViewerPage {
       }
       return inked / (data.length / 4);
     });
+  }
+
+  /** Returns a function that counts the pixels left in the canvases that the pane has now. */
+  async watchCanvases(): Promise<() => Promise<number>> {
+    await expect(this.pane.locator('canvas:not([data-page])').first()).toBeAttached();
+    const held = await this.pane.evaluateHandle((pane) =>
+      Array.from(pane.querySelectorAll('canvas')),
+    );
+    return () =>
+      held.evaluate((all) => all.reduce((sum, { width, height }) => sum + width * height, 0));
   }
 
   playback() {
@@ -161,16 +174,7 @@ export async function presentFile(
   page: Page,
   { name, content }: { name: string; content: Uint8Array },
 ): Promise<ViewerPage> {
-  const press = (label: string) => page.getByRole('button', { name: label, exact: true }).click();
-  await press('Host a meeting');
-  const chooser = page.waitForEvent('filechooser');
-  await page.getByTestId('library-import').click();
-  await (await chooser).setFiles({ name, mimeType: '', buffer: Buffer.from(content) });
-  await page.getByTestId('library-row').waitFor();
-  await press('Register meeting');
-  await page.getByTestId('register-title').fill('Budget review');
-  await page.getByTestId('material-option').click();
-  for (const label of ['Review', 'Start meeting', 'Begin']) await press(label);
+  await hostThroughScreens(page, { files: [{ name, content: Buffer.from(content) }] });
   const viewer = new ViewerPage(page);
   await viewer.sheet.waitFor();
   return viewer;

@@ -29,9 +29,9 @@ test("the Library's preview gives each page its shape, plays video, and frees wh
   await viewer.expectColorAt(SAMPLE_MARKS.red.rgb, 0.9, 0.1);
   await expectUsable();
 
-  const shown = (await viewer.picture(2).elementHandle())!;
+  const pixelsLeft = await viewer.watchCanvases();
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect.poll(() => shown.evaluate((canvas: HTMLCanvasElement) => canvas.width)).toBe(0);
+  await expect.poll(pixelsLeft).toBe(0);
 
   await library.row('Site.mp4').getByText('0:20').click();
   await viewer.control('video-play').click();
