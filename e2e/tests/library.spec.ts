@@ -1,3 +1,6 @@
+import { randomBytes } from 'node:crypto';
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import { sampleMp4, samplePdf } from '../../testkit/samples';
 import { expect, test } from '../fixtures';
@@ -122,6 +125,18 @@ test('L2 L3 L4 L6 imports are judged, kept, previewed and deleted', async ({ ope
   await expect(library.rows.first()).toBeVisible();
 });
 
+test('L10 a full browser store is named, and leaves no row', async ({ openDevice }) => {
+  const page = await openDevice();
+  const session = await page.context().newCDPSession(page);
+  const { origin } = new URL(page.url());
+  await session.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 100_000 });
+  const library = await LibraryPage.open(page);
+  // Random bytes, since the browser compresses what it stores.
+  await library.pick([{ name: 'Plan.pdf', content: randomBytes(MIB) }]);
+  await expect(page.getByText('Could not be saved: Plan.pdf.')).toBeVisible();
+  await expect(library.rows).toHaveCount(0);
+});
+
 test('L1 L9 a chosen folder is followed, and its loss forgets nothing', async ({ openDevice }) => {
   // The picker cannot be driven, so it hands over a real folder of the browser's own.
   const page = await openDevice({
@@ -157,4 +172,21 @@ test('L1 L9 a chosen folder is followed, and its loss forgets nothing', async ({
   );
   await expect(button(page, 'Choose folder again')).toBeVisible();
   await expect(library.rows).toContainText('Out of reach');
+});
+
+test('a dropped folder is imported with its subfolders', async ({ openDevice }, testInfo) => {
+  const folder = testInfo.outputPath('Papers');
+  mkdirSync(join(folder, 'March'), { recursive: true });
+  writeFileSync(join(folder, 'March', 'Plan.pdf'), await samplePdf());
+  writeFileSync(join(folder, '.DS_Store'), 'x');
+  const page = await openDevice();
+  const library = await LibraryPage.open(page);
+  await expect(page.getByText(/^No files\./)).toBeVisible();
+
+  const session = await page.context().newCDPSession(page);
+  const data = { items: [], files: [folder], dragOperationsMask: 1 };
+  for (const type of ['dragEnter', 'dragOver', 'drop'] as const) {
+    await session.send('Input.dispatchDragEvent', { type, x: 400, y: 300, data });
+  }
+  await expect(library.rows).toHaveText([/^Plan.pdf.*Papers\/March.*Ready/]);
 });

@@ -11,7 +11,6 @@ import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { TextField, type TextFieldProps } from '../../components/TextField';
 import { SPACE, useColors } from '../../theme';
-import { MaterialOrder } from './MaterialOrder';
 import type { RegistrationForm } from './registration';
 
 interface Props {
@@ -97,13 +96,12 @@ export function DetailsFields({ control }: Props): ReactElement {
         </View>
       </View>
       {access.value === 'password' && <PasswordField control={control} />}
-      <MaterialOrder control={control} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: SPACE.lg, paddingBottom: SPACE.xl },
+  fields: { gap: SPACE.lg, paddingBottom: SPACE.lg },
   access: { gap: SPACE.xs },
   modes: { flexDirection: 'row', gap: SPACE.sm },
   mode: { flex: 1, justifyContent: 'flex-start' },

@@ -83,7 +83,7 @@ export function MaterialOrder({
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACE.xs },
+  section: { gap: SPACE.xs, paddingBottom: SPACE.xl },
   card: { gap: 0, paddingVertical: SPACE.xs, paddingEnd: SPACE.xs },
   line: { flexDirection: 'row', alignItems: 'center' },
   name: { flex: 1, marginStart: SPACE.md },

@@ -28,9 +28,10 @@ interface Props {
   importing: Importing;
   /** The rest of the form, where there is room for one column only. */
   above?: ReactElement;
+  below?: ReactElement;
 }
 
-export function MaterialPicker({ control, importing, above }: Props): ReactElement {
+export function MaterialPicker({ control, importing, above, below }: Props): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'materials' });
   const folderLost = useAppSelector(selectFolderLost);
@@ -91,6 +92,7 @@ export function MaterialPicker({ control, importing, above }: Props): ReactEleme
         </>
       }
       ListHeaderComponentStyle={styles.header}
+      ListFooterComponent={below}
       ListEmptyComponent={<LibraryPlaceholder />}
       keyboardShouldPersistTaps="handled"
       style={styles.fill}

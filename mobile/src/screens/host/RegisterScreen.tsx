@@ -14,6 +14,7 @@ import { SPACE } from '../../theme';
 import { DropTarget } from '../library/ImportStatus';
 import { useImport } from '../library/useImport';
 import { DetailsFields } from './DetailsFields';
+import { MaterialOrder } from './MaterialOrder';
 import { MaterialPicker } from './MaterialPicker';
 import { EMPTY_FORM, registrationSchema, toRegistration } from './registration';
 import { useDiscardQuestion } from './useDiscardQuestion';
@@ -39,6 +40,8 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactEl
     navigation.navigate('Confirm', toRegistration(form, fitFiles));
   });
   const details = <DetailsFields control={control} />;
+  // Never above the list, where it would move the rows under a finger as it grows.
+  const order = <MaterialOrder control={control} />;
 
   return (
     <Screen
@@ -66,12 +69,14 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactEl
         {twoColumns && (
           <ScrollView keyboardShouldPersistTaps="handled" style={styles.fill}>
             {details}
+            {order}
           </ScrollView>
         )}
         <MaterialPicker
           control={control}
           importing={importing}
           above={twoColumns ? undefined : details}
+          below={twoColumns ? undefined : order}
         />
       </View>
     </Screen>
