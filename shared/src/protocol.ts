@@ -117,7 +117,7 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
   frame('ack', { commandId: z.string() }),
   frame('refused', { commandId, ...refusalSchema.shape }),
   frame('presence', presenceShape),
-  frame('viewstate', { view: viewStateSchema }),
+  frame('viewstate', { view: viewStateSchema, ageMs: z.number().optional() }),
   frame('forceSync', { forceSyncCount: z.int() }),
   frame('highlight', { highlight: shownHighlightSchema }),
   frame('whiteboardPage', { page: whiteboardPageSchema }),

@@ -30,7 +30,9 @@ export function Toasts({ children }: { children: ReactNode }): ReactElement {
     <ToastProvider
       offsetBottom={BOTTOM_OFFSET}
       swipeEnabled={false}
-      renderToast={({ type, message }) => <ToastCard tone={type as ToastTone} message={message} />}
+      renderToast={({ type, message }) => (
+        <ToastCard tone={type as ToastTone} message={message as ReactNode} />
+      )}
     >
       {children}
     </ToastProvider>

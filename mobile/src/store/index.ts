@@ -3,11 +3,20 @@ import type { Storage } from 'redux-persist';
 import type { Listing } from '../library/listing';
 import { deviceSlice, type DeviceState } from './deviceSlice';
 import { libraryReducer } from './librarySlice';
+import { notesSlice, type NotesState } from './notesSlice';
 import { persisted } from './persistence';
+import { roomSlice } from './roomSlice';
+import type { RoomState } from './roomState';
+import { summariesSlice, type Summary } from './summariesSlice';
+import { visitSlice, type VisitState } from './visitSlice';
 
 export interface AppState {
   device: DeviceState;
   library: Listing;
+  visit: VisitState;
+  room: RoomState;
+  notes: NotesState;
+  summaries: Record<string, Summary>;
 }
 
 export type AppStore = EnhancedStore<AppState>;
@@ -18,6 +27,10 @@ export function createAppStore(storage: Storage): AppStore {
     reducer: {
       device: persisted('device', deviceSlice.reducer, storage),
       library: libraryReducer,
+      visit: visitSlice.reducer,
+      room: roomSlice.reducer,
+      notes: notesSlice.reducer,
+      summaries: summariesSlice.reducer,
     },
     // The checks walk every stroke on every action, and the tools would keep erased content.
     middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),

@@ -1,0 +1,105 @@
+import {
+  admissionSchema,
+  HOSTING_KEY_HEADER,
+  listedMeetingSchema,
+  meetingStatusSchema,
+  receiptSchema,
+  type Admission,
+  type DraftRequest,
+  type JoinRequest,
+  type ListedMeeting,
+  type MeetingStatus,
+  type Receipt,
+} from '@paperless/shared';
+import type { AxiosRequestConfig } from 'axios';
+import { bearer, request, requestNoContent } from './http';
+
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+export interface MeetingAddress {
+  serverUrl: string;
+  meetingId: string;
+}
+
+export interface SeatAddress extends MeetingAddress {
+  seatKey: string;
+}
+
+export interface Transfer {
+  signal: AbortSignal;
+  onProgress: (bytes: number) => void;
+}
+
+export function meetingUrl({ serverUrl, meetingId }: MeetingAddress): string {
+  return `${serverUrl}/meetings/${encodeURIComponent(meetingId)}`;
+}
+
+function seatRoute(method: string, seat: SeatAddress, path: string): AxiosRequestConfig {
+  return { method, url: meetingUrl(seat) + path, headers: bearer(seat.seatKey) };
+}
+
+/** One function per route. Each rejects with a Failure. */
+export const meetingsApi = {
+  list(serverUrl: string): Promise<ListedMeeting[]> {
+    return request(listedMeetingSchema.array(), { url: `${serverUrl}/meetings?state=open` });
+  },
+
+  status(meeting: MeetingAddress, timeoutMs?: number): Promise<MeetingStatus> {
+    return request(meetingStatusSchema, {
+      url: meetingUrl(meeting),
+      ...(timeoutMs && { timeout: timeoutMs }),
+    });
+  },
+
+  create(
+    seat: SeatAddress,
+    draft: DraftRequest,
+    hostingKey: string | null,
+  ): Promise<MeetingStatus> {
+    return request(meetingStatusSchema, {
+      method: 'POST',
+      url: `${seat.serverUrl}/meetings`,
+      headers: { ...bearer(seat.seatKey), [HOSTING_KEY_HEADER]: hostingKey },
+      data: draft,
+    });
+  },
+
+  upload(
+    seat: SeatAddress,
+    materialId: string,
+    content: Uint8Array,
+    transfer: Transfer,
+  ): Promise<void> {
+    return requestNoContent({
+      ...seatRoute('PUT', seat, `/materials/${materialId}`),
+      headers: { ...bearer(seat.seatKey), 'Content-Type': 'application/octet-stream' },
+      // A copy, because axios sends the whole buffer behind a view.
+      data: new Uint8Array(content).buffer,
+      timeout: UPLOAD_TIMEOUT_MS,
+      signal: transfer.signal,
+      onUploadProgress: ({ loaded }) => transfer.onProgress(loaded),
+    });
+  },
+
+  open(seat: SeatAddress): Promise<Admission> {
+    return request(admissionSchema, seatRoute('POST', seat, '/open'));
+  },
+
+  join(seat: SeatAddress, data: JoinRequest): Promise<Admission> {
+    return request(admissionSchema, { ...seatRoute('POST', seat, '/join'), data });
+  },
+
+  leave(seat: SeatAddress): Promise<void> {
+    return requestNoContent(seatRoute('POST', seat, '/leave'));
+  },
+
+  confirmErasure(seat: SeatAddress, erasedAgoMs: number): Promise<void> {
+    return requestNoContent({ ...seatRoute('POST', seat, '/receipts'), data: { erasedAgoMs } });
+  },
+
+  receipts(seat: SeatAddress): Promise<Receipt[]> {
+    return request(receiptSchema.array(), seatRoute('GET', seat, '/receipts'));
+  },
+};
+
+export type MeetingsApi = typeof meetingsApi;

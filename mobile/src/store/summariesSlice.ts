@@ -1,0 +1,43 @@
+import type { Tally } from '@paperless/shared';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { ExitCause } from './visitSlice';
+
+export interface SummaryAttendee {
+  deviceId: string;
+  /** Null for a device that came and went while the host was away. */
+  displayName: string | null;
+  erasedAt: number | null;
+}
+
+/** What the host keeps of a meeting. It holds no material and no note. */
+export interface Summary {
+  meetingId: string;
+  serverUrl: string;
+  title: string;
+  openedAt: number;
+  /** Pages of all the PDFs together. */
+  pages: number;
+  attendees: SummaryAttendee[];
+  votes: { subject: string; closedAt: number; tally: Tally }[];
+  /** When the host last heard from the server. */
+  heardAt: number;
+  /** Null while the meeting runs. Unless `witnessed`, the summary is complete only to `heardAt`. */
+  end: { at: number; cause: ExitCause; witnessed: boolean } | null;
+}
+
+const initialState: Record<string, Summary> = {};
+
+export const summariesSlice = createSlice({
+  name: 'summaries',
+  initialState,
+  reducers: {
+    summaryChanged: (summaries, { payload }: PayloadAction<Summary>) => {
+      summaries[payload.meetingId] = payload;
+    },
+    summaryDeleted: (summaries, { payload: meetingId }: PayloadAction<string>) => {
+      delete summaries[meetingId];
+    },
+  },
+});
+
+export const { summaryChanged, summaryDeleted } = summariesSlice.actions;
