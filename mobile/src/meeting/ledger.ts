@@ -1,0 +1,73 @@
+import type { SeatAddress } from '../api/meetings';
+import type { ExitCause } from '../store/visitSlice';
+import type { Ports } from './ports';
+import { encode, keysUnder, readAllUnder } from './storedFormat';
+
+const PREFIX = 'seat.';
+const SEAT_KEY_BYTES = 32;
+
+/** A seat, from before its first request until the server has its receipt. It holds no content. */
+export interface Seat extends SeatAddress {
+  /** Also names the seat's folder. */
+  id: string;
+  hosts: boolean;
+  stage: 'requested' | 'seated' | 'erasing' | 'erased';
+  /** Known once admitted. Only this server can declare the meeting over. */
+  serverId: string | null;
+  /** How long the server had been out of reach at `checkedAt`. */
+  unheardMs: number;
+  checkedAt: number;
+  expired: boolean;
+  cause: ExitCause | null;
+  erasedAt: number | null;
+}
+
+/** Seats on disk, one record each and always read afresh, since two browser tabs share them. */
+export class Ledger {
+  constructor(private readonly ports: Ports) {}
+
+  async seats(): Promise<Seat[]> {
+    const stored = await readAllUnder<Seat>(this.ports.records, PREFIX);
+    return Promise.all(
+      stored.map(async (seat) => ({
+        ...seat,
+        // A seat whose key is lost can still learn of the end, and be left.
+        seatKey: (await this.ports.secrets.getItem(PREFIX + seat.id)) ?? this.ports.randomHex(SEAT_KEY_BYTES),
+      })),
+    );
+  }
+
+  /** Includes records that this release cannot read, whose folders are therefore no orphans. */
+  async ids(): Promise<string[]> {
+    return (await keysUnder(this.ports.records, PREFIX)).map((key) => key.slice(PREFIX.length));
+  }
+
+  async create(request: Pick<Seat, 'serverUrl' | 'meetingId' | 'hosts'>): Promise<Seat> {
+    const seat: Seat = {
+      ...request,
+      id: this.ports.newId(),
+      seatKey: this.ports.randomHex(SEAT_KEY_BYTES),
+      stage: 'requested',
+      serverId: null,
+      unheardMs: 0,
+      checkedAt: this.ports.now(),
+      expired: false,
+      cause: null,
+      erasedAt: null,
+    };
+    await this.ports.secrets.setItem(PREFIX + seat.id, seat.seatKey);
+    await this.update(seat, {});
+    return seat;
+  }
+
+  /** Changes the seat in memory at once, so that a later write never brings back an older stage. */
+  update(seat: Seat, change: Partial<Seat>): Promise<void> {
+    Object.assign(seat, change);
+    return this.ports.records.setItem(PREFIX + seat.id, encode({ ...seat, seatKey: undefined }));
+  }
+
+  async forget(seat: Seat): Promise<void> {
+    await this.ports.records.removeItem(PREFIX + seat.id);
+    await this.ports.secrets.removeItem(PREFIX + seat.id);
+  }
+}

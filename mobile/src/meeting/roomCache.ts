@@ -1,0 +1,43 @@
+import type { MeetingFolder } from '../platform/meetingFolders.types';
+import type { AppStore } from '../store';
+import { roomRestored } from '../store/roomSlice';
+import type { RoomState } from '../store/roomState';
+import { selectPresents, selectShownView } from '../store/selectors';
+import { decode, encode } from './storedFormat';
+import { throttle } from './timing';
+
+const WRITE_INTERVAL_MS = 2_000;
+
+/** Keeps the room in the meeting's folder, so that a tablet restarted offline can go on reading. */
+export function keepRoomCached(store: AppStore, folder: MeetingFolder): () => void {
+  const cached = decode<Partial<RoomState>>(folder.cachedRoom());
+  if (cached) store.dispatch(roomRestored(cached));
+
+  function serialise(): string {
+    const state = store.getState();
+    const { room } = state;
+    const { view } = selectPresents(state) ? selectShownView(state) : room.shared;
+    // What is timed means nothing after a restart, and any snapshot's view is newer.
+    const shared = { view: { ...view, videoPlaying: false, seq: -1 }, at: 0 };
+    return encode({ ...room, shared, own: null, highlight: null, offer: null, offerAnswer: null, countdown: null });
+  }
+
+  const writes = throttle(WRITE_INTERVAL_MS, () => {
+    try {
+      folder.cacheRoom(serialise);
+    } catch {
+      // On a full disk the meeting goes on; only a restart without a connection needs this.
+    }
+  });
+  let written = store.getState().room;
+  const unsubscribe = store.subscribe(() => {
+    const { room } = store.getState();
+    if (room === written || !room.meeting) return;
+    written = room;
+    writes.request();
+  });
+  return () => {
+    unsubscribe();
+    writes.cancel();
+  };
+}
