@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Toasts } from './src/components/Toasts';
 import { LibraryContext } from './src/hooks/useLibrary';
+import { MeetingsContext } from './src/hooks/useMeetings';
 import { launch, type Launched } from './src/launch';
 import { RootNavigator } from './src/navigation/RootNavigator';
 
@@ -18,7 +19,9 @@ export function App(): ReactElement | null {
         <Provider store={launched.store}>
           <Toasts>
             <LibraryContext value={launched.library}>
-              <RootNavigator />
+              <MeetingsContext value={launched.meetings}>
+                <RootNavigator />
+              </MeetingsContext>
             </LibraryContext>
           </Toasts>
         </Provider>

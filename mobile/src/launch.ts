@@ -2,11 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { persistStore } from 'redux-persist';
 import { i18n } from './i18n';
 import { Library } from './library/Library';
+import { devicePorts } from './meeting/devicePorts';
+import { Meetings } from './meeting/Meetings';
 import { defaultServerUrl } from './platform/defaultServer';
 import { loadFonts } from './platform/fonts';
 import { newId } from './platform/ids';
 import { libraryStorage } from './platform/libraryStorage';
 import { sharedFolder } from './platform/sharedFolder';
+import { onWakeup } from './platform/wakeups';
 import { createAppStore, type AppStore } from './store';
 import { deviceDefaulted } from './store/deviceSlice';
 import { listingChanged } from './store/librarySlice';
@@ -14,6 +17,7 @@ import { listingChanged } from './store/librarySlice';
 export interface Launched {
   store: AppStore;
   library: Library;
+  meetings: Meetings;
 }
 
 async function openStore(): Promise<AppStore> {
@@ -34,5 +38,8 @@ export async function launch(): Promise<Launched> {
     newId,
     publish: (change) => store.dispatch(listingChanged(change)),
   });
-  return { store, library };
+  const meetings = new Meetings({ ...devicePorts, store });
+  await meetings.resume();
+  onWakeup((wakeup) => meetings.wake(wakeup === 'network'));
+  return { store, library, meetings };
 }

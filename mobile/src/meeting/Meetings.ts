@@ -59,7 +59,9 @@ export class Meetings {
 
   /** The meetings in which this device has a seat, or may have. */
   async ownMeetingIds(): Promise<string[]> {
-    return (await this.ledger.seats()).filter(({ cause }) => cause === null).map(({ meetingId }) => meetingId);
+    return (await this.ledger.seats())
+      .filter(({ cause }) => cause === null)
+      .map(({ meetingId }) => meetingId);
   }
 
   async join(meetingId: string, password?: string): Promise<void> {
@@ -109,7 +111,9 @@ export class Meetings {
 
   /** One per server, so that a key is never sent to another. Key stores allow few characters. */
   private hostingKeyName(): string {
-    return HOSTING_KEY + this.serverUrl().replace(/[^a-z0-9.]/gi, (char) => `_${char.charCodeAt(0)}_`);
+    return (
+      HOSTING_KEY + this.serverUrl().replace(/[^a-z0-9.]/gi, (char) => `_${char.charCodeAt(0)}_`)
+    );
   }
 
   private stayFor(seat: Seat): Stay {
@@ -124,7 +128,8 @@ export class Meetings {
     const open = seats.filter(({ cause }) => cause === null);
     const same = open.find((seat) => seat.meetingId === meetingId && seat.serverUrl === serverUrl);
     const others = open.filter((seat) => seat !== same);
-    if (this.session || others.some(({ stage }) => stage === 'seated')) throw new Failure('alreadySeated');
+    if (this.session || others.some(({ stage }) => stage === 'seated'))
+      throw new Failure('alreadySeated');
     for (const seat of others) await this.stayFor(seat).end('left');
     // The server must know that an earlier seat was left before it gives this device another.
     if (seats.some((seat) => seat.meetingId === meetingId && seat.cause !== null)) {
@@ -138,7 +143,11 @@ export class Meetings {
   private async enter(admission: Admission): Promise<void> {
     const { stay } = this;
     if (stay?.seat.meetingId !== admission.meeting.id || stay.seat.stage !== 'requested') return;
-    await this.ledger.update(stay.seat, { stage: 'seated', serverId: admission.serverId, checkedAt: this.ports.now() });
+    await this.ledger.update(stay.seat, {
+      stage: 'seated',
+      serverId: admission.serverId,
+      checkedAt: this.ports.now(),
+    });
     await stay.start(admission);
   }
 

@@ -1,5 +1,18 @@
-import { PROTOCOL_VERSION, TIMINGS, type Admission, type RoomCommand, type ServerMessage } from '@paperless/shared';
-import { admitted, messageReceived, syncResumed, viewAt, viewChanged, type ViewChange } from '../store/roomSlice';
+import {
+  PROTOCOL_VERSION,
+  TIMINGS,
+  type Admission,
+  type RoomCommand,
+  type ServerMessage,
+} from '@paperless/shared';
+import {
+  admitted,
+  messageReceived,
+  syncResumed,
+  viewAt,
+  viewChanged,
+  type ViewChange,
+} from '../store/roomSlice';
 import { selectPhase, selectPresents, selectSynced } from '../store/selectors';
 import { connected, disconnected, seated } from '../store/visitSlice';
 import { Downloads } from './downloads';
@@ -66,7 +79,9 @@ export class Session {
     const { id, meetingId, serverUrl, hosts, expired } = this.seat;
     await this.notes.load();
     if (this.stopped) return;
-    store.dispatch(seated({ meetingId, serverUrl, hosts, expired, deviceId: store.getState().device.id }));
+    store.dispatch(
+      seated({ meetingId, serverUrl, hosts, expired, deviceId: store.getState().device.id }),
+    );
     this.stopCaching = keepRoomCached(store, folders.open(id));
     if (admission) store.dispatch(admitted(admission));
     this.retryDownloads();
@@ -145,7 +160,8 @@ export class Session {
     const known = attendees.find((attendee) => attendee.deviceId === deviceId);
     if (!known || !this.link.online) return;
     const report = (command: RoomCommand): void => {
-      if (!outbox.some(({ type }) => type === command.type)) this.send(command).catch(() => undefined);
+      if (!outbox.some(({ type }) => type === command.type))
+        this.send(command).catch(() => undefined);
     };
     const synced = selectSynced(state);
     const downloading = this.downloading();

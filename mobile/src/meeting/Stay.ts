@@ -46,9 +46,11 @@ export class Stay {
     const session = new Session(ports, this.seat, {
       onHeard: (message) => {
         this.contact.heard();
-        if (this.seat.hosts && SUMMARISED.includes(message.type)) summaries.record(this.seat, ports.store.getState().room);
+        if (this.seat.hosts && SUMMARISED.includes(message.type))
+          summaries.record(this.seat, ports.store.getState().room);
       },
-      onOver: (farewell) => void this.end(farewell.cause, 'endedAt' in farewell ? farewell.endedAt : undefined),
+      onOver: (farewell) =>
+        void this.end(farewell.cause, 'endedAt' in farewell ? farewell.endedAt : undefined),
       onReplaced: () => void this.yieldSeat(),
     });
     this.session = session;
@@ -66,7 +68,11 @@ export class Stay {
   async end(cause: ExitCause, at = this.context.ports.now()): Promise<void> {
     const { ports, ledger, summaries } = this.context;
     const firstCause = this.seat.cause ?? cause;
-    const summarised = summaries.close(this.seat.meetingId, { at, cause: firstCause, witnessed: this.session?.online ?? false });
+    const summarised = summaries.close(this.seat.meetingId, {
+      at,
+      cause: firstCause,
+      witnessed: this.session?.online ?? false,
+    });
     const erased = await erase(ports, ledger, this.seat, firstCause, () => this.stop());
     await summarised;
     this.context.report();
@@ -86,7 +92,9 @@ export class Stay {
     const { session, seat } = this;
     if (session?.online) return true;
     const overdue = this.contact.overdue() && !seat.expired;
-    const status = await this.context.ports.api.status(seat, overdue ? undefined : patienceMs).catch(() => null);
+    const status = await this.context.ports.api
+      .status(seat, overdue ? undefined : patienceMs)
+      .catch(() => null);
     if (this.session !== session || seat.cause !== null) return false;
     if (status?.serverId === seat.serverId && status.id === seat.meetingId) {
       if (status.cause) await this.end(status.cause, status.endedAt);
@@ -99,7 +107,9 @@ export class Stay {
   }
 
   private async expire(): Promise<void> {
-    const erased = await erase(this.context.ports, this.context.ledger, this.seat, 'expired', () => this.stop());
+    const erased = await erase(this.context.ports, this.context.ledger, this.seat, 'expired', () =>
+      this.stop(),
+    );
     if (this.seat.cause !== null) return;
     if (erased) await this.start();
     else this.retry = setTimeout(() => void this.expire(), ERASE_RETRY_MS);

@@ -33,7 +33,8 @@ export class Downloads {
     const { store } = this.ports;
     const missing = (store.getState().room.meeting?.materials ?? []).filter((material) => {
       const uri = this.folder.handoutUri(handoutName(material));
-      if (uri !== store.getState().visit.handouts[material.id]?.uri) this.show(material, uri ? material.bytes : 0, uri);
+      if (uri !== store.getState().visit.handouts[material.id]?.uri)
+        this.show(material, uri ? material.bytes : 0, uri);
       return uri === null;
     });
     if (missing.length === 0) return;
@@ -83,7 +84,9 @@ export class Downloads {
 
   private async attempt(material: Material): Promise<string | null> {
     const transfer = new AbortController();
-    const aborted = new Promise<null>((resolve) => transfer.signal.addEventListener('abort', () => resolve(null)));
+    const aborted = new Promise<null>((resolve) =>
+      transfer.signal.addEventListener('abort', () => resolve(null)),
+    );
     let stall: Timer | undefined;
     const onProgress = (bytes: number): void => {
       if (transfer.signal.aborted) return;
@@ -94,7 +97,10 @@ export class Downloads {
     };
     this.transfers.add(transfer);
     onProgress(0);
-    const uri = await Promise.race([aborted, this.transfer(material, transfer.signal, onProgress).catch(() => null)]);
+    const uri = await Promise.race([
+      aborted,
+      this.transfer(material, transfer.signal, onProgress).catch(() => null),
+    ]);
     // Also silences progress events that arrive after the end.
     transfer.abort();
     clearTimeout(stall);
@@ -102,12 +108,22 @@ export class Downloads {
     return uri;
   }
 
-  private async transfer(material: Material, signal: AbortSignal, onProgress: (bytes: number) => void): Promise<string | null> {
+  private async transfer(
+    material: Material,
+    signal: AbortSignal,
+    onProgress: (bytes: number) => void,
+  ): Promise<string | null> {
     const url = `${meetingUrl(this.seat)}/materials/${material.id}`;
     try {
-      const part = await this.folder.download({ url, headers: bearer(this.seat.seatKey), signal, onProgress });
+      const part = await this.folder.download({
+        url,
+        headers: bearer(this.seat.seatKey),
+        signal,
+        onProgress,
+      });
       const whole =
-        part.content.length === material.bytes && (await this.ports.sha256Hex(part.content)) === material.sha256;
+        part.content.length === material.bytes &&
+        (await this.ports.sha256Hex(part.content)) === material.sha256;
       if (whole && !signal.aborted) return part.keepAs(handoutName(material));
       part.discard();
       return null;

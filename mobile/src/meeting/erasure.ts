@@ -28,11 +28,15 @@ export async function erase(
   const show = (status: Exit['status']): void => {
     // A seat that was never admitted has shown nothing, and goes without a word.
     if (seat.serverId === null) return;
-    ports.store.dispatch(vacated({ exit: { meetingId: seat.meetingId, hosts: seat.hosts, cause, status } }));
+    ports.store.dispatch(
+      vacated({ exit: { meetingId: seat.meetingId, hosts: seat.hosts, cause, status } }),
+    );
   };
 
   // A disk too full for the intent must not keep the files.
-  const intent = ledger.update(seat, expiry ? { expired: true } : { stage: 'erasing', cause }).catch(() => undefined);
+  const intent = ledger
+    .update(seat, expiry ? { expired: true } : { stage: 'erasing', cause })
+    .catch(() => undefined);
   const stopped = stopWriting();
   // Closes the viewers and empties the store. A retry goes on showing the failure.
   if (ports.store.getState().visit.exit?.status !== 'failed') show('erasing');

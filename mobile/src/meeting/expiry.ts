@@ -18,7 +18,10 @@ export class ContactClock {
   ) {}
 
   heard(): void {
-    this.note({ unheardMs: 0, expired: false }, this.seat.unheardMs > SAVE_INTERVAL_MS || this.seat.expired);
+    this.note(
+      { unheardMs: 0, expired: false },
+      this.seat.unheardMs > SAVE_INTERVAL_MS || this.seat.expired,
+    );
   }
 
   /** Whether the handouts are due to go. Setting the clock back never puts that off. */
@@ -26,7 +29,8 @@ export class ContactClock {
     const byClock = this.ports.now() - this.seat.checkedAt;
     // Uptime cannot be set, but says nothing of the time before this launch.
     const unknowable = byClock < -CLOCK_SLACK_MS ? TIMINGS.materialExpiry : 0;
-    const byUptime = this.uptimeAtCheck === null ? unknowable : performance.now() - this.uptimeAtCheck;
+    const byUptime =
+      this.uptimeAtCheck === null ? unknowable : performance.now() - this.uptimeAtCheck;
     this.note({ unheardMs: this.seat.unheardMs + Math.max(byClock, byUptime) }, false);
     return this.seat.unheardMs >= TIMINGS.materialExpiry;
   }

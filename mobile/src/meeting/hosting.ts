@@ -22,7 +22,10 @@ export interface MeetingPlan {
 }
 
 async function hashPassword(password: string, saltHex: string): Promise<string> {
-  const key = await pbkdf2Async(sha256, password.normalize('NFC'), hexToBytes(saltHex), { c: PASSWORD_ROUNDS, dkLen: 32 });
+  const key = await pbkdf2Async(sha256, password.normalize('NFC'), hexToBytes(saltHex), {
+    c: PASSWORD_ROUNDS,
+    dkLen: 32,
+  });
   return formatPasswordHash({ rounds: PASSWORD_ROUNDS, saltHex, keyHex: bytesToHex(key) });
 }
 
@@ -38,7 +41,11 @@ export async function uploadDraft(
     files.map(async ({ content: given, name, kind, pageCount, pageSizes }, order) => {
       const content = new Uint8Array(given);
       const facts = { bytes: content.length, sha256: await ports.sha256Hex(content) };
-      return { content, sent: 0, material: { id: ports.newId(), name, kind, pageCount, pageSizes, order, ...facts } };
+      return {
+        content,
+        sent: 0,
+        material: { id: ports.newId(), name, kind, pageCount, pageSizes, order, ...facts },
+      };
     }),
   );
   const { device } = ports.store.getState();
@@ -49,7 +56,8 @@ export async function uploadDraft(
       title,
       agenda,
       accessMode: password === null ? 'none' : 'password',
-      passwordHash: password === null ? null : await hashPassword(password, ports.randomHex(SALT_BYTES)),
+      passwordHash:
+        password === null ? null : await hashPassword(password, ports.randomHex(SALT_BYTES)),
       hostDeviceId: device.id,
       hostName: device.name,
       materials: uploads.map(({ material }) => material),

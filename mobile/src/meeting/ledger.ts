@@ -32,7 +32,9 @@ export class Ledger {
       stored.map(async (seat) => ({
         ...seat,
         // A seat whose key is lost can still learn of the end, and be left.
-        seatKey: (await this.ports.secrets.getItem(PREFIX + seat.id)) ?? this.ports.randomHex(SEAT_KEY_BYTES),
+        seatKey:
+          (await this.ports.secrets.getItem(PREFIX + seat.id)) ??
+          this.ports.randomHex(SEAT_KEY_BYTES),
       })),
     );
   }

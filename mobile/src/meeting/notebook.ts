@@ -1,6 +1,12 @@
 import type { Stroke } from '@paperless/shared';
 import type { MeetingFolder } from '../platform/meetingFolders.types';
-import { noteChanged, notesUnsavedChanged, pageKey, type Note, type PageRef } from '../store/notesSlice';
+import {
+  noteChanged,
+  notesUnsavedChanged,
+  pageKey,
+  type Note,
+  type PageRef,
+} from '../store/notesSlice';
 import type { Ports } from './ports';
 import { decode, encode } from './storedFormat';
 
@@ -25,7 +31,13 @@ export class Notebook {
 
   addStroke(at: PageRef, stroke: Pick<Stroke, 'color' | 'width' | 'points'>): void {
     const { color, width, points } = stroke;
-    const added = { id: this.ports.newId(), authorDeviceId: this.ports.store.getState().device.id, color, width, points };
+    const added = {
+      id: this.ports.newId(),
+      authorDeviceId: this.ports.store.getState().device.id,
+      color,
+      width,
+      points,
+    };
     this.change(at, ({ strokes }) => ({ strokes: [...strokes, added] }));
   }
 

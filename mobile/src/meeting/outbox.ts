@@ -35,7 +35,9 @@ export class Outbox {
       this.sent.clear();
       this.flush();
     } else if ((message.type === 'ack' || message.type === 'refused') && message.commandId) {
-      this.callers.get(message.commandId)?.(message.type === 'ack' ? undefined : new Failure(message.code));
+      this.callers.get(message.commandId)?.(
+        message.type === 'ack' ? undefined : new Failure(message.code),
+      );
       this.callers.delete(message.commandId);
       this.sent.delete(message.commandId);
       this.flush();
@@ -44,7 +46,9 @@ export class Outbox {
 
   private flush(): void {
     if (!this.link.online) return;
-    for (const command of this.ports.store.getState().room.outbox.slice(0, LIMITS.commandsInFlight)) {
+    for (const command of this.ports.store
+      .getState()
+      .room.outbox.slice(0, LIMITS.commandsInFlight)) {
       if (this.sent.has(command.commandId)) continue;
       this.sent.add(command.commandId);
       this.link.send(command);

@@ -30,7 +30,11 @@ async function settle(ports: Ports, ledger: Ledger, seat: Seat): Promise<boolean
  * Tells each server what this device owes it: that it left, and, only once verified, that it
  * erased. Returns whether all is told.
  */
-export async function sendReports(ports: Ports, ledger: Ledger, serverUrl?: string): Promise<boolean> {
+export async function sendReports(
+  ports: Ports,
+  ledger: Ledger,
+  serverUrl?: string,
+): Promise<boolean> {
   const owing = (await ledger.seats()).filter(
     (seat) => seat.cause !== null && seat.serverUrl === (serverUrl ?? seat.serverUrl),
   );

@@ -19,7 +19,15 @@ export function keepRoomCached(store: AppStore, folder: MeetingFolder): () => vo
     const { view } = selectPresents(state) ? selectShownView(state) : room.shared;
     // What is timed means nothing after a restart, and any snapshot's view is newer.
     const shared = { view: { ...view, videoPlaying: false, seq: -1 }, at: 0 };
-    return encode({ ...room, shared, own: null, highlight: null, offer: null, offerAnswer: null, countdown: null });
+    return encode({
+      ...room,
+      shared,
+      own: null,
+      highlight: null,
+      offer: null,
+      offerAnswer: null,
+      countdown: null,
+    });
   }
 
   const writes = throttle(WRITE_INTERVAL_MS, () => {

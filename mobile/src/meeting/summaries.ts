@@ -1,15 +1,28 @@
 import type { RoomState } from '../store/roomState';
-import { summaryChanged, summaryDeleted, type Summary, type SummaryAttendee } from '../store/summariesSlice';
+import {
+  summaryChanged,
+  summaryDeleted,
+  type Summary,
+  type SummaryAttendee,
+} from '../store/summariesSlice';
 import type { Seat } from './ledger';
 import type { Ports } from './ports';
 import { encode, readAllUnder } from './storedFormat';
 
 const PREFIX = 'summary.';
 
-function merged(known: SummaryAttendee[], news: (Partial<SummaryAttendee> & { deviceId: string })[]): SummaryAttendee[] {
+function merged(
+  known: SummaryAttendee[],
+  news: (Partial<SummaryAttendee> & { deviceId: string })[],
+): SummaryAttendee[] {
   const byDevice = new Map(known.map((attendee) => [attendee.deviceId, attendee]));
   for (const change of news) {
-    byDevice.set(change.deviceId, { displayName: null, erasedAt: null, ...byDevice.get(change.deviceId), ...change });
+    byDevice.set(change.deviceId, {
+      displayName: null,
+      erasedAt: null,
+      ...byDevice.get(change.deviceId),
+      ...change,
+    });
   }
   return [...byDevice.values()];
 }
@@ -78,6 +91,8 @@ export class Summaries {
   /** A failed write must not disturb the meeting; the next one carries everything again. */
   private async save(summary: Summary): Promise<void> {
     this.ports.store.dispatch(summaryChanged(summary));
-    await this.ports.records.setItem(PREFIX + summary.meetingId, encode(summary)).catch(() => undefined);
+    await this.ports.records
+      .setItem(PREFIX + summary.meetingId, encode(summary))
+      .catch(() => undefined);
   }
 }

@@ -1,16 +1,19 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useAppSelector } from '../hooks/useStore';
 import { HomeScreen } from '../screens/HomeScreen';
+import { ConfirmScreen } from '../screens/host/ConfirmScreen';
 import { RegisterScreen } from '../screens/host/RegisterScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { PreviewScreen } from '../screens/PreviewScreen';
+import { selectPhase } from '../store/selectors';
 import { useColors } from '../theme';
 import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-export function RootNavigator(): ReactElement {
+function Outside(): ReactElement {
   const colors = useColors();
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } };
   return (
@@ -19,6 +22,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Library" component={LibraryScreen} />
         <Stack.Screen name="Register" component={RegisterScreen} />
+        <Stack.Screen name="Confirm" component={ConfirmScreen} />
         <Stack.Screen
           name="Preview"
           component={PreviewScreen}
@@ -27,4 +31,24 @@ export function RootNavigator(): ReactElement {
       </Stack.Navigator>
     </NavigationContainer>
   );
+}
+
+/** A meeting's screens stand outside the stack, so Back can neither leave nor reach the room. */
+export function RootNavigator(): ReactElement | null {
+  switch (useAppSelector(selectPhase)) {
+    case 'outside':
+      return <Outside />;
+
+    case 'downloading':
+      return null;
+
+    case 'replaced':
+      return null;
+
+    case 'room':
+      return null;
+
+    case 'exit':
+      return null;
+  }
 }

@@ -1,0 +1,49 @@
+import { sampleMp4, samplePdf } from '../../testkit/samples';
+import { expect, test } from '../fixtures';
+import { hostThroughScreens, reviewMeeting } from '../pages/LibraryPage';
+import { RegisterPage } from '../pages/RegisterPage';
+
+const sampleFiles = async () => [
+  { name: 'Site.mp4', content: sampleMp4() },
+  { name: 'Plan.pdf', content: await samplePdf() },
+];
+
+test('Acceptance 4: a meeting that has begun is in the Join list', async ({ openDevice }) => {
+  await hostThroughScreens(await openDevice(), { title: 'Budget', files: await sampleFiles() });
+  const guest = await openDevice();
+  await guest.getByRole('button', { name: 'Join a meeting' }).click();
+  await expect(guest.getByTestId('meeting-row')).toContainText('Budget');
+  await expect(guest.getByTestId('meeting-row')).toContainText('1/5');
+});
+
+test('Back, a failed upload and Cancel all keep the meeting as it was entered', async ({
+  openDevice,
+  openProxy,
+  server,
+}) => {
+  const proxy = await openProxy();
+  const page = await openDevice({ via: proxy });
+  const listed = async () => (await fetch(`${server.url}/meetings?state=open`)).json();
+  const confirm = await reviewMeeting(page, {
+    title: ' Budget ',
+    agenda: ['One ', '', 'Two'],
+    password: 'open sesame',
+    files: await sampleFiles(),
+  });
+  await expect(page.getByTestId('agenda-item')).toHaveText(['•One', '•Two']);
+  await confirm.back();
+  await new RegisterPage(page).review();
+  await expect(confirm.materials).toHaveText([/^Site.mp4/, /^Plan.pdf/]);
+
+  const lift = proxy.inject({ kind: 'cut' }, { method: 'PUT' });
+  await confirm.start();
+  await expect(page.getByRole('alert').filter({ hasText: /\w/ })).toBeVisible();
+  lift();
+  await confirm.start();
+  await confirm.readyDialog.getByRole('button', { name: 'Cancel' }).click();
+  expect(await listed()).toEqual([]);
+
+  await confirm.start();
+  await confirm.begin();
+  expect(await listed()).toMatchObject([{ title: 'Budget', locked: true }]);
+});

@@ -1,0 +1,80 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { Notice } from '../../components/Notice';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import type { ScreenProps } from '../../navigation/routes';
+import { SPACE } from '../../theme';
+import { HostingKeyDialog } from './HostingKeyDialog';
+import { RegistrationSummary } from './RegistrationSummary';
+import { useHosting } from './useHosting';
+
+function UploadProgress({ fraction }: { fraction: number }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.progress}>
+      <Text size="small" color="muted">
+        {t('host.uploadingPercent', { percent: Math.round(100 * fraction) })}
+      </Text>
+      <ProgressBar label={t('host.uploading')} fraction={fraction} />
+    </View>
+  );
+}
+
+export function ConfirmScreen({ navigation, route }: ScreenProps<'Confirm'>): ReactElement {
+  const { t } = useTranslation();
+  const { step, start, begin, cancel } = useHosting(route.params);
+  const uploading = step.name === 'uploading';
+
+  return (
+    <Screen
+      title={t('host.confirm')}
+      strips={
+        step.name === 'review' &&
+        step.failure !== undefined && (
+          <Notice strip tone="danger" icon={CircleAlert} text={step.failure} />
+        )
+      }
+      footer={
+        <>
+          {uploading && <UploadProgress fraction={step.fraction} />}
+          <Button
+            label={t(uploading ? 'common.cancel' : 'common.back')}
+            onPress={uploading ? cancel : () => navigation.goBack()}
+          />
+          <Button label={t('host.start')} look="primary" busy={uploading} onPress={start} />
+        </>
+      }
+      overlays={
+        <>
+          {step.name === 'needsKey' && (
+            <HostingKeyDialog refused={step.refused} onSubmit={start} onCancel={cancel} />
+          )}
+          {step.name === 'ready' && (
+            <Dialog
+              title={t('host.ready.title')}
+              message={t('host.ready.message')}
+              confirm={{ label: t('host.ready.begin'), busy: step.beginning, onPress: begin }}
+              onCancel={cancel}
+            >
+              {step.failure !== undefined && (
+                <Notice tone="danger" icon={CircleAlert} text={step.failure} />
+              )}
+            </Dialog>
+          )}
+        </>
+      }
+    >
+      <RegistrationSummary {...route.params} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { flex: 1, gap: SPACE.xs, marginEnd: SPACE.lg },
+});

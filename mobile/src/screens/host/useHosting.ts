@@ -1,0 +1,90 @@
+import { useEffect, useRef, useState } from 'react';
+import { useLibrary } from '../../hooks/useLibrary';
+import { useMeetings } from '../../hooks/useMeetings';
+import { i18n } from '../../i18n';
+import { describeFailure, failureCode } from '../../i18n/failures';
+import { StaleFilesError } from '../../library/snapshot';
+import { describeStale } from '../library/fileText';
+import type { Registration } from './registration';
+
+type Step =
+  | { name: 'review'; failure?: string }
+  | { name: 'uploading'; fraction: number }
+  | { name: 'needsKey'; refused: boolean }
+  | { name: 'ready'; beginning?: boolean; failure?: string };
+
+export interface Hosting {
+  step: Step;
+  start: (hostingKey?: string) => void;
+  begin: () => void;
+  /** Stops the upload or deletes the draft, and returns to the summary. */
+  cancel: () => void;
+}
+
+function afterFailure(error: unknown, triedKey: boolean): Step {
+  if (error instanceof StaleFilesError) {
+    return {
+      name: 'review',
+      failure: `${describeStale(error.files)} ${i18n.t('host.reviewAgain')}`,
+    };
+  }
+  if (failureCode(error) === 'hostingKeyNeeded') return { name: 'needsKey', refused: triedKey };
+  return { name: 'review', failure: describeFailure(error) };
+}
+
+/** Takes a reviewed meeting through its upload to Begin. Leaving on the way leaves no draft. */
+export function useHosting({ files, ...details }: Registration): Hosting {
+  const library = useLibrary();
+  const meetings = useMeetings();
+  const [step, setStep] = useState<Step>({ name: 'review' });
+  const undo = useRef<() => void>(null);
+  useEffect(() => () => undo.current?.(), []);
+
+  // A draft that cannot be deleted now expires on the server.
+  const deleteDraft = (): void => void meetings.leave().catch(() => undefined);
+
+  const start = async (hostingKey?: string): Promise<void> => {
+    const upload = new AbortController();
+    const { signal } = upload;
+    undo.current = () => upload.abort();
+    const onProgress = (fraction: number): void => {
+      if (!signal.aborted) setStep({ name: 'uploading', fraction });
+    };
+    onProgress(0);
+    try {
+      if (hostingKey !== undefined) await meetings.setHostingKey(hostingKey);
+      const snapshots = await library.snapshots(files);
+      if (signal.aborted) return;
+      await meetings.prepare({ ...details, files: snapshots }, { onProgress, signal });
+      if (signal.aborted) return deleteDraft();
+      undo.current = deleteDraft;
+      setStep({ name: 'ready' });
+    } catch (error) {
+      if (!signal.aborted) setStep(afterFailure(error, hostingKey !== undefined));
+    }
+  };
+
+  const begin = async (): Promise<void> => {
+    // On success the room replaces this screen, which must not delete the meeting.
+    undo.current = null;
+    setStep({ name: 'ready', beginning: true });
+    try {
+      await meetings.begin();
+    } catch (error) {
+      undo.current = deleteDraft;
+      setStep({ name: 'ready', failure: describeFailure(error) });
+    }
+  };
+
+  return {
+    step,
+    start: (hostingKey) => void start(hostingKey),
+    begin: () => void begin(),
+    cancel: () => {
+      if (step.name === 'ready' && step.beginning) return;
+      undo.current?.();
+      undo.current = null;
+      setStep({ name: 'review' });
+    },
+  };
+}
