@@ -41,7 +41,10 @@ function open(id: string): MeetingFolder {
     cachedRoom: () => null,
     writeNote: (name, text) =>
       text === null ? del([id, name], notesStore) : set([id, name], text, notesStore),
-    readNotes: async () => getMany<string>(await noteKeysOf(id), notesStore),
+    readNotes: async () =>
+      (await getMany<string>(await noteKeysOf(id), notesStore)).filter(
+        (text) => text !== undefined,
+      ),
     hasNotes,
     async remove(scope) {
       handouts.get(id)?.forEach((uri) => URL.revokeObjectURL(uri));

@@ -1,8 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
+import { failureCode } from '../../api/failure';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useMeetings } from '../../hooks/useMeetings';
 import { i18n } from '../../i18n';
-import { describeFailure, failureCode } from '../../i18n/failures';
+import { describeFailure } from '../../i18n/failures';
 import { StaleFilesError } from '../../library/snapshot';
 import { describeStale } from '../library/fileText';
 import type { Registration } from './registration';
