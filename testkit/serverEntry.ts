@@ -46,7 +46,7 @@ async function obey(server: RunningServer, order: ServerOrder): Promise<ServerIn
 }
 
 void runCommand({ now }).then((server) => {
-  if (!server) return process.disconnect();
+  if (!server) return process.disconnect?.();
   process.on('disconnect', () => process.exit());
   process.on('message', (order: ServerOrder) => {
     void obey(server, order).then((answer) => process.send?.({ answer }));
