@@ -41,6 +41,7 @@ describe.each(DATABASES.slice(1))('two nodes on %s', () => {
     await host.perform(stroke(1_000));
     expect((await member.next('stroke')).stroke.points).toHaveLength(1_000);
     await handOver(host, member);
+    expect((await host.next('viewstate')).view.page).toBe(1);
     member.show({ page: 5 });
     expect((await host.next('viewstate')).view.page).toBe(5);
   });

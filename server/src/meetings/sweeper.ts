@@ -36,7 +36,8 @@ export class Sweeper {
   /** Takes up the meetings that were live when the last server stopped. */
   async recover(): Promise<void> {
     await this.rooms.load();
-    if (this.node.database.peers?.foundRunning) return;
+    // Nodes that start together each find the other, so a sweep settles whether any really ran.
+    if (this.node.database.peers?.foundRunning) return this.sweep();
     await this.resumeAll(false);
     this.sweptAt = Date.now();
     await this.tellAlive();

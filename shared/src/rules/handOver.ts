@@ -47,7 +47,10 @@ export function passRole(
   const told = accept(
     next,
     // The old presenter was never sent its own states, and may have moved on since the last.
-    { message: { type: 'viewstate', view: next.view, ageMs: now - next.viewAt } },
+    {
+      only: meeting.presenterDeviceId,
+      message: { type: 'viewstate', view: next.view, ageMs: now - next.viewAt },
+    },
     { message: presenceOf(next) },
     ...deskOf(next, meeting.presenterDeviceId),
     ...deskOf(next, toDeviceId),
