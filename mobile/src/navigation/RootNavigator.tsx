@@ -2,6 +2,8 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useAppSelector } from '../hooks/useStore';
+import { ExitScreen } from '../screens/ending/ExitScreen';
+import { SummaryScreen } from '../screens/ending/SummaryScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { ConfirmScreen } from '../screens/host/ConfirmScreen';
 import { RegisterScreen } from '../screens/host/RegisterScreen';
@@ -20,6 +22,7 @@ function Outside(): ReactElement {
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="Summary" component={SummaryScreen} />
         <Stack.Screen name="Library" component={LibraryScreen} />
         <Stack.Screen name="Register" component={RegisterScreen} />
         <Stack.Screen name="Confirm" component={ConfirmScreen} />
@@ -49,6 +52,6 @@ export function RootNavigator(): ReactElement | null {
       return null;
 
     case 'exit':
-      return null;
+      return <ExitScreen />;
   }
 }

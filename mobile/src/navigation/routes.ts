@@ -7,6 +7,7 @@ export type Routes = {
   Home: undefined;
   Library: undefined;
   Register: undefined;
+  Summary: { meetingId: string };
   Confirm: Registration;
   Preview: Pick<Material, 'name' | 'kind' | 'pageCount' | 'pageSizes'> & { uri: string };
 };

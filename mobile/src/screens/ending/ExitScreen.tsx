@@ -1,0 +1,57 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { useMeetings } from '../../hooks/useMeetings';
+import { useAppSelector } from '../../hooks/useStore';
+import { announce } from '../../platform/announce';
+import type { Exit } from '../../store/visitSlice';
+import { ErasedReport } from './ErasedReport';
+import { ErasingState } from './ErasingState';
+import { exitTitle } from './exitText';
+import { ShareButton } from './ShareButton';
+import { SummaryView } from './SummaryView';
+
+function Erased({ exit }: { exit: Exit }): ReactElement {
+  const { t } = useTranslation();
+  const meetings = useMeetings();
+  const summary = useAppSelector(({ summaries }) => summaries[exit.meetingId]);
+  const title = exitTitle(exit);
+  useEffect(() => announce(`${title}. ${t('ending.erased')}`), [title, t]);
+  const home = (
+    <Button look="primary" label={t('ending.home')} onPress={() => meetings.dismissExit()} />
+  );
+  if (!summary) {
+    return (
+      <Screen width="sheet">
+        <ErasedReport exit={exit}>{home}</ErasedReport>
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={title}
+      width="wide"
+      footer={
+        <>
+          <ShareButton summary={summary} />
+          {home}
+        </>
+      }
+    >
+      <SummaryView summary={summary} />
+    </Screen>
+  );
+}
+
+/** What follows the room. It says that the meeting has ended only once the erasure is verified. */
+export function ExitScreen(): ReactElement | null {
+  const exit = useAppSelector(({ visit }) => visit.exit);
+  if (!exit) return null;
+  if (exit.status === 'erased') return <Erased exit={exit} />;
+  return (
+    <Screen>
+      <ErasingState failed={exit.status === 'failed'} />
+    </Screen>
+  );
+}

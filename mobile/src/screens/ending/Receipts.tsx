@@ -1,0 +1,67 @@
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import type { Summary } from '../../store/summariesSlice';
+import { SPACE, useColors } from '../../theme';
+import { allErased, attendeeName, receiptCountText, receiptText } from './summaryText';
+import { useReceipts } from './useReceipts';
+
+/** Everyone who ever had a seat, and whether their device has confirmed its erasure. */
+export function Receipts({
+  summary,
+  style,
+}: { summary: Summary } & Pick<ViewProps, 'style'>): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const complete = allErased(summary);
+  const unreachable = useReceipts(summary.meetingId, complete);
+  return (
+    <Card style={style}>
+      <View>
+        <Text size="heading">{t('ending.receipts.title')}</Text>
+        <Text aria-live="polite" color={complete ? 'success' : 'muted'}>
+          {receiptCountText(summary)}
+        </Text>
+      </View>
+      {summary.attendees.map((attendee) => (
+        <View
+          key={attendee.deviceId}
+          testID="receipt"
+          style={[styles.line, { borderColor: colors.border }]}
+        >
+          <Text weight="medium" style={styles.name}>
+            {attendeeName(attendee)}
+          </Text>
+          <Badge
+            label={receiptText(attendee, summary)}
+            tone={attendee.erasedAt === null ? 'warning' : 'success'}
+            icon={attendee.erasedAt === null ? Clock : Check}
+          />
+        </View>
+      ))}
+      {unreachable && <Notice icon={WifiOff} text={t('ending.receipts.unreachable')} />}
+      <Text size="small" color="muted">
+        {t(complete ? 'ending.receipts.library' : 'ending.receipts.waiting')}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    borderTopWidth: 1,
+    paddingTop: SPACE.md,
+  },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+});

@@ -1,0 +1,62 @@
+import Leaf from 'lucide-react-native/icons/leaf';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import type { Summary } from '../../store/summariesSlice';
+import { ICON, SPACE, useColors } from '../../theme';
+import { Receipts } from './Receipts';
+import { causeText, gapText, paperText, tallyText, timesText } from './summaryText';
+
+export function SummaryView({ summary }: { summary: Summary }): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const gap = gapText(summary);
+  const paper = paperText(summary);
+  return (
+    <>
+      <View style={styles.heading}>
+        <Text size="title">{summary.title}</Text>
+        <Text color="muted">{timesText(summary)}</Text>
+        <Text color="muted">{causeText(summary)}</Text>
+      </View>
+      {gap !== null && <Notice icon={TriangleAlert} text={gap} />}
+      <View style={styles.columns}>
+        <Receipts summary={summary} style={styles.column} />
+        <View style={[styles.column, styles.stack]}>
+          <Card style={styles.paper}>
+            <Leaf size={ICON.large} color={colors.success} strokeWidth={1.5} />
+            <View style={styles.fill}>
+              <Text size="heading">{paper.saved}</Text>
+              <Text color="muted">{paper.sum}</Text>
+            </View>
+          </Card>
+          <Card>
+            <Text size="heading">{t('ending.summary.votes')}</Text>
+            {summary.votes.length === 0 && <Text color="muted">{t('ending.summary.noVotes')}</Text>}
+            {summary.votes.map(({ subject, tally }, index) => (
+              <View key={index}>
+                <Text weight="medium">{subject}</Text>
+                <Text size="small" color="muted">
+                  {tallyText(tally)}
+                </Text>
+              </View>
+            ))}
+          </Card>
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  heading: { gap: SPACE.xs },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACE.lg },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 400 },
+  stack: { gap: SPACE.lg },
+  paper: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
+});
