@@ -1,0 +1,33 @@
+import { vi } from 'vitest';
+import { WebSocket } from 'ws';
+import { startTestServer } from '../../../../testkit/server';
+import type { OpenChannel } from '../../../src/api/MeetingChannel';
+import { meetingsApi, type MeetingsApi } from '../../../src/api/meetings';
+import { openSocketChannel } from '../../../src/api/socketChannel';
+import { Hub } from '../hub/Hub';
+import { hubApi } from '../hub/hubApi';
+import { hubChannel } from '../hub/hubChannel';
+
+export interface Backend {
+  serverUrl: string;
+  api: MeetingsApi;
+  openChannel: OpenChannel;
+  server: {
+    advanceClock(ms: number, jump?: { silent: string[] }): Promise<void> | void;
+    restart(options: { downForMs: number }): Promise<void> | void;
+    stop(): Promise<void> | void;
+  };
+}
+
+export const BACKENDS: Record<string, () => Promise<Backend>> = {
+  async 'the hub'() {
+    const server = new Hub();
+    const serverUrl = 'http://hub.invalid';
+    return { serverUrl, api: hubApi(server), openChannel: hubChannel(server), server };
+  },
+  async 'the real server'() {
+    vi.stubGlobal('WebSocket', WebSocket);
+    const server = await startTestServer();
+    return { serverUrl: server.url, api: meetingsApi, openChannel: openSocketChannel, server };
+  },
+};
