@@ -1,0 +1,104 @@
+import { sha256Of } from '../../../../server/src/secrets';
+import { Failure } from '../../../src/api/failure';
+import { Meetings } from '../../../src/meeting/Meetings';
+import type { Session } from '../../../src/meeting/Session';
+import { createAppStore, type AppState, type AppStore } from '../../../src/store';
+import { deviceDefaulted } from '../../../src/store/deviceSlice';
+import { selectPhase, type Phase } from '../../../src/store/selectors';
+import type { Hub } from '../hub/Hub';
+import { Disk, type Run } from './Disk';
+import { Network } from './Network';
+
+const serverUrl = 'http://hub.invalid';
+
+function randomHex(bytes: number): string {
+  let hex = '';
+  while (hex.length < 2 * bytes) hex += Math.floor(Math.random() * 16).toString(16);
+  return hex;
+}
+
+export function newId(): string {
+  return [4, 2, 2, 2, 6].map(randomHex).join('-');
+}
+
+/** A tablet that runs the app's own meeting logic and store. */
+export class Device {
+  readonly id = newId();
+  readonly disk = new Disk();
+  readonly network: Network;
+  clockOffsetMs = 0;
+  store!: AppStore;
+  meetings!: Meetings;
+  /** The user is waiting for a launch, a join or an upload. */
+  busy = false;
+  private run: Run = { alive: false };
+
+  constructor(
+    readonly name: string,
+    hub: Hub,
+    private readonly onFault: (error: unknown) => void,
+  ) {
+    this.network = new Network(hub);
+  }
+
+  get state(): AppState {
+    return this.store.getState();
+  }
+
+  get phase(): Phase | 'closed' | 'busy' {
+    if (!this.run.alive) return 'closed';
+    return this.busy ? 'busy' : selectPhase(this.state);
+  }
+
+  /** Only while the room is on the screen. */
+  get room(): Session | null {
+    return this.phase === 'room' ? this.meetings.session : null;
+  }
+
+  launch(): void {
+    this.kill();
+    const run = (this.run = { alive: true });
+    const { disk, network } = this;
+    const api = network.api(run);
+    const records = disk.keyValue(run, disk.records);
+    this.store = createAppStore(records);
+    this.store.dispatch(deviceDefaulted({ id: this.id, name: this.name, serverUrl }));
+    this.meetings = new Meetings({
+      store: this.store,
+      api,
+      openChannel: network.channel(run),
+      records,
+      secrets: disk.keyValue(run, disk.secrets),
+      folders: disk.folders(run, ({ url, headers }) => {
+        const [meetingId, , materialId] = url.split('/').slice(-3);
+        const seatKey = headers.Authorization.replace('Bearer ', '');
+        return api.download({ serverUrl, meetingId, seatKey }, materialId);
+      }),
+      viewers: { warm: () => undefined, prepare: () => undefined, release: async () => undefined },
+      now: () => Date.now() + this.clockOffsetMs,
+      newId,
+      randomHex,
+      sha256Hex: async (content) => sha256Of(Buffer.from(content)),
+    });
+    this.waitFor(this.meetings.resume());
+  }
+
+  kill(): void {
+    if (!this.run.alive) return;
+    this.run.alive = false;
+    this.network.cut(true);
+    // Only to spare the clock its timers: the dead run can no longer reach anything.
+    void this.meetings.session?.stop();
+  }
+
+  /** A screen shows a `Failure`. Any other error is a fault of the app. */
+  attempt(work: Promise<unknown>): Promise<unknown> {
+    return work.catch((error) => error instanceof Failure || this.onFault(error));
+  }
+
+  waitFor(work: Promise<unknown>): void {
+    const { run } = this;
+    this.busy = true;
+    void this.attempt(work).then(() => run.alive && (this.busy = false));
+  }
+}

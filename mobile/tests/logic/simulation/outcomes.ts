@@ -1,0 +1,71 @@
+import type { ViewState } from '@paperless/shared';
+import { receiptsOf, snapshotFor, type LiveMeeting } from '@paperless/shared/rules';
+import { assert, expect } from 'vitest';
+import { selectPresents, selectShownView, selectSynced } from '../../../src/store/selectors';
+import type { Device } from './Device';
+import { SECRET, type World } from './World';
+
+function picture({ seq, meetingId, ...shown }: ViewState) {
+  return shown;
+}
+
+function assertAgrees(world: World, device: Device, meeting: LiveMeeting): void {
+  const { state, name, id } = device;
+  const { room } = state;
+  const truth = snapshotFor(meeting, id, world.hub.serverId, world.hub.now());
+  const roster = (attendees: typeof room.attendees) => attendees.map(({ lastSeen, ...a }) => a);
+  assert.equal(device.phase, 'room', `${name}'s screen`);
+  assert.equal(state.visit.connection, 'online', `${name}'s connection`);
+  const { presenterDeviceId, whiteboard, votes, questions } = truth;
+  assert.deepInclude(room, { presenterDeviceId, whiteboard, votes, questions, outbox: [] }, name);
+  assert.deepEqual(roster(room.attendees), roster(truth.attendees), `${name}'s attendees`);
+  assert.equal(room.countdown?.cause, truth.countdown?.cause, `${name}'s countdown`);
+  const synced = selectSynced(state);
+  const own = truth.attendees.find(({ deviceId }) => deviceId === id);
+  assert.include(own, { synced, online: true, downloading: false }, `${name} as others see it`);
+  if (synced) expect(picture(selectShownView(state).view), name).toEqual(picture(truth.view));
+  const notes = Object.values(state.notes.byPage).map(({ text }) => text);
+  assert.includeMembers(notes, world.savedNotes(device), `${name}'s notes`);
+}
+
+/** Once every fault is healed: devices and server have one picture of each open meeting. */
+export function assertAgreement(world: World): void {
+  const open = world.openMeetings();
+  for (const device of world.devices) {
+    const shown = device.state.visit.seating?.meetingId;
+    const held = open.filter(({ seats }) => seats.some(({ deviceId }) => deviceId === device.id));
+    expect(shown ? [shown] : [], `${device.name}'s seats`).toEqual(held.map(({ id }) => id));
+    if (shown) assertAgrees(world, device, held[0]);
+    else assert.isNull(device.meetings.session, `${device.name} runs no session`);
+  }
+  for (const meeting of open) {
+    const room = world.devices.filter(({ state }) => state.visit.seating?.meetingId === meeting.id);
+    assert.equal(room.filter(({ state }) => selectPresents(state)).length, 1, 'presenters');
+    world.witness.assertNothingLost(meeting);
+  }
+}
+
+export function assertNothingLeft(world: World): void {
+  const { hub } = world;
+  const spared = (key: string) => key.startsWith('summary.');
+  for (const { name, disk, state, meetings } of world.devices) {
+    expect([...disk.files.keys()], `${name}'s files`).toEqual([]);
+    const keys = [...disk.records.keys(), ...disk.secrets.keys()];
+    expect(keys, `${name}'s records`).toEqual(keys.filter(spared));
+    assert.notInclude(JSON.stringify([state, ...disk.records.values()]), SECRET, name);
+    assert.isNull(state.visit.seating, `${name}'s seating`);
+    assert.isNull(meetings.session, `${name}'s session`);
+    assert.include([undefined, 'erased'], state.visit.exit?.status, `${name}'s last screen`);
+    for (const { end } of Object.values(state.summaries))
+      assert.isNotNull(end, `${name}'s summary`);
+  }
+  assert.notInclude(JSON.stringify([...hub.meetings.values()]), SECRET, 'the server');
+  for (const meeting of hub.meetings.values()) {
+    if (!world.everOpen.has(meeting.id)) continue;
+    assert.equal(meeting.state, 'ended');
+    assert.isFalse(hub.files.has(meeting.id), "the server's files");
+    const owed = receiptsOf(meeting).filter(({ erasedAt }) => erasedAt === null);
+    const names = owed.map(({ deviceId }) => world.devices.find(({ id }) => id === deviceId)?.name);
+    expect(names, 'devices that sent no receipt').toEqual([]);
+  }
+}
