@@ -121,6 +121,22 @@ describe.concurrent.each(DATABASES)('sockets on %s', (database) => {
     expect((await deaf.connect()).whiteboard[0].strokes).toHaveLength(flood.length);
   });
 
+  test('S5 a device that stops reading is dropped, and recovers by snapshot', async () => {
+    const { id, host, member: deaf } = await pair(server.url);
+    const drawers = [
+      host,
+      ...(await Promise.all([1, 2, 3].map(() => joinMeeting(server.url, id)))),
+    ];
+    deaf.socket.raw.pause();
+    // 12 MB, which is more than the system's buffers and the server's backlog hold together.
+    const each = Array.from({ length: 75 });
+    await Promise.all(drawers.flatMap((drawer) => each.map(() => drawer.perform(stroke(1_000)))));
+    deaf.socket.raw.resume();
+    // Cut without a closing frame, unlike a device that was merely silent.
+    expect(await deaf.socket.closed).toBe(1006);
+    expect((await deaf.connect()).whiteboard[0].strokes).toHaveLength(drawers.length * each.length);
+  });
+
   test('answers an unprompted heartbeat once, and not the answer to that', async () => {
     const { member } = await pair(server.url);
     await member.connect();
