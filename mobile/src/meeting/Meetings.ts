@@ -2,7 +2,7 @@ import type { Admission } from '@paperless/shared';
 import { Failure } from '../api/failure';
 import type { Transfer } from '../api/meetings';
 import { vacated } from '../store/visitSlice';
-import { askToJoin, recoverAdmission } from './admission';
+import { askToJoin, leavesDoubt, recoverAdmission, settleRequest } from './admission';
 import { sweepOrphans } from './erasure';
 import { uploadDraft, type MeetingPlan } from './hosting';
 import { Ledger, type Seat } from './ledger';
@@ -14,7 +14,7 @@ import { Summaries } from './summaries';
 import type { Timer } from './timing';
 
 const HOSTING_KEY = 'hostingKey.';
-const REPORT_RETRY_MS = 10_000;
+const RETRY_MS = 10_000;
 /** How long a launch waits to hear whether its meeting has ended. */
 const LAUNCH_PATIENCE_MS = 1_500;
 
@@ -48,7 +48,11 @@ export class Meetings {
     } else if (this.ports.store.getState().visit.replaced) {
       this.dismissExit();
     }
-    for (const seat of seats.filter(({ stage }) => stage === 'requested')) this.recover(seat);
+    const asked = seats.find(({ stage }) => stage === 'requested');
+    if (asked && !this.stay) {
+      this.stay = this.stayFor(asked);
+      this.recover(this.stay);
+    }
     this.report();
   }
 
@@ -65,29 +69,28 @@ export class Meetings {
   }
 
   async join(meetingId: string, password?: string): Promise<void> {
-    const seat = await this.claim(meetingId, false);
-    if (seat.stage === 'seated') return this.resume();
-    await this.enter(await askToJoin(this.ports, this.ledger, seat, password));
+    const stay = await this.claim(meetingId, false);
+    if (stay.seat.stage === 'seated') return stay.resume(LAUNCH_PATIENCE_MS);
+    await this.enter(stay, askToJoin(this.ports, this.ledger, stay, password));
   }
 
   /** Creates and fills a draft. `onProgress` is given a fraction. */
   async prepare(plan: MeetingPlan, transfer: Transfer): Promise<void> {
-    const seat = await this.claim(this.ports.newId(), true);
-    const stay = this.stay;
+    const stay = await this.claim(this.ports.newId(), true);
     try {
       const hostingKey = await this.ports.secrets.getItem(this.hostingKeyName());
-      await uploadDraft(this.ports, seat, plan, hostingKey, transfer);
+      await uploadDraft(this.ports, stay.seat, plan, hostingKey, transfer);
     } catch (error) {
-      await stay?.end('left');
+      await stay.end('left');
       throw error;
     }
   }
 
   async begin(): Promise<void> {
-    const seat = this.stay?.seat;
-    if (!seat) throw new Failure('unknownMeeting');
-    await this.summaries.keepKey(seat);
-    await this.enter(await this.ports.api.open(seat));
+    const { stay } = this;
+    if (!stay) throw new Failure('unknownMeeting');
+    await this.summaries.keepKey(stay.seat);
+    await this.enter(stay, this.ports.api.open(stay.seat));
   }
 
   /** Erases at once, with or without a connection; the server is told when it can be. */
@@ -121,28 +124,39 @@ export class Meetings {
     return new Stay({ ports, ledger, summaries, report: () => this.report() }, seat);
   }
 
-  /** The seat to ask with: the one already asked for, so that a lost answer costs no second seat. */
-  private async claim(meetingId: string, hosts: boolean): Promise<Seat> {
-    const serverUrl = this.serverUrl();
-    const seats = await this.ledger.seats();
-    const open = seats.filter(({ cause }) => cause === null);
-    const same = open.find((seat) => seat.meetingId === meetingId && seat.serverUrl === serverUrl);
-    const others = open.filter((seat) => seat !== same);
-    if (this.session || others.some(({ stage }) => stage === 'seated'))
-      throw new Failure('alreadySeated');
-    for (const seat of others) await this.stayFor(seat).end('left');
-    // The server must know that an earlier seat was left before it gives this device another.
-    if (seats.some((seat) => seat.meetingId === meetingId && seat.cause !== null)) {
-      await sendReports(this.ports, this.ledger, serverUrl);
-    }
-    const seat = same ?? (await this.ledger.create({ serverUrl, meetingId, hosts }));
-    this.stay = this.stayFor(seat);
-    return seat;
+  /** The current stay stands for its own record, so that no seat is run or ended twice. */
+  private async stays(): Promise<Stay[]> {
+    return (await this.ledger.seats()).map((seat) =>
+      seat.id === this.stay?.seat.id ? this.stay : this.stayFor(seat),
+    );
   }
 
-  private async enter(admission: Admission): Promise<void> {
-    const { stay } = this;
-    if (stay?.seat.meetingId !== admission.meeting.id || stay.seat.stage !== 'requested') return;
+  /** The seat to ask with: the one already asked for, so that a lost answer costs no second seat. */
+  private async claim(meetingId: string, hosts: boolean): Promise<Stay> {
+    const serverUrl = this.serverUrl();
+    const stays = await this.stays();
+    const here = stays.filter(
+      ({ seat }) => seat.meetingId === meetingId && seat.serverUrl === serverUrl,
+    );
+    const same = here.find(({ seat }) => seat.cause === null);
+    const others = stays.filter((stay) => stay !== same && stay.seat.cause === null);
+    if (this.session || others.some(({ seat }) => seat.stage === 'seated'))
+      throw new Failure('alreadySeated');
+    await Promise.all(others.map((stay) => stay.end('left')));
+    // The server must know that an earlier seat was left before it gives this device another.
+    if (here.some((stay) => stay !== same)) await sendReports(this.ports, this.ledger, serverUrl);
+    this.stay = same ?? this.stayFor(await this.ledger.create({ serverUrl, meetingId, hosts }));
+    return this.stay;
+  }
+
+  private async enter(stay: Stay, answer: Promise<Admission | null>): Promise<void> {
+    const admission = await answer.catch((error: unknown) => {
+      this.report();
+      throw error;
+    });
+    if (stay !== this.stay || stay.seat.stage !== 'requested') return;
+    if (!admission) return stay.end('left');
+    if (admission.meeting.id !== stay.seat.meetingId) throw new Failure('strangeAnswer');
     await this.ledger.update(stay.seat, {
       stage: 'seated',
       serverId: admission.serverId,
@@ -152,19 +166,28 @@ export class Meetings {
   }
 
   /** In the background, and only until the user has chosen something else. */
-  private recover(seat: Seat): void {
-    if (this.stay) return;
-    const stay = (this.stay = this.stayFor(seat));
-    recoverAdmission(this.ports, this.ledger, seat)
-      .then((admission) => (admission ? this.enter(admission) : stay.end('left')))
-      .catch(() => undefined);
+  private recover(stay: Stay): void {
+    if (stay !== this.stay || stay.seat.stage !== 'requested') return;
+    this.enter(stay, recoverAdmission(this.ports, this.ledger, stay)).catch((error: unknown) => {
+      if (leavesDoubt(error)) setTimeout(() => this.recover(stay), RETRY_MS);
+    });
   }
 
+  /** Goes on until nothing is owed to a server and no request is left in doubt. */
   private report(): void {
-    const retryUnless = (allTold: boolean): void => {
-      clearTimeout(this.reportRetry);
-      if (!allTold) this.reportRetry = setTimeout(() => this.report(), REPORT_RETRY_MS);
+    const retryUnless = (done: boolean): void => {
+      if (done || this.reportRetry !== undefined) return;
+      this.reportRetry = setTimeout(() => {
+        this.reportRetry = undefined;
+        this.report();
+      }, RETRY_MS);
     };
-    sendReports(this.ports, this.ledger).then(retryUnless, () => retryUnless(false));
+    const settled = this.stays().then((stays) =>
+      Promise.all(stays.map((stay) => settleRequest(this.ports, stay))),
+    );
+    Promise.all([sendReports(this.ports, this.ledger), settled]).then(
+      (outcomes) => retryUnless(outcomes.flat().every(Boolean)),
+      () => retryUnless(false),
+    );
   }
 }

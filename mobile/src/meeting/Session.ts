@@ -5,6 +5,7 @@ import {
   type RoomCommand,
   type ServerMessage,
 } from '@paperless/shared';
+import { Failure } from '../api/failure';
 import {
   admitted,
   messageReceived,
@@ -108,7 +109,8 @@ export class Session {
 
   /** Resolves once the server has committed the command. */
   send(command: RoomCommand): Promise<void> {
-    return this.outbox.send(command);
+    // A stroke that ends as the meeting does must not be queued in the emptied store.
+    return this.stopped ? Promise.reject(new Failure('cancelled')) : this.outbox.send(command);
   }
 
   /** A user's action. The presenter's is published; a participant's makes the device Free. */
@@ -126,6 +128,7 @@ export class Session {
   }
 
   setSynced(synced: boolean): void {
+    if (this.stopped) return;
     if (!synced) return this.changeView({});
     this.ports.store.dispatch(syncResumed());
     this.reportSeat();

@@ -42,6 +42,7 @@ export class Stay {
   }
 
   async start(admission?: Admission): Promise<void> {
+    if (this.session || this.seat.cause !== null) return;
     const { ports, summaries } = this.context;
     const session = new Session(ports, this.seat, {
       onHeard: (message) => {

@@ -37,6 +37,9 @@ export async function uploadDraft(
   hostingKey: string | null,
   { signal, onProgress }: Transfer,
 ): Promise<void> {
+  const stopIfCancelled = (): void => {
+    if (signal.aborted || seat.cause !== null) throw new Failure('cancelled');
+  };
   const uploads = await Promise.all(
     files.map(async ({ content: given, name, kind, pageCount, pageSizes }, order) => {
       const content = new Uint8Array(given);
@@ -48,7 +51,10 @@ export async function uploadDraft(
       };
     }),
   );
+  const passwordHash =
+    password === null ? null : await hashPassword(password, ports.randomHex(SALT_BYTES));
   const { device } = ports.store.getState();
+  stopIfCancelled();
   await ports.api.create(
     seat,
     {
@@ -56,8 +62,7 @@ export async function uploadDraft(
       title,
       agenda,
       accessMode: password === null ? 'none' : 'password',
-      passwordHash:
-        password === null ? null : await hashPassword(password, ports.randomHex(SALT_BYTES)),
+      passwordHash,
       hostDeviceId: device.id,
       hostName: device.name,
       materials: uploads.map(({ material }) => material),
@@ -78,6 +83,7 @@ export async function uploadDraft(
     ),
   );
 
+  stopIfCancelled();
   // The host reads what was sent, whatever happens to its Library meanwhile.
   try {
     const folder = ports.folders.open(seat.id);

@@ -1,6 +1,5 @@
 import { TIMINGS, WHITEBOARD_ID, type RoomCommand } from '@paperless/shared';
 import type { MeetingPlan } from '../../../src/meeting/hosting';
-import { pause } from '../../../src/meeting/timing';
 import type { RoomState } from '../../../src/store/roomState';
 import { selectPresents, selectWhiteboardStrokes } from '../../../src/store/selectors';
 import { newId, type Device } from './Device';
@@ -42,7 +41,7 @@ function byPresenter(action: Action): Action {
 function outside(action: Action): Action {
   return (world, device, n) => {
     const { exit } = device.state.visit;
-    if (device.phase === 'exit' && exit?.status !== 'erasing') device.meetings.dismissExit();
+    if (device.phase === 'exit' && exit?.status === 'erased') device.meetings.dismissExit();
     if (device.phase === 'outside') action(world, device, n);
   };
 }
@@ -53,11 +52,12 @@ const browse: Action = (_world, { room, state }, n) => {
   room?.changeView({ materialId, page, zoom: 1 + (n % 5) });
 };
 
-const draw = command(({ whiteboard }, n) => ({
-  type: 'stroke',
-  page: 1 + (n % Math.max(1, whiteboard.length)),
-  stroke: { id: newId(), color: '#2563eb', width: 0.01, points: [[0.5, 0.5]] },
-}));
+function strokeOn(page: number): RoomCommand {
+  const stroke = { id: newId(), color: '#2563eb', width: 0.01 };
+  return { type: 'stroke', page, stroke: { ...stroke, points: [[0.5, 0.5]] } };
+}
+
+const draw = command(({ whiteboard }, n) => strokeOn(1 + (n % Math.max(1, whiteboard.length))));
 
 const undo: Action = (world, device) => {
   const strokes = selectWhiteboardStrokes(device.state, 1);
@@ -77,13 +77,20 @@ const offerRole = byPresenter(
   })),
 );
 
-/** As on the Confirm screen, which gives the draft up when the user goes back or opening fails. */
+/** As on the Confirm screen. One user in four cancels, and is at once free to do something else. */
 const host: Action = (_world, device, n) => {
   const { meetings } = device;
-  const transfer = { signal: new AbortController().signal, onProgress: () => undefined };
-  const prepared = meetings.prepare(PLAN, transfer);
-  if (n % 4 === 3) device.waitFor(Promise.all([prepared, pause(n).then(() => meetings.leave())]));
-  else device.waitFor(prepared.then(() => meetings.begin().catch(() => meetings.leave())));
+  const upload = new AbortController();
+  const prepared = meetings.prepare(PLAN, { signal: upload.signal, onProgress: () => undefined });
+  const begin = () => meetings.begin().catch(() => meetings.leave());
+  const { signal } = upload;
+  const hosted = device.attempt(prepared.then(() => (signal.aborted ? meetings.leave() : begin())));
+  // Cancel is gone from the screen once the upload is done.
+  const cancelled = new Promise<void>((resolve) => {
+    const timer = n % 4 === 3 ? setTimeout(() => resolve(upload.abort()), n) : undefined;
+    void device.attempt(prepared.then(() => clearTimeout(timer)));
+  });
+  device.waitFor(Promise.race([hosted, cancelled]));
 };
 
 /** With how often each is chosen. */
@@ -101,6 +108,20 @@ export const ACTIONS = {
     (_world, device) => {
       if (['room', 'downloading'].includes(device.phase))
         void device.attempt(device.meetings.leave());
+    },
+  ],
+  /** The device's last gestures end just after the room has gone. */
+  leaveMidGesture: [
+    1,
+    (_world, device) => {
+      const { room, meetings, state } = device;
+      if (!room) return;
+      void device.attempt(meetings.leave());
+      setTimeout(() => {
+        void device.attempt(room.send(strokeOn(1)));
+        room.notes.setText(state.room.shared.view, SECRET);
+        room.changeView({ page: 2 });
+      }, 1);
     },
   ],
   remove: [2, (world, { id }) => world.send(world.devices[0], { type: 'remove', deviceId: id })],

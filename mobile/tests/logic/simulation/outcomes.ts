@@ -1,6 +1,7 @@
 import type { ViewState } from '@paperless/shared';
 import { receiptsOf, snapshotFor, type LiveMeeting } from '@paperless/shared/rules';
 import { assert, expect } from 'vitest';
+import { emptyRoom } from '../../../src/store/roomState';
 import { selectPresents, selectShownView, selectSynced } from '../../../src/store/selectors';
 import type { Device } from './Device';
 import { SECRET, type World } from './World';
@@ -53,6 +54,7 @@ export function assertNothingLeft(world: World): void {
     const keys = [...disk.records.keys(), ...disk.secrets.keys()];
     expect(keys, `${name}'s records`).toEqual(keys.filter(spared));
     assert.notInclude(JSON.stringify([state, ...disk.records.values()]), SECRET, name);
+    assert.deepEqual(state.room, emptyRoom, `${name}'s room`);
     assert.isNull(state.visit.seating, `${name}'s seating`);
     assert.isNull(meetings.session, `${name}'s session`);
     assert.include([undefined, 'erased'], state.visit.exit?.status, `${name}'s last screen`);

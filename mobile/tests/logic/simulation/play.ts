@@ -14,19 +14,25 @@ export type Step = [
 /** Longer than a timeout, a retry and the 30 s between checks of a seat without a socket. */
 const SETTLE_MS = 40_000;
 
-const stepArbitrary: fc.Arbitrary<Step> = fc.tuple(
-  fc.constantFrom(...DEVICE_NAMES),
-  fc.oneof(
-    ...Object.entries(ACTIONS).map(([name, [weight]]) => ({
-      weight,
-      arbitrary: fc.constant(name as Step[1]),
-    })),
-  ),
-  fc.nat(59),
-  fc.constantFrom(0, 0, 1, 3, 7, 7, 12, 30, 30, 150, 150, 600, 2_500, 9_000),
+const actionArbitrary = fc.oneof(
+  ...Object.entries(ACTIONS).map(([name, [weight]]) => ({
+    weight,
+    arbitrary: fc.constant(name as Step[1]),
+  })),
 );
+const waitArbitrary = fc.constantFrom(0, 0, 1, 3, 7, 7, 12, 30, 30, 150, 150, 600, 2_500, 9_000);
 
-export const scriptArbitrary = fc.array(stepArbitrary, { maxLength: 120, size: 'max' });
+/** Several steps in a row befall one device, since that is where races are. */
+const burstArbitrary = fc
+  .tuple(
+    fc.constantFrom(...DEVICE_NAMES),
+    fc.array(fc.tuple(actionArbitrary, fc.nat(59), waitArbitrary), { minLength: 1, maxLength: 7 }),
+  )
+  .map(([name, steps]) => steps.map((step): Step => [name, ...step]));
+
+export const scriptArbitrary = fc
+  .array(burstArbitrary, { maxLength: 30, size: 'max' })
+  .map((bursts) => bursts.flat());
 
 const OPENING: Step[] = [
   ['Host', 'host', 0, 100],
