@@ -1,4 +1,10 @@
-import { useEffectEvent, useLayoutEffect, useRef, type ReactElement } from 'react';
+import {
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+} from 'react';
 import { PageDisplay } from './pdfjs/display';
 import type { PdfPageProps } from './pdfPageProps';
 
@@ -25,6 +31,7 @@ export function PdfPage(props: PdfPageProps): ReactElement {
     () => display.current?.show({ page, pageCount, box, focus }),
     [uri, page, pageCount, box, focus],
   );
+  useImperativeHandle(props.handle, () => ({ turnTo: (to) => display.current?.turnTo(to) }), []);
 
   return <div ref={holder} style={FILL} />;
 }

@@ -1,7 +1,14 @@
 import type { PageSize, Rect, Size } from '@paperless/shared';
+import type { Ref } from 'react';
 
 /** A PdfPage fills its parent, which has the page's shape, and takes no touches. */
+export interface PdfPageHandle {
+  /** Shows another page of the same shape at once, ahead of the props. Only browsers can. */
+  turnTo: (page: number) => void;
+}
+
 export interface PdfPageProps {
+  handle?: Ref<PdfPageHandle>;
   uri: string;
   page: number;
   /** Given, other pages are painted ahead. */

@@ -1,26 +1,29 @@
 import { turnedSize, visibleRegion } from '@paperless/shared';
 import FileX from 'lucide-react-native/icons/file-x';
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PdfPage } from '../../platform/PdfPage';
+import type { PdfPageHandle } from '../../platform/pdfPageProps';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { Frame } from './Frame';
 import { PageControls } from './PageControls';
 import type { ViewerDocument, ViewerProps } from './types';
 import type { PageLayout } from './usePageLayout';
+import { usePictureFirst } from './usePictureFirst';
 
 /** Below this the whole page's picture is sharp enough. */
 const DETAIL_ZOOM = 1.05;
 
 interface PdfProps {
+  handle: Ref<PdfPageHandle>;
   uri: string;
   document: ViewerDocument;
   shown: PageLayout;
   onError: () => void;
 }
 
-function FittedPdf({ uri, document, shown, onError }: PdfProps): ReactElement {
+function FittedPdf({ handle, uri, document, shown, onError }: PdfProps): ReactElement {
   const { layout, camera } = shown;
   const { pane, rotation } = layout;
   const box = useMemo(() => turnedSize(pane, rotation), [pane, rotation]);
@@ -33,6 +36,7 @@ function FittedPdf({ uri, document, shown, onError }: PdfProps): ReactElement {
   );
   return (
     <PdfPage
+      handle={handle}
       uri={uri}
       page={shown.page}
       pageCount={shown.pageCount}
@@ -46,8 +50,10 @@ function FittedPdf({ uri, document, shown, onError }: PdfProps): ReactElement {
   );
 }
 
-/** A PDF, or the whiteboard's blank pages. */
-export function PagedViewer(props: ViewerProps): ReactElement {
+const Pages = memo(function Pages({
+  handle,
+  ...props
+}: ViewerProps & Pick<PdfProps, 'handle'>): ReactElement {
   const { document, view, side = 'left' } = props;
   const { t } = useTranslation();
   const [failedAt, setFailedAt] = useState<string>();
@@ -61,6 +67,7 @@ export function PagedViewer(props: ViewerProps): ReactElement {
         uri &&
         !hasFailed && (
           <FittedPdf
+            handle={handle}
             uri={uri}
             document={document}
             shown={shown}
@@ -80,4 +87,10 @@ export function PagedViewer(props: ViewerProps): ReactElement {
       }
     />
   );
+});
+
+/** A PDF, or the whiteboard's blank pages. */
+export function PagedViewer(props: ViewerProps): ReactElement {
+  const [rendered, handle] = usePictureFirst(props);
+  return <Pages {...rendered} handle={handle} />;
 }

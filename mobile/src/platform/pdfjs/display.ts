@@ -63,6 +63,10 @@ export class PageDisplay {
     this.refresh();
   }
 
+  turnTo(page: number): void {
+    if (this.request && this.request.page !== page) this.show({ ...this.request, page });
+  }
+
   close(): void {
     this.isClosed = true;
     clearTimeout(this.settling);
