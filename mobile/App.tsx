@@ -8,10 +8,27 @@ import { LibraryContext } from './src/hooks/useLibrary';
 import { MeetingsContext } from './src/hooks/useMeetings';
 import { launch, type Launched } from './src/launch';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { Safeguards } from './src/navigation/Safeguards';
+import { reportCrash } from './src/platform/crashReports';
+import { CrashScreen } from './src/screens/ending/CrashScreen';
 
 export function App(): ReactElement | null {
   const [launched, setLaunched] = useState<Launched>();
-  useEffect(() => void launch().then(setLaunched), []);
+  const [failed, setFailed] = useState(false);
+  useEffect(() => {
+    if (failed) return;
+    launch().then(setLaunched, (error: Error) => {
+      reportCrash(error);
+      setFailed(true);
+    });
+  }, [failed]);
+  if (failed) {
+    return (
+      <SafeAreaProvider>
+        <CrashScreen onRetry={() => setFailed(false)} />
+      </SafeAreaProvider>
+    );
+  }
   if (!launched) return null;
   return (
     <GestureHandlerRootView>
@@ -20,7 +37,9 @@ export function App(): ReactElement | null {
           <Toasts>
             <LibraryContext value={launched.library}>
               <MeetingsContext value={launched.meetings}>
-                <RootNavigator />
+                <Safeguards>
+                  <RootNavigator />
+                </Safeguards>
               </MeetingsContext>
             </LibraryContext>
           </Toasts>

@@ -4,6 +4,7 @@ import { i18n } from './i18n';
 import { Library } from './library/Library';
 import { devicePorts } from './meeting/devicePorts';
 import { Meetings } from './meeting/Meetings';
+import { startCrashReports } from './platform/crashReports';
 import { defaultServerUrl } from './platform/defaultServer';
 import { loadFonts } from './platform/fonts';
 import { newId } from './platform/ids';
@@ -31,7 +32,7 @@ async function openStore(): Promise<AppStore> {
 
 /** All that has to happen before anything is shown. */
 export async function launch(): Promise<Launched> {
-  const [store] = await Promise.all([openStore(), loadFonts()]);
+  const [store] = await Promise.all([openStore(), loadFonts(), startCrashReports()]);
   const library = new Library({
     folder: sharedFolder,
     storage: libraryStorage,

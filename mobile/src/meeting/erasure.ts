@@ -5,7 +5,7 @@ import type { Ports } from './ports';
 /** The folders that belong to no seat, as a crash or a cleared ledger leaves them. */
 export async function sweepOrphans({ folders }: Ports, ledger: Ledger): Promise<void> {
   // Folders first: a seat is always recorded before its folder is made.
-  const folderIds = await folders.ids();
+  const folderIds = await folders.ids().catch(() => []);
   const owners = await ledger.ids();
   const orphans = folderIds.filter((id) => !owners.includes(id));
   await Promise.allSettled(orphans.map((id) => folders.open(id).remove('everything')));

@@ -3,6 +3,7 @@ import { newId } from './ids';
 import type { MeetingFolder, MeetingFolders, Scope } from './meetingFolders.types';
 
 const ROOM_FILE = 'room.json';
+const PART = '.part';
 
 /** The cache is outside backups, and outside the folder that a computer sees. */
 function root(): Directory {
@@ -13,6 +14,13 @@ function entriesOf(directory: Directory): (File | Directory)[] {
   return directory.exists ? directory.list() : [];
 }
 
+/** A part file that a kill left behind would bring back an old state of a note. */
+function wholeFilesOf(directory: Directory): File[] {
+  return entriesOf(directory)
+    .filter((entry) => entry instanceof File)
+    .filter(({ name }) => !name.endsWith(PART));
+}
+
 function removeIfThere(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
@@ -20,7 +28,7 @@ function removeIfThere(entry: File | Directory): void {
 /** The system may have purged the folder at any time. */
 function newPartFile(directory: Directory): File {
   directory.create({ intermediates: true, idempotent: true });
-  return new File(directory, `${newId()}.part`);
+  return new File(directory, newId() + PART);
 }
 
 function moveInto(directory: Directory, name: string, part: File): string {
@@ -82,13 +90,8 @@ function open(id: string): MeetingFolder {
       if (text === null) removeIfThere(new File(notes, name));
       else writeWhole(notes, name, text);
     },
-    readNotes: () =>
-      Promise.all(
-        entriesOf(notes)
-          .filter((entry) => entry instanceof File)
-          .map((file) => file.text()),
-      ),
-    hasNotes: async () => entriesOf(notes).length > 0,
+    readNotes: () => Promise.all(wholeFilesOf(notes).map((file) => file.text())),
+    hasNotes: async () => wholeFilesOf(notes).length > 0,
     remove: async (scope) => removeIfThere(scopes[scope]),
     holds: async (scope) => scopes[scope].exists,
   };

@@ -3,10 +3,11 @@ import { AppState } from 'react-native';
 
 export type Wakeup = 'foreground' | 'network';
 
+// By default NetInfo probes a third party's address. Set on import, before Bugsnag can use it.
+NetInfo.configure({ reachabilityShouldRun: () => false, useNativeReachability: false });
+
 /** Tells when it is worth trying the server again at once. */
 export function onWakeup(listener: (wakeup: Wakeup) => void): void {
-  // By default NetInfo probes a third party's address.
-  NetInfo.configure({ reachabilityShouldRun: () => false, useNativeReachability: false });
   let lastNetwork: string | undefined;
   NetInfo.addEventListener(({ type, isConnected }) => {
     const network = `${type} ${isConnected}`;

@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Toast } from 'react-native-toast-notifications';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { useMeetings } from '../../hooks/useMeetings';
@@ -47,6 +48,8 @@ function Erased({ exit }: { exit: Exit }): ReactElement {
 /** What follows the room. It says that the meeting has ended only once the erasure is verified. */
 export function ExitScreen(): ReactElement | null {
   const exit = useAppSelector(({ visit }) => visit.exit);
+  // A toast can quote the meeting.
+  useEffect(() => Toast.hideAll?.(), []);
   if (!exit) return null;
   if (exit.status === 'erased') return <Erased exit={exit} />;
   return (

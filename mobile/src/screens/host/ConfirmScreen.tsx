@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +10,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/routes';
+import { canKeepAwake } from '../../platform/keepAwake';
 import { SPACE } from '../../theme';
 import { HostingKeyDialog } from './HostingKeyDialog';
 import { RegistrationSummary } from './RegistrationSummary';
@@ -62,6 +64,7 @@ export function ConfirmScreen({ navigation, route }: ScreenProps<'Confirm'>): Re
               confirm={{ label: t('host.ready.begin'), busy: step.beginning, onPress: begin }}
               onCancel={cancel}
             >
+              {!canKeepAwake && <Notice icon={Moon} text={t('ending.maySleep')} />}
               {step.failure !== undefined && (
                 <Notice tone="danger" icon={CircleAlert} text={step.failure} />
               )}
