@@ -1,0 +1,118 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SideViewer } from '../../components/viewer/SideViewer';
+import type { Tool, ViewerProps } from '../../components/viewer/types';
+import { Viewer } from '../../components/viewer/Viewer';
+import { useSession } from '../../hooks/useMeetings';
+import { useAppSelector } from '../../hooks/useStore';
+import type { AppState } from '../../store';
+import { selectPresents, selectShownView, selectSynced } from '../../store/selectors';
+import { SPACE, useColors } from '../../theme';
+import { AddPageButton, InkChoice, UndoButton } from './DrawingControls';
+import { MaterialTabs } from './MaterialTabs';
+import { selectDocument, selectView } from './roomSelectors';
+import { useMarks } from './useMarks';
+
+interface Props {
+  tool: Tool;
+  onInkChange: (color: string) => void;
+}
+
+function selectControl(state: AppState): ViewerProps['control'] {
+  if (selectPresents(state)) return 'presenter';
+  return selectSynced(state) ? 'synced' : 'free';
+}
+
+function LeftPane({ tool, onInkChange }: Props): ReactElement | null {
+  const session = useSession();
+  const { view, at } = useAppSelector(selectShownView);
+  const { materialId, page } = view;
+  const document = useAppSelector((state) => selectDocument(state, materialId));
+  const control = useAppSelector(selectControl);
+  const marks = useMarks({ materialId, page }, tool);
+  if (!document) return null;
+  return (
+    <Viewer
+      {...marks}
+      document={document}
+      view={view}
+      videoAt={at}
+      control={control}
+      onChange={(change) => session.changeView(change)}
+      onReport={(change) => session.reportView(change)}
+      barExtras={
+        <>
+          {tool.kind === 'pen' && (
+            <View style={styles.pen}>
+              <InkChoice color={tool.color} onChange={onInkChange} />
+              <UndoButton materialId={materialId} page={page} />
+            </View>
+          )}
+          {document.kind === 'whiteboard' && (
+            <AddPageButton onAdded={(added) => session.changeView({ materialId, page: added })} />
+          )}
+        </>
+      }
+    />
+  );
+}
+
+function RightPane({ tool }: Pick<Props, 'tool'>): ReactElement | null {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const session = useSession();
+  const materialId = useAppSelector((state) => {
+    const view = selectView(state);
+    return view.rightMaterialId ?? view.materialId;
+  });
+  const page = useAppSelector((state) => selectView(state).rightPage ?? 1);
+  const document = useAppSelector((state) => selectDocument(state, materialId));
+  const marks = useMarks({ materialId, page }, tool);
+  const show = (rightMaterialId: string, rightPage: number): void =>
+    session.changeView({ rightMaterialId, rightPage });
+  if (!document) return null;
+  return (
+    <View style={[styles.right, { borderColor: colors.border }]}>
+      <View style={[styles.tabs, { backgroundColor: colors.card, borderColor: colors.border }]}>
+        <MaterialTabs
+          label={t('room.rightMaterials')}
+          selectedId={materialId}
+          onSelect={(id) => show(id, 1)}
+        />
+      </View>
+      <SideViewer
+        {...marks}
+        document={document}
+        page={page}
+        onPageChange={(turnedTo) => show(materialId, turnedTo)}
+        barExtras={
+          <>
+            {tool.kind === 'pen' && <UndoButton materialId={materialId} page={page} />}
+            {document.kind === 'whiteboard' && (
+              <AddPageButton onAdded={(added) => show(materialId, added)} />
+            )}
+          </>
+        }
+      />
+    </View>
+  );
+}
+
+/** Each pane reads the view for itself, so that a page turn renders little else. */
+export function Panes(props: Props): ReactElement {
+  const isSplit = useAppSelector((state) => selectView(state).split);
+  return (
+    <View style={styles.panes}>
+      <LeftPane {...props} />
+      {isSplit && <RightPane tool={props.tool} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  pen: { flexDirection: 'row', alignItems: 'center' },
+  right: { flex: 1, minWidth: 0, borderStartWidth: 1 },
+  tabs: { flexDirection: 'row', padding: SPACE.xs, borderBottomWidth: 1 },
+});

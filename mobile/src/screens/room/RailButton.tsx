@@ -1,0 +1,68 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text';
+import { Touchable, type TouchableProps } from '../../components/Touchable';
+import { ICON, RADIUS, SPACE, useColors } from '../../theme';
+
+interface Props extends Omit<TouchableProps, 'children' | 'style'> {
+  label: string;
+  icon: LucideIcon;
+  /** Given for a tool that stays on. */
+  on?: boolean;
+  /** How many things wait behind the button. */
+  count?: number;
+  danger?: boolean;
+}
+
+export function RailButton(props: Props): ReactElement {
+  const { label, icon: Icon, on, count = 0, danger, ...rest } = props;
+  const colors = useColors();
+  const resting = danger ? 'danger' : 'text';
+  const ink = on ? 'accentText' : resting;
+  return (
+    <Touchable
+      aria-label={label}
+      // Browsers read the first, tablets the second.
+      aria-pressed={on}
+      accessibilityState={{ selected: on }}
+      {...rest}
+      style={[
+        styles.button,
+        on && { backgroundColor: colors.accentWash, borderColor: colors.accent },
+      ]}
+    >
+      <Icon size={ICON.regular} color={colors[ink]} />
+      <Text size="caption" weight="medium" color={ink} centered>
+        {label}
+      </Text>
+      {count > 0 && (
+        <View style={[styles.count, { backgroundColor: colors.accent }]}>
+          <Text size="caption" weight="semibold" color="onFill" centered>
+            {count}
+          </Text>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: SPACE.xs + 2,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: RADIUS.control,
+  },
+  count: {
+    position: 'absolute',
+    top: 2,
+    start: '58%',
+    minWidth: SPACE.lg,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.pill,
+  },
+});

@@ -1,0 +1,120 @@
+import { LIMITS } from '@paperless/shared';
+import Link from 'lucide-react-native/icons/link-2';
+import LinkOff from 'lucide-react-native/icons/link-2-off';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useSession } from '../../hooks/useMeetings';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectPresents, selectSynced } from '../../store/selectors';
+import { RADIUS, SPACE, useColors } from '../../theme';
+import { MaterialTabs } from './MaterialTabs';
+import { selectView } from './roomSelectors';
+import type { OpensSheets } from './sheets';
+
+/** Below this the tabs get a line of their own. */
+const ONE_LINE_WIDTH = 1000;
+
+function SyncBadge(): ReactElement {
+  const { t } = useTranslation();
+  const session = useSession();
+  const synced = useAppSelector(selectSynced);
+  const presents = useAppSelector(selectPresents);
+  const badge = synced ? (
+    <Badge label={t('room.synced')} tone="success" icon={Link} />
+  ) : (
+    <Badge label={t('room.free')} tone="warning" icon={LinkOff} />
+  );
+  if (presents) {
+    return (
+      <View testID="sync-badge" style={styles.badge}>
+        {badge}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      testID="sync-badge"
+      accessibilityHint={t(synced ? 'room.syncedHint' : 'room.freeHint')}
+      onPress={() => session.setSynced(!synced)}
+      style={styles.badge}
+    >
+      {badge}
+    </Touchable>
+  );
+}
+
+function LeftTabs(): ReactElement {
+  const { t } = useTranslation();
+  const session = useSession();
+  return (
+    <MaterialTabs
+      label={t('room.materials')}
+      selectedId={useAppSelector((state) => selectView(state).materialId)}
+      onSelect={(materialId) => session.changeView({ materialId })}
+    />
+  );
+}
+
+export const RoomHeader = memo(function RoomHeader({ onOpen }: OpensSheets): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
+  const isOneLine = width >= ONE_LINE_WIDTH * fontScale;
+  const title = useAppSelector(({ room }) => room.meeting?.title);
+  const present = useAppSelector(({ room }) => room.attendees.length);
+  const seats = `${present}/${LIMITS.devicesPerMeeting}`;
+  return (
+    <View style={[styles.header, { backgroundColor: colors.card, borderColor: colors.border }]}>
+      <View style={styles.line}>
+        <Text
+          role="heading"
+          weight="semibold"
+          numberOfLines={1}
+          style={[styles.title, isOneLine ? styles.shortTitle : styles.longTitle]}
+        >
+          {title}
+        </Text>
+        {isOneLine && <LeftTabs />}
+        <Button
+          look="plain"
+          icon={UserPlus}
+          iconOnly
+          label={t('room.invite')}
+          onPress={() => onOpen('invite')}
+        />
+        <Button
+          testID="attendee-count"
+          look="plain"
+          icon={Users}
+          label={seats}
+          aria-label={t('room.attendeeCount', { seats })}
+          onPress={() => onOpen('attendees')}
+          style={styles.count}
+        />
+        <SyncBadge />
+      </View>
+      {!isOneLine && (
+        <View style={styles.line}>
+          <LeftTabs />
+        </View>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACE.sm, paddingVertical: SPACE.xs, borderBottomWidth: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingVertical: 2 },
+  title: { marginHorizontal: SPACE.sm },
+  shortTitle: { maxWidth: '20%' },
+  longTitle: { flex: 1 },
+  count: { paddingHorizontal: SPACE.sm },
+  badge: { minWidth: 100, justifyContent: 'center', borderRadius: RADIUS.control },
+});

@@ -1,0 +1,58 @@
+import { WHITEBOARD_ID, type Stroke, type ViewState } from '@paperless/shared';
+import { createSelector } from '@reduxjs/toolkit';
+import type { ViewerDocument } from '../../components/viewer/types';
+import { i18n } from '../../i18n';
+import type { AppState } from '../../store';
+import { pageKey, type PageRef } from '../../store/notesSlice';
+import { selectShownView, selectWhiteboardStrokes } from '../../store/selectors';
+
+const NO_STROKES: Stroke[] = [];
+
+export const selectView = (state: AppState): ViewState => selectShownView(state).view;
+
+export const selectHosts = ({ room }: AppState): boolean =>
+  room.meeting?.hostDeviceId === room.deviceId;
+
+export function selectNameOf({ room }: AppState, deviceId: string | null | undefined): string {
+  const everyone = [...room.attendees, ...room.formerAttendees];
+  return everyone.find((attendee) => attendee.deviceId === deviceId)?.displayName ?? '';
+}
+
+/** The materials in their order, then the whiteboard. */
+export const selectDocuments = createSelector(
+  [
+    ({ room }: AppState) => room.meeting?.materials,
+    ({ visit }: AppState) => visit.handouts,
+    ({ room }: AppState) => room.whiteboard.length,
+  ],
+  (materials = [], handouts, whiteboardPages): ViewerDocument[] => [
+    ...[...materials]
+      .sort((one, other) => one.order - other.order)
+      .map((material) => ({ ...material, uri: handouts[material.id]?.uri ?? undefined })),
+    {
+      id: WHITEBOARD_ID,
+      name: i18n.t('room.whiteboard'),
+      kind: 'whiteboard',
+      pageCount: Math.max(1, whiteboardPages),
+    },
+  ],
+);
+
+export function selectDocument(state: AppState, id: string | null): ViewerDocument | undefined {
+  return selectDocuments(state).find((document) => document.id === id);
+}
+
+/** Everyone's strokes on the whiteboard; this device's private ones anywhere else. */
+export function selectStrokes(state: AppState, at: PageRef): Stroke[] {
+  return at.materialId === WHITEBOARD_ID
+    ? selectWhiteboardStrokes(state, at.page)
+    : (state.notes.byPage[pageKey(at)]?.strokes ?? NO_STROKES);
+}
+
+export function selectShows(state: AppState, { materialId, page }: PageRef): boolean {
+  const view = selectView(state);
+  return (
+    (view.materialId === materialId && view.page === page) ||
+    (view.split && view.rightMaterialId === materialId && view.rightPage === page)
+  );
+}

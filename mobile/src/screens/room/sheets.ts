@@ -1,0 +1,27 @@
+export type SheetName =
+  | 'attendees'
+  | 'invite'
+  | 'textNote'
+  | 'noteIndex'
+  | 'agenda'
+  | 'startVote'
+  | 'vote'
+  | 'ask'
+  | 'inbox'
+  | 'handOver'
+  | 'end'
+  | 'leave';
+
+export interface OpensSheets {
+  onOpen: (sheet: SheetName) => void;
+}
+
+export interface SheetProps {
+  onClose: () => void;
+}
+
+/** Typed text, kept outside its sheet so that closing the sheet does not lose it. */
+export interface DraftProps {
+  draft: string;
+  onDraftChange: (text: string) => void;
+}
