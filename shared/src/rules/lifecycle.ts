@@ -77,6 +77,7 @@ export function createDraft(
     highlight: null,
     // Rules make up no ids, so the first page borrows the meeting's.
     whiteboard: [{ id, index: 0, strokes: [] }],
+    undoneStrokeIds: [],
     votes: [],
     questions: [],
     offer: null,

@@ -81,6 +81,8 @@ export interface LiveMeeting {
   forceSyncCount: number;
   highlight: (Highlight & { expiresAt: number }) | null;
   whiteboard: WhiteboardPage[];
+  /** The latest few. A restarted app can repeat a stroke whose command id is long forgotten. */
+  undoneStrokeIds: string[];
   votes: VoteRecord[];
   questions: Question[];
   offer: { toDeviceId: string; expiresAt: number } | null;

@@ -3,6 +3,8 @@ import type { Stroke, WhiteboardPage } from '../model';
 import { accept, refuse, type RoomRule } from './decision';
 import type { LiveMeeting } from './meeting';
 
+const UNDOS_REMEMBERED = 200;
+
 function withStrokes(
   meeting: LiveMeeting,
   changed: WhiteboardPage,
@@ -15,6 +17,7 @@ function withStrokes(
 }
 
 function obstacleTo(meeting: LiveMeeting, added: Stroke): 'idTaken' | 'whiteboardFull' | null {
+  if (meeting.undoneStrokeIds.includes(added.id)) return 'idTaken';
   let strokes = 1;
   let points = added.points.length;
   for (const page of meeting.whiteboard) {
@@ -56,7 +59,8 @@ export const undoStroke: RoomRule<'undo'> = (meeting, command, seat) => {
   const ownLast = page?.strokes.filter((stroke) => stroke.authorDeviceId === seat.deviceId).at(-1);
   if (!page || ownLast?.id !== strokeId) return refuse(meeting, 'notOwnLastStroke');
   const kept = page.strokes.filter((stroke) => stroke !== ownLast);
-  return accept(withStrokes(meeting, page, kept), {
+  const undoneStrokeIds = [...meeting.undoneStrokeIds, strokeId].slice(-UNDOS_REMEMBERED);
+  return accept(withStrokes({ ...meeting, undoneStrokeIds }, page, kept), {
     message: { type: 'undo', page: command.page, strokeId },
   });
 };
