@@ -4,6 +4,7 @@ import {
   type Admission,
   type RoomCommand,
   type ServerMessage,
+  type ViewState,
 } from '@paperless/shared';
 import { Failure } from '../api/failure';
 import {
@@ -148,6 +149,13 @@ export class Session {
     if (!this.downloading()) this.retryDownloads();
   }
 
+  /** Repeating a view that the server has would count as presenting, and put off the idle end. */
+  private isAheadOf(known: ViewState): boolean {
+    const { own } = this.ports.store.getState().room;
+    const changes = Object.entries(own?.view ?? {}).filter(([key]) => key !== 'seq');
+    return changes.some(([key, value]) => known[key as keyof ViewState] !== value);
+  }
+
   private publishView(): void {
     const state = this.ports.store.getState();
     if (!state.room.own || !selectPresents(state)) return;
@@ -180,7 +188,7 @@ export class Session {
     this.outbox.observe(message);
     if (message.type === 'snapshot') {
       store.dispatch(connected());
-      this.publishing.request();
+      if (this.isAheadOf(message.view)) this.publishing.request();
       this.retryDownloads();
     }
     if (message.type !== 'refused') this.reportSeat();

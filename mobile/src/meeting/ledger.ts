@@ -68,8 +68,12 @@ export class Ledger {
     return this.ports.records.setItem(PREFIX + seat.id, encode({ ...seat, seatKey: undefined }));
   }
 
+  /** The record goes last, as no key store can be listed: a launch finishes from there. */
   async forget(seat: Seat): Promise<void> {
-    await this.ports.records.removeItem(PREFIX + seat.id);
+    if (seat.stage !== 'erased') {
+      await this.update(seat, { stage: 'erased', cause: 'left', erasedAt: this.ports.now() });
+    }
     await this.ports.secrets.removeItem(PREFIX + seat.id);
+    await this.ports.records.removeItem(PREFIX + seat.id);
   }
 }
