@@ -18,6 +18,8 @@ export class Network {
   duplicates = 0;
   private down = false;
   private readonly wires = new Set<(noticed: boolean) => void>();
+  /** No request overtakes another: a join held up past its own leave takes a seat for nobody. */
+  private readonly requests = this.lane(() => false);
 
   constructor(private readonly hub: Hub) {}
 
@@ -93,7 +95,7 @@ export class Network {
   }
 
   private async exchange(call: () => Promise<unknown>): Promise<unknown> {
-    await pause(this.latencyMs);
+    await new Promise<void>(this.requests);
     if (this.down) return timeOut();
     if (this.spend('duplicates')) await Promise.allSettled([call()]);
     const answer = call();

@@ -1,6 +1,6 @@
+import assert from 'node:assert/strict';
 import { LIMITS, type RoomCommand, type Tally } from '@paperless/shared';
 import type { Command, Decision, LiveMeeting } from '@paperless/shared/rules';
-import { assert } from 'vitest';
 
 export interface Sent {
   meetingId: string;
@@ -17,6 +17,7 @@ function total(tally: Tally): number {
 /** Watches every decision and every command, for what must hold at all times. */
 export class Witness {
   readonly sent: Sent[] = [];
+  viewStates = 0;
   private readonly seqs = new Map<string, number>();
   private readonly results = new Map<string, object>();
   private readonly applied = new Set<string>();
@@ -24,13 +25,14 @@ export class Witness {
   observe({ meeting, events }: Decision, command: Command): void {
     if (meeting.state === 'ended') return;
     const seated = meeting.seats.map(({ deviceId }) => deviceId);
-    assert.isAtMost(seated.length, LIMITS.devicesPerMeeting, 'seats');
+    assert(seated.length <= LIMITS.devicesPerMeeting, 'at most five seats');
     assert.equal(new Set(seated).size, seated.length, 'one seat a device');
-    assert.include(seated, meeting.presenterDeviceId, 'the presenter has a seat');
+    assert(seated.includes(meeting.presenterDeviceId), 'the presenter has a seat');
 
-    assert.isAtLeast(meeting.view.seq, this.seqs.get(meeting.id) ?? 0, 'seq never falls');
+    assert(meeting.view.seq >= (this.seqs.get(meeting.id) ?? 0), 'seq never falls');
     this.seqs.set(meeting.id, meeting.view.seq);
 
+    if (command.type === 'viewstate') this.viewStates += 1;
     for (const { message } of events) {
       const tally = message.type === 'voteClose' ? message.vote.tally : null;
       const counted = message.type === 'tally' ? message.tally : tally;
@@ -55,12 +57,12 @@ export class Witness {
     for (const [index, { command, acknowledged, seatKey, deviceId }] of sent.entries()) {
       if (!acknowledged) continue;
       if (command.type === 'stroke' && !undone.includes(command.stroke.id)) {
-        assert.include(strokeIds, command.stroke.id, 'an acknowledged stroke');
+        assert(strokeIds.includes(command.stroke.id), 'an acknowledged stroke stays');
       } else if (command.type === 'undo') {
-        assert.notInclude(strokeIds, command.strokeId, 'an undone stroke');
+        assert(!strokeIds.includes(command.strokeId), 'an undone stroke stays gone');
       } else if (command.type === 'question') {
         const asked = meeting.questions.filter(({ id }) => id === command.questionId);
-        assert.lengthOf(asked, 1, 'an acknowledged question');
+        assert.equal(asked.length, 1, 'an acknowledged question stays');
       } else if (command.type === 'ballot' && meeting.seats.some((s) => s.keyHash === seatKey)) {
         const { voteId } = command;
         const thisOrLater = sent
@@ -68,7 +70,7 @@ export class Witness {
           .filter((later) => later.seatKey === seatKey)
           .map(({ command: c }) => c.type === 'ballot' && c.voteId === voteId && c.choice);
         const counted = meeting.votes.find(({ id }) => id === voteId)?.ballots[deviceId];
-        assert.include(thisOrLater, counted, 'an acknowledged ballot');
+        assert(counted && thisOrLater.includes(counted), 'an acknowledged ballot counts');
       }
     }
   }

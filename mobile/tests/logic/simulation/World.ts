@@ -17,13 +17,15 @@ export class World {
   readonly witness = new Witness();
   readonly faults: unknown[] = [];
   readonly everOpen = new Set<string>();
+  readonly usedKeys = new Set<string>();
   readonly devices = DEVICE_NAMES.map(
     (name) => new Device(name, this.hub, (fault) => this.faults.push(fault)),
   );
   private notes: { device: Device; seatId: string; text: string; at: number }[] = [];
 
   constructor() {
-    this.hub.onDecision = (decision, command) => {
+    this.hub.onDecision = (decision, command, actor) => {
+      this.usedKeys.add(actor);
       if (decision.meeting.state === 'open') this.everOpen.add(decision.meeting.id);
       // Thrown from here, it would reach the app as a failed request.
       try {

@@ -51,7 +51,9 @@ export function assertNothingLeft(world: World): void {
   const spared = (key: string) => key.startsWith('summary.');
   for (const { name, disk, state, meetings } of world.devices) {
     expect([...disk.files.keys()], `${name}'s files`).toEqual([]);
-    const keys = [...disk.records.keys(), ...disk.secrets.keys()];
+    // A kill can come between making a key and recording its seat. That key opens nothing.
+    const used = [...disk.secrets].filter(([, key]) => world.usedKeys.has(key));
+    const keys = [...disk.records.keys(), ...used.map(([name]) => name)];
     expect(keys, `${name}'s records`).toEqual(keys.filter(spared));
     assert.notInclude(JSON.stringify([state, ...disk.records.values()]), SECRET, name);
     assert.deepEqual(state.room, emptyRoom, `${name}'s room`);

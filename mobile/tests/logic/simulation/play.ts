@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { vi } from 'vitest';
+import { assert, vi } from 'vitest';
 import { ACTIONS } from './actions';
 import { assertAgreement, assertNothingLeft } from './outcomes';
 import { DEVICE_NAMES, World } from './World';
@@ -68,6 +68,11 @@ async function playIn(world: World, script: Step[]): Promise<void> {
   }
   await wait(1_000);
   assertAgreement(world);
+
+  const { viewStates } = world.witness;
+  for (const device of world.devices) device.meetings.wake(true);
+  await wait(1_000);
+  assert.equal(world.witness.viewStates, viewStates, 'a reconnect alone is no sign of presenting');
 
   for (const device of world.devices) {
     if (device.state.room.presenterDeviceId === device.id) world.send(device, { type: 'end' });
