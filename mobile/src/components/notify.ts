@@ -8,3 +8,8 @@ export function notify(text: string, tone: ToastTone = 'accent'): void {
   Toast.show(text, { id: text, type: tone });
   announce(text);
 }
+
+export function clearToasts(): void {
+  // The library has no Toast until its provider has mounted.
+  Toast?.hideAll();
+}

@@ -12,7 +12,7 @@ export function useSeatedScreen(): void {
     if (hosts === undefined) return;
     const uncover = coverInAppSwitcher();
     const letSleep = keepAwake(() => {
-      if (hosts) notify(i18n.t('ending.maySleep'), 'warning');
+      if (hosts) notify(i18n.t('ending.maySleep'));
     });
     return () => {
       uncover();

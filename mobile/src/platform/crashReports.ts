@@ -7,6 +7,14 @@ interface Settings {
   endpoints?: { notify: string; sessions: string };
 }
 
+/** Where Bugsnag copies a thrown value that is no Error. */
+const THROWN_VALUE_SECTIONS = [
+  'notify()',
+  'ErrorUtils globalHandler',
+  'promise rejection tracking',
+  'error cause',
+];
+
 let client: Client | undefined;
 
 /** A message can quote anything, so only the kind of error and its place in the code are sent. */
@@ -15,8 +23,7 @@ function withoutContent(event: Event): void {
     error.errorMessage = '';
     for (const frame of error.stacktrace) frame.file = frame.file?.replace(/^.*[/\\]/, '');
   }
-  // Where Bugsnag describes a thrown value that is no Error.
-  for (const section of ['error', 'error cause']) event.clearMetadata(section);
+  for (const section of THROWN_VALUE_SECTIONS) event.clearMetadata(section);
 }
 
 /** Without a key in the build, Bugsnag is not even loaded. */

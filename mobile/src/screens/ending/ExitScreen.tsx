@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Toast } from 'react-native-toast-notifications';
 import { Button } from '../../components/Button';
+import { clearToasts } from '../../components/notify';
 import { Screen } from '../../components/Screen';
 import { useMeetings } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
@@ -49,7 +49,7 @@ function Erased({ exit }: { exit: Exit }): ReactElement {
 export function ExitScreen(): ReactElement | null {
   const exit = useAppSelector(({ visit }) => visit.exit);
   // A toast can quote the meeting.
-  useEffect(() => Toast.hideAll?.(), []);
+  useEffect(clearToasts, []);
   if (!exit) return null;
   if (exit.status === 'erased') return <Erased exit={exit} />;
   return (
