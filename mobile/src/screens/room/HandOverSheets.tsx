@@ -1,0 +1,58 @@
+import User from 'lucide-react-native/icons/user';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Dialog } from '../../components/Dialog';
+import { EmptyState } from '../../components/EmptyState';
+import { Row } from '../../components/Row';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { useAppSelector } from '../../hooks/useStore';
+import { AttendeeBadges } from './AttendeesSheet';
+import { selectNameOf } from './roomSelectors';
+import type { SheetProps } from './sheets';
+import { useCommand } from './useCommand';
+
+export function HandOverSheet({ onClose }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { send, busy } = useCommand();
+  const others = useAppSelector(({ room }) => room.attendees).filter(({ role }) => role !== 'presenter');
+  const offer = async (toDeviceId: string): Promise<void> => {
+    if (await send({ type: 'handOver', toDeviceId })) onClose();
+  };
+  return (
+    <Sheet title={t('tools.handOver.title')} onClose={onClose}>
+      {others.length === 0 ? (
+        <EmptyState icon={Users} title={t('tools.handOver.alone')} hint={t('tools.handOver.aloneHint')} />
+      ) : (
+        <Text color="muted">{t('tools.handOver.hint')}</Text>
+      )}
+      {others.map((attendee) => (
+        <Row
+          key={attendee.deviceId}
+          icon={User}
+          title={attendee.displayName}
+          trailing={<AttendeeBadges {...attendee} />}
+          disabled={busy || !attendee.online}
+          onPress={() => void offer(attendee.deviceId)}
+        />
+      ))}
+    </Sheet>
+  );
+}
+
+export function OfferDialog(): ReactElement {
+  const { t } = useTranslation();
+  const { send, busy } = useCommand();
+  const name = useAppSelector((state) => selectNameOf(state, state.room.presenterDeviceId));
+  const answer = (accept: boolean): void => void send({ type: 'handOverAnswer', accept });
+  return (
+    <Dialog
+      title={t('tools.handOver.offerTitle')}
+      message={t('tools.handOver.offerMessage', { name })}
+      cancelLabel={t('tools.handOver.decline')}
+      onCancel={() => answer(false)}
+      confirm={{ label: t('tools.handOver.accept'), busy, onPress: () => answer(true) }}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import NotebookTabs from 'lucide-react-native/icons/notebook-tabs';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Row } from '../../components/Row';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import { Thumbnail } from '../../components/viewer/Thumbnail';
+import { useSession } from '../../hooks/useMeetings';
+import { useAppSelector, useAppStore } from '../../hooks/useStore';
+import { pageKey } from '../../store/notesSlice';
+import { selectDocument, selectDocuments, selectView } from './roomSelectors';
+import { RowList } from './RowList';
+import type { SheetProps } from './sheets';
+
+/** Stays with the page on which it was opened, even if the presenter moves on. */
+export function TextNoteSheet({ onClose }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { notes } = useSession();
+  const store = useAppStore();
+  const [at] = useState(() => selectView(store.getState()));
+  const [text, setText] = useState(() => store.getState().notes.byPage[pageKey(at)]?.text ?? '');
+  const name = useAppSelector((state) => selectDocument(state, at.materialId)?.name);
+  return (
+    <Sheet
+      title={t('tools.textNote.title')}
+      onClose={onClose}
+      footer={<Button look="primary" label={t('tools.textNote.done')} onPress={onClose} />}
+    >
+      <TextField
+        multiline
+        testID="text-note"
+        label={t('room.place', { name, page: at.page })}
+        hint={t('tools.textNote.hint')}
+        value={text}
+        onChangeText={(typed) => {
+          setText(typed);
+          notes.setText(at, typed);
+        }}
+      />
+    </Sheet>
+  );
+}
+
+export function NoteIndexSheet({ onClose }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const session = useSession();
+  const notes = Object.values(useAppSelector((state) => state.notes.byPage)).sort((a, b) => a.page - b.page);
+  const entries = useAppSelector(selectDocuments).flatMap((document) =>
+    notes.filter(({ materialId }) => materialId === document.id).map((note) => ({ ...note, document })),
+  );
+  const renderRow = ({ document, materialId, page, strokes, text }: (typeof entries)[number]): ReactElement => (
+    <Row
+      testID="note-row"
+      title={t('room.place', { name: document.name, page })}
+      leading={<Thumbnail document={document} page={page} strokes={strokes} />}
+      onPress={() => {
+        session.showPage({ materialId, page });
+        onClose();
+      }}
+    >
+      {text !== null && (
+        <Text size="small" color="muted" numberOfLines={2}>
+          {text}
+        </Text>
+      )}
+    </Row>
+  );
+  return (
+    <Sheet title={t('tools.noteIndex.title')} onClose={onClose} scrolls={false}>
+      {entries.length === 0 ? (
+        <EmptyState icon={NotebookTabs} title={t('tools.noteIndex.empty')} hint={t('tools.noteIndex.emptyHint')} />
+      ) : (
+        <RowList items={entries} renderRow={renderRow} />
+      )}
+    </Sheet>
+  );
+}

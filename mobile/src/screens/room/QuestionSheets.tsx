@@ -1,0 +1,74 @@
+import type { Question } from '@paperless/shared';
+import Check from 'lucide-react-native/icons/check';
+import Inbox from 'lucide-react-native/icons/inbox';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Actions } from '../../components/Actions';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Row } from '../../components/Row';
+import { Sheet } from '../../components/Sheet';
+import { TextField } from '../../components/TextField';
+import { useAppSelector } from '../../hooks/useStore';
+import { formatTime } from '../../i18n/format';
+import { newId } from '../../platform/ids';
+import { selectPresents } from '../../store/selectors';
+import { RowList } from './RowList';
+import type { DraftProps, SheetProps } from './sheets';
+import { useSend } from './useCommand';
+import { useSubmission } from './useSubmission';
+
+function QuestionRow({ question }: { question: Question }): ReactElement {
+  const { t } = useTranslation();
+  const send = useSend();
+  const presents = useAppSelector(selectPresents);
+  const { id, text, authorName, createdAt, state } = question;
+  const isNew = state === 'new';
+  const markAnswered = (): void => void send({ type: 'questionAnswered', questionId: id });
+  return (
+    <Row
+      testID="question-row"
+      title={text}
+      subtitle={`${authorName} · ${formatTime(createdAt)}`}
+      trailing={<Badge label={t(`tools.questions.${state}`)} tone={isNew ? 'accent' : 'success'} />}
+      actions={presents && isNew && <Button icon={Check} label={t('tools.questions.markAnswered')} onPress={markAnswered} />}
+    />
+  );
+}
+
+const renderQuestion = (question: Question): ReactElement => <QuestionRow question={question} />;
+
+export function InboxSheet({ onClose }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const questions = useAppSelector(({ room }) => room.questions);
+  const newFirst = ['new', 'answered'].flatMap((wanted) => questions.filter(({ state }) => state === wanted));
+  return (
+    <Sheet title={t('tools.questions.inbox')} onClose={onClose} scrolls={false}>
+      {questions.length === 0 ? (
+        <EmptyState icon={Inbox} title={t('tools.questions.empty')} hint={t('tools.questions.emptyHint')} />
+      ) : (
+        <RowList items={newFirst} renderRow={renderQuestion} />
+      )}
+    </Sheet>
+  );
+}
+
+export function AskSheet({ onClose, ...typed }: SheetProps & DraftProps): ReactElement {
+  const { t } = useTranslation();
+  const asked = useAppSelector(({ room }) => room.questions);
+  const { submit, busy, error } = useSubmission(typed, t('tools.questions.needed'), (text) => ({
+    type: 'question',
+    questionId: newId(),
+    text,
+  }));
+  return (
+    <Sheet title={t('tools.questions.title')} onClose={onClose}>
+      <TextField multiline label={t('tools.questions.field')} value={typed.draft} error={error} onChangeText={typed.onDraftChange} />
+      <Actions>
+        <Button look="primary" label={t('tools.questions.send')} busy={busy} onPress={submit} />
+      </Actions>
+      {asked.map((question) => <QuestionRow key={question.id} question={question} />).reverse()}
+    </Sheet>
+  );
+}

@@ -1,0 +1,73 @@
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ConnectionStrip } from '../../components/ConnectionStrip';
+import { Notice } from '../../components/Notice';
+import { useCountdown } from '../../hooks/useCountdown';
+import { useSession } from '../../hooks/useMeetings';
+import { useAppSelector } from '../../hooks/useStore';
+import { formatDuration } from '../../i18n/format';
+import { selectOnline, selectOpenVote, selectPresents } from '../../store/selectors';
+import { selectDocument, selectNameOf, selectShows } from './roomSelectors';
+import type { OpensSheets } from './sheets';
+import { useSend } from './useCommand';
+import { useHighlight } from './useHighlight';
+
+function EndingStrip(): ReactElement | null {
+  const { t } = useTranslation();
+  const send = useSend();
+  // Offline there is no knowing whether someone has kept the meeting open.
+  const countdown = useAppSelector((state) => (selectOnline(state) ? state.room.countdown : null));
+  const presents = useAppSelector(selectPresents);
+  const time = formatDuration(useCountdown(countdown?.until));
+  if (!countdown) return null;
+  return (
+    <Notice strip icon={Timer} text={t(`room.ending.${countdown.cause}`, { time })}>
+      {presents && countdown.cause === 'presenterIdle' && (
+        <Button label={t('room.ending.keepOpen')} onPress={() => void send({ type: 'keepOpen' })} />
+      )}
+    </Notice>
+  );
+}
+
+function PointingStrip(): ReactElement | null {
+  const { t } = useTranslation();
+  const session = useSession();
+  const highlight = useHighlight();
+  const name = useAppSelector((state) =>
+    highlight && !selectShows(state, highlight) && state.room.own && !selectPresents(state)
+      ? selectDocument(state, highlight.materialId)?.name
+      : undefined,
+  );
+  if (!highlight || name === undefined) return null;
+  const { materialId, page } = highlight;
+  return (
+    <Notice strip tone="accent" text={t('room.pointing', { place: t('room.place', { name, page }) })}>
+      <Button label={t('room.show')} onPress={() => session.showPage({ materialId, page })} />
+    </Notice>
+  );
+}
+
+export function RoomStrips({ onOpen }: OpensSheets): ReactElement {
+  const { t } = useTranslation();
+  const subject = useAppSelector((state) => selectOpenVote(state)?.subject);
+  const unsaved = useAppSelector(({ notes }) => notes.unsaved);
+  const offeredTo = useAppSelector((state) =>
+    selectPresents(state) ? selectNameOf(state, state.room.offer?.toDeviceId) : '',
+  );
+  return (
+    <>
+      <ConnectionStrip />
+      <EndingStrip />
+      {unsaved && <Notice strip tone="danger" text={t('room.notesUnsaved')} />}
+      {offeredTo !== '' && <Notice strip tone="accent" text={t('tools.handOver.waiting', { name: offeredTo })} />}
+      {subject !== undefined && (
+        <Notice strip tone="accent" text={t('tools.vote.isOpen', { subject })}>
+          <Button label={t('tools.vote.show')} onPress={() => onOpen('vote')} />
+        </Notice>
+      )}
+      <PointingStrip />
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { characterCount, LIMITS, tidyText, type RoomCommand } from '@paperless/shared';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { DraftProps } from './sheets';
+import { useCommand } from './useCommand';
+
+interface Submission {
+  submit: () => void;
+  busy: boolean;
+  error?: string;
+}
+
+/** Sends a typed question, and clears it only once the server has it. */
+export function useSubmission(
+  { draft, onDraftChange }: DraftProps,
+  whenEmpty: string,
+  commandFor: (text: string) => RoomCommand,
+): Submission {
+  const { t } = useTranslation();
+  const { send, busy } = useCommand();
+  const [triedEmpty, setTriedEmpty] = useState(false);
+  const text = tidyText(draft);
+  const length = characterCount(text);
+  const limit = LIMITS.questionChars;
+  const submit = async (): Promise<void> => {
+    setTriedEmpty(length === 0);
+    if (busy || length === 0 || length > limit) return;
+    if (await send(commandFor(text))) onDraftChange('');
+  };
+  const missing = triedEmpty && length === 0 ? whenEmpty : undefined;
+  const error = length > limit ? t('tools.tooLong', { limit, length }) : missing;
+  return { submit: () => void submit(), busy, error };
+}
