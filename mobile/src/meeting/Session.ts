@@ -1,4 +1,5 @@
 import {
+  openingView,
   PROTOCOL_VERSION,
   TIMINGS,
   type Admission,
@@ -7,6 +8,7 @@ import {
   type ViewState,
 } from '@paperless/shared';
 import { Failure } from '../api/failure';
+import type { PageRef } from '../store/notesSlice';
 import {
   admitted,
   messageReceived,
@@ -126,6 +128,12 @@ export class Session {
   reportView(change: ViewChange): void {
     const state = this.ports.store.getState();
     if (selectPresents(state) || !selectSynced(state)) this.changeView(change);
+  }
+
+  /** Jumps to a whole page, so that whatever is marked on it is in view. */
+  showPage({ materialId, page }: PageRef): void {
+    const { zoom, offsetX, offsetY } = openingView(materialId);
+    this.changeView({ materialId, page, zoom, offsetX, offsetY });
   }
 
   setSynced(synced: boolean): void {

@@ -9,6 +9,7 @@ import { ConfirmScreen } from '../screens/host/ConfirmScreen';
 import { RegisterScreen } from '../screens/host/RegisterScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { PreviewScreen } from '../screens/PreviewScreen';
+import { RoomScreen } from '../screens/room/RoomScreen';
 import { selectPhase } from '../store/selectors';
 import { useColors } from '../theme';
 import type { Routes } from './routes';
@@ -49,7 +50,7 @@ export function RootNavigator(): ReactElement | null {
       return null;
 
     case 'room':
-      return null;
+      return <RoomScreen />;
 
     case 'exit':
       return <ExitScreen />;

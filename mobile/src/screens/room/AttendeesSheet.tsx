@@ -54,7 +54,10 @@ export function AttendeesSheet({ onClose }: SheetProps): ReactElement {
     <Sheet title={t('room.attendees.title')} onClose={onClose}>
       {attendees.map((attendee) => {
         const { deviceId, displayName: name } = attendee;
-        const facts = [deviceId === hostId && t('room.attendees.organiser'), deviceId === ownId && t('room.attendees.you')];
+        const facts = [
+          deviceId === hostId && t('room.attendees.organiser'),
+          deviceId === ownId && t('room.attendees.you'),
+        ];
         return (
           <Row
             key={deviceId}
@@ -64,7 +67,8 @@ export function AttendeesSheet({ onClose }: SheetProps): ReactElement {
             subtitle={facts.filter(Boolean).join(' · ') || undefined}
             trailing={<AttendeeBadges {...attendee} />}
             actions={
-              hosts && deviceId !== ownId && (
+              hosts &&
+              deviceId !== ownId && (
                 <Button
                   look="quiet"
                   label={t('room.attendees.remove')}

@@ -40,7 +40,10 @@ export function InkChoice({ color, onChange }: InkProps): ReactElement {
           style={styles.ink}
         >
           <View
-            style={[styles.swatch, { backgroundColor: INKS[name], borderColor: colors.fieldBorder }]}
+            style={[
+              styles.swatch,
+              { backgroundColor: INKS[name], borderColor: colors.fieldBorder },
+            ]}
           >
             {INKS[name] === color && <Check size={ICON.small} color={colors.paper} />}
           </View>

@@ -16,14 +16,20 @@ import { useCommand } from './useCommand';
 export function HandOverSheet({ onClose }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { send, busy } = useCommand();
-  const others = useAppSelector(({ room }) => room.attendees).filter(({ role }) => role !== 'presenter');
+  const others = useAppSelector(({ room }) => room.attendees).filter(
+    ({ role }) => role !== 'presenter',
+  );
   const offer = async (toDeviceId: string): Promise<void> => {
     if (await send({ type: 'handOver', toDeviceId })) onClose();
   };
   return (
     <Sheet title={t('tools.handOver.title')} onClose={onClose}>
       {others.length === 0 ? (
-        <EmptyState icon={Users} title={t('tools.handOver.alone')} hint={t('tools.handOver.aloneHint')} />
+        <EmptyState
+          icon={Users}
+          title={t('tools.handOver.alone')}
+          hint={t('tools.handOver.aloneHint')}
+        />
       ) : (
         <Text color="muted">{t('tools.handOver.hint')}</Text>
       )}

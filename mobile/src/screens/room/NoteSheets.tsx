@@ -47,11 +47,21 @@ export function TextNoteSheet({ onClose }: SheetProps): ReactElement {
 export function NoteIndexSheet({ onClose }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
-  const notes = Object.values(useAppSelector((state) => state.notes.byPage)).sort((a, b) => a.page - b.page);
-  const entries = useAppSelector(selectDocuments).flatMap((document) =>
-    notes.filter(({ materialId }) => materialId === document.id).map((note) => ({ ...note, document })),
+  const notes = Object.values(useAppSelector((state) => state.notes.byPage)).sort(
+    (a, b) => a.page - b.page,
   );
-  const renderRow = ({ document, materialId, page, strokes, text }: (typeof entries)[number]): ReactElement => (
+  const entries = useAppSelector(selectDocuments).flatMap((document) =>
+    notes
+      .filter(({ materialId }) => materialId === document.id)
+      .map((note) => ({ ...note, document })),
+  );
+  const renderRow = ({
+    document,
+    materialId,
+    page,
+    strokes,
+    text,
+  }: (typeof entries)[number]): ReactElement => (
     <Row
       testID="note-row"
       title={t('room.place', { name: document.name, page })}
@@ -71,7 +81,11 @@ export function NoteIndexSheet({ onClose }: SheetProps): ReactElement {
   return (
     <Sheet title={t('tools.noteIndex.title')} onClose={onClose} scrolls={false}>
       {entries.length === 0 ? (
-        <EmptyState icon={NotebookTabs} title={t('tools.noteIndex.empty')} hint={t('tools.noteIndex.emptyHint')} />
+        <EmptyState
+          icon={NotebookTabs}
+          title={t('tools.noteIndex.empty')}
+          hint={t('tools.noteIndex.emptyHint')}
+        />
       ) : (
         <RowList items={entries} renderRow={renderRow} />
       )}

@@ -32,7 +32,12 @@ function QuestionRow({ question }: { question: Question }): ReactElement {
       title={text}
       subtitle={`${authorName} · ${formatTime(createdAt)}`}
       trailing={<Badge label={t(`tools.questions.${state}`)} tone={isNew ? 'accent' : 'success'} />}
-      actions={presents && isNew && <Button icon={Check} label={t('tools.questions.markAnswered')} onPress={markAnswered} />}
+      actions={
+        presents &&
+        isNew && (
+          <Button icon={Check} label={t('tools.questions.markAnswered')} onPress={markAnswered} />
+        )
+      }
     />
   );
 }
@@ -42,11 +47,17 @@ const renderQuestion = (question: Question): ReactElement => <QuestionRow questi
 export function InboxSheet({ onClose }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const questions = useAppSelector(({ room }) => room.questions);
-  const newFirst = ['new', 'answered'].flatMap((wanted) => questions.filter(({ state }) => state === wanted));
+  const newFirst = ['new', 'answered'].flatMap((wanted) =>
+    questions.filter(({ state }) => state === wanted),
+  );
   return (
     <Sheet title={t('tools.questions.inbox')} onClose={onClose} scrolls={false}>
       {questions.length === 0 ? (
-        <EmptyState icon={Inbox} title={t('tools.questions.empty')} hint={t('tools.questions.emptyHint')} />
+        <EmptyState
+          icon={Inbox}
+          title={t('tools.questions.empty')}
+          hint={t('tools.questions.emptyHint')}
+        />
       ) : (
         <RowList items={newFirst} renderRow={renderQuestion} />
       )}
@@ -64,7 +75,13 @@ export function AskSheet({ onClose, ...typed }: SheetProps & DraftProps): ReactE
   }));
   return (
     <Sheet title={t('tools.questions.title')} onClose={onClose}>
-      <TextField multiline label={t('tools.questions.field')} value={typed.draft} error={error} onChangeText={typed.onDraftChange} />
+      <TextField
+        multiline
+        label={t('tools.questions.field')}
+        value={typed.draft}
+        error={error}
+        onChangeText={typed.onDraftChange}
+      />
       <Actions>
         <Button look="primary" label={t('tools.questions.send')} busy={busy} onPress={submit} />
       </Actions>

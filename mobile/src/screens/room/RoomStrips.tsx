@@ -43,7 +43,11 @@ function PointingStrip(): ReactElement | null {
   if (!highlight || name === undefined) return null;
   const { materialId, page } = highlight;
   return (
-    <Notice strip tone="accent" text={t('room.pointing', { place: t('room.place', { name, page }) })}>
+    <Notice
+      strip
+      tone="accent"
+      text={t('room.pointing', { place: t('room.place', { name, page }) })}
+    >
       <Button label={t('room.show')} onPress={() => session.showPage({ materialId, page })} />
     </Notice>
   );
@@ -61,7 +65,9 @@ export function RoomStrips({ onOpen }: OpensSheets): ReactElement {
       <ConnectionStrip />
       <EndingStrip />
       {unsaved && <Notice strip tone="danger" text={t('room.notesUnsaved')} />}
-      {offeredTo !== '' && <Notice strip tone="accent" text={t('tools.handOver.waiting', { name: offeredTo })} />}
+      {offeredTo !== '' && (
+        <Notice strip tone="accent" text={t('tools.handOver.waiting', { name: offeredTo })} />
+      )}
       {subject !== undefined && (
         <Notice strip tone="accent" text={t('tools.vote.isOpen', { subject })}>
           <Button label={t('tools.vote.show')} onPress={() => onOpen('vote')} />

@@ -8,7 +8,10 @@ interface Props<Item> {
 }
 
 /** A sheet's list that may grow long. It mounts little beyond what is in view. */
-export function RowList<Item extends { id: string }>({ items, renderRow }: Props<Item>): ReactElement {
+export function RowList<Item extends { id: string }>({
+  items,
+  renderRow,
+}: Props<Item>): ReactElement {
   return (
     <FlatList
       data={items}

@@ -18,16 +18,28 @@ export function StartVoteSheet({ onClose, ...typed }: SheetProps & DraftProps): 
   const { t } = useTranslation();
   const online = useAppSelector(selectOnline);
   const agenda = useAppSelector(({ room }) => room.meeting?.agenda) ?? [];
-  const { submit, busy, error } = useSubmission(typed, t('tools.vote.subjectNeeded'), (subject) => ({
-    type: 'voteOpen',
-    voteId: newId(),
-    subject,
-  }));
+  const { submit, busy, error } = useSubmission(
+    typed,
+    t('tools.vote.subjectNeeded'),
+    (subject) => ({
+      type: 'voteOpen',
+      voteId: newId(),
+      subject,
+    }),
+  );
   return (
     <Sheet
       title={t('tools.vote.start')}
       onClose={onClose}
-      footer={<Button look="primary" label={t('tools.vote.open')} disabled={!online} busy={busy} onPress={submit} />}
+      footer={
+        <Button
+          look="primary"
+          label={t('tools.vote.open')}
+          disabled={!online}
+          busy={busy}
+          onPress={submit}
+        />
+      }
     >
       {!online && <Notice text={t('tools.vote.offline')} />}
       <TextField

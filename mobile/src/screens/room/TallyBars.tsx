@@ -26,7 +26,11 @@ export function TallyBars({ tally }: { tally: Tally }): ReactElement {
               {tally[name]}
             </Text>
           </View>
-          <ProgressBar label={t(`tools.vote.${name}`)} fraction={tally[name] / total} color={color} />
+          <ProgressBar
+            label={t(`tools.vote.${name}`)}
+            fraction={tally[name] / total}
+            color={color}
+          />
         </View>
       ))}
     </View>

@@ -63,7 +63,12 @@ export function VoteSheet({ onClose }: SheetProps): ReactElement | null {
     <Sheet
       title={t(isOpen ? 'tools.vote.title' : 'tools.vote.result')}
       onClose={onClose}
-      footer={isOpen && presents && <Button look="primary" label={t('tools.vote.close')} busy={busy} onPress={close} />}
+      footer={
+        isOpen &&
+        presents && (
+          <Button look="primary" label={t('tools.vote.close')} busy={busy} onPress={close} />
+        )
+      }
     >
       <Text weight="medium">{vote.subject}</Text>
       {isOpen && <Ballot vote={vote} />}

@@ -11,7 +11,9 @@ function tellOfRole(before: AppState, now: AppState): void {
   const { presenterDeviceId, offerAnswer } = now.room;
   if (presenterDeviceId !== before.room.presenterDeviceId) {
     const name = selectNameOf(now, presenterDeviceId);
-    notify(i18n.t(`tools.handOver.${selectPresents(now) ? 'youPresent' : 'otherPresents'}`, { name }));
+    notify(
+      i18n.t(`tools.handOver.${selectPresents(now) ? 'youPresent' : 'otherPresents'}`, { name }),
+    );
   }
   if (offerAnswer === before.room.offerAnswer || !offerAnswer || !selectPresents(now)) return;
   const { outcome, toDeviceId } = offerAnswer;
@@ -30,7 +32,11 @@ function tellOfVote(before: AppState, now: AppState): boolean {
   const [was, vote] = [before.room.votes.at(-1), now.room.votes.at(-1)];
   if (!vote || (vote.id === was?.id && vote.state === was.state)) return false;
   const result = vote.state === 'closed' ? vote.tally : null;
-  announce(result ? i18n.t('tools.vote.closed', result) : i18n.t('tools.vote.isOpen', { subject: vote.subject }));
+  announce(
+    result
+      ? i18n.t('tools.vote.closed', result)
+      : i18n.t('tools.vote.isOpen', { subject: vote.subject }),
+  );
   return result !== null;
 }
 
@@ -46,7 +52,8 @@ export function useRoomNews(onVoteResult: () => void): void {
       // The first snapshot is no news, and nor is the emptying of the room.
       if (before.room.presenterDeviceId === null || now.room.presenterDeviceId === null) return;
       const synced = selectSynced(now);
-      if (synced !== selectSynced(before)) announce(i18n.t(synced ? 'room.nowSynced' : 'room.nowFree'));
+      if (synced !== selectSynced(before))
+        announce(i18n.t(synced ? 'room.nowSynced' : 'room.nowFree'));
       tellOfRole(before, now);
       tellOfQuestion(before, now);
       if (tellOfVote(before, now)) showResult();
