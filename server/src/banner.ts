@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import QRCode from 'qrcode';
 import type { Config } from './config';
 import { hasWebBuild } from './handlers/web';
-import { isPrivate } from './network';
+import { isPrivate } from '@paperless/shared';
 
 const LOOPBACK = /^(127\.|::1$)/;
 const EVERYWHERE = /^(0\.0\.0\.0|::)$/;

@@ -2,8 +2,6 @@ import ipaddr from 'ipaddr.js';
 
 type Range = ReturnType<typeof ipaddr.parseCIDR>;
 
-const PRIVATE_KINDS = ['loopback', 'private', 'linkLocal', 'uniqueLocal', 'carrierGradeNat'];
-
 /** Reads "10.0.0.5, fd00::/8". Null if an entry is neither an address nor a range. */
 export function parseRanges(list: string): Range[] | null {
   const ranges = list
@@ -19,10 +17,6 @@ export function isWithin(address: string, ranges: Range[]): boolean {
   if (!ipaddr.isValid(address)) return false;
   const parsed = ipaddr.process(address);
   return ranges.some((range) => range[0].kind() === parsed.kind() && parsed.match(range));
-}
-
-export function isPrivate(address: string): boolean {
-  return ipaddr.isValid(address) && PRIVATE_KINDS.includes(ipaddr.process(address).range());
 }
 
 /** What per-address limits count by. One IPv6 subscriber owns a whole /64. */

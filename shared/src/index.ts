@@ -1,3 +1,4 @@
+export * from './addresses';
 export * from './geometry';
 export * from './geometryMarks';
 export * from './http';

@@ -1,10 +1,10 @@
 import type { Socket } from 'node:net';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
-import { refusal } from '@paperless/shared';
+import { isPrivate, refusal } from '@paperless/shared';
 import type { Config } from '../config';
 import { Refused } from '../errors';
-import { isPrivate, isWithin } from '../network';
+import { isWithin } from '../network';
 import { addressOf, type Api } from './api';
 
 const SELF = "'self'";

@@ -1,0 +1,38 @@
+import { idSchema } from '@paperless/shared';
+import type { MeetingAddress } from './meetings';
+import { originsOf, parseUrl, tidyAddress } from './serverAddress';
+
+const APP_LINK = 'paperless-meeting://join';
+/** Whatever follows the id is the punctuation of the sentence in which the link stood. */
+const ID = /^[0-9a-f-]{36}/;
+
+export function browserLink({ serverUrl, meetingId }: MeetingAddress): string {
+  return `${serverUrl}/join/${meetingId}`;
+}
+
+export function appLink({ serverUrl, meetingId }: MeetingAddress): string {
+  return `${APP_LINK}?server=${encodeURIComponent(serverUrl)}&meeting=${meetingId}`;
+}
+
+function partsOf(link: string): [server: string, meeting: string] | null {
+  if (link.startsWith(APP_LINK)) {
+    const query = parseUrl(link)?.searchParams;
+    return [query?.get('server') ?? '', query?.get('meeting') ?? ''];
+  }
+  const [, server, meeting = ''] = /^(.+?)\/join(?:\/(.*))?$/.exec(link) ?? [];
+  return server === undefined ? null : [server, meeting];
+}
+
+/** The server that a text names, be it an address or either kind of link. */
+export function serverPartOf(text: string): string {
+  return partsOf(tidyAddress(text))?.[0] ?? text;
+}
+
+/** Null for a link that is no invitation; 'broken' for one that was cut short or mistyped. */
+export function readInvitation(link: string): MeetingAddress | 'broken' | null {
+  const parts = partsOf(tidyAddress(link));
+  if (!parts) return null;
+  const [serverUrl] = originsOf(parts[0]);
+  const meetingId = idSchema.safeParse(ID.exec(parts[1])?.[0]).data;
+  return serverUrl && meetingId ? { serverUrl, meetingId } : 'broken';
+}

@@ -1,0 +1,28 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Failure } from '../api/failure';
+import { useAppSelector } from '../hooks/useStore';
+import { describeFailure } from '../i18n/failures';
+import { announce } from '../platform/announce';
+import { Notice } from './Notice';
+import { Text } from './Text';
+
+export function ConnectionStrip(): ReactElement | null {
+  const { t } = useTranslation();
+  const isLost = useAppSelector(({ visit }) => visit.connection === 'reconnecting');
+  const turnedAway = useAppSelector(({ visit }) => visit.turnedAway);
+  useEffect(() => {
+    if (isLost) announce(t('join.connectionLost'));
+  }, [isLost, t]);
+  if (!isLost) return null;
+  return (
+    <Notice strip icon={WifiOff} text={t('join.reconnecting')}>
+      {turnedAway && (
+        <Text size="small" color="warning" style={{ flexShrink: 1 }}>
+          {describeFailure(new Failure(turnedAway))}
+        </Text>
+      )}
+    </Notice>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMeetings } from '../hooks/useMeetings';
+import { useAppSelector } from '../hooks/useStore';
+import { selectHasNotes } from '../store/selectors';
+import { Dialog } from './Dialog';
+
+/** Says what leaving erases, and leaves. */
+export function LeaveDialog({ onCancel }: { onCancel: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const meetings = useMeetings();
+  const hosts = useAppSelector(({ visit }) => visit.seating?.hosts);
+  const loss = useAppSelector(selectHasNotes) ? 'notes' : 'materials';
+  return (
+    <Dialog
+      title={t(hosts ? 'join.leave.hostTitle' : 'join.leave.title')}
+      message={t(`join.leave.${hosts ? 'host' : loss}`)}
+      confirm={{
+        label: t(hosts ? 'join.leave.hostConfirm' : 'common.leave'),
+        look: 'danger',
+        testID: 'leave-confirm',
+        onPress: () => void meetings.leave(),
+      }}
+      onCancel={onCancel}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Lock from 'lucide-react-native/icons/lock';
+import Share from 'lucide-react-native/icons/share';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { appLink, browserLink } from '../../api/invitation';
+import { isOnThisDevice } from '../../api/serverAddress';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { notify } from '../../components/notify';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { useAppSelector } from '../../hooks/useStore';
+import { LINK_HANDOVER, passLinkOn } from '../../platform/links';
+import { SPACE } from '../../theme';
+import { QrCode } from '../join/QrCode';
+
+export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement | null {
+  const { t } = useTranslation();
+  const seating = useAppSelector(({ visit }) => visit.seating);
+  const locked = useAppSelector(({ room }) => room.meeting?.locked);
+  const [forApp, setForApp] = useState(false);
+  if (!seating) return null;
+  const link = forApp ? appLink(seating) : browserLink(seating);
+
+  const passOn = (): void =>
+    void passLinkOn(link).then(
+      () => LINK_HANDOVER === 'copy' && notify(t('join.invite.copied'), 'success'),
+      () => notify(t('join.invite.notPassed'), 'danger'),
+    );
+
+  return (
+    <Sheet
+      title={t('join.invite.title')}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            look="quiet"
+            label={t(forApp ? 'join.invite.forBrowser' : 'join.invite.forApp')}
+            onPress={() => setForApp(!forApp)}
+          />
+          <Button
+            look="primary"
+            icon={LINK_HANDOVER === 'copy' ? Copy : Share}
+            label={t(`join.invite.${LINK_HANDOVER}`)}
+            onPress={passOn}
+          />
+        </>
+      }
+    >
+      {isOnThisDevice(seating.serverUrl) && (
+        <Notice icon={TriangleAlert} text={t('join.invite.localhost')} />
+      )}
+      <View style={styles.columns}>
+        <QrCode value={link} label={t('join.invite.code')} />
+        <View style={styles.words}>
+          <Text color="muted">{t(forApp ? 'join.invite.appHint' : 'join.invite.hint')}</Text>
+          <Text selectable size="small" weight="medium" testID="invite-link">
+            {link}
+          </Text>
+        </View>
+      </View>
+      {locked && <Notice tone="neutral" icon={Lock} text={t('join.invite.password')} />}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xl,
+  },
+  words: { flex: 1, minWidth: 200, gap: SPACE.md },
+});
