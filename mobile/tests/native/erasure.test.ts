@@ -1,0 +1,212 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { startTestServer } from '../../../testkit/server';
+import {
+  expectNothingLeft,
+  FILE,
+  hostMarkedMeeting,
+  HOUR,
+  MARKER,
+  MINUTE,
+  NOTE,
+  receiptOf,
+  runApp,
+  seatWithContent,
+  serverPerTest,
+  until,
+} from './erasureSupport';
+import { Tablet } from './support';
+
+const room = serverPerTest();
+const newTablet = () => new Tablet({ serverUrl: room.proxy.url });
+
+async function seated(tablet = newTablet()) {
+  const host = await hostMarkedMeeting(room.server);
+  return { host, ...(await seatWithContent(host, tablet)) };
+}
+
+const exitOf = ({ store }) => store.getState().visit.exit;
+const erased = (app) => until(() => expect(exitOf(app)?.status).toBe('erased'));
+const confirmed = ({ host, deviceId }) =>
+  until(async () => expect(await receiptOf(host, deviceId)).not.toBeNull());
+
+test.each(
+  Object.entries({
+    presenterEnded: ({ host }) => host.perform({ type: 'end' }),
+    hostLeft: ({ host }) => host.leave(),
+    hostAbsent: ({ host }) => room.server.advanceClock(11 * MINUTE, { silent: [host.deviceId] }),
+    presenterIdle: () => room.server.advanceClock(31 * MINUTE),
+    left: ({ meetings }) => meetings.leave(),
+    removed: ({ host, deviceId }) => host.perform({ type: 'remove', deviceId }),
+  }),
+)('E1 E8 nothing remains after %s', async (cause, end) => {
+  const app = await seated();
+  await end(app);
+  await erased(app);
+  expect(exitOf(app).cause).toBe(cause);
+  expectNothingLeft(app.tablet);
+  expect(JSON.stringify(app.store.getState())).not.toContain(MARKER);
+  await confirmed(app);
+  await until(() => expect([...app.tablet.secureStore.keys()]).toEqual([]));
+
+  if (cause === 'left' || cause === 'removed') await app.host.perform({ type: 'end' });
+  const { dataDir } = room.server;
+  const holding = () =>
+    readdirSync(dataDir).filter((name) => readFileSync(join(dataDir, name)).includes(MARKER));
+  await until(() => expect(holding()).toEqual([]));
+  expect(room.server.logs()).not.toContain(MARKER);
+});
+
+test('E8 the search finds the marker when erasing is switched off', async () => {
+  const tablet = newTablet();
+  const { meetingFolders } = tablet.require('src/platform/meetingFolders');
+  const { open } = meetingFolders;
+  meetingFolders.open = (id) => ({ ...open(id), remove: async () => {}, holds: async () => false });
+  const app = await seated(tablet);
+  await app.host.perform({ type: 'end' });
+  await erased(app);
+  expect(tablet.search(MARKER)).toHaveLength(3);
+  expect(() => expectNothingLeft(tablet)).toThrow();
+});
+
+test('E1 an abandoned draft and an orphaned folder go at launch', async () => {
+  const tablet = newTablet();
+  const { meetings } = await runApp(tablet);
+  await meetings.prepare(
+    { title: MARKER, agenda: [], password: null, files: [{ ...FILE, kind: 'pdf', pageCount: 1 }] },
+    { signal: new AbortController().signal, onProgress() {} },
+  );
+  tablet.disk.put(join(tablet.disk.cache, 'meetings/orphan/notes/1.json'), NOTE);
+  expect(tablet.search(MARKER)).toHaveLength(2);
+  tablet.kill();
+  await runApp(tablet);
+  await until(() => expectNothingLeft(tablet));
+});
+
+test('E2 the folder stays gone when the end meets a download and a note', async () => {
+  const host = await hostMarkedMeeting(room.server);
+  const tablet = newTablet();
+  const lift = room.proxy.inject({ kind: 'stall', afterBytes: 4_000 }, { path: /materials/ });
+  const app = await runApp(tablet);
+  await app.meetings.join(host.meetingId);
+  const session = app.meetings.session!;
+  const page = { materialId: host.snapshot.meeting.materials[0].id, page: 1 };
+  const handout = () => app.store.getState().visit.handouts[page.materialId];
+  await until(() => expect(handout().receivedBytes).toBeGreaterThan(0));
+  expect(handout().uri).toBeNull();
+  await until(() => expect(session.online).toBe(true));
+  const typing = setInterval(() => session.notes.setText(page, `${NOTE} ${Math.random()}`), 0);
+  try {
+    await host.perform({ type: 'end' });
+    await erased(app);
+    lift();
+    tablet.skipTime(MINUTE);
+    await confirmed({ host, deviceId: app.store.getState().device.id });
+  } finally {
+    clearInterval(typing);
+  }
+  expect(readdirSync(join(tablet.disk.cache, 'meetings'))).toEqual([]);
+});
+
+test.each(['the end', 'Leave'])('E3 a kill after any step of erasing on %s', async (cause) => {
+  let step = 1;
+  for (; ; step += 1) {
+    const app = await seated();
+    const { tablet, host } = app;
+    tablet.disk.killAfter(step);
+    if (cause === 'Leave') void app.meetings.leave();
+    else await host.perform({ type: 'end' });
+    await until(() => expect(!tablet.process || tablet.secureStore.size === 0).toBe(true));
+    if (tablet.process) break;
+
+    // Without a connection, so that only the recorded intent can finish the job.
+    tablet.online = false;
+    const { store } = await runApp(tablet);
+    expectNothingLeft(tablet);
+    expect(store.getState().visit.seating).toBeNull();
+    tablet.kill();
+    tablet.online = true;
+    await runApp(tablet);
+    await confirmed(app);
+    tablet.kill();
+  }
+  // Intent, folder, verified, seat forgotten, key forgotten.
+  expect(step).toBeGreaterThan(5);
+});
+
+test('E4 a tablet that was closed or offline at the end erases on first contact', async () => {
+  const closed = await seated();
+  const offline = await seatWithContent(closed.host, newTablet());
+  closed.tablet.kill();
+  offline.tablet.setOnline(false);
+  await closed.host.perform({ type: 'end' });
+  expect(await receiptOf(closed.host, offline.deviceId)).toBeNull();
+
+  expect(exitOf(await runApp(closed.tablet)).status).toBe('erased');
+  expectNothingLeft(closed.tablet);
+  offline.tablet.setOnline(true);
+  await erased(offline);
+  expectNothingLeft(offline.tablet);
+  await confirmed(closed);
+  await confirmed({ ...offline, host: closed.host });
+});
+
+test.each(
+  Object.entries({
+    'while open, though the clock is set back': async ({ tablet }) => {
+      tablet.clockOffsetMs -= 11 * HOUR;
+      tablet.skipTime(HOUR + MINUTE);
+    },
+    'at the next launch': async ({ tablet }) => {
+      tablet.kill();
+      tablet.clockOffsetMs += HOUR + MINUTE;
+      await runApp(tablet);
+    },
+    'at a launch with the clock set back': async ({ tablet }) => {
+      tablet.kill();
+      tablet.clockOffsetMs -= 5 * HOUR;
+      await runApp(tablet);
+    },
+  }),
+)('E4 materials go after 12 hours without contact, and notes stay: %s', async (_how, pass) => {
+  const app = await seated();
+  const { tablet } = app;
+  tablet.setOnline(false);
+  await until(() => expect(app.session.online).toBe(false));
+  tablet.skipTime(11 * HOUR);
+  await until(() => expect([...tablet.asyncStorage.values()].join()).toMatch(/unheardMs":39\d{6}/));
+  expect(tablet.search(MARKER)).toHaveLength(3);
+  await pass(app);
+  await until(() => expect(tablet.search(MARKER)).toEqual([expect.stringContaining('/notes/')]));
+
+  tablet.setOnline(true);
+  await until(() => expect(tablet.search(`%PDF ${MARKER}`)).toHaveLength(1));
+  expect(tablet.search(NOTE)).toHaveLength(1);
+});
+
+test.each([404, 410, 200, 'another server'])('E5 an answer from %s is no ending', async (what) => {
+  const { tablet, host } = await seated();
+  tablet.kill();
+  const other = typeof what === 'string' ? await startTestServer() : null;
+  try {
+    if (other) room.proxy.retarget(other.url);
+    else room.proxy.inject({ kind: 'portal', status: what as number });
+    const { store } = await runApp(tablet);
+    await until(() => expect(store.getState().visit.connection).toBe('reconnecting'));
+    expect(exitOf({ store })).toBeNull();
+    expect(store.getState().room.meeting?.id).toBe(host.meetingId);
+    expect(tablet.search(MARKER)).toHaveLength(3);
+  } finally {
+    await other?.stop();
+  }
+});
+
+test('E7 files and notes come back after the system purges the cache', async () => {
+  const { tablet } = await seated();
+  tablet.disk.purgeCache();
+  tablet.skipTime(5_000);
+  await until(() => {
+    expect(tablet.search(`%PDF ${MARKER}`)).toEqual([expect.stringMatching(/\.pdf$/)]);
+    expect(tablet.search(NOTE)).toHaveLength(1);
+  });
+});

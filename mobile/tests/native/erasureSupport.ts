@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+import { waitFor } from '@testing-library/react-native/pure';
+import { startFaultProxy, type FaultProxy } from '../../../testkit/faultProxy';
+import { hostMeeting, type ScriptedDevice } from '../../../testkit/scriptedDevice';
+import { startTestServer, type TestServer } from '../../../testkit/server';
+import type { Launched } from '../../src/launch';
+import { Tablet } from './support';
+
+export const MARKER = 'Zebrafinch';
+export const NOTE = `${MARKER} note`;
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const FILE = { name: `${MARKER}.pdf`, content: Buffer.from(`%PDF ${MARKER} `.repeat(999)) };
+const STROKE = { color: '#112233', width: 0.004, points: [[0.25, 0.75]] as [number, number][] };
+
+/** A server, and a proxy in front of it through which tablets connect, for each test. */
+export function serverPerTest() {
+  const room = {} as { server: TestServer; proxy: FaultProxy };
+  beforeEach(async () => {
+    room.server = await startTestServer();
+    room.proxy = await startFaultProxy(room.server.url);
+  });
+  afterEach(async () => {
+    await room.proxy.close();
+    await room.server.stop();
+  });
+  return room;
+}
+
+export const until = (check: () => unknown) => waitFor(check, { interval: 5 });
+
+export function hostMarkedMeeting(server: TestServer) {
+  return hostMeeting(server.url, {
+    name: `${MARKER} chair`,
+    title: `${MARKER} title`,
+    agenda: [`${MARKER} item`],
+    files: [FILE],
+  });
+}
+
+/** Starts the app without its screens. */
+export const runApp = (tablet: Tablet): Promise<Launched> => tablet.require('src/launch').launch();
+
+/** Seats a tablet that holds the file, a note, a whiteboard stroke, a ballot and a question. */
+export async function seatWithContent(host: ScriptedDevice, tablet: Tablet) {
+  const voteId = randomUUID();
+  await host.command({ type: 'voteOpen', voteId, subject: `${MARKER} vote` });
+  const app = await runApp(tablet);
+  await app.meetings.join(host.meetingId);
+  const session = app.meetings.session!;
+  const page = { materialId: host.snapshot.meeting.materials[0].id, page: 1 };
+  await until(() => expect(session.online).toBe(true));
+  session.notes.setText(page, NOTE);
+  session.notes.addStroke(page, STROKE);
+  await session.send({ type: 'stroke', page: 1, stroke: { ...STROKE, id: randomUUID() } });
+  await session.send({
+    type: 'ballot',
+    voteId: app.store.getState().room.votes[0].id,
+    choice: 'for',
+  });
+  await session.send({ type: 'question', questionId: randomUUID(), text: `${MARKER} question` });
+  await until(() => {
+    // The room is written to the folder every two seconds.
+    tablet.skipTime(100);
+    expect(tablet.search(`${MARKER} question`)).toHaveLength(1);
+    expect(tablet.search(`%PDF ${MARKER}`)).toHaveLength(1);
+    expect(tablet.search(NOTE)).toHaveLength(1);
+  });
+  return { ...app, tablet, session, page, deviceId: app.store.getState().device.id };
+}
+
+export async function receiptOf(host: ScriptedDevice, deviceId: string): Promise<number | null> {
+  const { json } = await host.request('GET', `/meetings/${host.meetingId}/receipts`);
+  return (json as { deviceId: string; erasedAt: number | null }[]).find(
+    (receipt) => receipt.deviceId === deviceId,
+  )!.erasedAt;
+}
+
+export function expectNothingLeft(tablet: Tablet) {
+  expect(tablet.search(MARKER)).toEqual([]);
+  expect(tablet.disk.filesIn(join(tablet.disk.cache))).toEqual([]);
+}
