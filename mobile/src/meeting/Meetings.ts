@@ -145,7 +145,9 @@ export class Meetings {
     await Promise.all(others.map((stay) => stay.end('left')));
     // The server must know that an earlier seat was left before it gives this device another.
     if (here.some((stay) => stay !== same)) await sendReports(this.ports, this.ledger, serverUrl);
-    this.stay = same ?? this.stayFor(await this.ledger.create({ serverUrl, meetingId, hosts }));
+    // Asked again, since a recovery may have given the seat up meanwhile.
+    const usable = same?.seat.cause === null ? same : null;
+    this.stay = usable ?? this.stayFor(await this.ledger.create({ serverUrl, meetingId, hosts }));
     return this.stay;
   }
 
@@ -154,6 +156,11 @@ export class Meetings {
       this.report();
       throw error;
     });
+    if (admission && stay.seat.cause !== null && stay.seat.serverId === null) {
+      // Given up while it was being granted, so the server may have heard the two the other way round.
+      await this.ledger.record(stay.seat);
+      return stay.end('left');
+    }
     if (stay !== this.stay || stay.seat.stage !== 'requested') return;
     if (!admission) return stay.end('left');
     if (admission.meeting.id !== stay.seat.meetingId) throw new Failure('strangeAnswer');

@@ -2,6 +2,7 @@ import type { Admission } from '@paperless/shared';
 import { failureCode, type FailureCode } from '../api/failure';
 import type { Ledger } from './ledger';
 import type { Ports } from './ports';
+import { sendReports } from './reports';
 import type { Stay } from './Stay';
 
 /** After these the server may have seated the device all the same, so its key is kept. */
@@ -47,7 +48,11 @@ export async function recoverAdmission(
   stay: Stay,
 ): Promise<Admission | null> {
   const { seat } = stay;
-  if (!seat.hosts) return askToJoin(ports, ledger, stay);
+  if (!seat.hosts) {
+    // An earlier seat that the server still holds for this device would be in the way.
+    await sendReports(ports, ledger, seat.serverUrl);
+    return seat.stage === 'requested' ? askToJoin(ports, ledger, stay) : null;
+  }
   const status = await ports.api.status(seat).catch((error: unknown) => {
     if (failureCode(error) !== 'unknownMeeting') throw error;
   });

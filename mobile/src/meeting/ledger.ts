@@ -57,9 +57,13 @@ export class Ledger {
       cause: null,
       erasedAt: null,
     };
+    await this.record(seat);
+    return seat;
+  }
+
+  async record(seat: Seat): Promise<void> {
     await this.ports.secrets.setItem(PREFIX + seat.id, seat.seatKey);
     await this.update(seat, {});
-    return seat;
   }
 
   /** Changes the seat in memory at once, so that a later write never brings back an older stage. */

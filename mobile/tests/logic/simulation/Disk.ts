@@ -22,7 +22,7 @@ type Fetch = (request: DownloadRequest) => Promise<Uint8Array>;
 export class Disk {
   readonly records = new Map<string, string>();
   readonly secrets = new Map<string, string>();
-  /** By `folder/handouts/name` and `folder/notes/name`. */
+  /** By `folder/handouts/name` and `folder/notes/name`. `folder/handouts/` is the directory. */
   readonly files = new Map<string, string | Uint8Array>();
   failingDeletes = 0;
 
@@ -53,7 +53,7 @@ export class Disk {
     const notes = `${id}/notes/`;
     const within = (scope: Scope) => this.under(scope === 'handouts' ? handouts : id);
     const put = (name: string, content: string | Uint8Array) => {
-      if (run.alive) files.set(handouts + name, content);
+      if (run.alive) files.set(handouts, '').set(handouts + name, content);
       return handouts + name;
     };
     return {

@@ -38,7 +38,12 @@ export class Witness {
       const counted = message.type === 'tally' ? message.tally : tally;
       if (counted) assert.equal(total(counted), seated.length, 'a tally counts every attendee');
     }
-    for (const { id, result } of meeting.votes) {
+    for (const { id, result, ballots } of meeting.votes) {
+      const voters = result ? [] : Object.keys(ballots);
+      assert(
+        voters.every((voter) => seated.includes(voter)),
+        'leaving withdraws an open ballot',
+      );
       if (this.results.has(id)) assert(result === this.results.get(id), 'a result never changes');
       if (result) this.results.set(id, result);
     }

@@ -87,7 +87,7 @@ const host: Action = (_world, device, n) => {
   const hosted = device.attempt(prepared.then(() => (signal.aborted ? meetings.leave() : begin())));
   // Cancel is gone from the screen once the upload is done.
   const cancelled = new Promise<void>((resolve) => {
-    const timer = n % 4 === 3 ? setTimeout(() => resolve(upload.abort()), n) : undefined;
+    const timer = n % 4 === 3 ? setTimeout(() => resolve(upload.abort()), n ** 2 / 8) : undefined;
     void device.attempt(prepared.then(() => clearTimeout(timer)));
   });
   device.waitFor(Promise.race([hosted, cancelled]));
@@ -113,7 +113,7 @@ export const ACTIONS = {
   /** The device's last gestures end just after the room has gone. */
   leaveMidGesture: [
     1,
-    (_world, device) => {
+    (_world, device, n) => {
       const { room, meetings, state } = device;
       if (!room) return;
       void device.attempt(meetings.leave());
@@ -121,7 +121,7 @@ export const ACTIONS = {
         void device.attempt(room.send(strokeOn(1)));
         room.notes.setText(state.room.shared.view, SECRET);
         room.changeView({ page: 2 });
-      }, 1);
+      }, n);
     },
   ],
   remove: [2, (world, { id }) => world.send(world.devices[0], { type: 'remove', deviceId: id })],

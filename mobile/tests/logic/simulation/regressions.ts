@@ -7,7 +7,28 @@ export const REGRESSIONS: Record<string, Step[]> = {
     ['Bob', 'leave', 0, 150],
     ['Bob', 'join', 0, 9_000],
   ],
-  'an upload that is cancelled leaves no file': [['Eve', 'host', 3, 0]],
+  'an upload that is cancelled as it finishes leaves no file': [
+    ['Ann', 'leave', 0, 150],
+    ['Ann', 'slow', 0, 0],
+    ['Ann', 'host', 39, 191],
+    ['Ann', 'join', 0, 0],
+  ],
+  'a download that lands after the erasure leaves no folder': [
+    ['Ann', 'leave', 0, 150],
+    ['Ann', 'slow', 1, 0],
+    ['Ann', 'join', 0, 1_400],
+    ['Ann', 'leave', 0, 0],
+  ],
+  'a join that races the recovery of its seat takes no seat for nobody': [
+    ['Host', 'killServer', 0, 0],
+    ['Ann', 'leave', 0, 150],
+    ['Ann', 'join', 0, 150],
+    ['Ann', 'kill', 0, 0],
+    ['Host', 'restartServer', 0, 0],
+    ['Ann', 'slow', 1, 0],
+    ['Ann', 'relaunch', 0, 150],
+    ['Ann', 'join', 0, 0],
+  ],
   'a draft is given up though the first try after a launch fails': [
     ['Eve', 'loseAnswers', 1, 1],
     ['Eve', 'host', 0, 30],
@@ -17,7 +38,7 @@ export const REGRESSIONS: Record<string, Step[]> = {
     ['Bob', 'leave', 0, 34],
     ['Bob', 'relaunch', 0, 150],
   ],
-  'a gesture that ends after the room has gone leaves nothing': [['Ann', 'leaveMidGesture', 0, 0]],
+  'a gesture that ends after the room has gone leaves nothing': [['Ann', 'leaveMidGesture', 30, 0]],
   'an undone stroke stays gone when a restarted app repeats its queue': [
     ['Ann', 'goDown', 0, 13_000],
     ['Ann', 'scribble', 23, 2_500],
