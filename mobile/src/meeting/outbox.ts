@@ -5,7 +5,7 @@ import type { Link } from './link';
 import type { Ports } from './ports';
 
 /** Drawing goes on offline. Anything else would surprise the room if it arrived minutes late. */
-const QUEUED_OFFLINE: RoomCommand['type'][] = ['stroke', 'undo'];
+export const QUEUED_OFFLINE: RoomCommand['type'][] = ['stroke', 'undo'];
 
 /** Sends each command until it is answered. Its id makes the server apply it once. */
 export class Outbox {

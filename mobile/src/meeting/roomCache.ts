@@ -3,6 +3,7 @@ import type { AppStore } from '../store';
 import { roomRestored } from '../store/roomSlice';
 import type { RoomState } from '../store/roomState';
 import { selectPresents, selectShownView } from '../store/selectors';
+import { QUEUED_OFFLINE } from './outbox';
 import { decode, encode } from './storedFormat';
 import { throttle } from './timing';
 
@@ -22,6 +23,8 @@ export function keepRoomCached(store: AppStore, folder: MeetingFolder): () => vo
     return encode({
       ...room,
       shared,
+      // The cache lags, so it can hold a ballot that was since changed. Only drawing repeats safely.
+      outbox: room.outbox.filter(({ type }) => QUEUED_OFFLINE.includes(type)),
       own: null,
       highlight: null,
       offer: null,

@@ -39,6 +39,13 @@ export const REGRESSIONS: Record<string, Step[]> = {
     ['Bob', 'relaunch', 0, 150],
   ],
   'a gesture that ends after the room has gone leaves nothing': [['Ann', 'leaveMidGesture', 30, 0]],
+  'a restarted app does not repeat a ballot from its cache': [
+    ['Host', 'toggleVote', 0, 9_000],
+    ['Ann', 'vote', 0, 30],
+    ['Ann', 'vote', 1, 30],
+    ['Ann', 'scribble', 23, 150],
+    ['Ann', 'relaunch', 0, 150],
+  ],
   'an undone stroke stays gone when a restarted app repeats its queue': [
     ['Ann', 'goDown', 0, 13_000],
     ['Ann', 'scribble', 23, 2_500],
