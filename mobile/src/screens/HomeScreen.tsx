@@ -1,16 +1,63 @@
-import type { ReactElement } from 'react';
+import Leaf from 'lucide-react-native/icons/leaf';
+import Presentation from 'lucide-react-native/icons/presentation';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../components/Button';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../components/Card';
+import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
+import { useAppSelector } from '../hooks/useStore';
 import type { ScreenProps } from '../navigation/routes';
+import { SPACE } from '../theme';
+import { PastMeetings } from './ending/PastMeetings';
+import { DeviceNameField } from './home/DeviceNameField';
+import { HomeButton } from './home/HomeButton';
+import { ServerDialog } from './home/ServerDialog';
+import { ServerLine } from './home/ServerLine';
+
+type Destination = 'Home' | 'Library' | 'Join';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation();
+  const hasServer = useAppSelector(({ device }) => device.serverUrl !== null);
+  /** Where to go once a server is chosen. */
+  const [asking, setAsking] = useState<Destination>();
+  const open = (destination: Destination): void => (hasServer ? navigation.navigate(destination) : setAsking(destination));
+  const dialog = asking && (
+    <ServerDialog
+      onCancel={() => setAsking(undefined)}
+      onChosen={() => {
+        setAsking(undefined);
+        navigation.navigate(asking);
+      }}
+    />
+  );
   return (
-    <Screen>
-      <Text size="title">{t('common.appName')}</Text>
-      <Button label={t('home.host')} onPress={() => navigation.navigate('Library')} />
+    <Screen overlays={dialog}>
+      <View style={styles.page}>
+        <View style={styles.heading}>
+          <Text size="title">{t('common.appName')}</Text>
+          <Text color="muted">{t('home.tagline')}</Text>
+        </View>
+        <View style={styles.buttons}>
+          <HomeButton label={t('home.host')} hint={t('home.hostHint')} icon={Presentation} onPress={() => open('Library')} />
+          <HomeButton filled label={t('home.join')} hint={t('home.joinHint')} icon={Users} onPress={() => open('Join')} />
+        </View>
+        <Card>
+          <DeviceNameField />
+          <ServerLine onChange={() => setAsking('Home')} />
+        </Card>
+        <Notice tone="success" icon={Leaf} text={t('home.paper')} />
+        <PastMeetings />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, justifyContent: 'center', gap: SPACE.lg },
+  heading: { gap: SPACE.xs, marginBottom: SPACE.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.lg },
+});

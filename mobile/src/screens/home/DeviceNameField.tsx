@@ -1,0 +1,36 @@
+import { characterCount, LIMITS, tidyText } from '@paperless/shared';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '../../components/TextField';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { deviceRenamed } from '../../store/deviceSlice';
+
+function isName(typed: string): boolean {
+  const length = characterCount(tidyText(typed));
+  return length > 0 && length <= LIMITS.deviceNameChars;
+}
+
+/** Saves as it is typed, so that a tap on a meeting never loses a correction. */
+export function DeviceNameField(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const name = useAppSelector(({ device }) => device.name);
+  const [typed, setTyped] = useState<string>();
+  const invalid = typed !== undefined && !isName(typed);
+  return (
+    <TextField
+      testID="device-name"
+      label={t('home.name.label')}
+      hint={t('home.name.hint')}
+      error={invalid ? t('home.name.invalid', { max: LIMITS.deviceNameChars, name }) : undefined}
+      value={typed ?? name}
+      autoCorrect={false}
+      returnKeyType="done"
+      onChangeText={(text) => {
+        setTyped(text);
+        if (isName(text)) dispatch(deviceRenamed(tidyText(text)));
+      }}
+      onBlur={() => !invalid && setTyped(undefined)}
+    />
+  );
+}

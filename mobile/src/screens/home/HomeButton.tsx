@@ -1,0 +1,36 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { RADIUS, SPACE, useColors } from '../../theme';
+
+interface Props {
+  label: string;
+  hint: string;
+  icon: LucideIcon;
+  filled?: boolean;
+  onPress: () => void;
+}
+
+export function HomeButton({ label, hint, icon: Icon, filled, onPress }: Props): ReactElement {
+  const colors = useColors();
+  const frame = filled
+    ? { backgroundColor: colors.accent, borderColor: colors.accent }
+    : { backgroundColor: colors.card, borderColor: colors.border };
+  return (
+    <Touchable aria-label={label} accessibilityHint={hint} onPress={onPress} style={[styles.button, frame]}>
+      <Icon size={SPACE.xxl} color={filled ? colors.onFill : colors.accentText} />
+      <Text size="heading" role="none" color={filled ? 'onFill' : 'text'}>
+        {label}
+      </Text>
+      <Text size="small" color={filled ? 'onFill' : 'muted'}>
+        {hint}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, flexBasis: 260, gap: SPACE.sm, padding: SPACE.xl, borderWidth: 1, borderRadius: RADIUS.sheet },
+});

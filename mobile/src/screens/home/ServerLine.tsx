@@ -1,0 +1,39 @@
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { isEncrypted, withoutScheme } from '../../api/serverAddress';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
+import { useAppSelector } from '../../hooks/useStore';
+import { SERVER_IS_FIXED } from '../../platform/defaultServer';
+import { SPACE } from '../../theme';
+
+export function ServerLine({ onChange }: { onChange: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const serverUrl = useAppSelector(({ device }) => device.serverUrl);
+  return (
+    <View style={styles.line}>
+      <View style={styles.address}>
+        <Text size="small" weight="medium">
+          {t('home.server.label')}
+        </Text>
+        <Text color="muted">{serverUrl ? withoutScheme(serverUrl) : t('home.server.none')}</Text>
+      </View>
+      {serverUrl !== null &&
+        (isEncrypted(serverUrl) ? (
+          <Badge label={t('home.server.encrypted')} tone="success" icon={Lock} />
+        ) : (
+          <Badge label={t('home.server.unencrypted')} tone="warning" icon={LockOpen} />
+        ))}
+      {!SERVER_IS_FIXED && <Button label={t(serverUrl ? 'home.server.change' : 'home.server.choose')} onPress={onChange} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.md },
+  address: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,86 @@
+import type { Material } from '@paperless/shared';
+import Check from 'lucide-react-native/icons/check';
+import FileText from 'lucide-react-native/icons/file-text';
+import Film from 'lucide-react-native/icons/film';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ConnectionStrip } from '../../components/ConnectionStrip';
+import { LeaveDialog } from '../../components/LeaveDialog';
+import { Notice } from '../../components/Notice';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { SkeletonRows } from '../../components/SkeletonRows';
+import { Text } from '../../components/Text';
+import { useMeetings } from '../../hooks/useMeetings';
+import { useAppSelector } from '../../hooks/useStore';
+import { i18n } from '../../i18n';
+import { formatBytes } from '../../i18n/format';
+import { selectHasNotes } from '../../store/selectors';
+
+function amountText(received: number, total: number): string {
+  return i18n.t('join.downloading.amount', { received: formatBytes(received), total: formatBytes(total) });
+}
+
+function FileProgress({ id, name, kind, bytes }: Material): ReactElement {
+  const { t } = useTranslation();
+  const { receivedBytes = 0, uri } = useAppSelector(({ visit }) => visit.handouts[id]) ?? {};
+  const failed = useAppSelector(({ visit }) => visit.downloadFailure !== null) && !uri;
+  const done = uri ? <Badge label={t('join.downloading.done')} tone="success" icon={Check} /> : undefined;
+  return (
+    <Row
+      testID="download-row"
+      icon={kind === 'pdf' ? FileText : Film}
+      title={name}
+      subtitle={amountText(receivedBytes, bytes)}
+      trailing={failed ? <Badge label={t('join.downloading.failed')} tone="danger" /> : done}
+    >
+      <ProgressBar label={name} fraction={receivedBytes / bytes} />
+    </Row>
+  );
+}
+
+export function DownloadingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const meetings = useMeetings();
+  const meeting = useAppSelector(({ room }) => room.meeting);
+  const { handouts, downloadFailure: failure, seating } = useAppSelector(({ visit }) => visit);
+  const leavingCosts = useAppSelector(selectHasNotes) || seating?.hosts;
+  const [asking, setAsking] = useState(false);
+  const materials = meeting?.materials ?? [];
+  const total = materials.reduce((sum, { bytes }) => sum + bytes, 0);
+  const received = materials.reduce((sum, { id }) => sum + (handouts[id]?.receivedBytes ?? 0), 0);
+  const leave = (): void => (leavingCosts ? setAsking(true) : void meetings.leave());
+  return (
+    <Screen
+      title={t('join.downloading.title')}
+      strips={<ConnectionStrip />}
+      overlays={asking && <LeaveDialog onCancel={() => setAsking(false)} />}
+      footer={
+        <>
+          <Button label={t(failure || !meeting ? 'common.leave' : 'common.cancel')} onPress={leave} />
+          {failure && <Button look="primary" label={t('common.retry')} onPress={() => meetings.session?.retryDownloads()} />}
+        </>
+      }
+    >
+      {seating?.expired && <Notice text={t('join.downloading.expired')} />}
+      {failure && <Notice tone="danger" text={t(`join.downloading.${failure}`, { needed: formatBytes(total - received) })} />}
+      {meeting ? (
+        <Card>
+          <Text size="heading">{meeting.title}</Text>
+          <Text color="muted">{t('join.downloading.hint')}</Text>
+          <ProgressBar label={t('join.downloading.total')} fraction={received / total} />
+          <Text size="small">{amountText(received, total)}</Text>
+        </Card>
+      ) : (
+        <SkeletonRows />
+      )}
+      {materials.map((material) => (
+        <FileProgress key={material.id} {...material} />
+      ))}
+    </Screen>
+  );
+}

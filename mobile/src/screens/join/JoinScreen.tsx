@@ -1,0 +1,78 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { SkeletonRows } from '../../components/SkeletonRows';
+import { useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/routes';
+import { warmPdfEngine } from '../../platform/pdfEngine';
+import { SPACE } from '../../theme';
+import { DeviceNameField } from '../home/DeviceNameField';
+import { FollowInvitation } from './Invitations';
+import { MeetingRow } from './MeetingRow';
+import { PasswordDialog } from './PasswordDialog';
+import { useJoining } from './useJoining';
+import { useMeetingList } from './useMeetingList';
+
+export function JoinScreen({ navigation }: ScreenProps<'Join'>): ReactElement {
+  const { t } = useTranslation();
+  const serverUrl = useAppSelector(({ device }) => device.serverUrl ?? '');
+  const { meetings, ownIds, failure, refreshing, refresh } = useMeetingList(serverUrl);
+  const { join, joiningId, prompt, dismissPrompt } = useJoining();
+  useEffect(warmPdfEngine, []);
+
+  const unlisted = failure ? (
+    <EmptyState icon={WifiOff} title={t('join.list.failed')} hint={failure}>
+      <Button label={t('common.retry')} onPress={refresh} />
+    </EmptyState>
+  ) : (
+    <SkeletonRows />
+  );
+  const empty = <EmptyState icon={CalendarX} title={t('join.list.empty')} hint={t('join.list.emptyHint')} />;
+  return (
+    <Screen
+      title={t('join.title')}
+      onBack={navigation.goBack}
+      scrolls={false}
+      headerActions={<Button look="quiet" icon={RefreshCw} label={t('common.refresh')} onPress={refresh} />}
+      strips={meetings && failure !== undefined && <Notice strip icon={WifiOff} text={t('join.list.stale')} />}
+      overlays={
+        <>
+          {prompt && (
+            <PasswordDialog
+              key={prompt.meetingId}
+              title={meetings?.find(({ id }) => id === prompt.meetingId)?.title ?? t('join.title')}
+              prompt={prompt}
+              busy={joiningId !== null}
+              onSubmit={(password) => join(prompt.meetingId, password)}
+              onCancel={dismissPrompt}
+            />
+          )}
+          <FollowInvitation join={join} />
+        </>
+      }
+    >
+      <DeviceNameField />
+      <FlatList
+        testID="meeting-list"
+        data={meetings}
+        refreshing={refreshing}
+        onRefresh={refresh}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.rows}
+        ListEmptyComponent={meetings ? empty : unlisted}
+        renderItem={({ item }) => (
+          <MeetingRow meeting={item} own={ownIds.includes(item.id)} joining={joiningId === item.id} onPress={() => join(item.id)} />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ rows: { flexGrow: 1, gap: SPACE.sm, paddingBottom: SPACE.xl } });
