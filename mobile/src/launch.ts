@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { persistStore } from 'redux-persist';
+import { readInvitation } from './api/invitation';
 import { i18n } from './i18n';
 import { Library } from './library/Library';
 import { devicePorts } from './meeting/devicePorts';
@@ -9,10 +10,12 @@ import { defaultServerUrl } from './platform/defaultServer';
 import { loadFonts } from './platform/fonts';
 import { newId } from './platform/ids';
 import { libraryStorage } from './platform/libraryStorage';
+import { onLink } from './platform/links';
 import { sharedFolder } from './platform/sharedFolder';
 import { onWakeup } from './platform/wakeups';
 import { createAppStore, type AppStore } from './store';
 import { deviceDefaulted } from './store/deviceSlice';
+import { invitationChanged } from './store/invitationSlice';
 import { listingChanged } from './store/librarySlice';
 
 export interface Launched {
@@ -42,5 +45,6 @@ export async function launch(): Promise<Launched> {
   const meetings = new Meetings({ ...devicePorts, store });
   await meetings.resume();
   onWakeup((wakeup) => meetings.wake(wakeup === 'network'));
+  onLink((link) => store.dispatch(invitationChanged(readInvitation(link))));
   return { store, library, meetings };
 }

@@ -15,7 +15,12 @@ export function PasswordField(props: TextFieldProps): ReactElement {
       autoCorrect={false}
       autoComplete="off"
       trailing={
-        <Button label={t(shown ? 'host.hide' : 'host.show')} icon={shown ? EyeOff : Eye} iconOnly onPress={() => setShown(!shown)} />
+        <Button
+          label={t(shown ? 'host.hide' : 'host.show')}
+          icon={shown ? EyeOff : Eye}
+          iconOnly
+          onPress={() => setShown(!shown)}
+        />
       }
       {...props}
     />

@@ -1,12 +1,20 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useAppSelector } from '../hooks/useStore';
 import { ExitScreen } from '../screens/ending/ExitScreen';
 import { SummaryScreen } from '../screens/ending/SummaryScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { ConfirmScreen } from '../screens/host/ConfirmScreen';
 import { RegisterScreen } from '../screens/host/RegisterScreen';
+import { DownloadingScreen } from '../screens/join/DownloadingScreen';
+import { useDeclineInvitations } from '../screens/join/Invitations';
+import { JoinScreen } from '../screens/join/JoinScreen';
+import { ReplacedScreen } from '../screens/join/ReplacedScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { PreviewScreen } from '../screens/PreviewScreen';
 import { RoomScreen } from '../screens/room/RoomScreen';
@@ -19,10 +27,22 @@ const Stack = createNativeStackNavigator<Routes>();
 function Outside(): ReactElement {
   const colors = useColors();
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } };
+  const navigation = useNavigationContainerRef<Routes>();
+  const [ready, setReady] = useState(false);
+  const invited = useAppSelector(({ invitation }) => invitation !== null);
+  useEffect(() => {
+    if (ready && invited) navigation.navigate('Join');
+  }, [ready, invited, navigation]);
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigation}
+      onReady={() => setReady(true)}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="Join" component={JoinScreen} />
         <Stack.Screen name="Summary" component={SummaryScreen} />
         <Stack.Screen name="Library" component={LibraryScreen} />
         <Stack.Screen name="Register" component={RegisterScreen} />
@@ -38,20 +58,17 @@ function Outside(): ReactElement {
 }
 
 /** A meeting's screens stand outside the stack, so Back can neither leave nor reach the room. */
-export function RootNavigator(): ReactElement | null {
+export function RootNavigator(): ReactElement {
+  useDeclineInvitations();
   switch (useAppSelector(selectPhase)) {
     case 'outside':
       return <Outside />;
-
     case 'downloading':
-      return null;
-
+      return <DownloadingScreen />;
     case 'replaced':
-      return null;
-
+      return <ReplacedScreen />;
     case 'room':
       return <RoomScreen />;
-
     case 'exit':
       return <ExitScreen />;
   }

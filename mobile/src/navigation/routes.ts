@@ -5,6 +5,7 @@ import type { Registration } from '../screens/host/registration';
 /** Kept apart from the navigator, so that screens can name routes without an import cycle. */
 export type Routes = {
   Home: undefined;
+  Join: undefined;
   Library: undefined;
   Register: undefined;
   Summary: { meetingId: string };

@@ -24,7 +24,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const hasServer = useAppSelector(({ device }) => device.serverUrl !== null);
   /** Where to go once a server is chosen. */
   const [asking, setAsking] = useState<Destination>();
-  const open = (destination: Destination): void => (hasServer ? navigation.navigate(destination) : setAsking(destination));
+  const open = (destination: Destination): void =>
+    hasServer ? navigation.navigate(destination) : setAsking(destination);
   const dialog = asking && (
     <ServerDialog
       onCancel={() => setAsking(undefined)}
@@ -42,8 +43,19 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           <Text color="muted">{t('home.tagline')}</Text>
         </View>
         <View style={styles.buttons}>
-          <HomeButton label={t('home.host')} hint={t('home.hostHint')} icon={Presentation} onPress={() => open('Library')} />
-          <HomeButton filled label={t('home.join')} hint={t('home.joinHint')} icon={Users} onPress={() => open('Join')} />
+          <HomeButton
+            label={t('home.host')}
+            hint={t('home.hostHint')}
+            icon={Presentation}
+            onPress={() => open('Library')}
+          />
+          <HomeButton
+            filled
+            label={t('home.join')}
+            hint={t('home.joinHint')}
+            icon={Users}
+            onPress={() => open('Join')}
+          />
         </View>
         <Card>
           <DeviceNameField />

@@ -2,6 +2,7 @@ import { configureStore, type EnhancedStore } from '@reduxjs/toolkit';
 import type { Storage } from 'redux-persist';
 import type { Listing } from '../library/listing';
 import { deviceSlice, type DeviceState } from './deviceSlice';
+import { invitationSlice, type Invitation } from './invitationSlice';
 import { libraryReducer } from './librarySlice';
 import { notesSlice, type NotesState } from './notesSlice';
 import { persisted } from './persistence';
@@ -13,6 +14,7 @@ import { visitSlice, type VisitState } from './visitSlice';
 export interface AppState {
   device: DeviceState;
   library: Listing;
+  invitation: Invitation;
   visit: VisitState;
   room: RoomState;
   notes: NotesState;
@@ -27,6 +29,7 @@ export function createAppStore(storage: Storage): AppStore {
     reducer: {
       device: persisted('device', deviceSlice.reducer, storage),
       library: libraryReducer,
+      invitation: invitationSlice.reducer,
       visit: visitSlice.reducer,
       room: roomSlice.reducer,
       notes: notesSlice.reducer,

@@ -19,7 +19,12 @@ export function HomeButton({ label, hint, icon: Icon, filled, onPress }: Props):
     ? { backgroundColor: colors.accent, borderColor: colors.accent }
     : { backgroundColor: colors.card, borderColor: colors.border };
   return (
-    <Touchable aria-label={label} accessibilityHint={hint} onPress={onPress} style={[styles.button, frame]}>
+    <Touchable
+      aria-label={label}
+      accessibilityHint={hint}
+      onPress={onPress}
+      style={[styles.button, frame]}
+    >
       <Icon size={SPACE.xxl} color={filled ? colors.onFill : colors.accentText} />
       <Text size="heading" role="none" color={filled ? 'onFill' : 'text'}>
         {label}
@@ -32,5 +37,12 @@ export function HomeButton({ label, hint, icon: Icon, filled, onPress }: Props):
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexBasis: 260, gap: SPACE.sm, padding: SPACE.xl, borderWidth: 1, borderRadius: RADIUS.sheet },
+  button: {
+    flexGrow: 1,
+    flexBasis: 260,
+    gap: SPACE.sm,
+    padding: SPACE.xl,
+    borderWidth: 1,
+    borderRadius: RADIUS.sheet,
+  },
 });

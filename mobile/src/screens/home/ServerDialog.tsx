@@ -5,7 +5,10 @@ import { TextField } from '../../components/TextField';
 import { useAppSelector } from '../../hooks/useStore';
 import { useServerChoice } from './useServerChoice';
 
-export function ServerDialog({ onChosen, onCancel }: Record<'onChosen' | 'onCancel', () => void>): ReactElement {
+export function ServerDialog({
+  onChosen,
+  onCancel,
+}: Record<'onChosen' | 'onCancel', () => void>): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState(useAppSelector(({ device }) => device.serverUrl ?? ''));
   const { choose, busy, problem } = useServerChoice(onChosen);

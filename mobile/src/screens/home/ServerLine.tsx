@@ -28,7 +28,12 @@ export function ServerLine({ onChange }: { onChange: () => void }): ReactElement
         ) : (
           <Badge label={t('home.server.unencrypted')} tone="warning" icon={LockOpen} />
         ))}
-      {!SERVER_IS_FIXED && <Button label={t(serverUrl ? 'home.server.change' : 'home.server.choose')} onPress={onChange} />}
+      {!SERVER_IS_FIXED && (
+        <Button
+          label={t(serverUrl ? 'home.server.change' : 'home.server.choose')}
+          onPress={onChange}
+        />
+      )}
     </View>
   );
 }

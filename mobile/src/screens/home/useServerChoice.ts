@@ -18,7 +18,8 @@ export function useServerChoice(onChosen?: () => void): ServerChoice {
   async function choose(typed: string): Promise<void> {
     setState({ busy: true });
     const outcome = await checkServer(typed);
-    if ('problem' in outcome) return setState({ busy: false, problem: t(`home.server.problems.${outcome.problem}`) });
+    if ('problem' in outcome)
+      return setState({ busy: false, problem: t(`home.server.problems.${outcome.problem}`) });
     dispatch(serverChosen(outcome.serverUrl));
     onChosen?.();
   }

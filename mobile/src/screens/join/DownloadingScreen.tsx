@@ -22,14 +22,19 @@ import { formatBytes } from '../../i18n/format';
 import { selectHasNotes } from '../../store/selectors';
 
 function amountText(received: number, total: number): string {
-  return i18n.t('join.downloading.amount', { received: formatBytes(received), total: formatBytes(total) });
+  return i18n.t('join.downloading.amount', {
+    received: formatBytes(received),
+    total: formatBytes(total),
+  });
 }
 
 function FileProgress({ id, name, kind, bytes }: Material): ReactElement {
   const { t } = useTranslation();
   const { receivedBytes = 0, uri } = useAppSelector(({ visit }) => visit.handouts[id]) ?? {};
   const failed = useAppSelector(({ visit }) => visit.downloadFailure !== null) && !uri;
-  const done = uri ? <Badge label={t('join.downloading.done')} tone="success" icon={Check} /> : undefined;
+  const done = uri ? (
+    <Badge label={t('join.downloading.done')} tone="success" icon={Check} />
+  ) : undefined;
   return (
     <Row
       testID="download-row"
@@ -61,13 +66,27 @@ export function DownloadingScreen(): ReactElement {
       overlays={asking && <LeaveDialog onCancel={() => setAsking(false)} />}
       footer={
         <>
-          <Button label={t(failure || !meeting ? 'common.leave' : 'common.cancel')} onPress={leave} />
-          {failure && <Button look="primary" label={t('common.retry')} onPress={() => meetings.session?.retryDownloads()} />}
+          <Button
+            label={t(failure || !meeting ? 'common.leave' : 'common.cancel')}
+            onPress={leave}
+          />
+          {failure && (
+            <Button
+              look="primary"
+              label={t('common.retry')}
+              onPress={() => meetings.session?.retryDownloads()}
+            />
+          )}
         </>
       }
     >
       {seating?.expired && <Notice text={t('join.downloading.expired')} />}
-      {failure && <Notice tone="danger" text={t(`join.downloading.${failure}`, { needed: formatBytes(total - received) })} />}
+      {failure && (
+        <Notice
+          tone="danger"
+          text={t(`join.downloading.${failure}`, { needed: formatBytes(total - received) })}
+        />
+      )}
       {meeting ? (
         <Card>
           <Text size="heading">{meeting.title}</Text>

@@ -9,7 +9,13 @@ import { describeFailure } from '../../i18n/failures';
 import { invitationChanged } from '../../store/invitationSlice';
 import { useServerChoice } from '../home/useServerChoice';
 
-function SwitchDialog({ serverUrl, onCancel }: { serverUrl: string; onCancel: () => void }): ReactElement {
+function SwitchDialog({
+  serverUrl,
+  onCancel,
+}: {
+  serverUrl: string;
+  onCancel: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const isFirst = useAppSelector(({ device }) => device.serverUrl === null);
   const { choose, busy, problem } = useServerChoice();
@@ -26,12 +32,17 @@ function SwitchDialog({ serverUrl, onCancel }: { serverUrl: string; onCancel: ()
 }
 
 /** Follows an invitation into its meeting, after asking if that means another server. */
-export function FollowInvitation({ join }: { join: (meetingId: string) => void }): ReactElement | null {
+export function FollowInvitation({
+  join,
+}: {
+  join: (meetingId: string) => void;
+}): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const invitation = useAppSelector((state) => state.invitation);
   const serverUrl = useAppSelector(({ device }) => device.serverUrl);
-  const elsewhere = invitation !== 'broken' && invitation?.serverUrl !== serverUrl ? invitation : null;
+  const elsewhere =
+    invitation !== 'broken' && invitation?.serverUrl !== serverUrl ? invitation : null;
   const dismiss = (): void => void dispatch(invitationChanged(null));
   const follow = useEffectEvent(() => {
     dismiss();
@@ -52,6 +63,7 @@ export function useDeclineInvitations(): void {
   useEffect(() => {
     if (!invitation || seatedIn === undefined) return;
     dispatch(invitationChanged(null));
-    if (invitation === 'broken' || invitation.meetingId !== seatedIn) notify(describeFailure(new Failure('alreadySeated')), 'danger');
+    if (invitation === 'broken' || invitation.meetingId !== seatedIn)
+      notify(describeFailure(new Failure('alreadySeated')), 'danger');
   }, [invitation, seatedIn, dispatch]);
 }

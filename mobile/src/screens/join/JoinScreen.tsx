@@ -22,7 +22,7 @@ import { useMeetingList } from './useMeetingList';
 
 export function JoinScreen({ navigation }: ScreenProps<'Join'>): ReactElement {
   const { t } = useTranslation();
-  const serverUrl = useAppSelector(({ device }) => device.serverUrl ?? '');
+  const serverUrl = useAppSelector(({ device }) => device.serverUrl);
   const { meetings, ownIds, failure, refreshing, refresh } = useMeetingList(serverUrl);
   const { join, joiningId, prompt, dismissPrompt } = useJoining();
   useEffect(warmPdfEngine, []);
@@ -34,14 +34,21 @@ export function JoinScreen({ navigation }: ScreenProps<'Join'>): ReactElement {
   ) : (
     <SkeletonRows />
   );
-  const empty = <EmptyState icon={CalendarX} title={t('join.list.empty')} hint={t('join.list.emptyHint')} />;
+  const empty = (
+    <EmptyState icon={CalendarX} title={t('join.list.empty')} hint={t('join.list.emptyHint')} />
+  );
   return (
     <Screen
       title={t('join.title')}
       onBack={navigation.goBack}
       scrolls={false}
-      headerActions={<Button look="quiet" icon={RefreshCw} label={t('common.refresh')} onPress={refresh} />}
-      strips={meetings && failure !== undefined && <Notice strip icon={WifiOff} text={t('join.list.stale')} />}
+      headerActions={
+        <Button look="quiet" icon={RefreshCw} label={t('common.refresh')} onPress={refresh} />
+      }
+      strips={
+        meetings &&
+        failure !== undefined && <Notice strip icon={WifiOff} text={t('join.list.stale')} />
+      }
       overlays={
         <>
           {prompt && (
@@ -68,7 +75,12 @@ export function JoinScreen({ navigation }: ScreenProps<'Join'>): ReactElement {
         contentContainerStyle={styles.rows}
         ListEmptyComponent={meetings ? empty : unlisted}
         renderItem={({ item }) => (
-          <MeetingRow meeting={item} own={ownIds.includes(item.id)} joining={joiningId === item.id} onPress={() => join(item.id)} />
+          <MeetingRow
+            meeting={item}
+            own={ownIds.includes(item.id)}
+            joining={joiningId === item.id}
+            onPress={() => join(item.id)}
+          />
         )}
       />
     </Screen>

@@ -31,7 +31,9 @@ export function MeetingRow({ meeting, own, joining, onPress }: Props): ReactElem
         <>
           {joining && <ActivityIndicator aria-hidden />}
           {own && <Badge label={t('join.list.own')} tone="success" />}
-          {!own && attendeeCount >= maxDevices && <Badge label={t('join.list.full')} tone="warning" />}
+          {!own && attendeeCount >= maxDevices && (
+            <Badge label={t('join.list.full')} tone="warning" />
+          )}
           {locked && <Badge label={t('join.list.locked')} icon={Lock} />}
           <Badge label={`${attendeeCount}/${maxDevices}`} icon={Users} />
         </>

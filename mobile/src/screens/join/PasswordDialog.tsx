@@ -24,7 +24,11 @@ export function PasswordDialog({ title, prompt, busy, onSubmit, onCancel }: Prop
     if (password !== '' && seconds === 0) onSubmit(password);
   };
   return (
-    <Dialog title={title} confirm={{ label: t('join.join'), busy, disabled: seconds > 0, onPress: submit }} onCancel={onCancel}>
+    <Dialog
+      title={title}
+      confirm={{ label: t('join.join'), busy, disabled: seconds > 0, onPress: submit }}
+      onCancel={onCancel}
+    >
       <PasswordField
         testID="join-password"
         label={t('join.password.label')}

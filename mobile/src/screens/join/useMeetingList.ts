@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { meetingsApi } from '../../api/meetings';
 import { notify } from '../../components/notify';
 import { useMeetings } from '../../hooks/useMeetings';
+import { i18n } from '../../i18n';
 import { describeFailure } from '../../i18n/failures';
 
 const POLL_MS = 1_000;
@@ -20,7 +21,7 @@ interface MeetingList extends Listing {
   refresh: () => void;
 }
 
-export function useMeetingList(serverUrl: string): MeetingList {
+export function useMeetingList(serverUrl: string | null): MeetingList {
   const seats = useMeetings();
   const [listing, setListing] = useState<Listing>({ ownIds: [] });
   const [refreshing, setRefreshing] = useState(false);
@@ -30,6 +31,8 @@ export function useMeetingList(serverUrl: string): MeetingList {
     let current = true;
     let timer: ReturnType<typeof setTimeout> | undefined;
     async function poll(asked: boolean): Promise<void> {
+      if (serverUrl === null)
+        return setListing({ ownIds: [], failure: i18n.t('home.server.none') });
       const news = await Promise.all([meetingsApi.list(serverUrl), seats.ownMeetingIds()]).then(
         ([meetings, ownIds]) => ({ meetings, ownIds, failure: undefined }),
         (error: unknown) => ({ failure: describeFailure(error) }),
