@@ -53,7 +53,9 @@ export class RoomPage {
     const drawn = () =>
       this.viewer.pane
         .locator('[data-testid=ink] path')
-        .evaluateAll((paths) => paths.flatMap((path) => path.getAttribute('d')!.match(/M/g)).length);
+        .evaluateAll(
+          (paths) => paths.flatMap((path) => path.getAttribute('d')!.match(/M/g)).length,
+        );
     await expect.poll(drawn).toBe(count);
   }
 

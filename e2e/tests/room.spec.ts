@@ -5,7 +5,11 @@ import { expect, test } from '../fixtures';
 import { RoomPage } from '../pages/RoomPage';
 import { presentFile } from '../pages/ViewerPage';
 
-const plan = async () => ({ name: 'Plan.pdf', content: await samplePdf({ pages: 14 }), pageCount: 14 });
+const plan = async () => ({
+  name: 'Plan.pdf',
+  content: await samplePdf({ pages: 14 }),
+  pageCount: 14,
+});
 
 async function twoDevices(openDevice) {
   const [first, second] = await Promise.all([openDevice({ name: 'A' }), openDevice({ name: 'B' })]);

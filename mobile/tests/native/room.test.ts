@@ -1,0 +1,124 @@
+import { randomUUID } from 'node:crypto';
+import { WHITEBOARD_ID } from '@paperless/shared';
+import { fireEvent, waitFor } from '@testing-library/react-native/pure';
+import { sampleMp4, samplePdf } from '../../../testkit/samples';
+import { hostMeeting } from '../../../testkit/scriptedDevice';
+import { startTestServer, type TestServer } from '../../../testkit/server';
+import { launchTablet } from './support';
+import { TABLET_WINDOW } from './support/device';
+import { touch } from './viewerSupport';
+
+const [X, Y] = [TABLET_WINDOW.width / 2, TABLET_WINDOW.height / 2];
+
+let server: TestServer;
+beforeEach(async () => void (server = await startTestServer()));
+afterEach(() => server.stop());
+
+async function enterRoom() {
+  const host = await hostMeeting(server.url, {
+    agenda: ['Adopt the budget'],
+    files: [
+      { name: 'Plan.pdf', content: await samplePdf({ pages: 9 }), pageCount: 9 },
+      { name: 'Site.mp4', content: await sampleMp4() },
+    ],
+  });
+  const tablet = await launchTablet({ serverUrl: server.url });
+  await tablet.press('Join a meeting');
+  await tablet.pressTestId('meeting-row');
+  await tablet.screen.findByText('2/5');
+  await tablet.screen.findByTestId('pane-left-page');
+  const openTab = (name: string) => fireEvent.press(tablet.screen.getByRole('tab', { name }));
+  return { host, tablet, screen: tablet.screen, openTab };
+}
+
+async function drag() {
+  // The gesture takes the chosen tool in an effect.
+  await new Promise(setImmediate);
+  touch.down([0, X, Y]);
+  touch.move([0, X + 60, Y + 40]);
+  touch.move([0, X + 120, Y + 80]);
+  touch.up([0, X + 120, Y + 80]);
+}
+
+test('a participant follows, takes notes, draws, votes and asks', async () => {
+  const { host, tablet, screen } = await enterRoom();
+  await tablet.press('Pen');
+  await screen.findByLabelText('Blue');
+  host.show({ page: 2 });
+  await screen.findByText('2 / 9');
+  await drag();
+  await screen.findByRole('button', { name: 'Undo', disabled: false });
+  host.show({ page: 5 });
+  await screen.findByText('5 / 9');
+  await tablet.press('Text note');
+  await tablet.type('Plan.pdf, page 5', 'Check the total');
+  await tablet.press('Done');
+  await tablet.press('Note index');
+  const rows = await screen.findAllByTestId('note-row');
+  expect(rows).toHaveLength(2);
+  fireEvent.press(rows[0]);
+  await screen.findByText('2 / 9');
+  screen.getByText('Free');
+
+  host.show({ materialId: WHITEBOARD_ID });
+  await host.perform({ type: 'forceSync' });
+  await screen.findByText('1 / 1');
+  await drag();
+  const { stroke } = await host.next('stroke');
+  await tablet.press('Undo');
+  expect(await host.next('undo')).toMatchObject({ strokeId: stroke.id });
+
+  const voteId = randomUUID();
+  await host.perform({ type: 'voteOpen', voteId, subject: 'Adopt the budget' });
+  await tablet.press('Against');
+  await screen.findByText(/Recorded: Against/);
+  await host.perform({ type: 'voteClose', voteId });
+  await screen.findByText('Vote result');
+  expect(tablet.system.announcements).toContain(
+    'Vote closed. For 0, against 1, abstain 0, not voted 1.',
+  );
+  await tablet.press('Close');
+
+  await tablet.press('Questions');
+  await tablet.type('Your question to the presenter', 'Who pays?');
+  await tablet.press('Send');
+  expect((await host.next('question')).question.text).toBe('Who pays?');
+});
+
+test('a tablet that accepts the role has every tool of the presenter', async () => {
+  const { host, tablet, screen, openTab } = await enterRoom();
+  const { attendees } = await host.next('presence', (frame) => frame.attendees.length === 2);
+  await host.perform({ type: 'handOver', toDeviceId: attendees[1].deviceId });
+  await tablet.press('Accept');
+
+  await tablet.press('Highlight');
+  await screen.findByRole('button', { name: 'Highlight', selected: true });
+  await drag();
+  expect((await host.next('highlight')).highlight.page).toBe(1);
+  await tablet.press('Force sync');
+  await host.next('forceSync');
+
+  openTab('Site.mp4');
+  await tablet.press('Play');
+  await host.next('viewstate', ({ view }) => view.videoPlaying);
+  openTab('Plan.pdf');
+  await tablet.press('Split');
+  await host.next('viewstate', ({ view }) => view.split && view.rightPage === 2);
+  await screen.findByTestId('pane-right');
+
+  await host.perform({ type: 'question', questionId: randomUUID(), text: 'Who pays?' });
+  for (const name of ['Questions inbox', 'Mark answered', 'Close']) await tablet.press(name);
+  await host.next('question', ({ question }) => question.state === 'answered');
+
+  for (const name of ['Start vote', 'Adopt the budget', 'Open vote']) await tablet.press(name);
+  const { vote } = await host.next('voteOpen');
+  await host.perform({ type: 'ballot', voteId: vote.id, choice: 'for' });
+  await waitFor(() => expect(screen.getByTestId('tally-for').props.children).toBe(1));
+  await tablet.press('Close vote');
+  await screen.findByText('Vote result');
+  await tablet.press('Close');
+
+  await tablet.pressTestId('end-meeting');
+  await tablet.pressTestId('end-confirm');
+  expect((await host.next('ended')).cause).toBe('presenterEnded');
+});
