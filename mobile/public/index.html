@@ -22,6 +22,11 @@
       #root {
         display: flex;
       }
+      /* The toast library's wrapper is as wide as the window, and would take the clicks under it. */
+      div:has(> div > [data-testid='toast']),
+      [data-testid='toast'] {
+        pointer-events: none !important;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #111827;

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ToastProvider } from 'react-native-toast-notifications';
 import { ICON, SPACE, toneColors, useColors, WIDTH } from '../theme';
 import { Card } from './Card';
@@ -27,25 +27,31 @@ function ToastCard({ tone, message }: { tone: ToastTone; message: ReactNode }): 
 
 export function Toasts({ children }: { children: ReactNode }): ReactElement {
   return (
-    <ToastProvider
-      offsetBottom={BOTTOM_OFFSET}
-      swipeEnabled={false}
-      renderToast={({ type, message }) => (
-        <ToastCard tone={type as ToastTone} message={message as ReactNode} />
-      )}
-    >
+    <>
       {children}
-    </ToastProvider>
+      <View style={[StyleSheet.absoluteFill, styles.layer]}>
+        {' '}
+        <ToastProvider
+          offsetBottom={BOTTOM_OFFSET}
+          swipeEnabled={false}
+          renderToast={({ type, message }) => (
+            <ToastCard tone={type as ToastTone} message={message as ReactNode} />
+          )}
+        >
+          {null}
+        </ToastProvider>
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  layer: { pointerEvents: 'none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     maxWidth: WIDTH.sheet,
     marginTop: SPACE.sm,
-    pointerEvents: 'none',
     paddingVertical: SPACE.md,
     boxShadow: '0 2px 8px rgba(0, 0, 0, 0.15)',
   },

@@ -1,6 +1,7 @@
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { declareLanguage } from '../platform/pageLanguage';
 import { de } from './locales/de';
 import { en } from './locales/en';
 import { ja } from './locales/ja';
@@ -30,3 +31,4 @@ void i18n.use(initReactI18next).init({
   // React shows text as text; escaping here would print "&amp;".
   interpolation: { escapeValue: false },
 });
+declareLanguage(i18n.language);

@@ -14,7 +14,7 @@ import type { LibraryFile } from './libraryFile';
 import { initialListing, type Listing } from './listing';
 import { createQueue } from './pacing';
 import { reconcile } from './reconcile';
-import { takeSnapshots, type Snapshot } from './snapshot';
+import { takePreview, takeSnapshots, type Snapshot } from './snapshot';
 import { noGaps, walk, type Walk } from './walk';
 
 export interface LibraryParts {
@@ -123,6 +123,10 @@ export class Library {
 
   snapshots(files: LibraryFile[]): Promise<Snapshot[]> {
     return takeSnapshots(this.contents, files);
+  }
+
+  preview(file: LibraryFile): ReturnType<typeof takePreview> {
+    return takePreview(this.contents, file);
   }
 
   copyForPreview({ content, kind }: Snapshot): PreviewCopy {

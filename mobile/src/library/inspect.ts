@@ -38,7 +38,11 @@ function isUnwritten(content: Uint8Array): boolean {
  */
 export async function inspect(name: string, content: Uint8Array): Promise<Inspection> {
   const named = firstLook(name, content.length);
-  if (named.verdict !== 'unchecked') return named;
+  return named.verdict === 'unchecked' ? inspectContent(named, content) : named;
+}
+
+/** The same for a file of any size. */
+export async function inspectContent(named: Findings, content: Uint8Array): Promise<Inspection> {
   if (content.length === 0) return { ...named, verdict: 'empty' };
 
   const kind = kindByContent(content);

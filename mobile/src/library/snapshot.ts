@@ -1,7 +1,7 @@
 import type { MaterialKind, PageSize } from '@paperless/shared';
 import type { Contents } from './contents';
-import { inspect } from './inspect';
-import { isFit, type LibraryFile } from './libraryFile';
+import { inspect, inspectContent } from './inspect';
+import { isFit, type LibraryFile, type Verdict } from './libraryFile';
 import { materialName } from './names';
 
 /** A file's bytes at one moment, with what those very bytes hold. */
@@ -40,4 +40,20 @@ export async function takeSnapshots(contents: Contents, files: LibraryFile[]): P
   const stale = results.filter((result) => 'cause' in result);
   if (stale.length > 0) throw new StaleFilesError(stale);
   return results.filter((result) => 'content' in result);
+}
+
+/** A preview holds the whole file in memory. */
+export const MAX_PREVIEW_BYTES = 20 * 1_048_576;
+
+/** A file to look at, even one too large for a meeting, or the reason why it cannot be shown. */
+export async function takePreview(
+  contents: Contents,
+  file: LibraryFile,
+): Promise<Snapshot | Verdict> {
+  if (file.bytes > MAX_PREVIEW_BYTES) return 'overLimit';
+  const content = await contents.read(file);
+  if (typeof content === 'string') throw new StaleFilesError([{ name: file.name, cause: content }]);
+  const { kind, verdict, pageCount, pageSizes } = await inspectContent(file, content);
+  if (kind === null || !isFit(verdict)) return verdict;
+  return { name: materialName(file.name, kind), kind, pageCount, pageSizes, content };
 }

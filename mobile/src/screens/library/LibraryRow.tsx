@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Button } from '../../components/Button';
-import { isFit, type FileState, type LibraryFile } from '../../library/libraryFile';
+import { notify } from '../../components/notify';
+import type { FileState, LibraryFile } from '../../library/libraryFile';
 import { ICON, RADIUS, SPACE, useColors } from '../../theme';
 import { FileRow } from './FileRow';
+import { whyNoPreview } from './fileText';
 
 /** Far enough that scrolling with a slanted finger deletes nothing. */
 const SWIPE_DISTANCE = 120;
@@ -26,7 +28,9 @@ function SwipeableRow({ file, state, onPreview, onDelete }: Props): ReactElement
   const swiping = useRef(false);
   const deletable = state !== 'folderLost';
   const preview = (): void => {
-    if (!swiping.current) onPreview(file);
+    if (swiping.current) return;
+    if (state === 'copying' || state === 'folderLost') notify(whyNoPreview(file, state));
+    else onPreview(file);
   };
   return (
     <Swipeable
@@ -51,7 +55,7 @@ function SwipeableRow({ file, state, onPreview, onDelete }: Props): ReactElement
         file={file}
         state={state}
         marksReady
-        onPress={isFit(state) ? preview : undefined}
+        onPress={preview}
         actions={
           <Button
             label={t('library.deleteNamed', { name: file.name.normalize() })}

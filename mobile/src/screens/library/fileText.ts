@@ -2,7 +2,7 @@ import { LIMITS } from '@paperless/shared';
 import { i18n } from '../../i18n';
 import { formatBytes, formatDuration } from '../../i18n/format';
 import type { FileState, LibraryFile } from '../../library/libraryFile';
-import type { StaleFile } from '../../library/snapshot';
+import { MAX_PREVIEW_BYTES, type StaleFile } from '../../library/snapshot';
 import { MAX_DEPTH, MAX_FILES, type Gaps } from '../../library/walk';
 
 const NAMES_SHOWN = 5;
@@ -24,6 +24,13 @@ export function adviceFor(file: LibraryFile, state: FileState): string | undefin
   if (state === 'ready' || state === 'unchecked') return undefined;
   if (state === 'overLimit') return i18n.t(`library.advice.overLimit.${file.kind ?? 'pdf'}`);
   return i18n.t(`library.advice.${state}`, { max: LIMITS.pagesPerFile });
+}
+
+export function whyNoPreview(file: LibraryFile, state: FileState): string {
+  if (state === 'overLimit') {
+    return i18n.t('library.tooLargeToPreview', { max: formatBytes(MAX_PREVIEW_BYTES) });
+  }
+  return adviceFor(file, state) ?? i18n.t('library.states.cannotOpen');
 }
 
 /** "a.docx, b.docx and 12 more" */

@@ -7,7 +7,7 @@ import type { LibraryFile } from '../../library/libraryFile';
 import { StaleFilesError } from '../../library/snapshot';
 import type { ScreenProps } from '../../navigation/routes';
 import type { PreviewCopy } from '../../platform/libraryPorts';
-import { describeStale } from './fileText';
+import { describeStale, whyNoPreview } from './fileText';
 
 /** Opens a copy of a file in the viewer, so that a change in the folder cannot disturb it. */
 export function usePreview(): (file: LibraryFile) => void {
@@ -24,8 +24,9 @@ export function usePreview(): (file: LibraryFile) => void {
   return useCallback(
     (file) => {
       const open = async (): Promise<void> => {
-        const [snapshot] = await library.snapshots([file]);
-        if (!snapshot || !navigation.isFocused()) return;
+        const snapshot = await library.preview(file);
+        if (!navigation.isFocused()) return;
+        if (typeof snapshot === 'string') return notify(whyNoPreview(file, snapshot), 'danger');
         const { content, ...document } = snapshot;
         copy.current = library.copyForPreview(snapshot);
         navigation.navigate('Preview', { ...document, uri: copy.current.uri });
