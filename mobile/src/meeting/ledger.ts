@@ -4,6 +4,8 @@ import type { Ports } from './ports';
 import { encode, keysUnder, readAllUnder } from './storedFormat';
 
 const PREFIX = 'seat.';
+/** Apart from the records' prefix, since a browser keeps both in one store. */
+const KEY_PREFIX = 'seatKey.';
 const SEAT_KEY_BYTES = 32;
 
 /** A seat, from before its first request until the server has its receipt. It holds no content. */
@@ -33,7 +35,7 @@ export class Ledger {
         ...seat,
         // A seat whose key is lost can still learn of the end, and be left.
         seatKey:
-          (await this.ports.secrets.getItem(PREFIX + seat.id)) ??
+          (await this.ports.secrets.getItem(KEY_PREFIX + seat.id)) ??
           this.ports.randomHex(SEAT_KEY_BYTES),
       })),
     );
@@ -62,7 +64,7 @@ export class Ledger {
   }
 
   async record(seat: Seat): Promise<void> {
-    await this.ports.secrets.setItem(PREFIX + seat.id, seat.seatKey);
+    await this.ports.secrets.setItem(KEY_PREFIX + seat.id, seat.seatKey);
     await this.update(seat, {});
   }
 
@@ -77,7 +79,7 @@ export class Ledger {
     if (seat.stage !== 'erased') {
       await this.update(seat, { stage: 'erased', cause: 'left', erasedAt: this.ports.now() });
     }
-    await this.ports.secrets.removeItem(PREFIX + seat.id);
+    await this.ports.secrets.removeItem(KEY_PREFIX + seat.id);
     await this.ports.records.removeItem(PREFIX + seat.id);
   }
 }
