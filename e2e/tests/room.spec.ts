@@ -126,6 +126,8 @@ test('R3 R10 the host reclaims the role after 60 s, and the former presenter mov
   await server.advanceClock(TIMINGS.presenterIdle - TIMINGS.endingWarning + 1_000);
   const warning = page.getByText(/The meeting ends in 4:\d\d/);
   await expect(warning).toBeVisible();
+  // The warning makes the pane lower, which is no action of the presenter's.
+  await expect(page.getByText(/The meeting ends in 4:5[0-6]/)).toBeVisible();
   await room.press('Keep open');
   await expect(warning).toBeHidden();
 });

@@ -15,6 +15,8 @@ beforeEach(async () => void (server = await startTestServer()));
 afterEach(() => server.stop());
 
 async function enterRoom() {
+  // First, since compiling the app would keep the host from answering its heartbeats.
+  const tablet = await launchTablet({ serverUrl: server.url });
   const host = await hostMeeting(server.url, {
     agenda: ['Adopt the budget'],
     files: [
@@ -22,7 +24,6 @@ async function enterRoom() {
       { name: 'Site.mp4', content: await sampleMp4() },
     ],
   });
-  const tablet = await launchTablet({ serverUrl: server.url });
   await tablet.press('Join a meeting');
   await tablet.pressTestId('meeting-row');
   await tablet.screen.findByText('2/5');

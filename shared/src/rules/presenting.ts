@@ -19,6 +19,14 @@ export function opensTerm(view: ViewState): boolean {
   return view.seq % STATES_PER_TERM === 0;
 }
 
+/** A pane changes shape by itself, for one when the warning of the idle end appears above it. */
+export function onlyReshapes(before: ViewState, after: ViewState): boolean {
+  const changed = (Object.keys(after) as (keyof ViewState)[]).filter(
+    (key) => key !== 'seq' && key !== 'meetingId' && after[key] !== before[key],
+  );
+  return changed.length === 1 && changed[0] === 'paneAspect';
+}
+
 function hasPage(meeting: LiveMeeting, materialId: string, page: number): boolean {
   if (materialId === WHITEBOARD_ID) return page <= meeting.whiteboard.length;
   const material = meeting.materials.find(({ id }) => id === materialId);

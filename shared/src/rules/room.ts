@@ -4,7 +4,7 @@ import { accept, refuse, type Decision, type RoomRule } from './decision';
 import { answerOffer, offerRole } from './handOver';
 import { endMeeting } from './lifecycle';
 import { withSeat, type LiveMeeting, type Seat } from './meeting';
-import { forceSync, showHighlight, showView } from './presenting';
+import { forceSync, onlyReshapes, showHighlight, showView } from './presenting';
 import { askQuestion, markAnswered } from './questions';
 import { removeAttendee, setDownloading, setSynced } from './seats';
 import { castBallot, closeVote, openVote } from './votes';
@@ -59,7 +59,8 @@ export function decideRoomCommand(
   const decision = rule(meeting, command, seat, now);
   if (decision.refusal || decision.meeting.state === 'ended') return decision;
   let next = decision.meeting;
-  if (presents && !automatic) next = { ...next, activeAt: now };
+  const reshapes = command.type === 'viewstate' && onlyReshapes(meeting.view, command.view);
+  if (presents && !automatic && !reshapes) next = { ...next, activeAt: now };
   if (commandId !== undefined) {
     const appliedCommandIds = [...seat.appliedCommandIds, commandId].slice(
       -LIMITS.commandsInFlight,
