@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import { WHITEBOARD_ID } from '@paperless/shared';
+import { samplePdf } from '../../testkit/samples';
+import { hostMeeting } from '../../testkit/scriptedDevice';
+import { expect, test } from '../fixtures';
+import { JoinPage, joinFromList } from '../pages/JoinPage';
+
+const plan = async () => ({
+  files: [{ name: 'Plan.pdf', content: await samplePdf({ pages: 14 }), pageCount: 14 }],
+});
+
+test('J7 a late joiner gets the page, the split view, the strokes and the vote', async ({
+  openDevice,
+  server,
+}) => {
+  const host = await hostMeeting(server.url, await plan());
+  host.show({ page: 13, split: true, rightMaterialId: WHITEBOARD_ID, rightPage: 1 });
+  const stroke = {
+    id: randomUUID(),
+    color: '#123456',
+    width: 0.01,
+    points: [
+      [0.1, 0.1],
+      [0.8, 0.6],
+    ],
+  };
+  await host.perform({ type: 'stroke', page: 1, stroke });
+  await host.perform({ type: 'voteOpen', voteId: randomUUID(), subject: 'Adopt the plan?' });
+  const page = await openDevice();
+  await joinFromList(page);
+  await expect(page.getByTestId('page-indicator')).toHaveText('13 / 14');
+  await expect(page.getByTestId('pane-right').locator('path[stroke="#123456"]')).toBeVisible();
+  await expect(page.getByText('Adopt the plan?').last()).toBeVisible();
+});
+
+test('The seat outlives an outage and a reload, and moves to a second tab', async ({
+  openDevice,
+  openProxy,
+  server,
+}) => {
+  const host = await hostMeeting(server.url, { ...(await plan()), password: 'open sesame' });
+  const proxy = await openProxy();
+  const page = await openDevice({ via: proxy });
+  const indicator = page.getByTestId('page-indicator');
+  await joinFromList(page, { password: 'open sesame' });
+  host.show({ page: 2 });
+  await expect(indicator).toHaveText('2 / 14');
+
+  proxy.inject({ kind: 'cut' });
+  await expect(page.getByText('Reconnecting')).toBeVisible();
+  host.show({ page: 5 });
+  await expect(indicator).toHaveText('2 / 14');
+  proxy.heal();
+  await expect(indicator).toHaveText('5 / 14');
+  await page.reload();
+  await expect(indicator).toHaveText('5 / 14');
+
+  const second = await page.context().newPage();
+  const replaced = 'This meeting is open in another tab';
+  await second.goto('/');
+  await expect(second.getByTestId('page-indicator')).toHaveText('5 / 14');
+  await expect(page.getByText(replaced)).toBeVisible();
+  await page.getByRole('button', { name: 'Continue here' }).click();
+  await expect(indicator).toHaveText('5 / 14');
+  await expect(second.getByText(replaced)).toBeVisible();
+  const listed = await fetch(`${server.url}/meetings?state=open`);
+  expect(await listed.json()).toMatchObject([{ attendeeCount: 2 }]);
+});
+
+test('An invitation opens its meeting, or says why it cannot', async ({ openDevice, server }) => {
+  const locked = await hostMeeting(server.url, { ...(await plan()), password: 'open sesame' });
+  const open = await hostMeeting(server.url, await plan());
+  const page = await openDevice({ path: `/join/${locked.meetingId.slice(0, 20)}` });
+  const list = new JoinPage(page);
+  await expect(list.toast).toContainText('This invitation link is incomplete.');
+  await page.goto(`/join/${randomUUID()}`);
+  await expect(list.toast).toHaveText('This server has no such meeting.');
+
+  await page.goto(`/join/${locked.meetingId}`);
+  await list.enterPassword('open sesame');
+  await expect(page.getByTestId('pane-left')).toBeVisible();
+  await page.goto(`/join/${open.meetingId}`);
+  await expect(list.toast).toContainText('This device is in another meeting.');
+
+  const guest = await openDevice({ path: `/join/${open.meetingId}` });
+  await expect(guest.getByTestId('page-indicator')).toHaveText('1 / 14');
+});
