@@ -1,5 +1,5 @@
 import { Toast } from 'react-native-toast-notifications';
-import { announce } from '../platform/announce';
+import { announce, clearAnnouncements } from '../platform/announce';
 import type { ToastTone } from './Toasts';
 
 /** Shows a toast and says it to a screen reader. The same text is never shown twice at once. */
@@ -9,7 +9,8 @@ export function notify(text: string, tone: ToastTone = 'accent'): void {
   announce(text);
 }
 
-export function clearToasts(): void {
+export function clearMessages(): void {
+  clearAnnouncements();
   // The library has no Toast until its provider has mounted.
   Toast?.hideAll();
 }

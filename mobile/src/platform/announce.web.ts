@@ -11,5 +11,9 @@ export function announce(text: string): void {
   note.setAttribute('aria-label', text);
   region.append(note);
   clearTimeout(clearing);
-  clearing = setTimeout(() => region.replaceChildren(), 3_000);
+  clearing = setTimeout(clearAnnouncements, 3_000);
+}
+
+export function clearAnnouncements(): void {
+  region.replaceChildren();
 }

@@ -21,7 +21,8 @@ async function inTheRoom() {
   const host = await hostMarkedMeeting(room.server);
   const { tablet, deviceId } = await seatWithContent(host, newTablet());
   await tablet.relaunch();
-  await tablet.screen.findByTestId('sync-badge');
+  await tablet.screen.findByRole('button', { name: 'Abstain' });
+  await tablet.press('Close');
   return { host, tablet, deviceId };
 }
 

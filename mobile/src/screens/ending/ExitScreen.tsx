@@ -1,7 +1,7 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { clearToasts } from '../../components/notify';
+import { clearMessages } from '../../components/notify';
 import { Screen } from '../../components/Screen';
 import { useMeetings } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
@@ -48,8 +48,8 @@ function Erased({ exit }: { exit: Exit }): ReactElement {
 /** What follows the room. It says that the meeting has ended only once the erasure is verified. */
 export function ExitScreen(): ReactElement | null {
   const exit = useAppSelector(({ visit }) => visit.exit);
-  // A toast can quote the meeting.
-  useEffect(clearToasts, []);
+  // A toast or an announcement can quote the meeting.
+  useLayoutEffect(clearMessages, []);
   if (!exit) return null;
   if (exit.status === 'erased') return <Erased exit={exit} />;
   return (
