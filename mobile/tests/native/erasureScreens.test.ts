@@ -54,12 +54,13 @@ test('a rendering error shows a way back into the meeting, and the end still sho
     pdf.default = () => {
       throw new Error('Broken');
     };
-    await tablet.press('Zoom in');
+    await tablet.pressTestId('page-next');
     await tablet.screen.findByText('This screen could not be shown');
     pdf.default = working;
   };
   await fail();
   await tablet.press('Back to the meeting');
+  await tablet.press('Close');
   await tablet.screen.findByTestId('native-pdf');
   await fail();
   await host.perform({ type: 'end' });

@@ -35,7 +35,7 @@ export function hostMarkedMeeting(server: TestServer) {
     name: `${MARKER} chair`,
     title: `${MARKER} title`,
     agenda: [`${MARKER} item`],
-    files: [FILE],
+    files: [{ ...FILE, pageCount: 3 }],
   });
 }
 

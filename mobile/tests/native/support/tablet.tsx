@@ -1,3 +1,4 @@
+import { setRenderResult } from '@testing-library/react-native/build/screen';
 import { fireEvent, render, waitFor, type RenderResult } from '@testing-library/react-native/pure';
 import { AppProcess } from './appProcess';
 import { Device, type DeviceOptions, type PickedFile } from './device';
@@ -34,13 +35,19 @@ export class Tablet extends Device {
     return this.launch(url);
   }
 
+  /** Testing Library drops events for all but the screen that it takes to be current. */
+  get fire() {
+    setRenderResult(this.screen);
+    return fireEvent;
+  }
+
   /** Waits for an enabled button of that name, and presses it. */
   async press(name: string | RegExp) {
-    fireEvent.press(await this.screen.findByRole('button', { name, disabled: false }));
+    this.fire.press(await this.screen.findByRole('button', { name, disabled: false }));
   }
 
   async pressTestId(testID: string) {
-    fireEvent.press(await this.screen.findByTestId(testID));
+    this.fire.press(await this.screen.findByTestId(testID));
   }
 
   async type(label: string | RegExp, text: string) {
@@ -49,7 +56,7 @@ export class Tablet extends Device {
       if (!input) throw new Error(`No text field is labelled ${label}.`);
       return input;
     });
-    fireEvent.changeText(field, text);
+    this.fire.changeText(field, text);
     return field;
   }
 
