@@ -12,11 +12,16 @@ export function useModalFocus(panel: RefObject<View | null>, onDismiss: () => vo
       fallbackFocus: element,
       delayInitialFocus: false,
       allowOutsideClick: true,
-      escapeDeactivates: () => {
-        dismiss();
-        return false;
-      },
+      escapeDeactivates: false,
     }).activate();
-    return () => void trap.deactivate();
+    const onKeyDown = ({ key, isComposing }: KeyboardEvent): void => {
+      if (key === 'Escape' && !isComposing && !trap.paused) dismiss();
+    };
+    // On the way down, because a text field keeps its keys from bubbling.
+    document.addEventListener('keydown', onKeyDown, true);
+    return () => {
+      document.removeEventListener('keydown', onKeyDown, true);
+      trap.deactivate();
+    };
   }, [panel]);
 }
