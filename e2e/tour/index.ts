@@ -7,8 +7,17 @@ import { attendMeeting } from './participant';
 export const SCHEMES = ['light', 'dark'] as const;
 
 /** Waits until a change of size or colours has been laid out and painted. */
-export function settle(page: Page) {
-  return page.evaluate(async () => {
+export async function settle(page: Page) {
+  // The body follows the scheme at once through CSS, and the app only when it has rendered.
+  await page.waitForFunction(() => {
+    const ground = (element: Element) => getComputedStyle(element).backgroundColor;
+    const screens = [...document.querySelectorAll('main')];
+    const stages = screens.map((main) => main.parentElement!.parentElement!);
+    return stages.some(
+      (stage) => stage.checkVisibility() && ground(stage) === ground(document.body),
+    );
+  });
+  await page.evaluate(async () => {
     await new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done)));
     await new Promise((done) => requestIdleCallback(done, { timeout: 1000 }));
   });

@@ -24,6 +24,7 @@ export function Badge({ label, tone = 'neutral', icon: Icon }: Props): ReactElem
 
 const styles = StyleSheet.create({
   badge: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.xs,
