@@ -1,12 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { persistStore } from 'redux-persist';
 import { readInvitation } from './api/invitation';
+import { isSafeToUse, originsOf } from './api/serverAddress';
 import { i18n } from './i18n';
 import { Library } from './library/Library';
 import { devicePorts } from './meeting/devicePorts';
 import { Meetings } from './meeting/Meetings';
 import { startCrashReports } from './platform/crashReports';
-import { defaultServerUrl } from './platform/defaultServer';
+import { defaultServerUrl, SERVER_IS_FIXED } from './platform/defaultServer';
 import { loadFonts } from './platform/fonts';
 import { newId } from './platform/ids';
 import { libraryStorage } from './platform/libraryStorage';
@@ -24,12 +25,18 @@ export interface Launched {
   meetings: Meetings;
 }
 
+/** A browser trusts its own origin. A tablet's configured address is held to the rules of a typed one. */
+function firstServerUrl(): string | null {
+  const given = defaultServerUrl();
+  return SERVER_IS_FIXED ? given : (originsOf(given ?? '').find(isSafeToUse) ?? null);
+}
+
 async function openStore(): Promise<AppStore> {
   const store = createAppStore(AsyncStorage);
   await new Promise<void>((restored) => persistStore(store, null, restored));
   const id = newId();
   const name = i18n.t('common.defaultDeviceName', { code: id.slice(0, 4).toUpperCase() });
-  store.dispatch(deviceDefaulted({ id, name, serverUrl: defaultServerUrl() }));
+  store.dispatch(deviceDefaulted({ id, name, serverUrl: firstServerUrl() }));
   return store;
 }
 

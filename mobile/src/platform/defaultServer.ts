@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 
 export function defaultServerUrl(): string | null {
   const configured: unknown = Constants.expoConfig?.extra?.serverUrl;
-  return typeof configured === 'string' && configured !== '' ? configured : null;
+  return typeof configured === 'string' ? configured : null;
 }
 
 /** Whether the user has no say in which server is used. */

@@ -12,6 +12,3 @@ export const LINK_HANDOVER: 'share' | 'copy' = 'share';
 export async function passLinkOn(link: string): Promise<void> {
   await Share.share({ message: link });
 }
-
-/** Null where this is the app already. */
-export const openInApp: ((link: string) => void) | null = null;

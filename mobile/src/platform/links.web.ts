@@ -13,5 +13,3 @@ export const LINK_HANDOVER: 'share' | 'copy' = 'copy';
 export async function passLinkOn(link: string): Promise<void> {
   if (!(await copy(link))) throw new Error('The browser refused to copy.');
 }
-
-export const openInApp: ((link: string) => void) | null = (link) => location.assign(link);
