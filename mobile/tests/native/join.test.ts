@@ -121,7 +121,9 @@ test('too little space is said plainly, Leave frees the seat, and a sixth is ref
 });
 
 test('a configured server is tidied, and one on the internet without HTTPS is not used', async () => {
-  await (await launchTablet({ serverUrl: 'http://meetings.example.org' })).screen.findByText('Not chosen yet');
+  await (
+    await launchTablet({ serverUrl: 'http://meetings.example.org' })
+  ).screen.findByText('Not chosen yet');
   const tablet = await launchTablet({ serverUrl: `${room.server.url}/` });
   await tablet.press('Join a meeting');
   await tablet.screen.findByText('No meetings in progress.');
