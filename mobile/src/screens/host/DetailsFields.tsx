@@ -1,13 +1,12 @@
 import { LIMITS } from '@paperless/shared';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { PasswordField } from '../../components/PasswordField';
 import { Text } from '../../components/Text';
 import { TextField, type TextFieldProps } from '../../components/TextField';
 import { SPACE, useColors } from '../../theme';
@@ -23,8 +22,9 @@ interface FormFieldProps extends Props, TextFieldProps {
 
 function FormField({ control, name, ...rest }: FormFieldProps): ReactElement {
   const { field, fieldState } = useController({ control, name });
+  const Field = name === 'password' ? PasswordField : TextField;
   return (
-    <TextField
+    <Field
       testID={`register-${name}`}
       ref={field.ref}
       value={field.value}
@@ -32,32 +32,6 @@ function FormField({ control, name, ...rest }: FormFieldProps): ReactElement {
       onBlur={field.onBlur}
       error={fieldState.error?.message}
       {...rest}
-    />
-  );
-}
-
-function PasswordField({ control }: Props): ReactElement {
-  const { t } = useTranslation();
-  const [shown, setShown] = useState(false);
-  const { passwordMinChars: min, passwordMaxChars: max } = LIMITS;
-  return (
-    <FormField
-      control={control}
-      name="password"
-      label={t('host.password')}
-      hint={t('host.passwordHint', { min, max })}
-      secureTextEntry={!shown}
-      autoCapitalize="none"
-      autoCorrect={false}
-      autoComplete="off"
-      trailing={
-        <Button
-          label={t(shown ? 'host.hide' : 'host.show')}
-          icon={shown ? EyeOff : Eye}
-          iconOnly
-          onPress={() => setShown(!shown)}
-        />
-      }
     />
   );
 }
@@ -95,7 +69,17 @@ export function DetailsFields({ control }: Props): ReactElement {
           ))}
         </View>
       </View>
-      {access.value === 'password' && <PasswordField control={control} />}
+      {access.value === 'password' && (
+        <FormField
+          control={control}
+          name="password"
+          label={t('host.password')}
+          hint={t('host.passwordHint', {
+            min: LIMITS.passwordMinChars,
+            max: LIMITS.passwordMaxChars,
+          })}
+        />
+      )}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { TIMINGS } from '@paperless/shared';
 import { useState } from 'react';
 import { Failure } from '../../api/failure';
-import { notify } from '../../components/notify';
+import { clearMessages, notify } from '../../components/notify';
 import { useMeetings } from '../../hooks/useMeetings';
 import { i18n } from '../../i18n';
 import { describeFailure } from '../../i18n/failures';
@@ -53,6 +53,7 @@ export function useJoining(): Joining {
   async function join(meetingId: string, password?: string): Promise<void> {
     if (joiningId !== null) return;
     setJoiningId(meetingId);
+    clearMessages();
     try {
       await meetings.join(meetingId, password);
     } catch (error) {
