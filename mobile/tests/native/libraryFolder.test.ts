@@ -4,6 +4,7 @@ import { mkdirSync, renameSync, rmSync, truncateSync, utimesSync } from 'node:fs
 import { dirname, join } from 'node:path';
 import fc from 'fast-check';
 import { sampleMp4, samplePdf } from '../../../testkit/samples';
+import { startTestServer } from '../../../testkit/server';
 import { openLibrary, share } from './librarySupport';
 import { isAndroid, launchTablet, Tablet } from './support';
 
@@ -186,7 +187,9 @@ test('after any sequence of changes the list equals the folder', async () => {
 });
 
 test('L3 L4 the screen hides clutter, names other types, and asks before deleting', async () => {
-  const tablet = await launchTablet();
+  // Without a server, Home asks for one before it opens the Library.
+  const server = await startTestServer();
+  const tablet = await launchTablet({ serverUrl: server.url }).finally(() => server.stop());
   const others = ['.DS_Store', '._a.pdf', '.Trash/b.pdf', 'Thumbs.db', '~$a.docx'];
   others.push('clip.mov', 'minutes.docx');
   for (const name of others) share(tablet, name, 'x');
