@@ -82,5 +82,8 @@ export async function leadMeeting(guide: Guide, serverUrl: string) {
   await page.getByTestId('end-meeting').click();
   await guide.stop('end');
   await page.getByTestId('end-confirm').click();
-  await guide.stop('summary', page.getByTestId('receipt'));
+  await guide.stop(
+    'summary',
+    page.getByText(guide.say('ending.receipts.count', { erased: 1, total: 3 })),
+  );
 }

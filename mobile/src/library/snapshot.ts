@@ -50,7 +50,9 @@ export async function takePreview(
   contents: Contents,
   file: LibraryFile,
 ): Promise<Snapshot | Verdict> {
-  if (file.bytes > MAX_PREVIEW_BYTES) return 'overLimit';
+  // Of an imported file that is over the limit, only the name and size were kept.
+  const isKept = file.origin === 'shared' || file.verdict !== 'overLimit';
+  if (!isKept || file.bytes > MAX_PREVIEW_BYTES) return 'overLimit';
   const content = await contents.read(file);
   if (typeof content === 'string') throw new StaleFilesError([{ name: file.name, cause: content }]);
   const { kind, verdict, pageCount, pageSizes } = await inspectContent(file, content);

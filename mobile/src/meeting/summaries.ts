@@ -10,6 +10,8 @@ import type { Ports } from './ports';
 import { encode, readAllUnder } from './storedFormat';
 
 const PREFIX = 'summary.';
+/** A browser keeps secrets and records in one store. */
+const KEY_PREFIX = 'summaryKey.';
 
 function merged(
   known: SummaryAttendee[],
@@ -39,7 +41,7 @@ export class Summaries {
 
   /** Keeps a copy of the seat's key, which reads the receipts after the seat is forgotten. */
   keepKey({ meetingId, seatKey }: Seat): Promise<void> {
-    return this.ports.secrets.setItem(PREFIX + meetingId, seatKey);
+    return this.ports.secrets.setItem(KEY_PREFIX + meetingId, seatKey);
   }
 
   record({ meetingId, serverUrl }: Seat, room: RoomState): void {
@@ -70,7 +72,7 @@ export class Summaries {
 
   /** Rejects with a Failure if the server cannot be asked. */
   async refreshReceipts(meetingId: string): Promise<void> {
-    const seatKey = await this.ports.secrets.getItem(PREFIX + meetingId);
+    const seatKey = await this.ports.secrets.getItem(KEY_PREFIX + meetingId);
     const serverUrl = this.find(meetingId)?.serverUrl;
     if (seatKey === null || serverUrl === undefined) return;
     const receipts = await this.ports.api.receipts({ serverUrl, meetingId, seatKey });
@@ -80,7 +82,7 @@ export class Summaries {
 
   async remove(meetingId: string): Promise<void> {
     await this.ports.records.removeItem(PREFIX + meetingId);
-    await this.ports.secrets.removeItem(PREFIX + meetingId);
+    await this.ports.secrets.removeItem(KEY_PREFIX + meetingId);
     this.ports.store.dispatch(summaryDeleted(meetingId));
   }
 

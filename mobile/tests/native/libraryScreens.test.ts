@@ -1,15 +1,17 @@
-import { rmSync } from 'node:fs';
+import { rmSync, truncateSync } from 'node:fs';
+import { waitFor } from '@testing-library/react-native/pure';
 import { samplePdf } from '../../../testkit/samples';
-import { startTestServer } from '../../../testkit/server';
+import { startTestServer, type TestServer } from '../../../testkit/server';
 import { openLibrary, share } from './librarySupport';
 import { isAndroid, launchTablet } from './support';
 
-let stopServer: (() => Promise<void>) | undefined;
-afterAll(() => stopServer?.());
+let server: TestServer;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
 
 test('L8 Start meeting names a file that was removed after Review', async () => {
-  const server = await startTestServer();
-  stopServer = () => server.stop();
   const tablet = await launchTablet({ serverUrl: server.url });
   const path = share(tablet, 'Plan.pdf', await samplePdf());
   await tablet.press('Host a meeting');
@@ -37,10 +39,26 @@ test('files too deep in the folder are named, and an idle rescan publishes no li
   expect(publish.mock.calls.filter(([change]) => 'files' in change)).toEqual([]);
 });
 
+test('L5 a large file in the folder previews, and a huge one is never read', async () => {
+  const { tablet, library, listing, expectStates, reads } = await openLibrary();
+  truncateSync(share(tablet, 'Huge.pdf', '%PDF-'), 2 ** 31);
+  share(tablet, 'Large.pdf', await samplePdf({ bytes: 1_200_000 }));
+  await library.scan();
+  await expectStates({ 'Huge.pdf': expect.any(String), 'Large.pdf': 'overLimit' });
+  const [huge, large] = listing.files;
+  expect(await library.preview(large)).toMatchObject({ kind: 'pdf', pageCount: 3 });
+  expect(await library.preview(huge)).toBe('overLimit');
+  expect(reads().filter(({ path }) => path.endsWith('Huge.pdf'))).toEqual([]);
+});
+
 test('a denied picker does nothing', async () => {
-  const { tablet, listing, pick } = await openLibrary();
+  const tablet = await launchTablet({ serverUrl: server.url });
+  await tablet.press('Host a meeting');
   tablet.willPick(new Error('Permission denied'));
-  expect(await tablet.require('src/platform/filePicker').pickFiles()).toEqual([]);
-  await pick([{ name: 'Plan.pdf', bytes: await samplePdf() }]);
-  expect(listing.files.map(({ name }) => name)).toEqual(['Plan.pdf']);
+  await tablet.pressTestId('library-import');
+  await waitFor(() => expect(tablet.pickerAnswers).toEqual([]));
+  expect(tablet.screen.queryByTestId('toast')).toBeNull();
+  tablet.willPick([{ name: 'Plan.pdf', bytes: await samplePdf() }]);
+  await tablet.pressTestId('library-import');
+  await tablet.screen.findByText(/3 pages/);
 });
