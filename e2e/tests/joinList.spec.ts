@@ -1,0 +1,60 @@
+import { hostMeeting } from '../../testkit/scriptedDevice';
+import { samplePdf } from '../../testkit/samples';
+import { expect, test } from '../fixtures';
+import { joinFromList, JoinPage } from '../pages/JoinPage';
+
+test('the Join list keeps itself current, and keeps its last state while the server is away', async ({
+  server,
+  openDevice,
+  openProxy,
+}) => {
+  const proxy = await openProxy();
+  const page = await openDevice({ via: proxy });
+  const list = await JoinPage.open(page);
+  await expect(page.getByText('No meetings in progress.')).toBeVisible();
+  const host = await hostMeeting(server.url, {
+    name: 'Chair',
+    title: 'Budget',
+    password: 'secret',
+  });
+  await expect(list.rows).toHaveText('BudgetHosted by ChairPassword1/5');
+
+  proxy.inject({ kind: 'cut' });
+  await page.getByRole('button', { name: 'Refresh' }).click();
+  await expect(list.toast).toContainText('Cannot reach the server.');
+  await expect(page.getByText('This list may be out of date.')).toBeVisible();
+  await expect(list.rows).toHaveCount(1);
+  await host.leave();
+  proxy.heal();
+  await expect(list.rows).toHaveCount(0);
+});
+
+test('an invitation made on localhost says so, and notes come back after a reload', async ({
+  server,
+  openDevice,
+}) => {
+  const files = [{ name: 'Plan.pdf', content: await samplePdf({ pages: 2 }), pageCount: 2 }];
+  const { meetingId } = await hostMeeting(server.url, { password: 'secret', files });
+  const page = await openDevice({
+    localhost: true,
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  const press = (name: string) => page.getByRole('button', { name, exact: true }).click();
+  await joinFromList(page, { password: 'secret' });
+  await press('Invite');
+  await expect(page.getByText('Other devices cannot use this link')).toBeVisible();
+  await press('Copy link');
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toBe(`http://localhost:${server.port}/join/${meetingId}`);
+  await press('Close');
+
+  await press('Text note');
+  await page.getByTestId('text-note').fill('Ask about the roof');
+  await press('Done');
+  await press('Note index');
+  await expect(page.getByTestId('note-row')).toContainText('Ask about the roof');
+  await page.reload();
+  await press('Note index');
+  await expect(page.getByTestId('note-row')).toContainText('Ask about the roof');
+});
