@@ -39,4 +39,10 @@ Object.assign(View.prototype, {
 // The toast library reads React Native's own SafeAreaView, which warns that it is deprecated.
 Object.defineProperty(require('react-native'), 'SafeAreaView', { value: View });
 
+// On a cold cache, compiling the app holds the event loop for so long that the server would drop
+// a test's devices as silent.
+beforeAll(async () => {
+  await require('../tablet').launchTablet();
+  await discardDevices();
+}, 300_000);
 afterEach(discardDevices);
