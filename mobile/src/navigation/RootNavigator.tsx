@@ -4,13 +4,12 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState, type ReactElement } from 'react';
+import { lazy, Suspense, useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { useAppSelector } from '../hooks/useStore';
 import { ExitScreen } from '../screens/ending/ExitScreen';
 import { SummaryScreen } from '../screens/ending/SummaryScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { ConfirmScreen } from '../screens/host/ConfirmScreen';
-import { RegisterScreen } from '../screens/host/RegisterScreen';
 import { DownloadingScreen } from '../screens/join/DownloadingScreen';
 import { useDeclineInvitations } from '../screens/join/Invitations';
 import { JoinScreen } from '../screens/join/JoinScreen';
@@ -20,9 +19,16 @@ import { PreviewScreen } from '../screens/PreviewScreen';
 import { RoomScreen } from '../screens/room/RoomScreen';
 import { selectPhase } from '../store/selectors';
 import { useColors } from '../theme';
-import type { Routes } from './routes';
+import type { Routes, ScreenProps } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
+
+// The form's libraries are for organisers alone, so a guest's browser never fetches them.
+async function loadRegister(): Promise<{ default: ComponentType<ScreenProps<'Register'>> }> {
+  return { default: (await import('../screens/host/RegisterScreen')).RegisterScreen };
+}
+const RegisterScreen = lazy(loadRegister);
+const PRELOAD_REGISTER = { focus: (): void => void loadRegister().catch(() => undefined) };
 
 function Outside(): ReactElement {
   const colors = useColors();
@@ -40,11 +46,14 @@ function Outside(): ReactElement {
       theme={theme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <Suspense>{children}</Suspense>}
+      >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Join" component={JoinScreen} />
         <Stack.Screen name="Summary" component={SummaryScreen} />
-        <Stack.Screen name="Library" component={LibraryScreen} />
+        <Stack.Screen name="Library" component={LibraryScreen} listeners={PRELOAD_REGISTER} />
         <Stack.Screen name="Register" component={RegisterScreen} />
         <Stack.Screen name="Confirm" component={ConfirmScreen} />
         <Stack.Screen

@@ -2,7 +2,7 @@ import type { Material } from '@paperless/shared';
 import Check from 'lucide-react-native/icons/check';
 import FileText from 'lucide-react-native/icons/file-text';
 import Film from 'lucide-react-native/icons/film';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -14,12 +14,15 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/SkeletonRows';
+import { Stage } from '../../components/Stage';
 import { Text } from '../../components/Text';
 import { useMeetings } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
 import { i18n } from '../../i18n';
 import { formatBytes } from '../../i18n/format';
 import { selectHasNotes } from '../../store/selectors';
+
+const QUICK_DOWNLOAD_MS = 250;
 
 function amountText(received: number, total: number): string {
   return i18n.t('join.downloading.amount', {
@@ -48,7 +51,7 @@ function FileProgress({ id, name, kind, bytes }: Material): ReactElement {
   );
 }
 
-export function DownloadingScreen(): ReactElement {
+function Progress(): ReactElement {
   const { t } = useTranslation();
   const meetings = useMeetings();
   const meeting = useAppSelector(({ room }) => room.meeting);
@@ -102,4 +105,14 @@ export function DownloadingScreen(): ReactElement {
       ))}
     </Screen>
   );
+}
+
+/** A quick download goes straight to the room: its progress would only flash, and delay the page. */
+export function DownloadingScreen(): ReactElement {
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), QUICK_DOWNLOAD_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return slow ? <Progress /> : <Stage>{null}</Stage>;
 }

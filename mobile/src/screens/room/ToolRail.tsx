@@ -11,7 +11,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Vote from 'lucide-react-native/icons/vote';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { notify } from '../../components/notify';
@@ -116,6 +116,8 @@ export const ToolRail = memo(function ToolRail(props: Props): ReactElement {
   const width = RAIL_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_RAIL_SCALE);
   const presents = useAppSelector(selectPresents);
   const hosts = useAppSelector(selectHosts);
+  // The rail holds its place at once and fills afterwards, so that the first page starts sooner.
+  const filled = useDeferredValue(true, false);
   const divided = [styles.group, styles.divided, { borderColor: colors.border }];
   return (
     <View
@@ -123,53 +125,57 @@ export const ToolRail = memo(function ToolRail(props: Props): ReactElement {
       aria-label={t('room.tools')}
       style={[styles.rail, { width, backgroundColor: colors.card, borderColor: colors.border }]}
     >
-      <ScrollView>
-        <View style={styles.group}>
-          <RailButton
-            label={t('tools.pen.title')}
-            icon={PenLine}
-            on={tool === 'pen'}
-            onPress={() => onToolChange(tool === 'pen' ? 'move' : 'pen')}
-          />
-          <TextNoteButton onOpen={onOpen} />
-          <RailButton
-            label={t('tools.noteIndex.title')}
-            icon={NotebookTabs}
-            onPress={() => onOpen('noteIndex')}
-          />
-          <SplitButton />
-          <RailButton
-            label={t('tools.agenda.title')}
-            icon={ListChecks}
-            onPress={() => onOpen('agenda')}
-          />
-        </View>
-        <View style={divided}>
-          {presents ? (
-            <PresenterTools {...props} />
-          ) : (
-            <RailButton
-              label={t('tools.questions.title')}
-              icon={MessageCircleQuestionMark}
-              onPress={() => onOpen('ask')}
-            />
-          )}
-        </View>
-      </ScrollView>
-      <View style={divided}>
-        {!(presents && hosts) && (
-          <RailButton label={t('common.leave')} icon={LogOut} onPress={() => onOpen('leave')} />
-        )}
-        {presents && (
-          <RailButton
-            testID="end-meeting"
-            label={t('room.end.action')}
-            icon={CircleStop}
-            danger
-            onPress={() => onOpen('end')}
-          />
-        )}
-      </View>
+      {filled && (
+        <>
+          <ScrollView>
+            <View style={styles.group}>
+              <RailButton
+                label={t('tools.pen.title')}
+                icon={PenLine}
+                on={tool === 'pen'}
+                onPress={() => onToolChange(tool === 'pen' ? 'move' : 'pen')}
+              />
+              <TextNoteButton onOpen={onOpen} />
+              <RailButton
+                label={t('tools.noteIndex.title')}
+                icon={NotebookTabs}
+                onPress={() => onOpen('noteIndex')}
+              />
+              <SplitButton />
+              <RailButton
+                label={t('tools.agenda.title')}
+                icon={ListChecks}
+                onPress={() => onOpen('agenda')}
+              />
+            </View>
+            <View style={divided}>
+              {presents ? (
+                <PresenterTools {...props} />
+              ) : (
+                <RailButton
+                  label={t('tools.questions.title')}
+                  icon={MessageCircleQuestionMark}
+                  onPress={() => onOpen('ask')}
+                />
+              )}
+            </View>
+          </ScrollView>
+          <View style={divided}>
+            {!(presents && hosts) && (
+              <RailButton label={t('common.leave')} icon={LogOut} onPress={() => onOpen('leave')} />
+            )}
+            {presents && (
+              <RailButton
+                testID="end-meeting"
+                label={t('room.end.action')}
+                icon={CircleStop}
+                danger
+                onPress={() => onOpen('end')}
+              />
+            )}
+          </View>
+        </>
+      )}
     </View>
   );
 });
