@@ -172,3 +172,39 @@ test('E5 E4 a portal ends nothing, and after 12 hours only the notes are left', 
   proxy.heal();
   await expectErased(guest);
 });
+
+test('E2 an end during a download leaves nothing when the late bytes come', async ({
+  openDevice,
+  openProxy,
+  server,
+}) => {
+  const host = await hostMarked(server);
+  const proxy = await openProxy();
+  const release = proxy.inject({ kind: 'stall', afterBytes: 500 }, { path: /materials/ });
+  const page = await openDevice({ via: proxy, prepare });
+  await button(page, 'Join a meeting').click();
+  await page.getByTestId('meeting-row').click();
+  await expect(page.getByTestId('download-row')).toContainText(MARKER);
+  await host.perform({ type: 'end' });
+  await expect(page.getByRole('heading', { name: 'Meeting ended' })).toBeVisible();
+  release();
+  const receipts = () => host.request('GET', `/meetings/${host.meetingId}/receipts`);
+  await expect
+    .poll(async () => (await receipts()).json)
+    .toContainEqual({ deviceId: expect.any(String), erasedAt: expect.any(Number) });
+  await expectErased(page);
+});
+
+test('E9 a host that was away at a timed end has its summary, marked incomplete', async ({
+  openDevice,
+  server,
+}) => {
+  const page = await openDevice();
+  await presentFile(page, await markedFile());
+  await expect(page.getByTestId('attendee-count')).toHaveText('1/5');
+  await page.goto('about:blank');
+  await server.advanceClock(31 * MINUTE, { silent: 'all' });
+  await page.goto('/');
+  await expect(page.getByRole('heading', { name: 'Meeting ended' })).toBeVisible();
+  await expect(page.getByText('This device missed the end.')).toBeVisible();
+});

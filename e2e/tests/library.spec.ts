@@ -163,7 +163,9 @@ test('L10 a full browser store is named, and leaves no row', async ({ openDevice
   await expect(library.rows).toHaveCount(0);
 });
 
-test('L1 L9 a chosen folder is followed, and its loss forgets nothing', async ({ openDevice }) => {
+test('L1 L8 L9 a chosen folder is followed, and its loss forgets nothing', async ({
+  openDevice,
+}) => {
   // The picker cannot be driven, so it hands over a real folder of the browser's own.
   const page = await openDevice({
     localhost: true,
@@ -192,6 +194,16 @@ test('L1 L9 a chosen folder is followed, and its loss forgets nothing', async ({
   await expect(library.rows).toContainText('Copying…');
   await write(content);
   await expect(library.rows).toContainText('Ready');
+
+  const form = await library.register();
+  await form.fill({ title: 'Budget', materials: ['Plan.pdf'] });
+  await form.review();
+  await write(await samplePdf({ pages: 5 }));
+  await button(page, 'Start meeting').click();
+  await expect(page.getByText('“Plan.pdf” has changed. Nothing was sent.')).toBeVisible();
+  await page.reload();
+  await LibraryPage.open(page);
+  await expect(library.rows).toContainText('5 pages');
 
   await page.evaluate(async () =>
     (await navigator.storage.getDirectory()).removeEntry('Papers', { recursive: true }),
