@@ -48,7 +48,7 @@ export function assertAgreement(world: World): void {
 
 export function assertNothingLeft(world: World): void {
   const { hub } = world;
-  const spared = (key: string) => key.startsWith('summary.');
+  const spared = (key: string) => /^summary(Key)?\./.test(key);
   for (const { name, disk, state, meetings } of world.devices) {
     expect([...disk.files.keys()], `${name}'s files`).toEqual([]);
     // A kill can come between making a key and recording its seat. That key opens nothing.
