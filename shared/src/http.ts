@@ -95,7 +95,6 @@ export type Admission = z.infer<typeof admissionSchema>;
 
 /** `POST /meetings/:id/receipts`. An age, because device clocks are never compared. */
 export const receiptRequestSchema = z.object({ erasedAgoMs: z.number().min(0).default(0) });
-export type ReceiptRequest = z.infer<typeof receiptRequestSchema>;
 
 /** One entry of `GET /meetings/:id/receipts` */
 export const receiptSchema = z.object({ deviceId: idSchema, erasedAt: z.number().nullable() });

@@ -75,7 +75,7 @@ export function openingView(materialId: string): ViewState {
   };
 }
 
-export const rectSchema = z.object({ x: unitSchema, y: unitSchema, w: unitSchema, h: unitSchema });
+const rectSchema = z.object({ x: unitSchema, y: unitSchema, w: unitSchema, h: unitSchema });
 export type Rect = z.infer<typeof rectSchema>;
 
 export const highlightSchema = z.object({

@@ -7,7 +7,7 @@ import { seatOfKey, whyNoSeat, type LiveMeeting, type Meeting } from './meeting'
 import { recordReceipt } from './receipts';
 import { decideRoomCommand } from './room';
 import { leave } from './seats';
-import { recordHeard, refreshCountdown, resume, tick } from './timers';
+import { refreshCountdown, resume, tick } from './timers';
 
 type SeatCommand =
   | RoomCommand
@@ -21,11 +21,10 @@ export type Command =
   | SeatCommand
   | ({ type: 'join' } & JoinAttempt)
   | { type: 'receipt'; erasedAgoMs: number }
-  | { type: 'heard'; heardAt: Record<string, number> }
   | { type: 'resume'; socketsSurvived?: boolean }
   | { type: 'tick' };
 
-/** The actor of `heard`, `resume` and `tick`. It is the hash of no seat key. */
+/** The actor of `resume` and `tick`. It is the hash of no seat key. */
 export const SERVER_ACTOR = 'server';
 
 function decideForSeat(
@@ -58,8 +57,6 @@ function route(meeting: Meeting, command: Command, actor: string, now: number): 
   if (command.type === 'receipt') return recordReceipt(meeting, actor, now - command.erasedAgoMs);
   if (meeting.state === 'ended') return refuse(meeting, 'meetingEnded');
   switch (command.type) {
-    case 'heard':
-      return recordHeard(meeting, command.heardAt);
     case 'resume':
       return resume(meeting, command.socketsSurvived ?? false, now);
     case 'join':

@@ -1,7 +1,6 @@
 import type { ViewState } from '../model';
 import type { LiveMeeting, Meeting } from './meeting';
 import { opensTerm } from './presenting';
-import { recordHeard } from './timers';
 
 /** What changes too often to commit each time. Pulses only move forward, so any order merges. */
 export interface Pulse {
@@ -30,5 +29,9 @@ export function withPulse(meeting: Meeting, pulse: Pulse | null): Meeting {
   if (meeting.state === 'ended' || !pulse) return meeting;
   const { view, viewAt } = laterOf(meeting, pulse);
   const activeAt = Math.max(meeting.activeAt, pulse.activeAt);
-  return { ...recordHeard(meeting, pulse.heardAt).meeting, view, viewAt, activeAt };
+  const seats = meeting.seats.map((seat) => ({
+    ...seat,
+    lastSeen: Math.max(seat.lastSeen, pulse.heardAt[seat.deviceId] ?? seat.lastSeen),
+  }));
+  return { ...meeting, seats, view, viewAt, activeAt };
 }

@@ -77,18 +77,6 @@ export function tick(meeting: Meeting, now: number): Decision {
   return andThen(dropSilent(meeting, now), (heard) => settleRole(heard, now));
 }
 
-/** Notes when each device, by id, was last heard. */
-export function recordHeard(
-  meeting: LiveMeeting,
-  heardAt: Record<string, number>,
-): Decision<LiveMeeting> {
-  const seats = meeting.seats.map((seat) => ({
-    ...seat,
-    lastSeen: Math.max(seat.lastSeen, heardAt[seat.deviceId] ?? seat.lastSeen),
-  }));
-  return accept({ ...meeting, seats });
-}
-
 /** After a time in which no server ran, every deadline starts afresh. */
 export function resume(meeting: LiveMeeting, socketsSurvived: boolean, now: number): Decision {
   const seats = meeting.seats.map((seat) => ({

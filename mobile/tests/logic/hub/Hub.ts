@@ -2,7 +2,9 @@ import { TIMINGS, type ServerMessage } from '@paperless/shared';
 import {
   decide,
   farewellFor,
+  pulseOf,
   reaches,
+  withPulse,
   SERVER_ACTOR,
   type Command,
   type Connection,
@@ -59,11 +61,8 @@ export class Hub {
   submit(meetingId: string, command: Command, actor: string): Decision {
     const decision = decide(this.read(meetingId), command, actor, this.now());
     const { meeting, events } = decision;
-    if (command.type === 'viewstate' || command.type === 'heard') {
-      this.meetings.set(meetingId, meeting);
-    } else {
-      this.save(meeting);
-    }
+    if (command.type === 'viewstate') this.meetings.set(meetingId, meeting);
+    else this.save(meeting);
     for (const member of this.members) {
       if (member.meetingId !== meetingId) continue;
       const farewell = farewellFor(meeting, member.seatKey, member.connection, this.serverId);
@@ -76,7 +75,10 @@ export class Hub {
   }
 
   hear({ meetingId, deviceId }: Member): void {
-    this.submit(meetingId, { type: 'heard', heardAt: { [deviceId]: this.now() } }, SERVER_ACTOR);
+    const meeting = this.read(meetingId);
+    if (meeting.state === 'ended') return;
+    const pulse = { ...pulseOf(meeting), heardAt: { [deviceId]: this.now() } };
+    this.meetings.set(meetingId, withPulse(meeting, pulse));
   }
 
   /** Connected devices stay heard across the jump, except the `silent` ids. */
