@@ -10,10 +10,10 @@ import type { Ports } from './ports';
 import { sendReports } from './reports';
 import type { Session } from './Session';
 import { Stay } from './Stay';
+import { KEY_PREFIXES } from './storedFormat';
 import { Summaries } from './summaries';
 import type { Timer } from './timing';
 
-const HOSTING_KEY = 'hostingKey.';
 const RETRY_MS = 10_000;
 /** How long a launch waits to hear whether its meeting has ended. */
 const LAUNCH_PATIENCE_MS = 1_500;
@@ -115,7 +115,8 @@ export class Meetings {
   /** One per server, so that a key is never sent to another. Key stores allow few characters. */
   private hostingKeyName(): string {
     return (
-      HOSTING_KEY + this.serverUrl().replace(/[^a-z0-9.]/gi, (char) => `_${char.charCodeAt(0)}_`)
+      KEY_PREFIXES.hostingKey +
+      this.serverUrl().replace(/[^a-z0-9.]/gi, (char) => `_${char.charCodeAt(0)}_`)
     );
   }
 

@@ -1,11 +1,8 @@
 import type { SeatAddress } from '../api/meetings';
 import type { ExitCause } from '../store/visitSlice';
 import type { Ports } from './ports';
-import { encode, keysUnder, readAllUnder } from './storedFormat';
+import { encode, KEY_PREFIXES, keysUnder, readAllUnder } from './storedFormat';
 
-const PREFIX = 'seat.';
-/** Apart from the records' prefix, since a browser keeps both in one store. */
-const KEY_PREFIX = 'seatKey.';
 const SEAT_KEY_BYTES = 32;
 
 /** A seat, from before its first request until the server has its receipt. It holds no content. */
@@ -29,13 +26,13 @@ export class Ledger {
   constructor(private readonly ports: Ports) {}
 
   async seats(): Promise<Seat[]> {
-    const stored = await readAllUnder<Seat>(this.ports.records, PREFIX);
+    const stored = await readAllUnder<Seat>(this.ports.records, KEY_PREFIXES.seat);
     return Promise.all(
       stored.map(async (seat) => ({
         ...seat,
         // A seat whose key is lost can still learn of the end, and be left.
         seatKey:
-          (await this.ports.secrets.getItem(KEY_PREFIX + seat.id)) ??
+          (await this.ports.secrets.getItem(KEY_PREFIXES.seatKey + seat.id)) ??
           this.ports.randomHex(SEAT_KEY_BYTES),
       })),
     );
@@ -43,7 +40,9 @@ export class Ledger {
 
   /** Includes records that this release cannot read, whose folders are therefore no orphans. */
   async ids(): Promise<string[]> {
-    return (await keysUnder(this.ports.records, PREFIX)).map((key) => key.slice(PREFIX.length));
+    return (await keysUnder(this.ports.records, KEY_PREFIXES.seat)).map((key) =>
+      key.slice(KEY_PREFIXES.seat.length),
+    );
   }
 
   async create(request: Pick<Seat, 'serverUrl' | 'meetingId' | 'hosts'>): Promise<Seat> {
@@ -64,14 +63,17 @@ export class Ledger {
   }
 
   async record(seat: Seat): Promise<void> {
-    await this.ports.secrets.setItem(KEY_PREFIX + seat.id, seat.seatKey);
+    await this.ports.secrets.setItem(KEY_PREFIXES.seatKey + seat.id, seat.seatKey);
     await this.update(seat, {});
   }
 
   /** Changes the seat in memory at once, so that a later write never brings back an older stage. */
   update(seat: Seat, change: Partial<Seat>): Promise<void> {
     Object.assign(seat, change);
-    return this.ports.records.setItem(PREFIX + seat.id, encode({ ...seat, seatKey: undefined }));
+    return this.ports.records.setItem(
+      KEY_PREFIXES.seat + seat.id,
+      encode({ ...seat, seatKey: undefined }),
+    );
   }
 
   /** The record goes last, as no key store can be listed: a launch finishes from there. */
@@ -79,7 +81,7 @@ export class Ledger {
     if (seat.stage !== 'erased') {
       await this.update(seat, { stage: 'erased', cause: 'left', erasedAt: this.ports.now() });
     }
-    await this.ports.secrets.removeItem(KEY_PREFIX + seat.id);
-    await this.ports.records.removeItem(PREFIX + seat.id);
+    await this.ports.secrets.removeItem(KEY_PREFIXES.seatKey + seat.id);
+    await this.ports.records.removeItem(KEY_PREFIXES.seat + seat.id);
   }
 }

@@ -3,6 +3,15 @@ import type { KeyValue } from '../platform/keyValue';
 /** Of seats, notes, summaries and the cached room. Raise it only with a migration in `decode`. */
 const FORMAT_VERSION = 1;
 
+/** A browser keeps records and secrets in one store, so no prefix may begin with another. */
+export const KEY_PREFIXES = {
+  seat: 'seat.',
+  summary: 'summary.',
+  seatKey: 'seatKey.',
+  summaryKey: 'summaryKey.',
+  hostingKey: 'hostingKey.',
+} as const;
+
 export function encode(value: object): string {
   return JSON.stringify({ version: FORMAT_VERSION, value });
 }

@@ -7,11 +7,7 @@ import {
 } from '../store/summariesSlice';
 import type { Seat } from './ledger';
 import type { Ports } from './ports';
-import { encode, readAllUnder } from './storedFormat';
-
-const PREFIX = 'summary.';
-/** A browser keeps secrets and records in one store. */
-const KEY_PREFIX = 'summaryKey.';
+import { encode, KEY_PREFIXES, readAllUnder } from './storedFormat';
 
 function merged(
   known: SummaryAttendee[],
@@ -34,14 +30,14 @@ export class Summaries {
   constructor(private readonly ports: Ports) {}
 
   async load(): Promise<void> {
-    for (const summary of await readAllUnder<Summary>(this.ports.records, PREFIX)) {
+    for (const summary of await readAllUnder<Summary>(this.ports.records, KEY_PREFIXES.summary)) {
       this.ports.store.dispatch(summaryChanged(summary));
     }
   }
 
   /** Keeps a copy of the seat's key, which reads the receipts after the seat is forgotten. */
   keepKey({ meetingId, seatKey }: Seat): Promise<void> {
-    return this.ports.secrets.setItem(KEY_PREFIX + meetingId, seatKey);
+    return this.ports.secrets.setItem(KEY_PREFIXES.summaryKey + meetingId, seatKey);
   }
 
   record({ meetingId, serverUrl }: Seat, room: RoomState): void {
@@ -72,7 +68,7 @@ export class Summaries {
 
   /** Rejects with a Failure if the server cannot be asked. */
   async refreshReceipts(meetingId: string): Promise<void> {
-    const seatKey = await this.ports.secrets.getItem(KEY_PREFIX + meetingId);
+    const seatKey = await this.ports.secrets.getItem(KEY_PREFIXES.summaryKey + meetingId);
     const serverUrl = this.find(meetingId)?.serverUrl;
     if (seatKey === null || serverUrl === undefined) return;
     const receipts = await this.ports.api.receipts({ serverUrl, meetingId, seatKey });
@@ -81,8 +77,8 @@ export class Summaries {
   }
 
   async remove(meetingId: string): Promise<void> {
-    await this.ports.records.removeItem(PREFIX + meetingId);
-    await this.ports.secrets.removeItem(KEY_PREFIX + meetingId);
+    await this.ports.records.removeItem(KEY_PREFIXES.summary + meetingId);
+    await this.ports.secrets.removeItem(KEY_PREFIXES.summaryKey + meetingId);
     this.ports.store.dispatch(summaryDeleted(meetingId));
   }
 
@@ -94,7 +90,7 @@ export class Summaries {
   private async save(summary: Summary): Promise<void> {
     this.ports.store.dispatch(summaryChanged(summary));
     await this.ports.records
-      .setItem(PREFIX + summary.meetingId, encode(summary))
+      .setItem(KEY_PREFIXES.summary + summary.meetingId, encode(summary))
       .catch(() => undefined);
   }
 }
