@@ -23,6 +23,9 @@ function project(platform) {
       ...preset.moduleNameMapper,
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      // The source that Metro takes. In the CommonJS build, Babel cannot find the worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       // The server's side of a test needs Node's build of ws, not the stub for apps.
       '^ws$': require.resolve('ws'),
     },
