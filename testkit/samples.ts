@@ -42,8 +42,7 @@ export const SAMPLE_MARKS = {
 } as const;
 
 /** A mark's side, as a share of the page's shorter side. */
-export const SAMPLE_MARK_SIZE = 0.1;
-export const SAMPLE_VIDEO_MS = 20_000;
+const SAMPLE_MARK_SIZE = 0.1;
 
 const A4: [number, number] = [595, 842];
 

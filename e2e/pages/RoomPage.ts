@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { enterMeeting, ViewerPage } from './ViewerPage';
 
-export const PRESENTER_TOOLS = [
+const PRESENTER_TOOLS = [
   'Highlight',
   'Force sync',
   'Start vote',

@@ -10,9 +10,9 @@ import { kindByName, mayHideDocument } from './names';
 import type { Sighting, Walk } from './walk';
 
 /** How long an incomplete file counts as being copied after it was last written. */
-export const COPY_PATIENCE_MS = 30_000;
+const COPY_PATIENCE_MS = 30_000;
 /** The same, for a file that was seen to grow: that copy has stalled, and may go on. */
-export const STALL_PATIENCE_MS = 10 * 60_000;
+const STALL_PATIENCE_MS = 10 * 60_000;
 
 const MAY_BE_ARRIVING: Verdict[] = ['unchecked', 'empty', 'cutShort', 'unreadable'];
 

@@ -34,7 +34,7 @@ export const EMPTY_FORM: RegistrationForm = {
 };
 
 /** Word pastes a soft line break as a vertical tab, and Pages as a line separator. */
-export function agendaItems(text: string): string[] {
+function agendaItems(text: string): string[] {
   return text
     .split(/[\r\n\v\f\u2028\u2029]/)
     .map(tidyText)
