@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { PICKER_TYPES, type OfferedFile } from './libraryPorts';
+import { removeIfThere } from './removeIfThere';
 
 export async function pickFiles(): Promise<OfferedFile[]> {
   const { assets } = await getDocumentAsync({
@@ -18,7 +19,7 @@ export async function pickFiles(): Promise<OfferedFile[]> {
       read: () => file.bytes(),
       // iOS hands over a temporary copy; Android hands over the user's own file.
       release: () => {
-        if (Platform.OS === 'ios' && file.exists) file.delete();
+        if (Platform.OS === 'ios') removeIfThere(file);
       },
     };
   });

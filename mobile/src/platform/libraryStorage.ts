@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { newId } from './ids';
 import type { LibraryStorage } from './libraryPorts';
+import { removeIfThere } from './removeIfThere';
 
 /** One key per file, since Android refuses a value of more than 2 MB. */
 const RECORD_PREFIX = 'library:';
@@ -21,10 +22,6 @@ function write(folder: Directory, name: string, content: Uint8Array): File {
   return file;
 }
 
-function removeIfPresent(path: File | Directory): void {
-  if (path.exists) path.delete();
-}
-
 export const libraryStorage: LibraryStorage = {
   loadRecords: async () => {
     const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(RECORD_PREFIX));
@@ -38,12 +35,12 @@ export const libraryStorage: LibraryStorage = {
   removeRecords: (ids) => AsyncStorage.multiRemove(ids.map((id) => RECORD_PREFIX + id)),
   writeContent: async (id, content) => void write(importsFolder(), id, content),
   readContent: (id) => new File(importsFolder(), id).bytes(),
-  removeContent: async (id) => removeIfPresent(new File(importsFolder(), id)),
+  removeContent: async (id) => removeIfThere(new File(importsFolder(), id)),
   copyForPreview: (content, kind) => {
     const folder = new Directory(Paths.cache, 'preview');
     // Also clears a copy that was open when the app was last killed.
-    removeIfPresent(folder);
+    removeIfThere(folder);
     const copy = write(folder, `${newId()}.${kind}`, content);
-    return { uri: copy.uri, release: () => removeIfPresent(copy) };
+    return { uri: copy.uri, release: () => removeIfThere(copy) };
   },
 };

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { newId } from './ids';
 import type { MeetingFolder, MeetingFolders, Scope } from './meetingFolders.types';
+import { removeIfThere } from './removeIfThere';
 
 const ROOM_FILE = 'room.json';
 const PART = '.part';
@@ -19,10 +20,6 @@ function wholeFilesOf(directory: Directory): File[] {
   return entriesOf(directory)
     .filter((entry) => entry instanceof File)
     .filter(({ name }) => !name.endsWith(PART));
-}
-
-function removeIfThere(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
 }
 
 /** The system may have purged the folder at any time. */
