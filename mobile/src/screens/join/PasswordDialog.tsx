@@ -38,6 +38,7 @@ export function PasswordDialog({ title, prompt, busy, onSubmit, onCancel }: Prop
         autoFocus
         returnKeyType="join"
         submitBehavior="submit"
+        blurOnSubmit={false}
         onChangeText={setPassword}
         onSubmitEditing={submit}
       />
