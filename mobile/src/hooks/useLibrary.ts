@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { createContext, use, useCallback } from 'react';
-import { AppState } from 'react-native';
 import type { Library } from '../library/Library';
+import { useAppInFront } from './useAppInFront';
 
 export const LibraryContext = createContext<Library | null>(null);
 
@@ -14,18 +14,7 @@ export function useLibrary(): Library {
 /** Keeps the list current while the calling screen is in view and the app is in front. */
 export function useWatchedLibrary(): Library {
   const library = useLibrary();
-  useFocusEffect(
-    useCallback(() => {
-      let stop = library.watch();
-      const changes = AppState.addEventListener('change', (state) => {
-        stop();
-        if (state !== 'background') stop = library.watch();
-      });
-      return () => {
-        changes.remove();
-        stop();
-      };
-    }, [library]),
-  );
+  const inFront = useAppInFront();
+  useFocusEffect(useCallback(() => (inFront ? library.watch() : undefined), [library, inFront]));
   return library;
 }

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useAppInFront } from '../../hooks/useAppInFront';
 import { useMeetings } from '../../hooks/useMeetings';
 import type { Timer } from '../../meeting/timing';
 
@@ -11,7 +12,9 @@ const SLOWING = 1.4;
 export function useReceipts(meetingId: string, complete: boolean): boolean {
   const { summaries } = useMeetings();
   const [failed, setFailed] = useState(false);
+  const inFront = useAppInFront();
   useEffect(() => {
+    if (!inFront) return;
     let timer: Timer | undefined;
     let watching = true;
     async function ask(delayMs: number): Promise<void> {
@@ -29,6 +32,6 @@ export function useReceipts(meetingId: string, complete: boolean): boolean {
       watching = false;
       clearTimeout(timer);
     };
-  }, [summaries, meetingId, complete]);
+  }, [summaries, meetingId, complete, inFront]);
   return failed && !complete;
 }

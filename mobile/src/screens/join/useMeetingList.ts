@@ -1,10 +1,12 @@
 import type { ListedMeeting } from '@paperless/shared';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { meetingsApi } from '../../api/meetings';
 import { notify } from '../../components/notify';
+import { useAppInFront } from '../../hooks/useAppInFront';
 import { useMeetings } from '../../hooks/useMeetings';
 import { i18n } from '../../i18n';
 import { describeFailure } from '../../i18n/failures';
+import type { Meetings } from '../../meeting/Meetings';
 
 const POLL_MS = 1_000;
 
@@ -21,41 +23,41 @@ interface MeetingList extends Listing {
   refresh: () => void;
 }
 
+async function askForNews(serverUrl: string | null, seats: Meetings): Promise<Partial<Listing>> {
+  if (serverUrl === null) return { failure: i18n.t('home.server.none') };
+  return Promise.all([meetingsApi.list(serverUrl), seats.ownMeetingIds()]).then(
+    ([meetings, ownIds]) => ({ meetings, ownIds, failure: undefined }),
+    (error: unknown) => ({ failure: describeFailure(error) }),
+  );
+}
+
 export function useMeetingList(serverUrl: string | null): MeetingList {
   const seats = useMeetings();
   const [listing, setListing] = useState<Listing>({ ownIds: [] });
   const [refreshing, setRefreshing] = useState(false);
-  const [refreshes, setRefreshes] = useState(0);
+  const inFront = useAppInFront();
 
   useEffect(() => {
+    if (!inFront) return;
     let current = true;
     let timer: ReturnType<typeof setTimeout> | undefined;
-    async function poll(asked: boolean): Promise<void> {
-      if (serverUrl === null)
-        return setListing({ ownIds: [], failure: i18n.t('home.server.none') });
-      const news = await Promise.all([meetingsApi.list(serverUrl), seats.ownMeetingIds()]).then(
-        ([meetings, ownIds]) => ({ meetings, ownIds, failure: undefined }),
-        (error: unknown) => ({ failure: describeFailure(error) }),
-      );
+    async function poll(): Promise<void> {
+      const news = await askForNews(serverUrl, seats);
       if (!current) return;
       setListing((old) => {
         const next = { ...old, ...news };
         return JSON.stringify(next) === JSON.stringify(old) ? old : next;
       });
       setRefreshing(false);
-      if (asked && news.failure) notify(news.failure, 'danger');
-      timer = setTimeout(() => void poll(false), POLL_MS);
+      if (refreshing && news.failure) notify(news.failure, 'danger');
+      timer = setTimeout(() => void poll(), POLL_MS);
     }
-    void poll(refreshes > 0);
+    void poll();
     return () => {
       current = false;
       clearTimeout(timer);
     };
-  }, [serverUrl, seats, refreshes]);
+  }, [serverUrl, seats, refreshing, inFront]);
 
-  const refresh = useCallback(() => {
-    setRefreshing(true);
-    setRefreshes((count) => count + 1);
-  }, []);
-  return { ...listing, refreshing, refresh };
+  return { ...listing, refreshing, refresh: () => setRefreshing(true) };
 }
