@@ -1,21 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from '../components/ErrorBoundary';
-import { useMeetings } from '../hooks/useMeetings';
 import { useSeatedScreen } from '../hooks/useSeatedScreen';
 import { useAppSelector } from '../hooks/useStore';
 import { CrashScreen } from '../screens/ending/CrashScreen';
 
 /** What holds for every screen. The meeting runs outside React, so it survives a failed render. */
 export function Safeguards({ children }: { children: ReactNode }): ReactElement {
-  const meetings = useMeetings();
-  const hosts = useAppSelector(({ visit }) => visit.seating?.hosts);
-  const seat = hosts === undefined ? undefined : { hosts, leave: () => void meetings.leave() };
+  const seated = useAppSelector(({ visit }) => visit.seating !== null);
   useSeatedScreen();
   return (
     // The key clears a failure when the seat goes, so that the end of the meeting is shown.
     <ErrorBoundary
-      key={seat ? 'seated' : 'unseated'}
-      fallback={(retry) => <CrashScreen onRetry={retry} seat={seat} />}
+      key={seated ? 'seated' : 'unseated'}
+      fallback={(retry) => <CrashScreen onRetry={retry} seated={seated} />}
     >
       {children}
     </ErrorBoundary>
