@@ -1,6 +1,7 @@
 import { WHITEBOARD_ID } from '@paperless/shared';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
+import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +20,7 @@ import { useCommand, useSend } from './useCommand';
 /** Ink lies on white paper, so it is the same in both themes. */
 export const INKS = { red: '#dc2626', blue: '#2563eb', green: '#15803d', black: '#111827' };
 const INK_NAMES = Object.keys(INKS) as (keyof typeof INKS)[];
+const WHOLE_PAGE = { x: 0, y: 0, w: 1, h: 1 };
 
 interface InkProps {
   color: string;
@@ -89,6 +91,17 @@ export function AddPageButton({ onAdded }: { onAdded: (page: number) => void }):
       busy={busy}
       onPress={() => void add()}
     />
+  );
+}
+
+/** Points at the whole page, which also serves whoever cannot drag. */
+export function HighlightPageButton(at: PageRef): ReactElement {
+  const { t } = useTranslation();
+  const send = useSend();
+  const highlight = (): void =>
+    void send({ type: 'highlight', highlight: { id: newId(), ...at, rect: WHOLE_PAGE } });
+  return (
+    <Button look="quiet" icon={SquareDashed} label={t('room.highlightPage')} onPress={highlight} />
   );
 }
 

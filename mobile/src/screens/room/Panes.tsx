@@ -9,7 +9,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import type { AppState } from '../../store';
 import { selectPresents, selectShownView, selectSynced } from '../../store/selectors';
 import { SPACE, useColors } from '../../theme';
-import { AddPageButton, InkChoice, UndoButton } from './DrawingControls';
+import { AddPageButton, HighlightPageButton, InkChoice, UndoButton } from './DrawingControls';
 import { MaterialTabs } from './MaterialTabs';
 import { selectDocument, selectView } from './roomSelectors';
 import { useMarks } from './useMarks';
@@ -49,6 +49,7 @@ function LeftPane({ tool, onInkChange }: Props): ReactElement | null {
               <UndoButton materialId={materialId} page={page} />
             </View>
           )}
+          {tool.kind === 'highlight' && <HighlightPageButton materialId={materialId} page={page} />}
           {document.kind === 'whiteboard' && (
             <AddPageButton onAdded={(added) => session.changeView({ materialId, page: added })} />
           )}
