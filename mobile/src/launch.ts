@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { persistStore } from 'redux-persist';
 import { readInvitation } from './api/invitation';
 import { isSafeToUse, originsOf } from './api/serverAddress';
-import { i18n } from './i18n';
+import { defaultDeviceName } from './i18n/defaultDeviceName';
 import { Library } from './library/Library';
 import { devicePorts } from './meeting/devicePorts';
 import { Meetings } from './meeting/Meetings';
@@ -35,8 +35,7 @@ async function openStore(): Promise<AppStore> {
   const store = createAppStore(AsyncStorage);
   await new Promise<void>((restored) => persistStore(store, null, restored));
   const id = newId();
-  const name = i18n.t('common.defaultDeviceName', { code: id.slice(0, 4).toUpperCase() });
-  store.dispatch(deviceDefaulted({ id, name, serverUrl: firstServerUrl() }));
+  store.dispatch(deviceDefaulted({ id, name: defaultDeviceName(id), serverUrl: firstServerUrl() }));
   return store;
 }
 

@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { hostingKeySchema } from '@paperless/shared';
 import * as z from 'zod';
 import { firstProblemOf, StartupError } from './errors';
 import { parseRanges } from './network';
@@ -29,10 +30,7 @@ const settingsSchema = z
       .default('')
       .transform(parseRanges)
       .refine((ranges) => ranges !== null, 'must list addresses or ranges such as 10.0.0.0/8'),
-    HOSTING_KEY: z
-      .string()
-      .regex(/^[ -~]{8,}$/, 'must be at least 8 ASCII characters')
-      .optional(),
+    HOSTING_KEY: hostingKeySchema.optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     MAX_STORAGE_MB: count(20_480),
     MAX_DRAFTS_PER_ADDRESS: count(2_000),

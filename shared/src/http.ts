@@ -5,6 +5,9 @@ import { parsePasswordHash } from './passwordHash';
 
 export const PRODUCT_ID = 'paperless-meeting';
 export const HOSTING_KEY_HEADER = 'x-hosting-key';
+export const hostingKeySchema = z
+  .string()
+  .regex(/^[ -~]{8,}$/, 'must be at least 8 ASCII characters');
 
 /** `GET /health` */
 export const healthSchema = z.object({

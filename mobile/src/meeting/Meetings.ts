@@ -1,4 +1,4 @@
-import type { Admission } from '@paperless/shared';
+import { hostingKeySchema, type Admission } from '@paperless/shared';
 import { Failure } from '../api/failure';
 import type { Transfer } from '../api/meetings';
 import { vacated } from '../store/visitSlice';
@@ -74,6 +74,12 @@ export class Meetings {
     await this.enter(stay, askToJoin(this.ports, this.ledger, stay, password));
   }
 
+  /** Takes back a join that has not been granted yet, even if its answer is on the way. */
+  async withdraw(): Promise<void> {
+    const seat = this.stay?.seat;
+    if (seat?.stage === 'requested' && !seat.hosts) await this.leave();
+  }
+
   /** Creates and fills a draft. `onProgress` is given a fraction. */
   async prepare(plan: MeetingPlan, transfer: Transfer): Promise<void> {
     const stay = await this.claim(this.ports.newId(), true);
@@ -102,8 +108,12 @@ export class Meetings {
     this.ports.store.dispatch(vacated({}));
   }
 
-  setHostingKey(key: string): Promise<void> {
-    return this.ports.secrets.setItem(this.hostingKeyName(), key.trim());
+  async setHostingKey(typed: string): Promise<void> {
+    // A Japanese keyboard types full-width letters.
+    const key = hostingKeySchema.safeParse(typed.normalize('NFKC').trim()).data;
+    // No server has such a key, and once stored it would break every request that carried it.
+    if (key === undefined) throw new Failure('hostingKeyNeeded');
+    await this.ports.secrets.setItem(this.hostingKeyName(), key);
   }
 
   private serverUrl(): string {

@@ -1,7 +1,7 @@
 import { characterCount, LIMITS, tidyText } from '@paperless/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextField } from '../../components/TextField';
+import { TextField, type TextFieldProps } from '../../components/TextField';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { deviceRenamed } from '../../store/deviceSlice';
 
@@ -11,7 +11,7 @@ function isName(typed: string): boolean {
 }
 
 /** Saves as it is typed, so that a tap on a meeting never loses a correction. */
-export function DeviceNameField(): ReactElement {
+export function DeviceNameField(props: Partial<TextFieldProps>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const name = useAppSelector(({ device }) => device.name);
@@ -31,6 +31,7 @@ export function DeviceNameField(): ReactElement {
         if (isName(text)) dispatch(deviceRenamed(tidyText(text)));
       }}
       onBlur={() => !invalid && setTyped(undefined)}
+      {...props}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { checkServer } from '../../api/serverCheck';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -10,14 +10,20 @@ interface ServerChoice {
   problem?: string;
 }
 
-/** Stores an address only once a server of ours has answered there. */
+/** Stores an address only once a server of ours has answered there, and its dialog is still open. */
 export function useServerChoice(onChosen?: () => void): ServerChoice {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [state, setState] = useState<Omit<ServerChoice, 'choose'>>({ busy: false });
+  const awaited = useRef<Promise<unknown>>(null);
+  useEffect(() => () => void (awaited.current = null), []);
+
   async function choose(typed: string): Promise<void> {
     setState({ busy: true });
-    const outcome = await checkServer(typed);
+    const check = checkServer(typed);
+    awaited.current = check;
+    const outcome = await check;
+    if (awaited.current !== check) return;
     if ('problem' in outcome)
       return setState({ busy: false, problem: t(`home.server.problems.${outcome.problem}`) });
     dispatch(serverChosen(outcome.serverUrl));

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components/Dialog';
-import { TextField } from '../../components/TextField';
+import { PasswordField } from '../../components/PasswordField';
 
 interface Props {
   refused: boolean;
@@ -23,15 +23,13 @@ export function HostingKeyDialog({ refused, onSubmit, onCancel }: Props): ReactE
       confirm={{ label: t('host.key.continue'), disabled: key === '', onPress: submit }}
       onCancel={onCancel}
     >
-      <TextField
+      <PasswordField
         label={t('host.key.label')}
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={submit}
         error={refused ? t('host.key.refused') : undefined}
-        secureTextEntry
-        autoCapitalize="none"
-        autoCorrect={false}
+        autoFocus
       />
     </Dialog>
   );

@@ -1,12 +1,14 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Failure } from '../../api/failure';
 import { Dialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
 import { notify } from '../../components/notify';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { defaultDeviceName } from '../../i18n/defaultDeviceName';
 import { describeFailure } from '../../i18n/failures';
 import { invitationChanged } from '../../store/invitationSlice';
+import { DeviceNameField } from '../home/DeviceNameField';
 import { useServerChoice } from '../home/useServerChoice';
 
 function SwitchDialog({
@@ -31,28 +33,61 @@ function SwitchDialog({
   );
 }
 
-/** Follows an invitation into its meeting, after asking if that means another server. */
-export function FollowInvitation({
-  join,
-}: {
+interface NamingProps {
+  title: string;
+  onDone: () => void;
+  onCancel: () => void;
+}
+
+/** A guest who came by a link has never seen Home, and would be "Tablet 3F2A" to the room. */
+function NameIfUnnamed({ title, onDone, onCancel }: NamingProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { id, name } = useAppSelector(({ device }) => device);
+  const isUnnamed = name === defaultDeviceName(id);
+  const [asks] = useState(isUnnamed);
+  const passOver = useEffectEvent(onDone);
+  useEffect(() => void (asks || passOver()), [asks]);
+  if (!asks) return null;
+  return (
+    <Dialog title={title} confirm={{ label: t('join.join'), onPress: onDone }} onCancel={onCancel}>
+      <DeviceNameField
+        testID="invited-name"
+        autoFocus
+        {...(isUnnamed && { value: '', placeholder: name })}
+        returnKeyType="join"
+        onSubmitEditing={onDone}
+      />
+    </Dialog>
+  );
+}
+
+interface Props {
   join: (meetingId: string) => void;
-}): ReactElement | null {
+  titleOf: (meetingId: string) => string;
+}
+
+/** Follows an invitation into its meeting, after asking if that means another server. */
+export function FollowInvitation({ join, titleOf }: Props): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const invitation = useAppSelector((state) => state.invitation);
   const serverUrl = useAppSelector(({ device }) => device.serverUrl);
-  const elsewhere =
-    invitation !== 'broken' && invitation?.serverUrl !== serverUrl ? invitation : null;
-  const dismiss = (): void => void dispatch(invitationChanged(null));
-  const follow = useEffectEvent(() => {
-    dismiss();
-    if (invitation === 'broken') notify(t('join.invited.broken'), 'danger');
-    else if (invitation) join(invitation.meetingId);
-  });
+  const dismiss = useCallback(() => void dispatch(invitationChanged(null)), [dispatch]);
   useEffect(() => {
-    if (invitation && !elsewhere) follow();
-  }, [invitation, elsewhere]);
-  return elsewhere && <SwitchDialog serverUrl={elsewhere.serverUrl} onCancel={dismiss} />;
+    if (invitation !== 'broken') return;
+    dismiss();
+    notify(t('join.invited.broken'), 'danger');
+  }, [invitation, dismiss, t]);
+
+  if (invitation === null || invitation === 'broken') return null;
+  if (invitation.serverUrl !== serverUrl) {
+    return <SwitchDialog serverUrl={invitation.serverUrl} onCancel={dismiss} />;
+  }
+  const follow = (): void => {
+    dismiss();
+    join(invitation.meetingId);
+  };
+  return <NameIfUnnamed title={titleOf(invitation.meetingId)} onDone={follow} onCancel={dismiss} />;
 }
 
 /** A seated device stays where it is. */

@@ -24,8 +24,12 @@ export function JoinScreen({ navigation }: ScreenProps<'Join'>): ReactElement {
   const { t } = useTranslation();
   const serverUrl = useAppSelector(({ device }) => device.serverUrl);
   const { meetings, ownIds, failure, refreshing, refresh } = useMeetingList(serverUrl);
-  const { join, joiningId, prompt, dismissPrompt } = useJoining();
+  const { join, joiningId, prompt, cancel } = useJoining();
   useEffect(warmPdfEngine, []);
+  // Whoever has gone back must not be pulled into the meeting by a late answer.
+  useEffect(() => navigation.addListener('beforeRemove', cancel));
+  const titleOf = (meetingId: string): string =>
+    meetings?.find(({ id }) => id === meetingId)?.title ?? t('join.title');
 
   const unlisted = failure ? (
     <EmptyState icon={WifiOff} title={t('join.list.failed')} hint={failure}>
@@ -54,14 +58,14 @@ export function JoinScreen({ navigation }: ScreenProps<'Join'>): ReactElement {
           {prompt && (
             <PasswordDialog
               key={prompt.meetingId}
-              title={meetings?.find(({ id }) => id === prompt.meetingId)?.title ?? t('join.title')}
+              title={titleOf(prompt.meetingId)}
               prompt={prompt}
               busy={joiningId !== null}
               onSubmit={(password) => join(prompt.meetingId, password)}
-              onCancel={dismissPrompt}
+              onCancel={cancel}
             />
           )}
-          <FollowInvitation join={join} />
+          <FollowInvitation join={join} titleOf={titleOf} />
         </>
       }
     >

@@ -1,5 +1,5 @@
 import { TIMINGS } from '@paperless/shared';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Failure } from '../../api/failure';
 import { clearMessages, notify } from '../../components/notify';
 import { useMeetings } from '../../hooks/useMeetings';
@@ -17,7 +17,8 @@ interface Joining {
   joiningId: string | null;
   prompt: Prompt | null;
   join: (meetingId: string, password?: string) => void;
-  dismissPrompt: () => void;
+  /** Closes the prompt, and takes back a request that is still on its way. */
+  cancel: () => void;
 }
 
 /** Null where the password is not what stands in the way. */
@@ -49,25 +50,33 @@ export function useJoining(): Joining {
   const meetings = useMeetings();
   const [joiningId, setJoiningId] = useState<string | null>(null);
   const [prompt, setPrompt] = useState<Prompt | null>(null);
+  const cancelled = useRef(false);
 
   async function join(meetingId: string, password?: string): Promise<void> {
     if (joiningId !== null) return;
+    cancelled.current = false;
     setJoiningId(meetingId);
     clearMessages();
     try {
       await meetings.join(meetingId, password);
     } catch (error) {
+      if (cancelled.current) return;
       const next = promptAfter(error, meetingId, password !== undefined);
       setPrompt(next);
       if (!next) notify(describeFailure(error), 'danger');
+    } finally {
+      setJoiningId(null);
     }
-    setJoiningId(null);
   }
 
   return {
     joiningId,
     prompt,
     join: (meetingId, password) => void join(meetingId, password),
-    dismissPrompt: () => setPrompt(null),
+    cancel: () => {
+      cancelled.current = true;
+      setPrompt(null);
+      void meetings.withdraw();
+    },
   };
 }
