@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { RoomPage } from './RoomPage';
 
 /** What follows the room: "Meeting ended", and for the host the receipts and the summary. */
 export class EndingPage {
@@ -13,8 +14,7 @@ export class EndingPage {
   }
 
   async endMeeting() {
-    await this.page.getByTestId('end-meeting').click();
-    await this.page.getByTestId('end-confirm').click();
+    await new RoomPage(this.page).end();
     await expect(this.heading).toBeVisible();
   }
 

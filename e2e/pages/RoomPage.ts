@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { enterMeeting, ViewerPage } from './ViewerPage';
+import { button, press } from './controls';
 
 const PRESENTER_TOOLS = [
   'Highlight',
@@ -33,11 +34,11 @@ export class RoomPage {
   }
 
   button(name: string) {
-    return this.page.getByRole('button', { name, exact: true });
+    return button(this.page, name);
   }
 
-  async press(...names: string[]) {
-    for (const name of names) await this.button(name).click();
+  press(...names: string[]) {
+    return press(this.page, ...names);
   }
 
   openTab(name: string, strip: 'Materials' | 'Right pane' = 'Materials') {

@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { PNG } from 'pngjs';
+import { joinFromList } from './JoinPage';
 import { hostThroughScreens } from './LibraryPage';
 
 type Point = [x: number, y: number];
@@ -162,8 +163,7 @@ export class ViewerPage {
 
 /** Goes from Home into the only open meeting. */
 export async function enterMeeting(page: Page): Promise<ViewerPage> {
-  await page.getByRole('button', { name: 'Join a meeting' }).click();
-  await page.getByTestId('meeting-row').click();
+  await joinFromList(page);
   const viewer = new ViewerPage(page);
   await viewer.sheet.waitFor();
   return viewer;

@@ -1,5 +1,6 @@
 import { sampleMp4, samplePdf } from '../../testkit/samples';
 import { expect, test } from '../fixtures';
+import { openMeetings } from '../fixtures/meetings';
 import { hostThroughScreens, reviewMeeting } from '../pages/LibraryPage';
 import { RegisterPage } from '../pages/RegisterPage';
 
@@ -23,7 +24,7 @@ test('Back, a failed upload and Cancel all keep the meeting as it was entered', 
 }) => {
   const proxy = await openProxy();
   const page = await openDevice({ via: proxy });
-  const listed = async () => (await fetch(`${server.url}/meetings?state=open`)).json();
+  const listed = () => openMeetings(server);
   const confirm = await reviewMeeting(page, {
     title: ' Budget ',
     agenda: ['One ', '', 'Two'],

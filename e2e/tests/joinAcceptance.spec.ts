@@ -1,20 +1,20 @@
-import { samplePdf } from '../../testkit/samples';
-import { hostMeeting, joinMeeting } from '../../testkit/scriptedDevice';
+import { joinMeeting } from '../../testkit/scriptedDevice';
 import { expect, test } from '../fixtures';
+import { hostPlan } from '../fixtures/meetings';
 import { JoinPage } from '../pages/JoinPage';
-
-const plan = async () => ({ files: [{ name: 'Plan.pdf', content: await samplePdf() }] });
 
 test('Acceptance 5: three wrong passwords lock joining for 60 s', async ({
   openDevice,
   server,
 }) => {
-  await hostMeeting(server.url, { ...(await plan()), password: 'open sesame' });
+  await hostPlan(server, { password: 'open sesame' });
   const page = await openDevice();
   const list = await JoinPage.open(page);
   await list.rows.click();
   for (const triesLeft of [2, 1]) {
-    await list.enterPassword('wrong');
+    await expect(list.password).toBeFocused();
+    await page.keyboard.type('wrong');
+    await page.keyboard.press('Enter');
     await expect(page.getByText(`Wrong password. Tries left: ${triesLeft}.`)).toBeVisible();
   }
   await list.enterPassword('wrong');
@@ -36,7 +36,7 @@ test('Acceptance 5: three wrong passwords lock joining for 60 s', async ({
 });
 
 test('Acceptance 6: a sixth device is refused as full', async ({ openDevice, server }) => {
-  const { meetingId } = await hostMeeting(server.url, await plan());
+  const { meetingId } = await hostPlan(server);
   const members = await Promise.all([1, 2, 3, 4].map(() => joinMeeting(server.url, meetingId)));
   const page = await openDevice();
   const list = await JoinPage.open(page);

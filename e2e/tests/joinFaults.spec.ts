@@ -1,7 +1,9 @@
 import { samplePdf } from '../../testkit/samples';
 import { hostMeeting, joinMeeting } from '../../testkit/scriptedDevice';
 import { expect, test } from '../fixtures';
+import { hostPlan, openMeetings } from '../fixtures/meetings';
 import { JoinPage } from '../pages/JoinPage';
+import { press } from '../pages/controls';
 
 const pdfs = (...names: string[]) =>
   Promise.all(names.map(async (name) => ({ name, content: await samplePdf({ text: name }) })));
@@ -46,7 +48,7 @@ test('J2 a lost answer costs no second seat, and Cancel frees the seat', async (
   server,
 }) => {
   await hostMeeting(server.url, { files: await pdfs('Plan.pdf') });
-  const listed = async () => (await fetch(`${server.url}/meetings?state=open`)).json();
+  const listed = () => openMeetings(server);
   const proxy = await openProxy();
   const lift = proxy.inject({ kind: 'loseAnswer' }, { method: 'POST', path: '/join' });
   proxy.inject({ kind: 'stall' }, { path: '/materials/' });
@@ -88,4 +90,29 @@ test('J9 a tap on a stale row says whether the meeting ended or filled', async (
   await expect(list.rows).toHaveText([/Budget.*5\/5/]);
   await filling.perform({ type: 'end' });
   await expect(page.getByText('No meetings in progress.')).toBeVisible();
+});
+
+test('Cancel takes back a password that is on its way, be it wrong or right', async ({
+  openDevice,
+  openProxy,
+  server,
+}) => {
+  const host = await hostPlan(server, { password: 'open sesame' });
+  const proxy = await openProxy();
+  const page = await openDevice({ via: proxy });
+  const list = await JoinPage.open(page);
+  for (const password of ['wrong', 'open sesame']) {
+    await list.rows.click();
+    await expect(list.password).toBeVisible();
+    const answer = proxy.inject({ kind: 'stall' }, { method: 'POST', path: '/join' });
+    await list.enterPassword(password);
+    if (password !== 'wrong') await host.next('presence');
+    await press(page, 'Cancel');
+    await expect(list.rows).toHaveAttribute('aria-busy', 'true');
+    answer();
+    await expect(list.rows).toHaveAttribute('aria-busy', 'false');
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  }
+  await expect.poll(() => openMeetings(server)).toMatchObject([{ attendeeCount: 1 }]);
+  await expect(list.toast).toHaveCount(0);
 });

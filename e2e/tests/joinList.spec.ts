@@ -1,7 +1,8 @@
 import { hostMeeting } from '../../testkit/scriptedDevice';
-import { samplePdf } from '../../testkit/samples';
 import { expect, test } from '../fixtures';
+import { hostPlan } from '../fixtures/meetings';
 import { joinFromList, JoinPage } from '../pages/JoinPage';
+import { press } from '../pages/controls';
 
 test('the Join list keeps itself current, and keeps its last state while the server is away', async ({
   server,
@@ -33,28 +34,26 @@ test('an invitation made on localhost says so, and notes come back after a reloa
   server,
   openDevice,
 }) => {
-  const files = [{ name: 'Plan.pdf', content: await samplePdf({ pages: 2 }), pageCount: 2 }];
-  const { meetingId } = await hostMeeting(server.url, { password: 'secret', files });
+  const { meetingId } = await hostPlan(server, { password: 'secret' });
   const page = await openDevice({
     localhost: true,
     permissions: ['clipboard-read', 'clipboard-write'],
   });
-  const press = (name: string) => page.getByRole('button', { name, exact: true }).click();
   await joinFromList(page, { password: 'secret' });
-  await press('Invite');
+  await press(page, 'Invite');
   await expect(page.getByText('Other devices cannot use this link')).toBeVisible();
-  await press('Copy link');
+  await press(page, 'Copy link');
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
     .toBe(`http://localhost:${server.port}/join/${meetingId}`);
-  await press('Close');
+  await press(page, 'Close');
 
-  await press('Text note');
+  await press(page, 'Text note');
   await page.getByTestId('text-note').fill('Ask about the roof');
-  await press('Done');
-  await press('Note index');
+  await press(page, 'Done');
+  await press(page, 'Note index');
   await expect(page.getByTestId('note-row')).toContainText('Ask about the roof');
   await page.reload();
-  await press('Note index');
+  await press(page, 'Note index');
   await expect(page.getByTestId('note-row')).toContainText('Ask about the roof');
 });

@@ -1,19 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { WHITEBOARD_ID } from '@paperless/shared';
-import { samplePdf } from '../../testkit/samples';
-import { hostMeeting } from '../../testkit/scriptedDevice';
 import { expect, test } from '../fixtures';
+import { hostPlan, openMeetings } from '../fixtures/meetings';
 import { JoinPage, joinFromList } from '../pages/JoinPage';
-
-const plan = async () => ({
-  files: [{ name: 'Plan.pdf', content: await samplePdf({ pages: 14 }), pageCount: 14 }],
-});
 
 test('J7 a late joiner gets the page, the split view, the strokes and the vote', async ({
   openDevice,
   server,
 }) => {
-  const host = await hostMeeting(server.url, await plan());
+  const host = await hostPlan(server);
   host.show({ page: 13, split: true, rightMaterialId: WHITEBOARD_ID, rightPage: 1 });
   const stroke = {
     id: randomUUID(),
@@ -38,7 +33,7 @@ test('The seat outlives an outage and a reload, and moves to a second tab', asyn
   openProxy,
   server,
 }) => {
-  const host = await hostMeeting(server.url, { ...(await plan()), password: 'open sesame' });
+  const host = await hostPlan(server, { password: 'open sesame' });
   const proxy = await openProxy();
   const page = await openDevice({ via: proxy });
   const indicator = page.getByTestId('page-indicator');
@@ -63,14 +58,13 @@ test('The seat outlives an outage and a reload, and moves to a second tab', asyn
   await page.getByRole('button', { name: 'Continue here' }).click();
   await expect(indicator).toHaveText('5 / 14');
   await expect(second.getByText(replaced)).toBeVisible();
-  const listed = await fetch(`${server.url}/meetings?state=open`);
-  expect(await listed.json()).toMatchObject([{ attendeeCount: 2 }]);
+  expect(await openMeetings(server)).toMatchObject([{ attendeeCount: 2 }]);
 });
 
 test('An invitation opens its meeting, or says why it cannot', async ({ openDevice, server }) => {
-  const locked = await hostMeeting(server.url, { ...(await plan()), password: 'open sesame' });
-  const open = await hostMeeting(server.url, await plan());
-  const page = await openDevice({ path: `/join/${locked.meetingId.slice(0, 20)}` });
+  const locked = await hostPlan(server, { password: 'open sesame' });
+  const open = await hostPlan(server);
+  const page = await openDevice({ name: 'Ada', path: `/join/${locked.meetingId.slice(0, 20)}` });
   const list = new JoinPage(page);
   await expect(list.toast).toContainText('This invitation link is incomplete.');
   await page.goto(`/join/${randomUUID()}`);
@@ -81,7 +75,18 @@ test('An invitation opens its meeting, or says why it cannot', async ({ openDevi
   await expect(page.getByTestId('pane-left')).toBeVisible();
   await page.goto(`/join/${open.meetingId}`);
   await expect(list.toast).toContainText('This device is in another meeting.');
+});
 
-  const guest = await openDevice({ path: `/join/${open.meetingId}` });
+test('An invited guest who has no name yet types one and presses Enter', async ({
+  openDevice,
+  server,
+}) => {
+  const host = await hostPlan(server);
+  const guest = await openDevice({ path: `/join/${host.meetingId}` });
+  await expect(guest.getByTestId('invited-name')).toBeFocused();
+  await guest.keyboard.type('Grace');
+  await guest.keyboard.press('Enter');
   await expect(guest.getByTestId('page-indicator')).toHaveText('1 / 14');
+  const { attendees } = await host.next('presence');
+  expect(attendees[1].displayName).toBe('Grace');
 });

@@ -1,14 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Page } from '@playwright/test';
 import { sampleMp4, samplePdf } from '../../testkit/samples';
 import { expect, test } from '../fixtures';
 import { LibraryPage, pickThrough } from '../pages/LibraryPage';
+import { button } from '../pages/controls';
 
 const MIB = 1_048_576;
 const pdf = async (name: string, options = {}) => ({ name, content: await samplePdf(options) });
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 test('Acceptance 1: a fresh Library is empty, and takes dropped files', async ({ openDevice }) => {
   const page = await openDevice();

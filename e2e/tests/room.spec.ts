@@ -1,23 +1,17 @@
 import { TIMINGS } from '@paperless/shared';
-import { samplePdf } from '../../testkit/samples';
-import { hostMeeting, joinMeeting } from '../../testkit/scriptedDevice';
+import { joinMeeting } from '../../testkit/scriptedDevice';
 import { expect, test } from '../fixtures';
+import { hostPlan, openMeetings, planPdf } from '../fixtures/meetings';
 import { RoomPage } from '../pages/RoomPage';
 import { presentFile } from '../pages/ViewerPage';
 
-const plan = async () => ({
-  name: 'Plan.pdf',
-  content: await samplePdf({ pages: 14 }),
-  pageCount: 14,
-});
-
 async function twoDevices(openDevice) {
   const [first, second] = await Promise.all([openDevice({ name: 'A' }), openDevice({ name: 'B' })]);
-  await presentFile(first, await plan());
+  await presentFile(first, await planPdf());
   return [new RoomPage(first), await RoomPage.enter(second)] as const;
 }
 
-test('Acceptance 7 a synced participant shows page 4 at 2×', async ({ openDevice }) => {
+test('Acceptance 7: a synced participant shows page 4 at 2×', async ({ openDevice }) => {
   const [a, b] = await twoDevices(openDevice);
   await a.viewer.goTo(4);
   await a.viewer.pinch(await a.viewer.at(0.5, 0.5), 2);
@@ -26,7 +20,9 @@ test('Acceptance 7 a synced participant shows page 4 at 2×', async ({ openDevic
   await expect(b.badge).toHaveText('Synced');
 });
 
-test('Acceptance 8 a Free participant stays on page 9 until Force sync', async ({ openDevice }) => {
+test('Acceptance 8: a Free participant stays on page 9 until Force sync', async ({
+  openDevice,
+}) => {
   const [a, b] = await twoDevices(openDevice);
   await b.badge.click();
   await expect(b.badge).toHaveText('Free');
@@ -34,8 +30,7 @@ test('Acceptance 8 a Free participant stays on page 9 until Force sync', async (
   await a.viewer.goTo(3);
 
   // The prompt comes by the same socket, after the page turn.
-  await a.press('Highlight');
-  await a.draw();
+  await a.press('Highlight', 'Highlight page');
   await expect(b.page.getByText('The presenter is pointing at Plan.pdf, page 3.')).toBeVisible();
   await b.viewer.expectPage(9);
 
@@ -49,7 +44,7 @@ test('R4 Force sync works though the presenter has not moved, also on a device t
   openProxy,
   server,
 }) => {
-  const host = await hostMeeting(server.url, { files: [await plan()] });
+  const host = await hostPlan(server);
   const proxy = await openProxy();
   const room = await RoomPage.enter(await openDevice({ via: proxy }));
   await room.viewer.goTo(9);
@@ -68,7 +63,7 @@ test('R4 Force sync works though the presenter has not moved, also on a device t
   await expect(room.reconnecting).toBeHidden();
 });
 
-test('Acceptance 11 the tools move to B once B accepts, and not when B declines', async ({
+test('Acceptance 11: the tools move to B once B accepts, and not when B declines', async ({
   openDevice,
 }) => {
   const [a, b] = await twoDevices(openDevice);
@@ -96,9 +91,9 @@ test('R3 R10 the host reclaims the role after 60 s, and the former presenter mov
   server,
 }) => {
   const page = await openDevice();
-  await presentFile(page, await plan());
+  await presentFile(page, await planPdf());
   const room = new RoomPage(page);
-  const [{ id }] = await (await fetch(`${server.url}/meetings?state=open`)).json();
+  const [{ id }] = await openMeetings(server);
   const guest = await joinMeeting(server.url, id, { name: 'Guest' });
   await room.offerRoleTo('Guest');
   await guest.next('handOver');
@@ -130,4 +125,30 @@ test('R3 R10 the host reclaims the role after 60 s, and the former presenter mov
   await expect(page.getByText(/The meeting ends in 4:5[0-6]/)).toBeVisible();
   await room.press('Keep open');
   await expect(warning).toBeHidden();
+});
+
+test('the screen is kept awake while seated, also after the tab was hidden', async ({
+  openDevice,
+  server,
+}) => {
+  const host = await hostPlan(server);
+  // A headless browser has no screen to keep on, and refuses the lock.
+  const page = await openDevice({
+    localhost: true,
+    prepare: (device) =>
+      device.addInitScript(`const locks = (window.locks = new Set());
+        navigator.wakeLock.request = async () => {
+          const lock = { release: async () => void locks.delete(lock) };
+          locks.add(lock);
+          return lock;
+        };`),
+  });
+  const expectLocks = (count: number) => expect.poll(() => page.evaluate('locks.size')).toBe(count);
+  await expectLocks(0);
+  await RoomPage.enter(page);
+  await expectLocks(1);
+  await page.evaluate(`locks.clear(); document.dispatchEvent(new Event('visibilitychange'))`);
+  await expectLocks(1);
+  await host.perform({ type: 'end' });
+  await expectLocks(0);
 });

@@ -1,20 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { WHITEBOARD_ID } from '@paperless/shared';
-import { samplePdf } from '../../testkit/samples';
-import { hostMeeting, joinMeeting } from '../../testkit/scriptedDevice';
+import { stroke } from '../../testkit/scriptedCommands';
+import { joinMeeting } from '../../testkit/scriptedDevice';
 import { expect, test } from '../fixtures';
+import { hostPlan } from '../fixtures/meetings';
 import { RoomPage } from '../pages/RoomPage';
 
-async function scriptedHost(url: string) {
-  const files = [{ name: 'Plan.pdf', content: await samplePdf({ pages: 14 }), pageCount: 14 }];
-  return hostMeeting(url, { files });
-}
-
-test('Acceptance 10 the Note index lists exactly pages 2 and 5, and jumps', async ({
+test('Acceptance 10: the Note index lists exactly pages 2 and 5, and jumps', async ({
   openDevice,
   server,
 }) => {
-  const host = await scriptedHost(server.url);
+  const host = await hostPlan(server);
   const room = await RoomPage.enter(await openDevice());
   await room.press('Pen');
   for (const page of [5, 3, 2]) {
@@ -40,7 +36,7 @@ test('R8 repeated taps, reconnects and a leaver give one ballot each', async ({
   openProxy,
   server,
 }) => {
-  const host = await scriptedHost(server.url);
+  const host = await hostPlan(server);
   const leaver = await joinMeeting(server.url, host.meetingId);
   const proxy = await openProxy();
   const room = await RoomPage.enter(await openDevice({ via: proxy }));
@@ -71,16 +67,10 @@ test('J7 J8 a late joiner gets the split, the vote and the strokes, and what it 
   openProxy,
   server,
 }) => {
-  const host = await scriptedHost(server.url);
-  const stroke = () => ({
-    id: randomUUID(),
-    color: '#111827',
-    width: 0.004,
-    points: [[0.1, 0.1] as [number, number], [0.9, 0.2] as [number, number]],
-  });
+  const host = await hostPlan(server);
   const rightMaterialId = host.snapshot.meeting.materials[0]!.id;
   host.show({ materialId: WHITEBOARD_ID, split: true, rightMaterialId, rightPage: 13 });
-  await host.perform({ type: 'stroke', page: 1, stroke: stroke() });
+  await host.perform(stroke());
   await host.perform({ type: 'voteOpen', voteId: randomUUID(), subject: 'Adopt the plan' });
 
   const proxy = await openProxy();
@@ -98,7 +88,7 @@ test('J7 J8 a late joiner gets the split, the vote and the strokes, and what it 
   await room.press('Questions');
   await room.sheet.getByRole('textbox').fill('Who pays?');
   await room.press('Send');
-  await host.perform({ type: 'stroke', page: 1, stroke: stroke() });
+  await host.perform(stroke());
   await room.press('Close');
 
   proxy.heal();

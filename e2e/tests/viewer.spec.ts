@@ -1,6 +1,7 @@
 import { SAMPLE_MARKS, samplePdf } from '../../testkit/samples';
 import { hostMeeting, joinMeeting } from '../../testkit/scriptedDevice';
 import { expect, test } from '../fixtures';
+import { openMeetings } from '../fixtures/meetings';
 import { centreOf, enterMeeting, presentFile, type Box } from '../pages/ViewerPage';
 
 async function agenda(pages = 14) {
@@ -64,7 +65,7 @@ test('R2 a burst of zoom updates and then a page turn end on the last state', as
 }) => {
   const presenter = await presentFile(await openDevice(), await agenda());
   const follower = await enterMeeting(await openDevice());
-  const [{ id }] = await (await fetch(`${server.url}/meetings?state=open`)).json();
+  const [{ id }] = await openMeetings(server);
   const listener = await joinMeeting(server.url, id);
 
   // A trackpad's pinch reaches the page as wheel events with Ctrl held.

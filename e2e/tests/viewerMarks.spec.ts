@@ -1,11 +1,10 @@
-import type { Page } from '@playwright/test';
 import { SAMPLE_MARKS, samplePdf } from '../../testkit/samples';
 import { scribble } from '../../testkit/scribbles';
 import { hostMeeting } from '../../testkit/scriptedDevice';
 import { expect, test } from '../fixtures';
+import { hostPlan } from '../fixtures/meetings';
 import { centreOf, enterMeeting, type Box, type ViewerPage } from '../pages/ViewerPage';
-
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+import { press } from '../pages/controls';
 
 /** A loop drawn just outside a box. */
 async function circle(viewer: ViewerPage, { x, y, width, height }: Box) {
@@ -63,8 +62,7 @@ test('R5 a mark circled on a cropped, rotated page stays circled in every view',
 });
 
 test('R9 pinching with the pen on zooms and leaves no stroke', async ({ openDevice, server }) => {
-  const files = [{ name: 'Agenda.pdf', content: await samplePdf(), pageCount: 3 }];
-  await hostMeeting(server.url, { files });
+  await hostPlan(server);
   const page = await openDevice({ hasTouch: true });
   const viewer = await enterMeeting(page);
   const strokes = viewer.pane.locator('path');
@@ -86,8 +84,7 @@ test('on a page of 2,000 strokes, drawing touches none of the old ones', async (
   openDevice,
   server,
 }) => {
-  const files = [{ name: 'Agenda.pdf', content: await samplePdf(), pageCount: 3 }];
-  await scribble(await hostMeeting(server.url, { files }), 2_000);
+  await scribble(await hostPlan(server), 2_000);
   const page = await openDevice();
   const viewer = await enterMeeting(page);
   const ink = viewer.pane.getByTestId('ink');

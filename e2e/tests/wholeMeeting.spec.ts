@@ -6,7 +6,7 @@ import { RoomPage } from '../pages/RoomPage';
 const each = (rooms: RoomPage[], check: (room: RoomPage) => Promise<unknown>) =>
   Promise.all(rooms.map(check));
 
-test('Acceptance 9 a five-device meeting uses every feature, and four attendees tally 2, 1, 0 and 1', async ({
+test('Acceptance 9: a five-device meeting uses every feature, and four attendees tally 2, 1, 0 and 1', async ({
   openDevice,
   server,
 }) => {

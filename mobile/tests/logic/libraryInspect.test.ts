@@ -1,10 +1,12 @@
 import { readFileSync } from 'node:fs';
+import { PDFDocument } from '@cantoo/pdf-lib';
 import { LIMITS } from '@paperless/shared';
 import { expect, test } from 'vitest';
 import { corpusFiles } from '../../../testkit/corpus';
 import { samplePdf } from '../../../testkit/samples';
 import { inspect } from '../../src/library/inspect';
 import { materialName } from '../../src/library/names';
+import { walk } from '../../src/library/walk';
 
 const VERDICTS = {
   opens: 'ready',
@@ -46,4 +48,33 @@ test('a name that is too long for a meeting loses its middle', () => {
   const name = materialName(`${'𠮷'.repeat(300)}.pdf`, 'pdf');
   expect([...name]).toHaveLength(LIMITS.fileNameChars);
   expect(name).toMatch(/^𠮷+…𠮷+\.pdf$/u);
+});
+
+test.each([
+  [5_000, 'ready'],
+  [5_001, 'tooManyPages'],
+])('a PDF of %i pages is %s', async (pages, verdict) => {
+  const pdf = await PDFDocument.create();
+  // One page many times over, since adding each anew takes seconds.
+  const { ref } = pdf.addPage();
+  for (let count = 1; count < pages; count++) pdf.catalog.Pages().pushLeafNode(ref);
+  expect(await inspect('a.pdf', await pdf.save())).toMatchObject({ verdict });
+});
+
+test.each([
+  [10_000, false],
+  [10_001, true],
+])('of %i files in two folders, 10,000 are looked at', async (count, tooMany) => {
+  const folder = (name: string, length: number) => ({
+    name,
+    list: async () =>
+      Array.from({ length }, (_, index) => ({
+        name: `${index}.pdf`,
+        stamp: async () => ({ bytes: 1, modifiedAt: 1 }),
+        read: async () => new Uint8Array(),
+      })),
+  });
+  const children = [folder('a', 6_000), folder('b', count - 6_000), folder('empty', 0)];
+  const { sightings, gaps } = await walk({ name: '', list: async () => children });
+  expect([sightings.length, gaps.tooMany]).toEqual([10_000, tooMany]);
 });

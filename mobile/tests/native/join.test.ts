@@ -5,6 +5,7 @@ import { launchTablet, Tablet } from './support';
 
 const room = serverPerTest();
 const DOWNLOADS = { method: 'GET', path: /materials/ };
+const LISTS = { path: 'state=open' };
 
 async function host(password?: string) {
   const content = await samplePdf({ pages: 5 });
@@ -139,6 +140,38 @@ test('an invitation to another server asks before it switches', async () => {
   expect(room.proxy.count({})).toBe(0);
   await tablet.relaunch(link);
   await tablet.press('Connect');
+  await tablet.press('Join');
   await showsPage(tablet, 1);
   expect(room.proxy.count(DOWNLOADS)).toBe(2);
+});
+
+test('Cancel during the check of a server keeps the old one', async () => {
+  const tablet = await launchTablet({ serverUrl: room.server.url });
+  const answer = room.proxy.inject({ kind: 'stall' });
+  await tablet.press('Change server');
+  await tablet.type('Server address', room.proxy.url);
+  await tablet.press('Connect');
+  await until(() => expect(room.proxy.count({ path: '/health' })).toBe(1));
+  await tablet.press('Cancel');
+  await until(() => expect(tablet.screen.queryByText('Connect')).toBeNull());
+  answer();
+  // A later check through the same proxy ends after the cancelled one.
+  await tablet.require('src/api/serverCheck').checkServer(room.proxy.url);
+  await tablet.press('Join a meeting');
+  await tablet.screen.findByText('No meetings in progress.');
+  expect(room.proxy.count(LISTS)).toBe(0);
+});
+
+test('the Join list rests while the app is in the background', async () => {
+  const tablet = await launchTablet({ serverUrl: room.proxy.url });
+  await tablet.press('Join a meeting');
+  await tablet.screen.findByText('No meetings in progress.');
+  tablet.setAppState('background');
+  await host();
+  const before = room.proxy.count(LISTS);
+  tablet.skipTime(5_000);
+  await tablet.require('src/api/serverCheck').checkServer(room.proxy.url);
+  expect(room.proxy.count(LISTS)).toBe(before);
+  tablet.setAppState('active');
+  await tablet.screen.findByText('Budget');
 });

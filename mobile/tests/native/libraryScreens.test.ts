@@ -3,7 +3,7 @@ import { waitFor } from '@testing-library/react-native/pure';
 import { samplePdf } from '../../../testkit/samples';
 import { startTestServer, type TestServer } from '../../../testkit/server';
 import { openLibrary, share } from './librarySupport';
-import { isAndroid, launchTablet } from './support';
+import { isAndroid, launchTablet, type Tablet } from './support';
 
 let server: TestServer;
 beforeAll(async () => {
@@ -11,8 +11,8 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-test('L8 Start meeting names a file that was removed after Review', async () => {
-  const tablet = await launchTablet({ serverUrl: server.url });
+/** From Home to Confirm. Returns where the meeting's one file is. */
+async function reviewPlan(tablet: Tablet) {
   const path = share(tablet, 'Plan.pdf', await samplePdf());
   await tablet.press('Host a meeting');
   if (isAndroid) await tablet.press('Choose folder');
@@ -22,6 +22,12 @@ test('L8 Start meeting names a file that was removed after Review', async () => 
   await tablet.pressTestId('material-option');
   await tablet.press('Review');
   await tablet.screen.findByText('Start meeting');
+  return path;
+}
+
+test('L8 Start meeting names a file that was removed after Review', async () => {
+  const tablet = await launchTablet({ serverUrl: server.url });
+  const path = await reviewPlan(tablet);
   rmSync(path);
   await tablet.press('Start meeting');
   await tablet.screen.findByText(/“Plan.pdf” was removed or renamed. Nothing was sent./);
@@ -61,4 +67,21 @@ test('a denied picker does nothing', async () => {
   tablet.willPick([{ name: 'Plan.pdf', bytes: await samplePdf() }]);
   await tablet.pressTestId('library-import');
   await tablet.screen.findByText(/3 pages/);
+});
+
+test('a hosting key is asked for, however it is typed, until the server takes it', async () => {
+  const guarded = await startTestServer({ env: { HOSTING_KEY: 'clerk-2024' } });
+  try {
+    const tablet = await launchTablet({ serverUrl: guarded.url });
+    await reviewPlan(tablet);
+    await tablet.press('Start meeting');
+    for (const typed of ['clerk-2023', 'clérk-2024', ' ｃｌｅｒｋ－２０２４ ']) {
+      await tablet.type('Hosting key', typed);
+      await tablet.press('Continue');
+      await waitFor(() => expect(tablet.screen.queryByDisplayValue(typed)).toBeNull());
+    }
+    await tablet.screen.findByText('Begin');
+  } finally {
+    await guarded.stop();
+  }
 });

@@ -123,3 +123,19 @@ test('a tablet that accepts the role has every tool of the presenter', async () 
   await tablet.pressTestId('end-confirm');
   expect((await host.next('ended')).cause).toBe('presenterEnded');
 });
+
+test('a note that cannot be saved says so, and is saved once there is room', async () => {
+  const { tablet, screen } = await enterRoom();
+  const warning = /^Your notes could not be saved/;
+  await tablet.press('Text note');
+  tablet.disk.freeBytes = 0;
+  await tablet.type('Plan.pdf, page 1', 'Check the total');
+  await tablet.press('Done');
+  await screen.findByText(warning);
+  expect(tablet.search('Check the total')).toEqual([]);
+
+  tablet.disk.freeBytes = 2 ** 30;
+  tablet.skipTime(5_000);
+  await waitFor(() => expect(screen.queryByText(warning)).toBeNull());
+  expect(tablet.search('Check the total')).toHaveLength(1);
+});
