@@ -2,6 +2,7 @@ import type { Material } from '@paperless/shared';
 import { bearer } from '../api/http';
 import { meetingUrl } from '../api/meetings';
 import type { MeetingFolder } from '../platform/meetingFolders.types';
+import { selectShownView } from '../store/selectors';
 import { downloadFailureChanged, handoutChanged } from '../store/visitSlice';
 import type { Seat } from './ledger';
 import type { Ports } from './ports';
@@ -9,6 +10,11 @@ import { pause, type Timer } from './timing';
 
 const RETRY_DELAYS_MS = [500, 1_000, 2_000];
 const STALL_MS = 8_000;
+
+interface Kept {
+  uri: string;
+  content: Uint8Array;
+}
 
 /** By id, since no path is ever built from a user's name. Players need the extension. */
 export function handoutName({ id, kind }: Material): string {
@@ -33,8 +39,10 @@ export class Downloads {
     const { store } = this.ports;
     const missing = (store.getState().room.meeting?.materials ?? []).filter((material) => {
       const uri = this.folder.handoutUri(handoutName(material));
-      if (uri !== store.getState().visit.handouts[material.id]?.uri)
-        this.show(material, uri ? material.bytes : 0, uri);
+      if (uri !== store.getState().visit.handouts[material.id]?.uri) {
+        if (uri) this.hand(material, uri);
+        else this.show(material, 0);
+      }
       return uri === null;
     });
     if (missing.length === 0) return;
@@ -59,10 +67,18 @@ export class Downloads {
     return materials.reduce((sum, { bytes }) => sum + bytes, 0) < this.ports.folders.freeBytes();
   }
 
-  private show({ id, kind }: Material, receivedBytes: number, uri: string | null): void {
+  private show({ id }: Material, receivedBytes: number): void {
+    if (!this.stopped) this.ports.store.dispatch(handoutChanged({ id, receivedBytes, uri: null }));
+  }
+
+  /** The viewer hears first, so that it works on the page while the room is being built. */
+  private hand({ id, kind, bytes }: Material, uri: string, content?: Uint8Array): void {
     if (this.stopped) return;
-    if (uri && kind === 'pdf') this.ports.viewers.prepare(uri);
-    this.ports.store.dispatch(handoutChanged({ id, receivedBytes, uri }));
+    const { store, viewers } = this.ports;
+    const { materialId, page } = selectShownView(store.getState()).view;
+    const shownPage = materialId === id ? page : undefined;
+    if (kind === 'pdf') viewers.prepare(uri, { content, shownPage });
+    store.dispatch(handoutChanged({ id, receivedBytes: bytes, uri }));
   }
 
   /** Returns those that failed. */
@@ -75,14 +91,17 @@ export class Downloads {
     for (const delay of [0, ...RETRY_DELAYS_MS]) {
       if (delay > 0) await pause(delay);
       if (this.stopped) return false;
-      const uri = await this.attempt(material);
-      this.show(material, uri ? material.bytes : 0, uri);
-      if (uri) return true;
+      const kept = await this.attempt(material);
+      if (kept) {
+        this.hand(material, kept.uri, kept.content);
+        return true;
+      }
+      this.show(material, 0);
     }
     return false;
   }
 
-  private async attempt(material: Material): Promise<string | null> {
+  private async attempt(material: Material): Promise<Kept | null> {
     const transfer = new AbortController();
     const aborted = new Promise<null>((resolve) =>
       transfer.signal.addEventListener('abort', () => resolve(null)),
@@ -93,11 +112,11 @@ export class Downloads {
       if (bytes > material.bytes) return transfer.abort();
       clearTimeout(stall);
       stall = setTimeout(() => transfer.abort(), STALL_MS);
-      this.show(material, bytes, null);
+      this.show(material, bytes);
     };
     this.transfers.add(transfer);
     onProgress(0);
-    const uri = await Promise.race([
+    const kept = await Promise.race([
       aborted,
       this.transfer(material, transfer.signal, onProgress).catch(() => null),
     ]);
@@ -105,14 +124,14 @@ export class Downloads {
     transfer.abort();
     clearTimeout(stall);
     this.transfers.delete(transfer);
-    return uri;
+    return kept;
   }
 
   private async transfer(
     material: Material,
     signal: AbortSignal,
     onProgress: (bytes: number) => void,
-  ): Promise<string | null> {
+  ): Promise<Kept | null> {
     const url = `${meetingUrl(this.seat)}/materials/${material.id}`;
     try {
       const part = await this.folder.download({
@@ -124,7 +143,8 @@ export class Downloads {
       const whole =
         part.content.length === material.bytes &&
         (await this.ports.sha256Hex(part.content)) === material.sha256;
-      if (whole && !signal.aborted) return part.keepAs(handoutName(material));
+      if (whole && !signal.aborted)
+        return { uri: part.keepAs(handoutName(material)), content: part.content };
       part.discard();
       return null;
     } finally {

@@ -3,6 +3,7 @@ import type { MeetingsApi } from '../api/meetings';
 import type { KeyValue } from '../platform/keyValue';
 import type { MeetingFolders } from '../platform/meetingFolders.types';
 import type { Secrets } from '../platform/secrets';
+import type { Arrival } from '../platform/pdfEngine';
 import type { AppStore } from '../store';
 
 /** All that the meeting logic needs of a device, so that a test can run five in one process. */
@@ -13,7 +14,7 @@ export interface Ports {
   records: KeyValue;
   secrets: Secrets;
   folders: MeetingFolders;
-  viewers: { warm(): void; prepare(uri: string): void; release(): Promise<void> };
+  viewers: { warm(): void; prepare(uri: string, arrival: Arrival): void; release(): Promise<void> };
   /** The wall clock, which the user can set. */
   now(): number;
   newId(): string;

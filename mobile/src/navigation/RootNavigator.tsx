@@ -4,7 +4,15 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy, Suspense, useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import {
+  lazy,
+  Suspense,
+  useDeferredValue,
+  useEffect,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
 import { useAppSelector } from '../hooks/useStore';
 import { ExitScreen } from '../screens/ending/ExitScreen';
 import { SummaryScreen } from '../screens/ending/SummaryScreen';
@@ -69,7 +77,10 @@ function Outside(): ReactElement {
 /** A meeting's screens stand outside the stack, so Back can neither leave nor reach the room. */
 export function RootNavigator(): ReactElement {
   useDeclineInvitations();
-  switch (useAppSelector(selectPhase)) {
+  const phase = useAppSelector(selectPhase);
+  // The room is built in slices, between which the first page's painting can go on.
+  const isRoomBuilt = useDeferredValue(phase === 'room');
+  switch (phase) {
     case 'outside':
       return <Outside />;
     case 'downloading':
@@ -77,7 +88,7 @@ export function RootNavigator(): ReactElement {
     case 'replaced':
       return <ReplacedScreen />;
     case 'room':
-      return <RoomScreen />;
+      return isRoomBuilt ? <RoomScreen /> : <DownloadingScreen />;
     case 'exit':
       return <ExitScreen />;
   }

@@ -1,5 +1,6 @@
-import { closeDocument, closeEngine } from './pdfjs/documents';
-import { sketchOrder } from './pdfjs/orders';
+import type { Arrival } from './pdfEngine';
+import { closeDocument, closeEngine, openDocument } from './pdfjs/documents';
+import { sharpOrder, sketchOrder } from './pdfjs/orders';
 import { forgetPictures, paintAhead } from './pdfjs/pictures';
 import { rehearse } from './pdfjs/rehearsal';
 
@@ -12,8 +13,11 @@ export function warmPdfEngine(): void {
   rehearse().catch(() => undefined);
 }
 
-export function preparePdf(uri: string): void {
-  paintAhead(sketchOrder(uri, 1));
+export function preparePdf(uri: string, { content, shownPage }: Arrival): void {
+  if (!shownPage) return paintAhead(sketchOrder(uri, 1), 'last');
+  openDocument(uri, content).catch(() => undefined);
+  // The pane has no size until the room is laid out, but it is no larger than the window.
+  paintAhead(sharpOrder(uri, shownPage, { width: innerWidth, height: innerHeight }), 'first');
 }
 
 export async function releasePdf(uri: string): Promise<void> {

@@ -1,7 +1,8 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex } from '@noble/hashes/utils.js';
+import { createSHA256 } from 'hash-wasm/dist/sha256.umd.min.js';
 
 /** Not `crypto.subtle`, which a page served over plain HTTP lacks. */
-export function sha256Hex(content: Uint8Array<ArrayBuffer>): Promise<string> {
-  return Promise.resolve(bytesToHex(sha256(content)));
+const hasher = createSHA256();
+
+export async function sha256Hex(content: Uint8Array<ArrayBuffer>): Promise<string> {
+  return (await hasher).init().update(content).digest();
 }

@@ -10,7 +10,8 @@ import Shrink from 'lucide-react-native/icons/shrink';
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SPACE, useColors } from '../../theme';
+import { SPACE, TARGET, useColors } from '../../theme';
+import { Later } from '../Later';
 import { BarButton, BarGroup, Readout, sideTestID, type Side } from './BarParts';
 import type { ViewActions } from './useViewActions';
 
@@ -95,15 +96,18 @@ export function ViewerBar({ children, extras, ...zoomProps }: Props): ReactEleme
   const colors = useColors();
   return (
     <View style={[styles.bar, { backgroundColor: colors.card, borderColor: colors.border }]}>
-      {children}
-      <ZoomControls {...zoomProps} />
-      {extras}
+      <Later>
+        {children}
+        <ZoomControls {...zoomProps} />
+        {extras}
+      </Later>{' '}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: {
+    minHeight: TARGET + 2 * SPACE.xs + 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

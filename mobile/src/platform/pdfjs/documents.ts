@@ -35,10 +35,13 @@ export function startEngine(): Promise<Engine> {
   return engine;
 }
 
-async function loadDocument(uri: string): Promise<PdfJs.PDFDocumentLoadingTask> {
+async function loadDocument(
+  uri: string,
+  content?: Uint8Array,
+): Promise<PdfJs.PDFDocumentLoadingTask> {
   const [{ pdfjs, worker, assets }, data] = await Promise.all([
     startEngine(),
-    fetch(uri).then((response) => response.arrayBuffer()),
+    content ?? fetch(uri).then((response) => response.arrayBuffer()),
   ]);
   return pdfjs.getDocument({
     data,
@@ -51,8 +54,12 @@ async function loadDocument(uri: string): Promise<PdfJs.PDFDocumentLoadingTask> 
   });
 }
 
-export async function openDocument(uri: string): Promise<PdfJs.PDFDocumentProxy> {
-  const loading = documents.get(uri) ?? loadDocument(uri);
+/** Given the file's `content`, which pdf.js then takes over, it is not read again. */
+export async function openDocument(
+  uri: string,
+  content?: Uint8Array,
+): Promise<PdfJs.PDFDocumentProxy> {
+  const loading = documents.get(uri) ?? loadDocument(uri, content);
   documents.set(uri, loading);
   try {
     return await (

@@ -41,6 +41,20 @@ export function sharpOrder(uri: string, page: number, box: Size, region?: Rect):
   };
 }
 
+/** Whether a picture made to `order` can stand for `wanted`: it has every pixel, and not too many. */
+export function covers(order: Order, wanted: Order): boolean {
+  if (order.key === wanted.key) return true;
+  const { width, height } = wanted.box;
+  return (
+    [order, wanted].every(({ quality }) => quality === 'sharp') &&
+    order.uri === wanted.uri &&
+    order.page === wanted.page &&
+    order.box.width >= width &&
+    order.box.height >= height &&
+    order.box.height <= 2 * height
+  );
+}
+
 /** What a reader of `page` may want next, likeliest first. */
 export function ordersAhead(uri: string, page: number, pageCount: number, box: Size): Order[] {
   const others: number[] = [];

@@ -1,4 +1,4 @@
-import type { Order } from './orders';
+import { covers, type Order } from './orders';
 import { asBitmap, paint, wipe, type Picture } from './paint';
 
 /** What one view wants painted. It may change its lists, and then calls `wish` again. */
@@ -24,11 +24,17 @@ const wishers = new Set<Wishes>();
 let running: { order: Order; controller: AbortController } | undefined;
 let aheadTimer: ReturnType<typeof setTimeout> | undefined;
 
-export function pictureFor({ key }: Order): Picture | undefined {
-  const picture = pictures.get(key);
+function find(wanted: Order): Picture | undefined {
+  return (
+    pictures.get(wanted.key) ?? [...pictures.values()].find(({ order }) => covers(order, wanted))
+  );
+}
+
+export function pictureFor(wanted: Order): Picture | undefined {
+  const picture = find(wanted);
   if (picture) {
-    pictures.delete(key);
-    pictures.set(key, picture);
+    pictures.delete(picture.order.key);
+    pictures.set(picture.order.key, picture);
   }
   return picture;
 }
@@ -86,7 +92,7 @@ async function run(order: Order): Promise<void> {
   if (picture) pictures.set(order.key, picture);
   else failures.set(order.key, order);
   for (const wishes of [...wishers]) {
-    if ([...wishes.now, ...wishes.ahead].some(({ key }) => key === order.key)) wishes.onResult();
+    if ([...wishes.now, ...wishes.ahead].some((wanted) => covers(order, wanted))) wishes.onResult();
   }
   if (picture && before) wipe(before.canvas);
   trim();
@@ -101,8 +107,8 @@ function stop(): void {
 /** One picture is painted at a time, and one that is wanted now interrupts any other. */
 function schedule(): void {
   clearTimeout(aheadTimer);
-  const urgent = wished('now').filter(({ key }) => !pictures.has(key));
-  if (urgent[0] && !urgent.some(({ key }) => key === running?.order.key)) {
+  const urgent = wished('now').filter((wanted) => !find(wanted));
+  if (urgent[0] && !urgent.some((wanted) => running && covers(running.order, wanted))) {
     stop();
     void run(urgent[0]);
   } else if (!running) {
@@ -124,8 +130,8 @@ export function withdraw(wishes: Wishes): void {
   for (const { key } of [...wishes.now, ...wishes.ahead]) failures.delete(key);
 }
 
-/** Starts at once if nothing else is being painted, and gives way to any page in view. */
-export function paintAhead(order: Order): void {
+/** Paints for no view yet, and gives way to any page in view. */
+export function paintAhead(order: Order, when: 'first' | 'last'): void {
   if (pictures.has(order.key)) return;
   const wishes: Wishes = {
     uri: order.uri,
@@ -133,10 +139,11 @@ export function paintAhead(order: Order): void {
     ahead: [order],
     onResult: () => withdraw(wishes),
   };
-  wishers.add(wishes);
-  if (running) return;
-  clearTimeout(aheadTimer);
-  void run(order);
+  if (when === 'first') {
+    stop();
+    void run(order);
+  }
+  wish(wishes);
 }
 
 export function forgetPictures(isGone: (uri: string) => boolean): void {

@@ -8,12 +8,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
+import { Later } from '../../components/Later';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useSession } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectPresents, selectSynced } from '../../store/selectors';
-import { RADIUS, SPACE, useColors } from '../../theme';
+import { RADIUS, SPACE, TARGET, useColors } from '../../theme';
 import { MaterialTabs } from './MaterialTabs';
 import { selectView } from './roomSelectors';
 import type { OpensSheets } from './sheets';
@@ -81,28 +82,32 @@ export const RoomHeader = memo(function RoomHeader({ onOpen }: OpensSheets): Rea
         >
           {title}
         </Text>
-        {isOneLine && <LeftTabs />}
-        <Button
-          look="plain"
-          icon={UserPlus}
-          iconOnly
-          label={t('room.invite')}
-          onPress={() => onOpen('invite')}
-        />
-        <Button
-          testID="attendee-count"
-          look="plain"
-          icon={Users}
-          label={seats}
-          aria-label={t('room.attendeeCount', { seats })}
-          onPress={() => onOpen('attendees')}
-          style={styles.count}
-        />
-        <SyncBadge />
+        <Later>
+          {isOneLine && <LeftTabs />}
+          <Button
+            look="plain"
+            icon={UserPlus}
+            iconOnly
+            label={t('room.invite')}
+            onPress={() => onOpen('invite')}
+          />
+          <Button
+            testID="attendee-count"
+            look="plain"
+            icon={Users}
+            label={seats}
+            aria-label={t('room.attendeeCount', { seats })}
+            onPress={() => onOpen('attendees')}
+            style={styles.count}
+          />
+          <SyncBadge />
+        </Later>
       </View>
       {!isOneLine && (
         <View style={styles.line}>
-          <LeftTabs />
+          <Later>
+            <LeftTabs />
+          </Later>
         </View>
       )}
     </View>
@@ -111,7 +116,13 @@ export const RoomHeader = memo(function RoomHeader({ onOpen }: OpensSheets): Rea
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACE.sm, paddingVertical: SPACE.xs, borderBottomWidth: 1 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingVertical: 2 },
+  line: {
+    minHeight: TARGET + 4,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingVertical: 2,
+  },
   title: { marginHorizontal: SPACE.sm },
   shortTitle: { maxWidth: '20%' },
   longTitle: { flex: 1 },

@@ -11,9 +11,10 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Vote from 'lucide-react-native/icons/vote';
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Later } from '../../components/Later';
 import { notify } from '../../components/notify';
 import type { Tool } from '../../components/viewer/types';
 import { useSession } from '../../hooks/useMeetings';
@@ -116,8 +117,6 @@ export const ToolRail = memo(function ToolRail(props: Props): ReactElement {
   const width = RAIL_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_RAIL_SCALE);
   const presents = useAppSelector(selectPresents);
   const hosts = useAppSelector(selectHosts);
-  // The rail holds its place at once and fills afterwards, so that the first page starts sooner.
-  const filled = useDeferredValue(true, false);
   const divided = [styles.group, styles.divided, { borderColor: colors.border }];
   return (
     <View
@@ -125,57 +124,55 @@ export const ToolRail = memo(function ToolRail(props: Props): ReactElement {
       aria-label={t('room.tools')}
       style={[styles.rail, { width, backgroundColor: colors.card, borderColor: colors.border }]}
     >
-      {filled && (
-        <>
-          <ScrollView>
-            <View style={styles.group}>
-              <RailButton
-                label={t('tools.pen.title')}
-                icon={PenLine}
-                on={tool === 'pen'}
-                onPress={() => onToolChange(tool === 'pen' ? 'move' : 'pen')}
-              />
-              <TextNoteButton onOpen={onOpen} />
-              <RailButton
-                label={t('tools.noteIndex.title')}
-                icon={NotebookTabs}
-                onPress={() => onOpen('noteIndex')}
-              />
-              <SplitButton />
-              <RailButton
-                label={t('tools.agenda.title')}
-                icon={ListChecks}
-                onPress={() => onOpen('agenda')}
-              />
-            </View>
-            <View style={divided}>
-              {presents ? (
-                <PresenterTools {...props} />
-              ) : (
-                <RailButton
-                  label={t('tools.questions.title')}
-                  icon={MessageCircleQuestionMark}
-                  onPress={() => onOpen('ask')}
-                />
-              )}
-            </View>
-          </ScrollView>
+      <Later>
+        <ScrollView>
+          <View style={styles.group}>
+            <RailButton
+              label={t('tools.pen.title')}
+              icon={PenLine}
+              on={tool === 'pen'}
+              onPress={() => onToolChange(tool === 'pen' ? 'move' : 'pen')}
+            />
+            <TextNoteButton onOpen={onOpen} />
+            <RailButton
+              label={t('tools.noteIndex.title')}
+              icon={NotebookTabs}
+              onPress={() => onOpen('noteIndex')}
+            />
+            <SplitButton />
+            <RailButton
+              label={t('tools.agenda.title')}
+              icon={ListChecks}
+              onPress={() => onOpen('agenda')}
+            />
+          </View>
           <View style={divided}>
-            {!(presents && hosts) && (
-              <RailButton label={t('common.leave')} icon={LogOut} onPress={() => onOpen('leave')} />
-            )}
-            {presents && (
+            {presents ? (
+              <PresenterTools {...props} />
+            ) : (
               <RailButton
-                testID="end-meeting"
-                label={t('room.end.action')}
-                icon={CircleStop}
-                danger
-                onPress={() => onOpen('end')}
+                label={t('tools.questions.title')}
+                icon={MessageCircleQuestionMark}
+                onPress={() => onOpen('ask')}
               />
             )}
           </View>
-        </>
-      )}
+        </ScrollView>
+        <View style={divided}>
+          {!(presents && hosts) && (
+            <RailButton label={t('common.leave')} icon={LogOut} onPress={() => onOpen('leave')} />
+          )}
+          {presents && (
+            <RailButton
+              testID="end-meeting"
+              label={t('room.end.action')}
+              icon={CircleStop}
+              danger
+              onPress={() => onOpen('end')}
+            />
+          )}
+        </View>
+      </Later>
     </View>
   );
 });
