@@ -1,22 +1,20 @@
 import { turnedSize, visibleRegion } from '@paperless/shared';
 import FileX from 'lucide-react-native/icons/file-x';
-import { memo, useMemo, useState, type ReactElement, type Ref } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PdfPage } from '../../platform/PdfPage';
-import type { PdfPageHandle } from '../../platform/pdfPageProps';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { Frame } from './Frame';
 import { PageControls } from './PageControls';
 import type { ViewerDocument, ViewerProps } from './types';
 import type { PageLayout } from './usePageLayout';
-import { usePictureFirst } from './usePictureFirst';
 
 /** Below this the whole page's picture is sharp enough. */
 const DETAIL_ZOOM = 1.05;
 
 interface PdfProps {
-  handle: Ref<PdfPageHandle>;
+  handle: ViewerProps['pageHandle'];
   uri: string;
   document: ViewerDocument;
   shown: PageLayout;
@@ -50,10 +48,8 @@ function FittedPdf({ handle, uri, document, shown, onError }: PdfProps): ReactEl
   );
 }
 
-const Pages = memo(function Pages({
-  handle,
-  ...props
-}: ViewerProps & Pick<PdfProps, 'handle'>): ReactElement {
+/** A PDF, or the whiteboard's blank pages. */
+export function PagedViewer(props: ViewerProps): ReactElement {
   const { document, view, side = 'left' } = props;
   const { t } = useTranslation();
   const [failedAt, setFailedAt] = useState<string>();
@@ -67,7 +63,7 @@ const Pages = memo(function Pages({
         uri &&
         !hasFailed && (
           <FittedPdf
-            handle={handle}
+            handle={props.pageHandle}
             uri={uri}
             document={document}
             shown={shown}
@@ -87,10 +83,4 @@ const Pages = memo(function Pages({
       }
     />
   );
-});
-
-/** A PDF, or the whiteboard's blank pages. */
-export function PagedViewer(props: ViewerProps): ReactElement {
-  const [rendered, handle] = usePictureFirst(props);
-  return <Pages {...rendered} handle={handle} />;
 }

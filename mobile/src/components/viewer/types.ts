@@ -1,5 +1,6 @@
 import type { MaterialKind, PageSize, Rect, Stroke, ViewState } from '@paperless/shared';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
+import type { PdfPageHandle } from '../../platform/pdfPageProps';
 
 export interface ViewerDocument {
   id: string;
@@ -56,5 +57,7 @@ export interface ViewerProps extends MarkProps {
   onChange: (change: ViewChange) => void;
   /** The view changed by itself: a video went on or ended, or the pane changed shape. */
   onReport: (change: ViewChange) => void;
+  /** Turns the picture ahead of `view`. */
+  pageHandle?: Ref<PdfPageHandle>;
   barExtras?: ReactNode;
 }

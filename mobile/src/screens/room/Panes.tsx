@@ -7,12 +7,13 @@ import { Viewer } from '../../components/viewer/Viewer';
 import { useSession } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
 import type { AppState } from '../../store';
-import { selectPresents, selectShownView, selectSynced } from '../../store/selectors';
+import { selectPresents, selectSynced } from '../../store/selectors';
 import { SPACE, useColors } from '../../theme';
 import { AddPageButton, HighlightPageButton, InkChoice, UndoButton } from './DrawingControls';
 import { MaterialTabs } from './MaterialTabs';
 import { selectDocument, selectView } from './roomSelectors';
 import { useMarks } from './useMarks';
+import { usePictureFirst } from './usePictureFirst';
 
 interface Props {
   tool: Tool;
@@ -26,7 +27,7 @@ function selectControl(state: AppState): ViewerProps['control'] {
 
 function LeftPane({ tool, onInkChange }: Props): ReactElement | null {
   const session = useSession();
-  const { view, at } = useAppSelector(selectShownView);
+  const [{ view, at }, pageHandle] = usePictureFirst();
   const { materialId, page } = view;
   const document = useAppSelector((state) => selectDocument(state, materialId));
   const control = useAppSelector(selectControl);
@@ -37,6 +38,7 @@ function LeftPane({ tool, onInkChange }: Props): ReactElement | null {
       {...marks}
       document={document}
       view={view}
+      pageHandle={pageHandle}
       videoAt={at}
       control={control}
       onChange={(change) => session.changeView(change)}

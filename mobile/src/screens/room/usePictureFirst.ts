@@ -1,0 +1,48 @@
+import { LIMITS, sizeOfPage } from '@paperless/shared';
+import { useCallback, useLayoutEffect, useRef, useSyncExternalStore, type Ref } from 'react';
+import { useAppStore } from '../../hooks/useStore';
+import type { PdfPageHandle } from '../../platform/pdfPageProps';
+import type { AppState } from '../../store';
+import type { TimedView } from '../../store/roomState';
+import { selectShownView } from '../../store/selectors';
+import { selectDocument, selectStrokes, selectView } from './roomSelectors';
+
+/** Whether a follower's new picture fits exactly where the old one is, with no marks left on it. */
+function isPlainTurn(before: AppState, now: AppState): boolean {
+  const [from, to] = [selectView(before), selectView(now)];
+  if (to.page === from.page || to.materialId !== from.materialId || now.room.own) return false;
+  const pageSizes = selectDocument(now, to.materialId)?.pageSizes;
+  return (
+    to.rotation === from.rotation &&
+    [from, to].every(({ zoom }) => zoom === LIMITS.minZoom) &&
+    String(sizeOfPage(pageSizes, to.page)) === String(sizeOfPage(pageSizes, from.page)) &&
+    selectStrokes(before, from).length === 0 &&
+    before.room.highlight?.page !== from.page
+  );
+}
+
+/**
+ * The view to render. On a plain page turn the picture changes at once, through the handle, and
+ * React hears of it only after that frame, which its rendering would hold up.
+ */
+export function usePictureFirst(): [TimedView, Ref<PdfPageHandle>] {
+  const store = useAppStore();
+  const handle = useRef<PdfPageHandle>(null);
+  const subscribe = useCallback(
+    (render: () => void) => {
+      let now = store.getState();
+      return store.subscribe(() => {
+        const before = now;
+        now = store.getState();
+        if (!handle.current || !isPlainTurn(before, now)) return render();
+        handle.current.turnTo(selectView(now).page);
+        requestAnimationFrame(() => setTimeout(render));
+      });
+    },
+    [store],
+  );
+  const shown = useSyncExternalStore(subscribe, () => selectShownView(store.getState()));
+  // A turn that was taken back before it was rendered changes no prop.
+  useLayoutEffect(() => handle.current?.turnTo(shown.view.page), [shown]);
+  return [shown, handle];
+}
