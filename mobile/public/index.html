@@ -22,6 +22,18 @@
       #root {
         display: flex;
       }
+      /* As on a tablet, an icon keeps its size beside a long text. */
+      svg {
+        flex-shrink: 0;
+      }
+      :where(:focus-visible) {
+        outline: 2px solid #3b82f6;
+        outline-offset: -1px;
+      }
+      /* A filled button needs a gap, or the ring would vanish in it. */
+      :where(button:focus-visible) {
+        outline-offset: 1px;
+      }
       /* The toast library's wrapper is as wide as the window, and would take the clicks under it. */
       div:has(> div > [data-testid='toast']),
       [data-testid='toast'] {

@@ -27,6 +27,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACE.xs,
     borderRadius: RADIUS.pill,
     paddingHorizontal: SPACE.md,

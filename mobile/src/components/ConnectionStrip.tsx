@@ -1,10 +1,10 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Failure } from '../api/failure';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useAppSelector } from '../hooks/useStore';
 import { describeFailure } from '../i18n/failures';
-import { announce } from '../platform/announce';
 import { Notice } from './Notice';
 import { Text } from './Text';
 
@@ -12,9 +12,9 @@ export function ConnectionStrip(): ReactElement | null {
   const { t } = useTranslation();
   const isLost = useAppSelector(({ visit }) => visit.connection === 'reconnecting');
   const turnedAway = useAppSelector(({ visit }) => visit.turnedAway);
-  useEffect(() => {
-    if (isLost) announce(t('join.connectionLost'));
-  }, [isLost, t]);
+  const [wasLost, setWasLost] = useState(false);
+  if (isLost && !wasLost) setWasLost(true);
+  useAnnouncement(wasLost && t(isLost ? 'join.connectionLost' : 'join.connectionBack'));
   if (!isLost) return null;
   return (
     <Notice strip icon={WifiOff} text={t('join.reconnecting')}>

@@ -1,8 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ICON, SPACE, toneColors, useColors, WIDTH, type Tone } from '../theme';
+import { useTextScale } from '../platform/textScale';
+import { SPACE, WIDTH, type Tone } from '../theme';
 import { Actions } from './Actions';
+import { Emblem } from './Emblem';
 import { Text } from './Text';
 
 interface Props {
@@ -15,26 +17,24 @@ interface Props {
 }
 
 /** Fills the place of a list or a document that is empty, finished or broken. */
-export function EmptyState({
-  icon: Icon,
-  title,
-  hint,
-  tone = 'neutral',
-  children,
-}: Props): ReactElement {
-  const { ink } = toneColors(useColors(), tone);
+export function EmptyState({ icon, title, hint, tone = 'neutral', children }: Props): ReactElement {
+  const measure = { maxWidth: WIDTH.sheet * useTextScale() };
   return (
     <View style={styles.area}>
-      <Icon size={ICON.large} color={ink} strokeWidth={1.5} />
-      <Text size="heading" centered style={styles.text}>
+      <Emblem icon={icon} tone={tone} />
+      <Text size="heading" centered style={measure}>
         {title}
       </Text>
       {hint !== undefined && (
-        <Text color="muted" centered style={styles.text}>
+        <Text color="muted" centered style={measure}>
           {hint}
         </Text>
       )}
-      {children ? <Actions centered>{children}</Actions> : null}
+      {children ? (
+        <View style={styles.actions}>
+          <Actions centered>{children}</Actions>
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -44,8 +44,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACE.md,
-    padding: SPACE.xxl,
+    gap: SPACE.sm,
+    padding: SPACE.xl,
   },
-  text: { maxWidth: WIDTH.sheet },
+  actions: { alignSelf: 'stretch', marginTop: SPACE.lg },
 });

@@ -33,7 +33,7 @@ export function Notice({
       >
         {text}
       </Text>
-      {children}
+      {children ? <View style={styles.buttons}>{children}</View> : null}
     </View>
   );
 }
@@ -47,6 +47,8 @@ const styles = StyleSheet.create({
   },
   strip: { justifyContent: 'center', paddingVertical: SPACE.sm },
   box: { borderRadius: RADIUS.control, paddingVertical: SPACE.md },
+  // A button is taller than a line of text, and needs less margin than it.
+  buttons: { maxWidth: '50%', marginVertical: -SPACE.xs },
   stripText: { flexShrink: 1 },
   boxText: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTextScale } from '../platform/textScale';
 import { ICON, RADIUS, SPACE, useColors } from '../theme';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -16,9 +17,12 @@ interface Props extends Partial<Omit<TouchableProps, 'children'>> {
   /** Buttons. They stand beside the pressable part, since controls must not nest. */
   actions?: ReactNode;
   selected?: boolean;
-  /** More lines under the subtitle. */
+  /** More lines, under the subtitle and the badges. */
   children?: ReactNode;
 }
+
+/** Badges and buttons go under the text before they squeeze it to less than this. */
+const LEAST_TEXT_WIDTH = 150;
 
 /** One entry of any list, pressable if it has `onPress`. */
 export function Row(props: Props): ReactElement {
@@ -37,6 +41,10 @@ export function Row(props: Props): ReactElement {
     ...pressable
   } = props;
   const colors = useColors();
+  const textWidth = LEAST_TEXT_WIDTH * useTextScale();
+  // In a tall row, the icon and the buttons stay on the line of the title and its badges.
+  const isTall = Children.toArray(children).length > 0;
+  const main = [styles.main, isTall && styles.atTop, { flexBasis: 2 * textWidth }];
   const content = (
     <>
       {leading}
@@ -45,18 +53,22 @@ export function Row(props: Props): ReactElement {
           <Icon size={ICON.regular} color={colors.accentText} />
         </View>
       )}
-      <View style={styles.lines}>
-        <Text weight="medium" color={pressable.disabled ? 'muted' : 'text'}>
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text size="small" color="muted">
-            {subtitle}
-          </Text>
-        )}
+      <View style={styles.body}>
+        <View style={styles.top}>
+          <View style={[styles.lines, { flexBasis: textWidth }]}>
+            <Text weight="medium" color={pressable.disabled ? 'muted' : 'text'}>
+              {title}
+            </Text>
+            {subtitle !== undefined && (
+              <Text size="small" color="muted">
+                {subtitle}
+              </Text>
+            )}
+          </View>
+          {trailing !== undefined && <View style={styles.trailing}>{trailing}</View>}
+        </View>
         {children}
       </View>
-      {trailing !== undefined && <View style={styles.trailing}>{trailing}</View>}
     </>
   );
   const frame = selected
@@ -65,23 +77,33 @@ export function Row(props: Props): ReactElement {
   return (
     <View style={[styles.row, frame, style]}>
       {onPress ? (
-        <Touchable {...pressable} onPress={onPress} testID={testID} style={styles.main}>
+        <Touchable {...pressable} onPress={onPress} testID={testID} style={main}>
           {content}
         </Touchable>
       ) : (
-        <View testID={testID} style={styles.main}>
+        <View testID={testID} style={main}>
           {content}
         </View>
       )}
-      {actions ? <View style={styles.actions}>{actions}</View> : null}
+      {actions ? (
+        <View style={[styles.actions, isTall && styles.actionsAtTop]}>{actions}</View>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: RADIUS.card },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+  },
   main: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
@@ -89,15 +111,30 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
   },
+  atTop: { alignItems: 'flex-start' },
+  actionsAtTop: { alignSelf: 'flex-start', paddingTop: SPACE.md },
   icon: { padding: SPACE.md - 2, borderRadius: RADIUS.control },
-  lines: { flex: 1, gap: 2 },
-  trailing: {
-    maxWidth: '50%',
+  body: { flex: 1, gap: SPACE.xs },
+  top: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
+    columnGap: SPACE.md,
+    rowGap: SPACE.xs,
+  },
+  lines: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  trailing: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
     gap: SPACE.sm,
   },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingEnd: SPACE.sm },
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    padding: SPACE.sm,
+    paddingStart: 0,
+  },
 });

@@ -2,6 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTextScale } from '../platform/textScale';
 import { SPACE, TARGET, useColors, WIDTH } from '../theme';
 import { Actions } from './Actions';
 import { Button } from './Button';
@@ -25,6 +26,9 @@ interface Props {
   children: ReactNode;
 }
 
+/** With less room than this for the title, the header's buttons take a line of their own. */
+const LEAST_TITLE_WIDTH = 110;
+
 /** A header, a centred column and a footer. */
 export function Screen(props: Props): ReactElement {
   const {
@@ -40,8 +44,9 @@ export function Screen(props: Props): ReactElement {
   } = props;
   const { t } = useTranslation();
   const colors = useColors();
+  const scale = useTextScale();
   const bar = { backgroundColor: colors.card, borderColor: colors.border };
-  const column = [styles.column, width !== 'full' && { maxWidth: WIDTH[width] }];
+  const column = [styles.column, width !== 'full' && { maxWidth: WIDTH[width] * scale }];
   return (
     <Stage overlays={overlays}>
       {title !== undefined && (
@@ -55,10 +60,22 @@ export function Screen(props: Props): ReactElement {
               onPress={onBack}
             />
           )}
-          <Text size="heading" numberOfLines={1} style={[styles.fill, !onBack && styles.indented]}>
+          <Text
+            size="heading"
+            numberOfLines={1}
+            style={[
+              styles.title,
+              { flexBasis: LEAST_TITLE_WIDTH * scale },
+              !onBack && styles.indented,
+            ]}
+          >
             {title}
           </Text>
-          {headerActions}
+          {headerActions ? (
+            <View style={styles.headerActions}>
+              <Actions>{headerActions}</Actions>
+            </View>
+          ) : null}
         </View>
       )}
       {strips}
@@ -87,8 +104,12 @@ export function Screen(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  headerActions: { flexShrink: 1, marginStart: 'auto' },
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: SPACE.sm,
     minHeight: TARGET + SPACE.lg,

@@ -3,6 +3,7 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useTextScale } from '../platform/textScale';
 import { useModalFocus } from '../platform/useModalFocus';
 import { RADIUS, SPACE, useColors, WIDTH } from '../theme';
 import { Actions } from './Actions';
@@ -32,6 +33,7 @@ export function Sheet({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const maxWidth = WIDTH[kind] * useTextScale();
   const panel = useRef<View>(null);
   useModalFocus(panel, onClose);
   useCoverStage();
@@ -51,7 +53,7 @@ export function Sheet({
         onAccessibilityEscape={onClose}
         style={[
           styles.panel,
-          { maxWidth: WIDTH[kind], backgroundColor: colors.card, borderColor: colors.border },
+          { maxWidth, backgroundColor: colors.card, borderColor: colors.border },
         ]}
       >
         <View style={[styles.header, kind === 'dialog' && styles.dialogHeader]}>

@@ -1,6 +1,8 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
+import { announceAlert } from '../platform/announce';
 import { FONTS } from '../platform/fonts';
+import { scalable } from '../platform/textScale';
 import { TYPE, useColors, type Palette } from '../theme';
 
 interface Props extends TextProps {
@@ -20,13 +22,18 @@ export function Text({
   ...rest
 }: Props): ReactElement {
   const colors = useColors();
+  const { fontSize, lineHeight } = TYPE[size];
   const isHeading = size === 'heading' || size === 'title';
+  const alert = rest.role === 'alert' && rest.children;
+  useEffect(() => {
+    if (alert && typeof alert === 'string') announceAlert(alert);
+  }, [alert]);
   return (
     <NativeText
       role={isHeading ? 'heading' : undefined}
       {...rest}
       style={[
-        TYPE[size],
+        { fontSize: scalable(fontSize), lineHeight: scalable(lineHeight) },
         FONTS[weight ?? (isHeading ? 'semibold' : 'regular')],
         { color: colors[color], textAlign: centered ? 'center' : undefined },
         style,

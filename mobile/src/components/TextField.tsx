@@ -1,11 +1,15 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { FONTS } from '../platform/fonts';
-import { RADIUS, SPACE, TARGET, TYPE, useColors } from '../theme';
+import { scalable } from '../platform/textScale';
+import { ICON, RADIUS, SPACE, TARGET, TYPE, useColors } from '../theme';
 import { Text } from './Text';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
+  /** For a field that its icon explains, as a search does. The label then stands inside. */
+  icon?: LucideIcon;
   hint?: string;
   error?: string;
   /** A button beside the input. */
@@ -15,6 +19,7 @@ export interface TextFieldProps extends TextInputProps {
 
 export function TextField({
   label,
+  icon: Icon,
   hint,
   error,
   trailing,
@@ -25,17 +30,21 @@ export function TextField({
   const note = error ?? hint;
   return (
     <View style={styles.field}>
-      <Text size="small" weight="medium">
-        {label}
-      </Text>
+      {!Icon && (
+        <Text size="small" weight="medium">
+          {label}
+        </Text>
+      )}
       <View style={styles.line}>
         <TextInput
           aria-label={label}
           aria-invalid={error !== undefined}
+          placeholder={Icon && label}
           placeholderTextColor={colors.muted}
           {...rest}
           style={[
             styles.input,
+            Icon && styles.indented,
             rest.multiline && styles.multiline,
             {
               color: colors.text,
@@ -45,6 +54,11 @@ export function TextField({
             style,
           ]}
         />
+        {Icon && (
+          <View style={styles.icon}>
+            <Icon size={ICON.regular} color={colors.muted} />
+          </View>
+        )}
         {trailing}
       </View>
       {note !== undefined && (
@@ -61,7 +75,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   input: {
     ...FONTS.regular,
-    fontSize: TYPE.body.fontSize,
+    fontSize: scalable(TYPE.body.fontSize),
     flex: 1,
     minWidth: 0,
     minHeight: TARGET,
@@ -70,5 +84,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
   },
+  icon: { position: 'absolute', start: SPACE.md, pointerEvents: 'none' },
+  indented: { paddingStart: SPACE.md + ICON.regular + SPACE.sm },
   multiline: { minHeight: 2.5 * TARGET, textAlignVertical: 'top' },
 });

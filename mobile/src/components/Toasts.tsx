@@ -3,36 +3,40 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastProvider } from 'react-native-toast-notifications';
-import { ICON, SPACE, toneColors, useColors, WIDTH } from '../theme';
+import { ICON, SPACE, useColors, WIDTH } from '../theme';
 import { Card } from './Card';
 import { Text } from './Text';
 
 const ICONS = { accent: Info, success: CircleCheck, danger: CircleAlert };
 export type ToastTone = keyof typeof ICONS;
 
-/** Above the footers and the room's page bar. */
-const BOTTOM_OFFSET = 80;
-
 function ToastCard({ tone, message }: { tone: ToastTone; message: ReactNode }): ReactElement {
-  const { ink } = toneColors(useColors(), tone);
+  const colors = useColors();
+  // Filled, to stand out from the header that it lies on.
+  const fill = tone === 'danger' ? colors.danger : colors.text;
   const Icon = ICONS[tone];
   return (
-    <Card testID="toast" style={styles.toast}>
-      <Icon size={ICON.regular} color={ink} />
-      <Text style={styles.message}>{message}</Text>
+    <Card testID="toast" style={[styles.toast, { backgroundColor: fill, borderColor: fill }]}>
+      <Icon size={ICON.regular} color={colors.onFill} />
+      <Text color="onFill" style={styles.message}>
+        {message}
+      </Text>
     </Card>
   );
 }
 
+/** At the top, clear of the keyboard, the page bar and a sheet's buttons. */
 export function Toasts({ children }: { children: ReactNode }): ReactElement {
+  const { top } = useSafeAreaInsets();
   return (
     <>
       {children}
       <View style={[StyleSheet.absoluteFill, styles.layer]}>
-        {' '}
         <ToastProvider
-          offsetBottom={BOTTOM_OFFSET}
+          placement="top"
+          offsetTop={top + SPACE.xs}
           swipeEnabled={false}
           renderToast={({ type, message }) => (
             <ToastCard tone={type as ToastTone} message={message as ReactNode} />
@@ -51,7 +55,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     maxWidth: WIDTH.sheet,
-    marginTop: SPACE.sm,
+    // The library clips a shadow at its own edges.
+    marginTop: 2,
+    marginBottom: SPACE.sm,
+    marginHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
     boxShadow: '0 2px 8px rgba(0, 0, 0, 0.15)',
   },

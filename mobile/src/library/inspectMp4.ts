@@ -1,7 +1,8 @@
-import { createFile, MP4BoxBuffer, type Movie } from 'mp4box';
+import type { PageSize } from '@paperless/shared';
+import { createFile, MP4BoxBuffer, type Movie, type Track } from 'mp4box';
 
 type Mp4Findings =
-  | { verdict: 'ready' | 'uncommonVideo'; durationMs: number }
+  | { verdict: 'ready' | 'uncommonVideo'; durationMs: number; pageSizes?: PageSize[] }
   | { verdict: 'cutShort' | 'wrongContent' | 'damaged' };
 
 const BOX_HEADER = 8;
@@ -36,6 +37,13 @@ function readMovie(content: Uint8Array): Movie | null {
   }
 }
 
+/** A phone stores upright video on its side, with a quarter turn in the track's matrix. */
+function shownSizes(track: Track | undefined): PageSize[] | undefined {
+  if (!track?.track_width || !track.track_height) return undefined;
+  const { track_width: width, track_height: height, matrix } = track;
+  return [matrix[0] === 0 ? [height, width] : [width, height]];
+}
+
 export function inspectMp4(content: Uint8Array): Mp4Findings {
   const boxes = topLevelBoxes(content);
   if (!boxes?.has('mdat')) return { verdict: 'cutShort' };
@@ -50,5 +58,6 @@ export function inspectMp4(content: Uint8Array): Mp4Findings {
   return {
     verdict: tracks.every(({ codec }) => COMMON_CODEC.test(codec)) ? 'ready' : 'uncommonVideo',
     durationMs: Math.round(1000 * seconds),
+    pageSizes: shownSizes(movie?.videoTracks[0]),
   };
 }

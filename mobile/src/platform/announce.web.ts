@@ -14,6 +14,9 @@ export function announce(text: string): void {
   clearing = setTimeout(clearAnnouncements, 3_000);
 }
 
+/** A browser says an alert by itself. */
+export function announceAlert(_text: string): void {}
+
 export function clearAnnouncements(): void {
   region.replaceChildren();
 }

@@ -5,12 +5,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../components/Card';
-import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
 import { useAppSelector } from '../hooks/useStore';
 import type { ScreenProps } from '../navigation/routes';
-import { SPACE } from '../theme';
+import { ICON, SPACE, useColors } from '../theme';
 import { PastMeetings } from './ending/PastMeetings';
 import { DeviceNameField } from './home/DeviceNameField';
 import { HomeButton } from './home/HomeButton';
@@ -21,6 +20,7 @@ type Destination = 'Home' | 'Library' | 'Join';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation();
+  const colors = useColors();
   const hasServer = useAppSelector(({ device }) => device.serverUrl !== null);
   /** Where to go once a server is chosen. */
   const [asking, setAsking] = useState<Destination>();
@@ -61,8 +61,13 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           <DeviceNameField />
           <ServerLine onChange={() => setAsking('Home')} />
         </Card>
-        <Notice tone="success" icon={Leaf} text={t('home.paper')} />
         <PastMeetings />
+        <View style={styles.paper}>
+          <Leaf size={ICON.small} color={colors.success} />
+          <Text size="small" color="success" style={styles.shrinks}>
+            {t('home.paper')}
+          </Text>
+        </View>
       </View>
     </Screen>
   );
@@ -71,5 +76,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
 const styles = StyleSheet.create({
   page: { flexGrow: 1, justifyContent: 'center', gap: SPACE.lg },
   heading: { gap: SPACE.xs, marginBottom: SPACE.sm },
+  paper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.sm },
+  shrinks: { flexShrink: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.lg },
 });

@@ -41,7 +41,7 @@ async function drag() {
   touch.up([0, X + 120, Y + 80]);
 }
 
-test('a participant follows, takes notes, draws, votes and asks', async () => {
+test('a participant follows, takes notes, draws, asks and votes, and hears of each change', async () => {
   const { host, tablet, screen } = await enterRoom();
   await tablet.press('Pen');
   await screen.findByLabelText('Blue');
@@ -70,20 +70,33 @@ test('a participant follows, takes notes, draws, votes and asks', async () => {
   expect(await host.next('undo')).toMatchObject({ strokeId: stroke.id });
 
   const voteId = randomUUID();
+  await tablet.press('Questions');
   await host.perform({ type: 'voteOpen', voteId, subject: 'Adopt the budget' });
+  await screen.findByText('Vote open: Adopt the budget');
+  await tablet.press('Send');
+  await screen.findByText('Type a question first.');
+  await tablet.type('Your question to the presenter', 'Who pays?');
+  await tablet.press('Send');
+  expect((await host.next('question')).question.text).toBe('Who pays?');
+  await tablet.press('Close');
   await tablet.press('Against');
   await screen.findByText(/Recorded: Against/);
   await host.perform({ type: 'voteClose', voteId });
   await screen.findByText('Vote result');
-  expect(tablet.system.announcements).toContain(
-    'Vote closed. For 0, against 1, abstain 0, not voted 1.',
-  );
-  await tablet.press('Close');
 
-  await tablet.press('Questions');
-  await tablet.type('Your question to the presenter', 'Who pays?');
-  await tablet.press('Send');
-  expect((await host.next('question')).question.text).toBe('Who pays?');
+  await server.restart();
+  await waitFor(() =>
+    expect(tablet.system.announcements).toEqual([
+      'Free. You browse on your own.',
+      'Synced. You follow the presenter.',
+      'Vote open: Adopt the budget',
+      'Type a question first.',
+      'Recorded: Against. You can change it while the vote is open.',
+      'Vote closed. For 0, against 1, abstain 0, not voted 1.',
+      'The connection is lost. You can keep reading.',
+      'The connection is back.',
+    ]),
+  );
 });
 
 test('a tablet that accepts the role has every tool of the presenter', async () => {
@@ -96,6 +109,8 @@ test('a tablet that accepts the role has every tool of the presenter', async () 
   await screen.findByRole('button', { name: 'Highlight', selected: true });
   await drag();
   expect((await host.next('highlight')).highlight.page).toBe(1);
+  for (const name of ['Zoom in', 'Highlight this view']) await tablet.press(name);
+  expect((await host.next('highlight')).highlight.rect.h).toBeLessThan(1);
   await tablet.press('Force sync');
   await host.next('forceSync');
 
@@ -106,6 +121,11 @@ test('a tablet that accepts the role has every tool of the presenter', async () 
   await tablet.press('Split');
   await host.next('viewstate', ({ view }) => view.split && view.rightPage === 2);
   await screen.findByTestId('pane-right');
+  await tablet.press('Text note');
+  await tablet.type('Plan.pdf, page 2', 'On the right');
+  for (const name of ['Done', 'Note index']) await tablet.press(name);
+  expect(await screen.findByTestId('note-row')).toHaveTextContent('Plan.pdf, page 2On the right');
+  await tablet.press('Close');
 
   await host.perform({ type: 'question', questionId: randomUUID(), text: 'Who pays?' });
   for (const name of ['Questions inbox', 'Mark answered', 'Close']) await tablet.press(name);

@@ -49,7 +49,7 @@ export function Readout({ text, label, onPress, testID }: ReadoutProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', alignItems: 'center' },
+  group: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
   readout: {
     minWidth: 56,
     alignItems: 'center',

@@ -1,10 +1,11 @@
-import type { Size } from '@paperless/shared';
+import { visibleRegion, type Size } from '@paperless/shared';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { firstSize, useKeys } from '../../platform/viewerInput';
 import { SPACE, useColors } from '../../theme';
+import { Button } from '../Button';
 import { Pane } from './Pane';
 import type { ViewerProps } from './types';
 import { usePageLayout, type PageLayout } from './usePageLayout';
@@ -68,10 +69,21 @@ export function Frame(props: Props): ReactElement {
     side === 'left',
   );
 
+  // For the whole page, and for those who cannot drag.
+  const pointAtView = (): void =>
+    props.onHighlight?.({
+      materialId: document.id,
+      page,
+      rect: visibleRegion(shown.layout, shown.camera),
+    });
+
   const { name, kind } = document;
   const testID = `pane-${side}`;
   return (
-    <View ref={root} style={[styles.root, { backgroundColor: colors.recess }]}>
+    <View
+      ref={root}
+      style={[styles.root, { backgroundColor: notice ? colors.ground : colors.recess }]}
+    >
       <View
         ref={area}
         testID={testID}
@@ -94,12 +106,31 @@ export function Frame(props: Props): ReactElement {
           />
         )}
         {notice ? (
-          <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.recess }]}>
+          <ScrollView
+            style={[StyleSheet.absoluteFill, { backgroundColor: colors.ground }]}
+            contentContainerStyle={styles.notice}
+          >
             {notice}
-          </View>
+          </ScrollView>
         ) : null}
       </View>
-      <ViewerBar side={side} zoom={view.zoom} actions={actions} extras={props.barExtras}>
+      <ViewerBar
+        side={side}
+        zoom={view.zoom}
+        actions={actions}
+        extras={
+          <>
+            {props.barExtras}
+            {props.tool?.kind === 'highlight' && (
+              <Button
+                look="quiet"
+                label={t(view.zoom > 1 ? 'room.highlightView' : 'room.highlightPage')}
+                onPress={pointAtView}
+              />
+            )}
+          </>
+        }
+      >
         {props.renderControls(shown, actions)}
       </ViewerBar>
     </View>
@@ -108,5 +139,6 @@ export function Frame(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   root: { flex: 1, minWidth: 0 },
+  notice: { flexGrow: 1 },
   area: { flex: 1, margin: SPACE.sm, overflow: 'hidden' },
 });

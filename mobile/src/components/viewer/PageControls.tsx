@@ -4,12 +4,15 @@ import X from 'lucide-react-native/icons/x';
 import { memo, useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTextScale } from '../../platform/textScale';
 import { SPACE } from '../../theme';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { TextField } from '../TextField';
 import { BarButton, BarGroup, Readout, sideTestID, type Side } from './BarParts';
 import type { ViewActions } from './useViewActions';
+
+const GO_TO_WIDTH = 300;
 
 interface GoToProps {
   pageCount: number;
@@ -20,6 +23,7 @@ interface GoToProps {
 function GoToPage({ pageCount, onGo, onClose }: GoToProps): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
+  const maxWidth = GO_TO_WIDTH * useTextScale();
   const [isRefused, setRefused] = useState(false);
   const submit = (): void => {
     // A Japanese keyboard types full-width digits.
@@ -29,7 +33,7 @@ function GoToPage({ pageCount, onGo, onClose }: GoToProps): ReactElement {
     onClose();
   };
   return (
-    <Card style={styles.goTo}>
+    <Card style={[styles.goTo, { maxWidth }]}>
       <TextField
         testID="go-to-page"
         label={t('viewer.goToPage')}
@@ -113,5 +117,5 @@ const styles = StyleSheet.create({
     padding: SPACE.md,
     pointerEvents: 'box-none',
   },
-  goTo: { width: '100%', maxWidth: 300 },
+  goTo: { width: '100%' },
 });

@@ -99,8 +99,8 @@ export function ViewerBar({ children, extras, ...zoomProps }: Props): ReactEleme
       <Later>
         {children}
         <ZoomControls {...zoomProps} />
-        {extras}
-      </Later>{' '}
+        <BarGroup>{extras}</BarGroup>
+      </Later>
     </View>
   );
 }
@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: SPACE.lg,
+    columnGap: SPACE.xs,
     paddingHorizontal: SPACE.sm,
     paddingVertical: SPACE.xs,
     borderTopWidth: 1,

@@ -12,7 +12,7 @@ import {
 import { useMemo, useState } from 'react';
 import type { PaneView, ViewerDocument } from './types';
 
-/** Until a PDF's own shape is known. A video keeps this one, so that all devices agree on it. */
+/** Until a PDF's own shape is known, and for a video whose material states none. */
 const USUAL_SHAPES: Record<ViewerDocument['kind'], PageSize> = {
   pdf: [595, 842],
   mp4: [16, 9],
@@ -25,7 +25,7 @@ export function usePageShape(
   page: number,
 ): [PageSize, (size: PageSize) => void] {
   const [painted, setPainted] = useState<PageSize>();
-  const stated = kind === 'pdf' ? (sizeOfPage(pageSizes, page) ?? painted) : undefined;
+  const stated = sizeOfPage(pageSizes, page) ?? (kind === 'pdf' ? painted : undefined);
   const learn = (size: PageSize): void => {
     if (!pageSizes && String(size) !== String(painted)) setPainted(size);
   };

@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Actions } from '../../components/Actions';
 import { Card } from '../../components/Card';
+import { Emblem } from '../../components/Emblem';
 import { Text } from '../../components/Text';
 import type { Exit } from '../../store/visitSlice';
-import { ICON, RADIUS, SPACE, useColors } from '../../theme';
+import { ICON, SPACE, useColors } from '../../theme';
 import { exitTitle } from './exitText';
 
 const ERASED_KINDS = ['files', 'notes', 'shared'] as const;
@@ -25,9 +26,7 @@ export function ErasedReport({
   return (
     <View style={styles.area}>
       <View style={styles.heading}>
-        <View style={[styles.emblem, { backgroundColor: colors.successWash }]}>
-          <ShieldCheck size={ICON.large} color={colors.success} strokeWidth={1.5} />
-        </View>
+        <Emblem icon={ShieldCheck} tone="success" />
         <Text size="title" centered>
           {exitTitle(exit)}
         </Text>
@@ -54,7 +53,6 @@ export function ErasedReport({
 const styles = StyleSheet.create({
   area: { flexGrow: 1, justifyContent: 'center', gap: SPACE.xl },
   heading: { alignItems: 'center', gap: SPACE.sm },
-  emblem: { padding: SPACE.lg, borderRadius: RADIUS.pill, marginBottom: SPACE.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   label: { flex: 1 },
 });

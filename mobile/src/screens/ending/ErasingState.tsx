@@ -1,18 +1,16 @@
 import Eraser from 'lucide-react-native/icons/eraser';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
-import { announce } from '../../platform/announce';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useColors } from '../../theme';
 
 export function ErasingState({ failed }: { failed: boolean }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  useEffect(() => {
-    if (failed) announce(t('ending.failed.title'));
-  }, [failed, t]);
+  useAnnouncement(failed && t('ending.failed.title'));
   return (
     <EmptyState
       icon={failed ? TriangleAlert : Eraser}

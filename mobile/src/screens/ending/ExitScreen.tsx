@@ -1,11 +1,11 @@
-import { useEffect, useLayoutEffect, type ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { clearMessages } from '../../components/notify';
 import { Screen } from '../../components/Screen';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useMeetings } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
-import { announce } from '../../platform/announce';
 import type { Exit } from '../../store/visitSlice';
 import { ErasedReport } from './ErasedReport';
 import { ErasingState } from './ErasingState';
@@ -18,7 +18,7 @@ function Erased({ exit }: { exit: Exit }): ReactElement {
   const meetings = useMeetings();
   const summary = useAppSelector(({ summaries }) => summaries[exit.meetingId]);
   const title = exitTitle(exit);
-  useEffect(() => announce(`${title}. ${t('ending.erased')}`), [title, t]);
+  useAnnouncement(`${title}. ${t('ending.erased')}`);
   const home = (
     <Button look="primary" label={t('ending.home')} onPress={() => meetings.dismissExit()} />
   );

@@ -25,7 +25,9 @@ export function PastMeetings(): ReactElement | null {
   summaries.sort((one, other) => other.openedAt - one.openedAt);
   return (
     <View style={styles.list}>
-      <Text size="heading">{t('ending.past.title')}</Text>
+      <Text role="heading" weight="semibold">
+        {t('ending.past.title')}
+      </Text>
       {summaries.slice(0, shown).map((summary) => (
         <Row
           key={summary.meetingId}
@@ -35,7 +37,7 @@ export function PastMeetings(): ReactElement | null {
           subtitle={timesText(summary)}
           trailing={
             <Badge
-              label={receiptCountText(summary)}
+              label={t('ending.past.erasure', { progress: receiptCountText(summary) })}
               tone={allErased(summary) ? 'success' : 'warning'}
             />
           }
@@ -53,4 +55,4 @@ export function PastMeetings(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: SPACE.sm } });
+const styles = StyleSheet.create({ list: { gap: SPACE.sm, marginTop: SPACE.sm } });

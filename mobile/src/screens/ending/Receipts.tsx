@@ -8,6 +8,7 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Summary } from '../../store/summariesSlice';
 import { SPACE, useColors } from '../../theme';
 import { allErased, attendeeName, receiptCountText, receiptText } from './summaryText';
@@ -22,13 +23,13 @@ export function Receipts({
   const colors = useColors();
   const complete = allErased(summary);
   const unreachable = useReceipts(summary.meetingId, complete);
+  const count = receiptCountText(summary);
+  useAnnouncement(count);
   return (
     <Card style={style}>
       <View>
         <Text size="heading">{t('ending.receipts.title')}</Text>
-        <Text aria-live="polite" color={complete ? 'success' : 'muted'}>
-          {receiptCountText(summary)}
-        </Text>
+        <Text color={complete ? 'success' : 'muted'}>{count}</Text>
       </View>
       {summary.attendees.map((attendee) => (
         <View
@@ -63,5 +64,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     paddingTop: SPACE.md,
   },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

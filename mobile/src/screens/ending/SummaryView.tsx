@@ -6,14 +6,18 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
+import { useTextScale } from '../../platform/textScale';
 import type { Summary } from '../../store/summariesSlice';
 import { ICON, SPACE, useColors } from '../../theme';
 import { Receipts } from './Receipts';
 import { causeText, gapText, paperText, tallyText, timesText } from './summaryText';
 
+const COLUMN_WIDTH = 400;
+
 export function SummaryView({ summary }: { summary: Summary }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const column = [styles.column, { flexBasis: COLUMN_WIDTH * useTextScale() }];
   const gap = gapText(summary);
   const paper = paperText(summary);
   return (
@@ -25,8 +29,8 @@ export function SummaryView({ summary }: { summary: Summary }): ReactElement {
       </View>
       {gap !== null && <Notice icon={TriangleAlert} text={gap} />}
       <View style={styles.columns}>
-        <Receipts summary={summary} style={styles.column} />
-        <View style={[styles.column, styles.stack]}>
+        <Receipts summary={summary} style={column} />
+        <View style={[column, styles.stack]}>
           <Card style={styles.paper}>
             <Leaf size={ICON.large} color={colors.success} strokeWidth={1.5} />
             <View style={styles.fill}>
@@ -56,7 +60,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   heading: { gap: SPACE.xs },
   columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACE.lg },
-  column: { flexGrow: 1, flexShrink: 1, flexBasis: 400 },
+  column: { flexGrow: 1, flexShrink: 1 },
   stack: { gap: SPACE.lg },
   paper: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
 });

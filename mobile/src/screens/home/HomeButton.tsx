@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useTextScale } from '../../platform/textScale';
 import { RADIUS, SPACE, useColors } from '../../theme';
+
+const LEAST_WIDTH = 220;
 
 interface Props {
   label: string;
@@ -15,6 +18,7 @@ interface Props {
 
 export function HomeButton({ label, hint, icon: Icon, filled, onPress }: Props): ReactElement {
   const colors = useColors();
+  const flexBasis = LEAST_WIDTH * useTextScale();
   const frame = filled
     ? { backgroundColor: colors.accent, borderColor: colors.accent }
     : { backgroundColor: colors.card, borderColor: colors.border };
@@ -23,7 +27,7 @@ export function HomeButton({ label, hint, icon: Icon, filled, onPress }: Props):
       aria-label={label}
       accessibilityHint={hint}
       onPress={onPress}
-      style={[styles.button, frame]}
+      style={[styles.button, frame, { flexBasis }]}
     >
       <Icon size={SPACE.xxl} color={filled ? colors.onFill : colors.accentText} />
       <Text size="heading" role="none" color={filled ? 'onFill' : 'text'}>
@@ -39,7 +43,7 @@ export function HomeButton({ label, hint, icon: Icon, filled, onPress }: Props):
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
-    flexBasis: 260,
+    flexShrink: 1,
     gap: SPACE.sm,
     padding: SPACE.xl,
     borderWidth: 1,

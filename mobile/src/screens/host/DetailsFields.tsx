@@ -87,6 +87,6 @@ export function DetailsFields({ control }: Props): ReactElement {
 const styles = StyleSheet.create({
   fields: { gap: SPACE.lg, paddingBottom: SPACE.lg },
   access: { gap: SPACE.xs },
-  modes: { flexDirection: 'row', gap: SPACE.sm },
-  mode: { flex: 1, justifyContent: 'flex-start' },
+  modes: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  mode: { flexGrow: 1, justifyContent: 'flex-start' },
 });

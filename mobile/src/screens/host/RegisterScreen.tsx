@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { useWatchedLibrary } from '../../hooks/useLibrary';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
+import { useTextScale } from '../../platform/textScale';
 import { selectFitFiles } from '../../store/librarySlice';
 import { SPACE } from '../../theme';
 import { DropTarget } from '../library/ImportStatus';
@@ -32,8 +33,7 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactEl
     context: fitFiles,
   });
   const discardQuestion = useDiscardQuestion(formState.isDirty);
-  const { width, fontScale } = useWindowDimensions();
-  const twoColumns = width / fontScale >= TWO_COLUMNS_FROM;
+  const twoColumns = useWindowDimensions().width / useTextScale() >= TWO_COLUMNS_FROM;
 
   const review = handleSubmit((form) => {
     Keyboard.dismiss();

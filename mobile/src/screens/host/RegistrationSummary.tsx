@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AgendaList } from '../../components/AgendaList';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { SPACE } from '../../theme';
@@ -32,15 +33,7 @@ export function RegistrationSummary({
           <Text size="title">{title}</Text>
         </Fact>
         <Fact label={t('host.agenda')}>
-          {agenda.length === 0 && <Text>{t('host.noAgenda')}</Text>}
-          {agenda.map((item, index) => (
-            <View key={index} testID="agenda-item" style={styles.item}>
-              <Text aria-hidden color="muted">
-                •
-              </Text>
-              <Text style={styles.fill}>{item}</Text>
-            </View>
-          ))}
+          {agenda.length === 0 ? <Text>{t('host.noAgenda')}</Text> : <AgendaList items={agenda} />}
         </Fact>
         <Fact label={t('host.access')}>
           <Text>{t(password === null ? 'host.openToAll' : 'host.passwordNeeded')}</Text>
@@ -60,7 +53,5 @@ export function RegistrationSummary({
 const styles = StyleSheet.create({
   details: { gap: SPACE.lg },
   fact: { gap: SPACE.xs },
-  item: { flexDirection: 'row', gap: SPACE.sm },
-  fill: { flex: 1 },
   files: { gap: SPACE.sm },
 });

@@ -1,9 +1,11 @@
 import type { Material } from '@paperless/shared';
 import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileText from 'lucide-react-native/icons/file-text';
 import Film from 'lucide-react-native/icons/film';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -21,6 +23,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { i18n } from '../../i18n';
 import { formatBytes } from '../../i18n/format';
 import { selectHasNotes } from '../../store/selectors';
+import { SPACE } from '../../theme';
 
 const QUICK_DOWNLOAD_MS = 250;
 
@@ -44,7 +47,13 @@ function FileProgress({ id, name, kind, bytes }: Material): ReactElement {
       icon={kind === 'pdf' ? FileText : Film}
       title={name}
       subtitle={amountText(receivedBytes, bytes)}
-      trailing={failed ? <Badge label={t('join.downloading.failed')} tone="danger" /> : done}
+      trailing={
+        failed ? (
+          <Badge label={t('join.downloading.failed')} tone="danger" icon={CircleAlert} />
+        ) : (
+          done
+        )
+      }
     >
       <ProgressBar label={name} fraction={receivedBytes / bytes} />
     </Row>
@@ -87,6 +96,7 @@ function Progress(): ReactElement {
       {failure && (
         <Notice
           tone="danger"
+          icon={CircleAlert}
           text={t(`join.downloading.${failure}`, { needed: formatBytes(total - received) })}
         />
       )}
@@ -100,9 +110,11 @@ function Progress(): ReactElement {
       ) : (
         <SkeletonRows />
       )}
-      {materials.map((material) => (
-        <FileProgress key={material.id} {...material} />
-      ))}
+      <View style={{ gap: SPACE.sm }}>
+        {materials.map((material) => (
+          <FileProgress key={material.id} {...material} />
+        ))}
+      </View>
     </Screen>
   );
 }

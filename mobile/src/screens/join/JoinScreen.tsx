@@ -5,10 +5,12 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/SkeletonRows';
+import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { warmPdfEngine } from '../../platform/pdfEngine';
@@ -32,14 +34,19 @@ export function JoinScreen({ navigation }: ScreenProps<'Join'>): ReactElement {
     meetings?.find(({ id }) => id === meetingId)?.title ?? t('join.title');
 
   const unlisted = failure ? (
-    <EmptyState icon={WifiOff} title={t('join.list.failed')} hint={failure}>
+    <EmptyState icon={WifiOff} tone="warning" title={t('join.list.failed')} hint={failure}>
       <Button label={t('common.retry')} onPress={refresh} />
     </EmptyState>
   ) : (
     <SkeletonRows />
   );
   const empty = (
-    <EmptyState icon={CalendarX} title={t('join.list.empty')} hint={t('join.list.emptyHint')} />
+    <EmptyState
+      icon={CalendarX}
+      tone="accent"
+      title={t('join.list.empty')}
+      hint={t('join.list.emptyHint')}
+    />
   );
   return (
     <Screen
@@ -47,7 +54,7 @@ export function JoinScreen({ navigation }: ScreenProps<'Join'>): ReactElement {
       onBack={navigation.goBack}
       scrolls={false}
       headerActions={
-        <Button look="quiet" icon={RefreshCw} label={t('common.refresh')} onPress={refresh} />
+        <Button look="plain" icon={RefreshCw} label={t('common.refresh')} onPress={refresh} />
       }
       strips={
         meetings &&
@@ -69,7 +76,9 @@ export function JoinScreen({ navigation }: ScreenProps<'Join'>): ReactElement {
         </>
       }
     >
-      <DeviceNameField />
+      <Card>
+        <DeviceNameField />
+      </Card>
       <FlatList
         testID="meeting-list"
         data={meetings}
@@ -77,6 +86,13 @@ export function JoinScreen({ navigation }: ScreenProps<'Join'>): ReactElement {
         onRefresh={refresh}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.rows}
+        ListHeaderComponent={
+          meetings?.length ? (
+            <Text role="heading" weight="semibold">
+              {t('join.list.pick')}
+            </Text>
+          ) : null
+        }
         ListEmptyComponent={meetings ? empty : unlisted}
         renderItem={({ item }) => (
           <MeetingRow

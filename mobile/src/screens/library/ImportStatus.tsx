@@ -1,7 +1,7 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -10,16 +10,14 @@ import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
-import { announce } from '../../platform/announce';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { RADIUS, SPACE, useColors } from '../../theme';
 import type { Importing } from './useImport';
 
 export function ImportStatus({ importing }: { importing: Importing }): ReactElement | null {
   const { t } = useTranslation();
   const { progress, shortfall, dismiss } = importing;
-  useEffect(() => {
-    if (shortfall !== null) announce(shortfall);
-  }, [shortfall]);
+  useAnnouncement(shortfall);
 
   if (progress) {
     const label = t('library.importing', { number: progress.done + 1, total: progress.total });

@@ -3,6 +3,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -28,19 +29,33 @@ export function LibraryPlaceholder({ withSteps }: { withSteps?: boolean }): Reac
   if (phase === 'loading') return <SkeletonRows />;
   if (phase === 'failed') {
     return (
-      <EmptyState icon={CircleAlert} title={t('library.failed')} hint={t('library.failedHint')}>
+      <EmptyState
+        icon={CircleAlert}
+        tone="danger"
+        title={t('library.failed')}
+        hint={t('library.failedHint')}
+      >
         <Button label={t('common.retry')} onPress={() => void library.refresh()} />
       </EmptyState>
     );
   }
   if (!withSteps) return <Text color="muted">{t('library.empty')}</Text>;
   return (
-    <>
-      <EmptyState icon={FolderOpen} title={t('library.empty')} hint={t('library.emptyHint')} />
+    <View style={styles.centered}>
+      <View>
+        <EmptyState
+          icon={FolderOpen}
+          tone="accent"
+          title={t('library.empty')}
+          hint={t('library.emptyHint')}
+        />
+      </View>
       <Card>
         <Text weight="semibold">{t('library.steps.title')}</Text>
         <AddingSteps />
       </Card>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ centered: { flexGrow: 1, justifyContent: 'center' } });

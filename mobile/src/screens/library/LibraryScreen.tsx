@@ -50,13 +50,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
       scrolls={false}
       headerActions={
         <>
-          <Button
-            label={t('common.refresh')}
-            icon={RefreshCw}
-            iconOnly
-            look="plain"
-            onPress={refresh}
-          />
+          <Button label={t('common.refresh')} icon={RefreshCw} look="plain" onPress={refresh} />
           <Button
             label={t('library.steps.title')}
             icon={FolderOpen}
@@ -129,5 +123,5 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { gap: SPACE.md, marginBottom: SPACE.xs },
-  list: { gap: SPACE.sm, paddingBottom: SPACE.xl },
+  list: { flexGrow: 1, gap: SPACE.sm, paddingBottom: SPACE.xl },
 });

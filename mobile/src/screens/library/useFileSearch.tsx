@@ -1,3 +1,4 @@
+import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/TextField';
@@ -19,6 +20,7 @@ export function useFileSearch(fewest: number): {
   const field = (
     <TextField
       label={t('library.search')}
+      icon={Search}
       role="searchbox"
       value={query}
       onChangeText={setQuery}

@@ -1,7 +1,6 @@
 import { WHITEBOARD_ID } from '@paperless/shared';
 import Check from 'lucide-react-native/icons/check';
-import Plus from 'lucide-react-native/icons/plus';
-import SquareDashed from 'lucide-react-native/icons/square-dashed';
+import FilePlus from 'lucide-react-native/icons/file-plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,14 +12,13 @@ import { useSession } from '../../hooks/useMeetings';
 import { useAppSelector, useAppStore } from '../../hooks/useStore';
 import { newId } from '../../platform/ids';
 import type { PageRef } from '../../store/notesSlice';
-import { ICON, RADIUS, SPACE, useColors } from '../../theme';
-import { selectStrokes } from './roomSelectors';
+import { ICON, RADIUS, SPACE, TARGET, useColors } from '../../theme';
+import { selectStrokes, selectView } from './roomSelectors';
 import { useCommand, useSend } from './useCommand';
 
 /** Ink lies on white paper, so it is the same in both themes. */
 export const INKS = { red: '#dc2626', blue: '#2563eb', green: '#15803d', black: '#111827' };
 const INK_NAMES = Object.keys(INKS) as (keyof typeof INKS)[];
-const WHOLE_PAGE = { x: 0, y: 0, w: 1, h: 1 };
 
 interface InkProps {
   color: string;
@@ -76,6 +74,7 @@ export function UndoButton(at: PageRef): ReactElement {
 export function AddPageButton({ onAdded }: { onAdded: (page: number) => void }): ReactElement {
   const { t } = useTranslation();
   const store = useAppStore();
+  const isSplit = useAppSelector((state) => selectView(state).split);
   const { send, busy } = useCommand();
   const add = async (): Promise<void> => {
     const pageId = newId();
@@ -86,7 +85,8 @@ export function AddPageButton({ onAdded }: { onAdded: (page: number) => void }):
   return (
     <Button
       look="quiet"
-      icon={Plus}
+      icon={FilePlus}
+      iconOnly={isSplit}
       label={t('tools.addPage')}
       busy={busy}
       onPress={() => void add()}
@@ -94,19 +94,8 @@ export function AddPageButton({ onAdded }: { onAdded: (page: number) => void }):
   );
 }
 
-/** Points at the whole page, which also serves whoever cannot drag. */
-export function HighlightPageButton(at: PageRef): ReactElement {
-  const { t } = useTranslation();
-  const send = useSend();
-  const highlight = (): void =>
-    void send({ type: 'highlight', highlight: { id: newId(), ...at, rect: WHOLE_PAGE } });
-  return (
-    <Button look="quiet" icon={SquareDashed} label={t('room.highlightPage')} onPress={highlight} />
-  );
-}
-
 const styles = StyleSheet.create({
-  inks: { flexDirection: 'row' },
+  inks: { flexDirection: 'row', flexWrap: 'wrap', alignSelf: 'center', width: 2 * TARGET },
   ink: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.control },
   swatch: {
     width: SPACE.xl + SPACE.xs,

@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppSelector } from '../../hooks/useStore';
 import { AttendeeBadges } from './AttendeesSheet';
 import { selectNameOf } from './roomSelectors';
@@ -51,11 +52,13 @@ export function OfferDialog(): ReactElement {
   const { t } = useTranslation();
   const { send, busy } = useCommand();
   const name = useAppSelector((state) => selectNameOf(state, state.room.presenterDeviceId));
+  const message = t('tools.handOver.offerMessage', { name });
+  useAnnouncement(message);
   const answer = (accept: boolean): void => void send({ type: 'handOverAnswer', accept });
   return (
     <Dialog
       title={t('tools.handOver.offerTitle')}
-      message={t('tools.handOver.offerMessage', { name })}
+      message={message}
       cancelLabel={t('tools.handOver.decline')}
       onCancel={() => answer(false)}
       confirm={{ label: t('tools.handOver.accept'), busy, onPress: () => answer(true) }}

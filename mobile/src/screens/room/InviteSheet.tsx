@@ -14,14 +14,18 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useStore';
 import { LINK_HANDOVER, passLinkOn } from '../../platform/links';
+import { useTextScale } from '../../platform/textScale';
 import { SPACE } from '../../theme';
 import { QrCode } from '../join/QrCode';
+
+const LEAST_TEXT_WIDTH = 200;
 
 export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement | null {
   const { t } = useTranslation();
   const seating = useAppSelector(({ visit }) => visit.seating);
   const locked = useAppSelector(({ room }) => room.meeting?.locked);
   const [forApp, setForApp] = useState(false);
+  const minWidth = LEAST_TEXT_WIDTH * useTextScale();
   if (!seating) return null;
   const link = forApp ? appLink(seating) : browserLink(seating);
 
@@ -56,7 +60,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
       )}
       <View style={styles.columns}>
         <QrCode value={link} label={t('join.invite.code')} />
-        <View style={styles.words}>
+        <View style={[styles.words, { minWidth }]}>
           <Text color="muted">{t(forApp ? 'join.invite.appHint' : 'join.invite.hint')}</Text>
           <Text selectable size="small" weight="medium" testID="invite-link">
             {link}
@@ -76,5 +80,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACE.xl,
   },
-  words: { flex: 1, minWidth: 200, gap: SPACE.md },
+  words: { flex: 1, gap: SPACE.md },
 });

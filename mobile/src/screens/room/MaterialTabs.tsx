@@ -2,14 +2,18 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Film from 'lucide-react-native/icons/film';
 import Presentation from 'lucide-react-native/icons/presentation';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useSession } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTextScale } from '../../platform/textScale';
 import { ICON, RADIUS, SPACE, TARGET, useColors } from '../../theme';
-import { selectDocuments } from './roomSelectors';
+import { selectDocuments, selectView } from './roomSelectors';
 
 const ICONS = { pdf: FileText, mp4: Film, whiteboard: Presentation };
+const MIN_TAB_WIDTH = 176;
 
 interface Props {
   label: string;
@@ -23,10 +27,17 @@ export function MaterialTabs({ label, selectedId, onSelect }: Props): ReactEleme
   const documents = useAppSelector(selectDocuments);
   const strip = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
-  const [starts, setStarts] = useState<Record<string, number>>({});
-  const start = starts[selectedId] ?? 0;
-  useEffect(() => strip.current?.scrollTo({ x: Math.max(0, start - TARGET) }), [start, width]);
-  const maxWidth = Math.max(MIN_TAB_WIDTH, width / documents.length);
+  const [tabWidths, setTabWidths] = useState<Record<string, number>>({});
+  const before = documents.slice(
+    0,
+    documents.findIndex(({ id }) => id === selectedId),
+  );
+  const start = before.reduce((sum, { id }) => sum + (tabWidths[id] ?? 0), 0);
+  useEffect(
+    () => strip.current?.scrollTo({ x: Math.max(0, start - TARGET), animated: false }),
+    [start, width],
+  );
+  const maxWidth = Math.max(MIN_TAB_WIDTH * useTextScale(), width / documents.length);
   return (
     <ScrollView
       ref={strip}
@@ -48,7 +59,7 @@ export function MaterialTabs({ label, selectedId, onSelect }: Props): ReactEleme
             aria-selected={isSelected}
             onPress={() => isSelected || onSelect(id)}
             onLayout={({ nativeEvent: { layout } }) =>
-              setStarts((known) => ({ ...known, [id]: layout.x }))
+              setTabWidths((known) => ({ ...known, [id]: layout.width }))
             }
             style={[
               styles.tab,
@@ -56,7 +67,7 @@ export function MaterialTabs({ label, selectedId, onSelect }: Props): ReactEleme
               isSelected && { backgroundColor: colors.accentWash, borderColor: colors.accent },
             ]}
           >
-            <Icon size={ICON.small} color={colors[ink]} style={styles.icon} />
+            <Icon size={ICON.small} color={colors[ink]} />
             <Text size="small" weight="medium" color={ink} numberOfLines={1} style={styles.name}>
               {name}
             </Text>
@@ -67,7 +78,17 @@ export function MaterialTabs({ label, selectedId, onSelect }: Props): ReactEleme
   );
 }
 
-const MIN_TAB_WIDTH = 150;
+export function LeftTabs(): ReactElement {
+  const { t } = useTranslation();
+  const session = useSession();
+  return (
+    <MaterialTabs
+      label={t('room.materials')}
+      selectedId={useAppSelector((state) => selectView(state).materialId)}
+      onSelect={(materialId) => session.changeView({ materialId })}
+    />
+  );
+}
 
 const styles = StyleSheet.create({
   strip: { flex: 1 },
@@ -80,6 +101,5 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: RADIUS.control,
   },
-  icon: { flexShrink: 0 },
   name: { flexShrink: 1 },
 });

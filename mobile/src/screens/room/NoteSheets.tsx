@@ -10,36 +10,48 @@ import { TextField } from '../../components/TextField';
 import { Thumbnail } from '../../components/viewer/Thumbnail';
 import { useSession } from '../../hooks/useMeetings';
 import { useAppSelector, useAppStore } from '../../hooks/useStore';
-import { pageKey } from '../../store/notesSlice';
-import { selectDocument, selectDocuments, selectView } from './roomSelectors';
+import { pageKey, type PageRef } from '../../store/notesSlice';
+import { selectDocument, selectDocuments, selectShownPages } from './roomSelectors';
 import { RowList } from './RowList';
 import type { SheetProps } from './sheets';
 
-/** Stays with the page on which it was opened, even if the presenter moves on. */
-export function TextNoteSheet({ onClose }: SheetProps): ReactElement {
+function NoteField({ at }: { at: PageRef }): ReactElement {
   const { t } = useTranslation();
   const { notes } = useSession();
   const store = useAppStore();
-  const [at] = useState(() => selectView(store.getState()));
   const [text, setText] = useState(() => store.getState().notes.byPage[pageKey(at)]?.text ?? '');
   const name = useAppSelector((state) => selectDocument(state, at.materialId)?.name);
+  return (
+    <TextField
+      multiline
+      testID="text-note"
+      label={t('room.place', { name, page: at.page })}
+      value={text}
+      onChangeText={(typed) => {
+        setText(typed);
+        notes.setText(at, typed);
+      }}
+    />
+  );
+}
+
+/** Stays with the pages on which it was opened, even if the presenter moves on. */
+export function TextNoteSheet({ onClose }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const [pages] = useState(() => selectShownPages(store.getState()));
   return (
     <Sheet
       title={t('tools.textNote.title')}
       onClose={onClose}
       footer={<Button look="primary" label={t('tools.textNote.done')} onPress={onClose} />}
     >
-      <TextField
-        multiline
-        testID="text-note"
-        label={t('room.place', { name, page: at.page })}
-        hint={t('tools.textNote.hint')}
-        value={text}
-        onChangeText={(typed) => {
-          setText(typed);
-          notes.setText(at, typed);
-        }}
-      />
+      {pages.map((at) => (
+        <NoteField key={pageKey(at)} at={at} />
+      ))}
+      <Text size="small" color="muted">
+        {t('tools.textNote.hint')}
+      </Text>
     </Sheet>
   );
 }

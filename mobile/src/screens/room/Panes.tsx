@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SideViewer } from '../../components/viewer/SideViewer';
@@ -9,15 +9,14 @@ import { useAppSelector } from '../../hooks/useStore';
 import type { AppState } from '../../store';
 import { selectPresents, selectSynced } from '../../store/selectors';
 import { SPACE, useColors } from '../../theme';
-import { AddPageButton, HighlightPageButton, InkChoice, UndoButton } from './DrawingControls';
-import { MaterialTabs } from './MaterialTabs';
+import { AddPageButton, UndoButton } from './DrawingControls';
+import { LeftTabs, MaterialTabs } from './MaterialTabs';
 import { selectDocument, selectView } from './roomSelectors';
 import { useMarks } from './useMarks';
 import { usePictureFirst } from './usePictureFirst';
 
 interface Props {
   tool: Tool;
-  onInkChange: (color: string) => void;
 }
 
 function selectControl(state: AppState): ViewerProps['control'] {
@@ -25,7 +24,14 @@ function selectControl(state: AppState): ViewerProps['control'] {
   return selectSynced(state) ? 'synced' : 'free';
 }
 
-function LeftPane({ tool, onInkChange }: Props): ReactElement | null {
+function TabLine({ children }: { children: ReactNode }): ReactElement {
+  const { card, border } = useColors();
+  return (
+    <View style={[styles.tabs, { backgroundColor: card, borderColor: border }]}>{children}</View>
+  );
+}
+
+function LeftPane({ tool }: Props): ReactElement | null {
   const session = useSession();
   const [{ view, at }, pageHandle] = usePictureFirst();
   const { materialId, page } = view;
@@ -45,13 +51,7 @@ function LeftPane({ tool, onInkChange }: Props): ReactElement | null {
       onReport={(change) => session.reportView(change)}
       barExtras={
         <>
-          {tool.kind === 'pen' && (
-            <View style={styles.pen}>
-              <InkChoice color={tool.color} onChange={onInkChange} />
-              <UndoButton materialId={materialId} page={page} />
-            </View>
-          )}
-          {tool.kind === 'highlight' && <HighlightPageButton materialId={materialId} page={page} />}
+          {tool.kind === 'pen' && <UndoButton materialId={materialId} page={page} />}
           {document.kind === 'whiteboard' && (
             <AddPageButton onAdded={(added) => session.changeView({ materialId, page: added })} />
           )}
@@ -61,7 +61,7 @@ function LeftPane({ tool, onInkChange }: Props): ReactElement | null {
   );
 }
 
-function RightPane({ tool }: Pick<Props, 'tool'>): ReactElement | null {
+function RightPane({ tool }: Props): ReactElement | null {
   const { t } = useTranslation();
   const colors = useColors();
   const session = useSession();
@@ -76,14 +76,14 @@ function RightPane({ tool }: Pick<Props, 'tool'>): ReactElement | null {
     session.changeView({ rightMaterialId, rightPage });
   if (!document) return null;
   return (
-    <View style={[styles.right, { borderColor: colors.border }]}>
-      <View style={[styles.tabs, { backgroundColor: colors.card, borderColor: colors.border }]}>
+    <View style={[styles.pane, styles.right, { borderColor: colors.border }]}>
+      <TabLine>
         <MaterialTabs
           label={t('room.rightMaterials')}
           selectedId={materialId}
           onSelect={(id) => show(id, 1)}
         />
-      </View>
+      </TabLine>
       <SideViewer
         {...marks}
         document={document}
@@ -107,7 +107,14 @@ export function Panes(props: Props): ReactElement {
   const isSplit = useAppSelector((state) => selectView(state).split);
   return (
     <View style={styles.panes}>
-      <LeftPane {...props} />
+      <View style={styles.pane}>
+        {isSplit && (
+          <TabLine>
+            <LeftTabs />
+          </TabLine>
+        )}
+        <LeftPane {...props} />
+      </View>
       {isSplit && <RightPane tool={props.tool} />}
     </View>
   );
@@ -115,7 +122,12 @@ export function Panes(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
-  pen: { flexDirection: 'row', alignItems: 'center' },
-  right: { flex: 1, minWidth: 0, borderStartWidth: 1 },
-  tabs: { flexDirection: 'row', padding: SPACE.xs, borderBottomWidth: 1 },
+  pane: { flex: 1, minWidth: 0 },
+  right: { borderStartWidth: 2 },
+  tabs: {
+    flexDirection: 'row',
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderBottomWidth: 1,
+  },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable, type TouchableProps } from '../../components/Touchable';
+import { useTextScale } from '../../platform/textScale';
 import { ICON, RADIUS, SPACE, useColors } from '../../theme';
 
 interface Props extends Omit<TouchableProps, 'children' | 'style'> {
@@ -18,6 +19,7 @@ interface Props extends Omit<TouchableProps, 'children' | 'style'> {
 export function RailButton(props: Props): ReactElement {
   const { label, icon: Icon, on, count = 0, danger, ...rest } = props;
   const colors = useColors();
+  const scale = useTextScale();
   const resting = danger ? 'danger' : 'text';
   const ink = on ? 'accentText' : resting;
   return (
@@ -37,7 +39,9 @@ export function RailButton(props: Props): ReactElement {
         {label}
       </Text>
       {count > 0 && (
-        <View style={[styles.count, { backgroundColor: colors.accent }]}>
+        <View
+          style={[styles.count, { minWidth: SPACE.lg * scale, backgroundColor: colors.accent }]}
+        >
           <Text size="caption" weight="semibold" color="onFill" centered>
             {count}
           </Text>
@@ -59,9 +63,8 @@ const styles = StyleSheet.create({
   },
   count: {
     position: 'absolute',
-    top: 2,
+    top: 0,
     start: '58%',
-    minWidth: SPACE.lg,
     paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.pill,
   },

@@ -13,9 +13,10 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useSession } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTextScale } from '../../platform/textScale';
 import { selectPresents, selectSynced } from '../../store/selectors';
 import { RADIUS, SPACE, TARGET, useColors } from '../../theme';
-import { MaterialTabs } from './MaterialTabs';
+import { LeftTabs } from './MaterialTabs';
 import { selectView } from './roomSelectors';
 import type { OpensSheets } from './sheets';
 
@@ -51,23 +52,12 @@ function SyncBadge(): ReactElement {
   );
 }
 
-function LeftTabs(): ReactElement {
-  const { t } = useTranslation();
-  const session = useSession();
-  return (
-    <MaterialTabs
-      label={t('room.materials')}
-      selectedId={useAppSelector((state) => selectView(state).materialId)}
-      onSelect={(materialId) => session.changeView({ materialId })}
-    />
-  );
-}
-
 export const RoomHeader = memo(function RoomHeader({ onOpen }: OpensSheets): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const { width, fontScale } = useWindowDimensions();
-  const isOneLine = width >= ONE_LINE_WIDTH * fontScale;
+  const isWide = useWindowDimensions().width / useTextScale() >= ONE_LINE_WIDTH;
+  // In a split each pane has its own tabs.
+  const hasTabs = useAppSelector((state) => !selectView(state).split);
   const title = useAppSelector(({ room }) => room.meeting?.title);
   const present = useAppSelector(({ room }) => room.attendees.length);
   const seats = `${present}/${LIMITS.devicesPerMeeting}`;
@@ -78,18 +68,18 @@ export const RoomHeader = memo(function RoomHeader({ onOpen }: OpensSheets): Rea
           role="heading"
           weight="semibold"
           numberOfLines={1}
-          style={[styles.title, isOneLine ? styles.shortTitle : styles.longTitle]}
+          style={[styles.title, hasTabs && isWide ? styles.shortTitle : styles.longTitle]}
         >
           {title}
         </Text>
         <Later>
-          {isOneLine && <LeftTabs />}
+          {hasTabs && isWide && <LeftTabs />}
           <Button
             look="plain"
             icon={UserPlus}
-            iconOnly
             label={t('room.invite')}
             onPress={() => onOpen('invite')}
+            style={styles.compact}
           />
           <Button
             testID="attendee-count"
@@ -98,12 +88,12 @@ export const RoomHeader = memo(function RoomHeader({ onOpen }: OpensSheets): Rea
             label={seats}
             aria-label={t('room.attendeeCount', { seats })}
             onPress={() => onOpen('attendees')}
-            style={styles.count}
+            style={styles.compact}
           />
           <SyncBadge />
         </Later>
       </View>
-      {!isOneLine && (
+      {hasTabs && !isWide && (
         <View style={styles.line}>
           <Later>
             <LeftTabs />
@@ -126,6 +116,6 @@ const styles = StyleSheet.create({
   title: { marginHorizontal: SPACE.sm },
   shortTitle: { maxWidth: '20%' },
   longTitle: { flex: 1 },
-  count: { paddingHorizontal: SPACE.sm },
+  compact: { paddingHorizontal: SPACE.sm },
   badge: { minWidth: 100, justifyContent: 'center', borderRadius: RADIUS.control },
 });

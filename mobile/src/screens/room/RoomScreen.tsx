@@ -23,10 +23,10 @@ export function RoomScreen(): ReactElement {
     <Stage overlays={<RoomSheets sheet={sheet} onChange={setSheet} />}>
       <RoomHeader onOpen={setSheet} />
       <View style={styles.body}>
-        <ToolRail tool={kind} onToolChange={setKind} onOpen={setSheet} />
+        <ToolRail tool={tool} onToolChange={setKind} onInkChange={setColor} onOpen={setSheet} />
         <View style={styles.documents}>
           <RoomStrips onOpen={setSheet} />
-          <Panes tool={tool} onInkChange={setColor} />
+          <Panes tool={tool} />
         </View>
       </View>
     </Stage>

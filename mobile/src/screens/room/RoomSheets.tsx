@@ -1,6 +1,8 @@
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { LeaveDialog } from '../../components/LeaveDialog';
+import { notify } from '../../components/notify';
 import { useAppSelector } from '../../hooks/useStore';
+import { announce } from '../../platform/announce';
 import { selectOpenVote, selectPresents } from '../../store/selectors';
 import { AgendaSheet } from './AgendaSheet';
 import { AttendeesSheet } from './AttendeesSheet';
@@ -20,23 +22,33 @@ interface Props {
 }
 
 const PRESENTER_SHEETS: (SheetName | null)[] = ['startVote', 'inbox', 'handOver', 'end'];
+/** A vote waits for these, or the finger on its way to a key or an answer would cast a ballot. */
+const UNINTERRUPTED: (SheetName | null)[] = ['textNote', 'ask', 'end', 'leave'];
 
 /** Shows the one open sheet, and opens the vote's when a vote begins or closes. */
 export function RoomSheets({ sheet, onChange }: Props): ReactElement | null {
   const [subject, setSubject] = useState('');
   const [question, setQuestion] = useState('');
-  const onClose = useCallback(() => onChange(null), [onChange]);
+  const [voteWaits, setVoteWaits] = useState(false);
+  const isBusy = UNINTERRUPTED.includes(sheet);
   const isOffered = useAppSelector(({ room }) => room.offer?.toDeviceId === room.deviceId);
   const lostRole = !useAppSelector(selectPresents) && PRESENTER_SHEETS.includes(sheet);
   const openVoteId = useAppSelector((state) => selectOpenVote(state)?.id);
 
-  useEffect(() => {
-    if (lostRole) onClose();
-  }, [lostRole, onClose]);
-  useEffect(() => {
-    if (openVoteId) onChange('vote');
-  }, [openVoteId, onChange]);
-  useRoomNews(() => onChange('vote'));
+  const onClose = (): void => {
+    onChange(voteWaits ? 'vote' : null);
+    setVoteWaits(false);
+  };
+  const showVote = (): void => (isBusy ? setVoteWaits(true) : onChange('vote'));
+  const onRoleLost = useEffectEvent(onClose);
+  const onVoteFound = useEffectEvent(showVote);
+  useEffect(() => void (lostRole && onRoleLost()), [lostRole]);
+  // Also for a vote that was open before this device came, which is no news.
+  useEffect(() => void (openVoteId && onVoteFound()), [openVoteId]);
+  useRoomNews((news) => {
+    (isBusy ? notify : announce)(news);
+    showVote();
+  });
 
   if (isOffered) return <OfferDialog />;
   if (sheet === null) return null;

@@ -1,13 +1,15 @@
 import Timer from 'lucide-react-native/icons/timer';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConnectionStrip } from '../../components/ConnectionStrip';
 import { Notice } from '../../components/Notice';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useSession } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
 import { formatDuration } from '../../i18n/format';
+import { announce } from '../../platform/announce';
 import { selectOnline, selectOpenVote, selectPresents } from '../../store/selectors';
 import { selectDocument, selectNameOf, selectShows } from './roomSelectors';
 import type { OpensSheets } from './sheets';
@@ -21,9 +23,13 @@ function EndingStrip(): ReactElement | null {
   const countdown = useAppSelector((state) => (selectOnline(state) ? state.room.countdown : null));
   const presents = useAppSelector(selectPresents);
   const time = formatDuration(useCountdown(countdown?.until));
+  const text = countdown ? t(`room.ending.${countdown.cause}`, { time }) : '';
+  // Once, and not at every tick.
+  const warn = useEffectEvent(() => announce(text));
+  useEffect(() => void (countdown?.cause && warn()), [countdown?.cause]);
   if (!countdown) return null;
   return (
-    <Notice strip icon={Timer} text={t(`room.ending.${countdown.cause}`, { time })}>
+    <Notice strip icon={Timer} text={text}>
       {presents && countdown.cause === 'presenterIdle' && (
         <Button label={t('room.ending.keepOpen')} onPress={() => void send({ type: 'keepOpen' })} />
       )}
@@ -40,14 +46,14 @@ function PointingStrip(): ReactElement | null {
       ? selectDocument(state, highlight.materialId)?.name
       : undefined,
   );
-  if (!highlight || name === undefined) return null;
+  const text =
+    name !== undefined &&
+    t('room.pointing', { place: t('room.place', { name, page: highlight?.page }) });
+  useAnnouncement(text);
+  if (!highlight || !text) return null;
   const { materialId, page } = highlight;
   return (
-    <Notice
-      strip
-      tone="accent"
-      text={t('room.pointing', { place: t('room.place', { name, page }) })}
-    >
+    <Notice strip tone="accent" text={text}>
       <Button label={t('room.show')} onPress={() => session.showPage({ materialId, page })} />
     </Notice>
   );

@@ -13,17 +13,19 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Vote from 'lucide-react-native/icons/vote';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Later } from '../../components/Later';
 import { notify } from '../../components/notify';
 import type { Tool } from '../../components/viewer/types';
 import { useSession } from '../../hooks/useMeetings';
 import { useAppSelector, useAppStore } from '../../hooks/useStore';
+import { useTextScale } from '../../platform/textScale';
 import { pageKey } from '../../store/notesSlice';
 import { selectOpenVote, selectPresents } from '../../store/selectors';
 import { SPACE, useColors } from '../../theme';
+import { InkChoice } from './DrawingControls';
 import { RailButton } from './RailButton';
-import { selectDocuments, selectHosts, selectView } from './roomSelectors';
+import { selectDocuments, selectHosts, selectShownPages, selectView } from './roomSelectors';
 import type { OpensSheets } from './sheets';
 import { useSend } from './useCommand';
 
@@ -31,8 +33,9 @@ const RAIL_WIDTH = 112;
 const MAX_RAIL_SCALE = 1.6;
 
 interface Props extends OpensSheets {
-  tool: Tool['kind'];
-  onToolChange: (tool: Tool['kind']) => void;
+  tool: Tool;
+  onToolChange: (kind: Tool['kind']) => void;
+  onInkChange: (color: string) => void;
 }
 
 function SplitButton(): ReactElement {
@@ -58,12 +61,14 @@ function SplitButton(): ReactElement {
 
 function TextNoteButton({ onOpen }: OpensSheets): ReactElement {
   const { t } = useTranslation();
-  const hasText = useAppSelector((state) => !!state.notes.byPage[pageKey(selectView(state))]?.text);
+  const written = useAppSelector(
+    (state) => selectShownPages(state).filter((at) => state.notes.byPage[pageKey(at)]?.text).length,
+  );
   return (
     <RailButton
       label={t('tools.textNote.title')}
       icon={StickyNote}
-      count={Number(hasText)}
+      count={written}
       onPress={() => onOpen('textNote')}
     />
   );
@@ -84,8 +89,8 @@ function PresenterTools({ tool, onToolChange, onOpen }: Props): ReactElement {
       <RailButton
         label={t('room.highlight')}
         icon={SquareDashed}
-        on={tool === 'highlight'}
-        onPress={() => onToolChange(tool === 'highlight' ? 'move' : 'highlight')}
+        on={tool.kind === 'highlight'}
+        onPress={() => onToolChange(tool.kind === 'highlight' ? 'move' : 'highlight')}
       />
       <RailButton label={t('room.forceSync')} icon={RefreshCw} onPress={() => void forceSync()} />
       <RailButton
@@ -111,10 +116,10 @@ function PresenterTools({ tool, onToolChange, onOpen }: Props): ReactElement {
 }
 
 export const ToolRail = memo(function ToolRail(props: Props): ReactElement {
-  const { tool, onToolChange, onOpen } = props;
+  const { tool, onToolChange, onInkChange, onOpen } = props;
   const { t } = useTranslation();
   const colors = useColors();
-  const width = RAIL_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_RAIL_SCALE);
+  const width = RAIL_WIDTH * Math.min(useTextScale(), MAX_RAIL_SCALE);
   const presents = useAppSelector(selectPresents);
   const hosts = useAppSelector(selectHosts);
   const divided = [styles.group, styles.divided, { borderColor: colors.border }];
@@ -130,9 +135,10 @@ export const ToolRail = memo(function ToolRail(props: Props): ReactElement {
             <RailButton
               label={t('tools.pen.title')}
               icon={PenLine}
-              on={tool === 'pen'}
-              onPress={() => onToolChange(tool === 'pen' ? 'move' : 'pen')}
+              on={tool.kind === 'pen'}
+              onPress={() => onToolChange(tool.kind === 'pen' ? 'move' : 'pen')}
             />
+            {tool.kind === 'pen' && <InkChoice color={tool.color} onChange={onInkChange} />}
             <TextNoteButton onOpen={onOpen} />
             <RailButton
               label={t('tools.noteIndex.title')}

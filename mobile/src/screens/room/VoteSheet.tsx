@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Actions } from '../../components/Actions';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectOnline, selectPresents } from '../../store/selectors';
 import { SPACE, TARGET } from '../../theme';
@@ -24,6 +26,7 @@ function Ballot({ vote: { id, ownChoice } }: { vote: Vote }): ReactElement {
   const settled = ownChoice
     ? t('tools.vote.recorded', { choice: t(`tools.vote.${ownChoice}`) })
     : t('tools.vote.choose');
+  useAnnouncement(ownChoice && settled);
   return (
     <>
       <Actions>
@@ -40,7 +43,7 @@ function Ballot({ vote: { id, ownChoice } }: { vote: Vote }): ReactElement {
         ))}
       </Actions>
       {online ? (
-        <Text size="small" color="muted" aria-live="polite">
+        <Text size="small" color="muted">
           {sending ? t('tools.vote.sending') : settled}
         </Text>
       ) : (
@@ -72,9 +75,15 @@ export function VoteSheet({ onClose }: SheetProps): ReactElement | null {
     >
       <Text weight="medium">{vote.subject}</Text>
       {isOpen && <Ballot vote={vote} />}
-      {vote.tally && <TallyBars tally={vote.tally} />}
+      {vote.tally && (
+        <Card>
+          <TallyBars tally={vote.tally} />
+        </Card>
+      )}
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ choice: { flexGrow: 1, minHeight: TARGET + SPACE.md } });
+const styles = StyleSheet.create({
+  choice: { flexGrow: 1, minWidth: '30%', minHeight: TARGET + SPACE.md },
+});

@@ -49,10 +49,14 @@ export function selectStrokes(state: AppState, at: PageRef): Stroke[] {
     : (state.notes.byPage[pageKey(at)]?.strokes ?? NO_STROKES);
 }
 
-export function selectShows(state: AppState, { materialId, page }: PageRef): boolean {
-  const view = selectView(state);
-  return (
-    (view.materialId === materialId && view.page === page) ||
-    (view.split && view.rightMaterialId === materialId && view.rightPage === page)
-  );
+/** One page, or two in a split that shows different ones. */
+export function selectShownPages(state: AppState): PageRef[] {
+  const { materialId, page, split, rightMaterialId, rightPage } = selectView(state);
+  const left = { materialId, page };
+  const right = { materialId: rightMaterialId ?? materialId, page: rightPage ?? 1 };
+  return split && pageKey(right) !== pageKey(left) ? [left, right] : [left];
+}
+
+export function selectShows(state: AppState, at: PageRef): boolean {
+  return selectShownPages(state).some((shown) => pageKey(shown) === pageKey(at));
 }

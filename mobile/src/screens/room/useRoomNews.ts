@@ -27,23 +27,18 @@ function tellOfQuestion(before: AppState, now: AppState): void {
   if (name && selectPresents(before)) notify(i18n.t('tools.questions.arrived', { name }));
 }
 
-/** Returns whether a result has arrived. */
-function tellOfVote(before: AppState, now: AppState): boolean {
+function voteNews(before: AppState, now: AppState): string | null {
   const [was, vote] = [before.room.votes.at(-1), now.room.votes.at(-1)];
-  if (!vote || (vote.id === was?.id && vote.state === was.state)) return false;
-  const result = vote.state === 'closed' ? vote.tally : null;
-  announce(
-    result
-      ? i18n.t('tools.vote.closed', result)
-      : i18n.t('tools.vote.isOpen', { subject: vote.subject }),
-  );
-  return result !== null;
+  if (!vote || (vote.id === was?.id && vote.state === was.state)) return null;
+  return vote.state === 'closed' && vote.tally
+    ? i18n.t('tools.vote.closed', vote.tally)
+    : i18n.t('tools.vote.isOpen', { subject: vote.subject });
 }
 
 /** Tells the user what happens in the room without their doing. */
-export function useRoomNews(onVoteResult: () => void): void {
+export function useRoomNews(onVote: (news: string) => void): void {
   const store = useAppStore();
-  const showResult = useEffectEvent(onVoteResult);
+  const tellOfVote = useEffectEvent(onVote);
   useEffect(() => {
     let now = store.getState();
     return store.subscribe(() => {
@@ -56,7 +51,8 @@ export function useRoomNews(onVoteResult: () => void): void {
         announce(i18n.t(synced ? 'room.nowSynced' : 'room.nowFree'));
       tellOfRole(before, now);
       tellOfQuestion(before, now);
-      if (tellOfVote(before, now)) showResult();
+      const news = voteNews(before, now);
+      if (news !== null) tellOfVote(news);
     });
   }, [store]);
 }

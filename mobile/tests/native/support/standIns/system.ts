@@ -30,7 +30,7 @@ export function createReactNative({ device }: AppProcess) {
     },
     AccessibilityInfo: {
       ...reactNative.AccessibilityInfo,
-      announceForAccessibility: (text) => void system.announcements.push(text),
+      announceForAccessibilityWithOptions: (text) => void system.announcements.push(text),
     },
   };
   return new Proxy({}, { get: (_target, name) => own[name] ?? reactNative[name] });
