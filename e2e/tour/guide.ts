@@ -32,12 +32,20 @@ export class Guide {
     this.say = wordsOf(locale);
   }
 
-  button(key: string) {
-    return this.page.getByRole('button', { name: this.say(key), exact: true }).last();
+  button(key: string, values = {}) {
+    return this.page.getByRole('button', { name: this.say(key, values), exact: true }).last();
   }
 
-  text(key: string) {
-    return this.page.getByText(this.say(key)).filter({ visible: true }).first();
+  text(key: string, values = {}) {
+    return this.page.getByText(this.say(key, values)).filter({ visible: true }).first();
+  }
+
+  /** For a text whose one value is not known: finds the longer of the parts around it. */
+  textAround(key: string, value: string) {
+    const [longest] = this.say(key, { [value]: '|' })
+      .split('|')
+      .sort((a, b) => b.length - a.length);
+    return this.page.getByText(longest!).first();
   }
 
   press(key: string) {

@@ -1,8 +1,11 @@
 import type { Page } from '@playwright/test';
 import { test } from '../fixtures';
+import { askForServer } from './faults';
 import { Guide, type Visit } from './guide';
-import { leadMeeting, prepareMeeting } from './organiser';
-import { attendMeeting } from './participant';
+import { HOSTING_KEY, prepareMeeting } from './organiser';
+import { attendMeeting, findMeeting, meetTrouble } from './participant';
+import { leadMeeting } from './presenter';
+import { chooseServer, shareFolder } from './setUp';
 
 export const SCHEMES = ['light', 'dark'] as const;
 
@@ -18,6 +21,10 @@ export async function settle(page: Page) {
     );
   });
   await page.evaluate(async () => {
+    // A toast fades in and out, and is judged as it stands in between.
+    const solid = new CSSStyleSheet();
+    solid.replaceSync('div:has(> [data-testid=toast]) { opacity: 1 !important }');
+    document.adoptedStyleSheets = [solid];
     await new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done)));
     await new Promise((done) => requestIdleCallback(done, { timeout: 1000 }));
   });
@@ -25,16 +32,28 @@ export async function settle(page: Page) {
 
 /** Declares the tests that walk through the app, and calls `visit` at each screen and sheet. */
 export function tour(purpose: string, locale: string, visit: Visit) {
-  test(`${purpose}: the organiser's screens`, async ({ openDevice, openProxy, server }) => {
-    const proxy = await openProxy();
-    const guide = new Guide(await openDevice({ via: proxy, locale }), locale, visit);
-    await prepareMeeting(guide, proxy);
-    await leadMeeting(guide, server.url);
+  test.describe(() => {
+    test.use({ serverOptions: { env: { HOSTING_KEY } } });
+    test(`${purpose}: the organiser's screens`, async ({ openDevice, openProxy, server }) => {
+      const proxy = await openProxy();
+      const guide = new Guide(await openDevice({ via: proxy, locale }), locale, visit);
+      await prepareMeeting(guide, proxy);
+      await leadMeeting(guide, server);
+    });
   });
 
   test(`${purpose}: a participant's screens`, async ({ openDevice, openProxy, server }) => {
     const proxy = await openProxy();
     const guide = new Guide(await openDevice({ via: proxy, locale }), locale, visit);
-    await attendMeeting(guide, server.url, proxy);
+    const chair = await findMeeting(guide, server, proxy);
+    await attendMeeting(guide, chair);
+    await meetTrouble(guide, server, proxy, chair);
+  });
+
+  test(`${purpose}: choosing a server and a folder`, async ({ openDevice }) => {
+    await chooseServer(
+      new Guide(await openDevice({ locale, prepare: askForServer }), locale, visit),
+    );
+    await shareFolder(new Guide(await openDevice({ locale, localhost: true }), locale, visit));
   });
 }
