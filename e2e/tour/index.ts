@@ -2,10 +2,12 @@ import type { Page } from '@playwright/test';
 import { test } from '../fixtures';
 import { askForServer } from './faults';
 import { Guide, type Visit } from './guide';
+import { findMeeting } from './joining';
 import { HOSTING_KEY, prepareMeeting } from './organiser';
-import { attendMeeting, findMeeting, meetTrouble } from './participant';
+import { attendMeeting } from './participant';
 import { leadMeeting } from './presenter';
 import { chooseServer, shareFolder } from './setUp';
+import { meetTrouble } from './trouble';
 
 export const SCHEMES = ['light', 'dark'] as const;
 

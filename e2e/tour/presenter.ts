@@ -24,7 +24,14 @@ export async function leadMeeting(guide: Guide, server: TestServer) {
   await guide.press('common.cancel');
   await guide.dismiss();
   await guide.sheet('invite', 'room.invite');
-  await guide.sheet('hand-over', 'tools.handOver.title');
+  await guide.press('tools.handOver.title');
+  await guide.stop('hand-over');
+  await page.getByRole('dialog').getByText('Treasurer').click();
+  await guide.stop(
+    'hand-over-waiting',
+    guide.text('tools.handOver.waiting', { name: 'Treasurer' }),
+  );
+  await treasurer.perform({ type: 'handOverAnswer', accept: false });
   const text = 'Does the figure for roads include the bridge?';
   await treasurer.perform({ type: 'question', questionId: randomUUID(), text });
   await guide.sheet('inbox', page.getByTestId('questions-inbox'));
@@ -45,7 +52,7 @@ export async function leadMeeting(guide: Guide, server: TestServer) {
   await page.getByTestId('zoom-indicator').click();
   await page.getByTestId('page-indicator').click();
   await guide.press('viewer.go');
-  await guide.press('viewer.pointAtView');
+  await guide.press('room.highlightPage');
   await guide.stop('highlight-go-to-page', page.getByTestId('highlight'));
   await guide.press('common.cancel');
   await page.getByTestId('zoom-indicator').click();

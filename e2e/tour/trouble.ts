@@ -1,0 +1,57 @@
+import { TIMINGS } from '@paperless/shared';
+import { expect } from '@playwright/test';
+import type { FaultProxy } from '../../testkit/faultProxy';
+import type { ScriptedDevice } from '../../testkit/scriptedDevice';
+import type { TestServer } from '../../testkit/server';
+import { breakMethod, holdNotes } from './faults';
+import type { Guide } from './guide';
+
+export async function meetTrouble(
+  guide: Guide,
+  server: TestServer,
+  proxy: FaultProxy,
+  chair: ScriptedDevice,
+) {
+  const { page } = guide;
+  const mendClock = await breakMethod(page, 'Date.prototype.toLocaleTimeString');
+  await guide.press('tools.questions.title');
+  await guide.stop('crash', guide.text('ending.crash.title'));
+  await guide.sheet('crash-leave', 'common.leave');
+  await mendClock();
+  await guide.press('ending.crash.back');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await guide.dismiss();
+
+  proxy.inject({ kind: 'cut' });
+  await guide.stop('reconnecting', guide.text('join.reconnecting'));
+  await guide.sheet('ballot-offline', 'tools.vote.show');
+  proxy.heal();
+  const mendNotes = await breakMethod(page, 'IDBObjectStore.prototype.put');
+  await guide.press('tools.textNote.title');
+  await page.getByRole('textbox').fill('Ask about the tunnel.');
+  await guide.dismiss();
+  await guide.stop('notes-unsaved', guide.text('room.notesUnsaved'));
+  await mendNotes();
+  const second = await page.context().newPage();
+  await second.goto('/');
+  await expect(guide.text('join.replaced.title')).toBeVisible();
+  await second.close();
+  await guide.stop('replaced', guide.text('join.replaced.title'));
+  await guide.press('join.replaced.resume');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await guide.dismiss();
+
+  await expect(page.locator('canvas[data-quality=sharp]')).toBeVisible();
+  await chair.disconnect();
+  await server.advanceClock(TIMINGS.hostAbsence - TIMINGS.endingWarning + 1_000);
+  await guide.stop('organiser-away', guide.textAround('room.ending.hostAbsent', 'time'));
+
+  const release = await holdNotes(page);
+  const mendStorage = await breakMethod(page, 'IDBObjectStore.prototype.delete');
+  await server.advanceClock(TIMINGS.endingWarning);
+  await guide.stop('erasing', guide.text('ending.erasing'));
+  await release();
+  await guide.stop('erase-failed', guide.text('ending.failed.title'));
+  await mendStorage();
+  await guide.stop('ended', guide.text('ending.title.ended'));
+}
