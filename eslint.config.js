@@ -57,6 +57,10 @@ export default defineConfig(
             'MemberExpression[object.name=/^(test|it|describe)$/][property.name=/^(only|skip)$/]',
           message: 'Every test runs.',
         },
+        {
+          selector: 'JSXElement > JSXExpressionContainer > Literal[value=" "]',
+          message: 'On a tablet, a space outside a Text is an error.',
+        },
       ],
       '@typescript-eslint/no-unused-vars': [
         'error',
