@@ -20,6 +20,8 @@ export interface Write {
   run: (sql: Sql) => Promise<unknown>;
   /** What it deletes must also leave the database's files. */
   erases?: boolean;
+  /** A power cut may lose it, so SQLite, which holds up the process, does not wait for the disk. */
+  expendable?: boolean;
   /** For the other nodes, which hear it only if the write commits. The first that fits is sent. */
   notices?: () => string[];
 }

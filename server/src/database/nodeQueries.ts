@@ -2,9 +2,6 @@ import type { Sql, Tables } from './database';
 
 type PulseRow = Tables['pulses'];
 
-/** Few enough that the statements for every batch size can stay prepared. */
-const PULSES_PER_STATEMENT = 40;
-
 export function readServer(sql: Sql): Promise<Tables['server']> {
   return sql.selectFrom('server').selectAll().executeTakeFirstOrThrow();
 }
@@ -16,18 +13,16 @@ export async function markAlive(sql: Sql, at: number): Promise<void> {
 export async function writePulses(sql: Sql, pulses: PulseRow[]): Promise<void> {
   // One order on every node, so that their writes cannot deadlock with endings.
   const sorted = pulses.toSorted((a, b) => (a.meeting_id < b.meeting_id ? -1 : 1));
-  for (let start = 0; start < sorted.length; start += PULSES_PER_STATEMENT) {
-    await sql
-      .insertInto('pulses')
-      .values(sorted.slice(start, start + PULSES_PER_STATEMENT))
-      .onConflict((conflict) =>
-        conflict.columns(['meeting_id', 'node_id']).doUpdateSet((row) => ({
-          saved_at: row.ref('excluded.saved_at'),
-          body: row.ref('excluded.body'),
-        })),
-      )
-      .execute();
-  }
+  await sql
+    .insertInto('pulses')
+    .values(sorted)
+    .onConflict((conflict) =>
+      conflict.columns(['meeting_id', 'node_id']).doUpdateSet((row) => ({
+        saved_at: row.ref('excluded.saved_at'),
+        body: row.ref('excluded.body'),
+      })),
+    )
+    .execute();
 }
 
 export function readPulsesOf(sql: Sql, meetingId: string): Promise<PulseRow[]> {

@@ -105,6 +105,10 @@ class Sqlite implements Database {
 
 /** Kysely's own transaction would hide a full disk behind the failure of its rollback. */
 async function transact(sql: Sql, writes: Write[]): Promise<void> {
+  const expendable = writes.every((write) => write.expendable);
+  await (expendable ? raw`pragma synchronous = normal` : raw`pragma synchronous = full`).execute(
+    sql,
+  );
   await raw`begin`.execute(sql);
   try {
     for (const write of writes) await write.run(sql);

@@ -17,6 +17,8 @@ const SWEEP_MS = 1_000;
 const OUTAGE_MS = 10_000;
 /** How far back the other nodes' pulses are read again, for slow commits and unequal clocks. */
 const PULSE_OVERLAP_MS = 3_000;
+/** Few enough that states hardly wait behind a write, and that every size can stay prepared. */
+const PULSES_PER_WRITE = 40;
 const SWEEPS_PER_TIDYING = 60;
 
 /** Once a second: saves views and heartbeats, reads what was missed, and applies deadlines. */
@@ -63,9 +65,14 @@ export class Sweeper {
   }
 
   async savePulses(): Promise<void> {
-    const changed = this.rooms
-      .all()
-      .filter((room) => room.replica.pulseUnsaved && liveMeetingOf(room));
+    const rooms = this.rooms.all();
+    for (let start = 0; start < rooms.length; start += PULSES_PER_WRITE) {
+      await this.savePulsesOf(rooms.slice(start, start + PULSES_PER_WRITE));
+    }
+  }
+
+  private async savePulsesOf(rooms: Room[]): Promise<void> {
+    const changed = rooms.filter((room) => room.replica.pulseUnsaved && liveMeetingOf(room));
     if (changed.length === 0) return;
     const stamp = { node_id: this.node.nodeId, saved_at: Date.now() };
     const rows = changed.map(({ id, replica }) => {
@@ -73,7 +80,7 @@ export class Sweeper {
       return { ...stamp, meeting_id: id, body: JSON.stringify(replica.pulse()) };
     });
     try {
-      await this.node.database.write({ run: (sql) => writePulses(sql, rows) });
+      await this.node.database.write({ run: (sql) => writePulses(sql, rows), expendable: true });
     } catch (error) {
       for (const { replica } of changed) replica.pulseUnsaved = true;
       throw error;
