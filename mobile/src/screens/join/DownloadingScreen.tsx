@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileText from 'lucide-react-native/icons/file-text';
 import Film from 'lucide-react-native/icons/film';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
@@ -16,7 +16,6 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/SkeletonRows';
-import { Stage } from '../../components/Stage';
 import { Text } from '../../components/Text';
 import { useMeetings } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
@@ -24,8 +23,6 @@ import { i18n } from '../../i18n';
 import { formatBytes } from '../../i18n/format';
 import { selectHasNotes } from '../../store/selectors';
 import { SPACE } from '../../theme';
-
-const QUICK_DOWNLOAD_MS = 250;
 
 function amountText(received: number, total: number): string {
   return i18n.t('join.downloading.amount', {
@@ -60,7 +57,7 @@ function FileProgress({ id, name, kind, bytes }: Material): ReactElement {
   );
 }
 
-function Progress(): ReactElement {
+export function DownloadingScreen(): ReactElement {
   const { t } = useTranslation();
   const meetings = useMeetings();
   const meeting = useAppSelector(({ room }) => room.meeting);
@@ -117,14 +114,4 @@ function Progress(): ReactElement {
       </View>
     </Screen>
   );
-}
-
-/** A quick download goes straight to the room: its progress would only flash, and delay the page. */
-export function DownloadingScreen(): ReactElement {
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), QUICK_DOWNLOAD_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return slow ? <Progress /> : <Stage>{null}</Stage>;
 }
