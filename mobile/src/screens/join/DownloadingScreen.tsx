@@ -10,6 +10,7 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConnectionStrip } from '../../components/ConnectionStrip';
+import { Later } from '../../components/Later';
 import { LeaveDialog } from '../../components/LeaveDialog';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -97,21 +98,23 @@ export function DownloadingScreen(): ReactElement {
           text={t(`join.downloading.${failure}`, { needed: formatBytes(total - received) })}
         />
       )}
-      {meeting ? (
-        <Card>
-          <Text size="heading">{meeting.title}</Text>
-          <Text color="muted">{t('join.downloading.hint')}</Text>
-          <ProgressBar label={t('join.downloading.total')} fraction={received / total} />
-          <Text size="small">{amountText(received, total)}</Text>
-        </Card>
-      ) : (
-        <SkeletonRows />
-      )}
-      <View style={{ gap: SPACE.sm }}>
-        {materials.map((material) => (
-          <FileProgress key={material.id} {...material} />
-        ))}
-      </View>
+      <Later>
+        {meeting ? (
+          <Card>
+            <Text size="heading">{meeting.title}</Text>
+            <Text color="muted">{t('join.downloading.hint')}</Text>
+            <ProgressBar label={t('join.downloading.total')} fraction={received / total} />
+            <Text size="small">{amountText(received, total)}</Text>
+          </Card>
+        ) : (
+          <SkeletonRows />
+        )}
+        <View style={{ gap: SPACE.sm }}>
+          {materials.map((material) => (
+            <FileProgress key={material.id} {...material} />
+          ))}
+        </View>
+      </Later>
     </Screen>
   );
 }
