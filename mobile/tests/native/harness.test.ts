@@ -29,7 +29,7 @@ test('the file system is a real folder that can fill up, and a killed app change
   expect(await file.text()).toBe('minutes');
 
   tablet.disk.freeBytes = 3;
-  await expect(file.copy(new File(Paths.cache, 'partial'))).rejects.toThrow(/space/);
+  expect(() => new File(Paths.cache, 'partial').write('minutes')).toThrow(/space/);
   tablet.disk.killAfter(1);
   new File(Paths.cache, 'before').create();
   new File(Paths.cache, 'after').create();

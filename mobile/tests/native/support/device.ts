@@ -33,7 +33,6 @@ export class Device {
     screenProtected: false,
     announcements: [] as string[],
     shared: [] as unknown[],
-    openedUrls: [] as string[],
   };
   /** The coming answers of the file picker. Without one the user cancels. */
   readonly pickerAnswers: (PickedFile[] | Error)[] = [];

@@ -16,21 +16,6 @@ export function createDirectoryClass(app: AppProcess, Entry) {
       return this.stats?.isDirectory() ?? false;
     }
 
-    get size() {
-      if (!this.exists) return null;
-      const sizes = disk
-        .filesIn(this.realPath)
-        .map((file) => fs.statSync(join(this.realPath, file)).size);
-      return sizes.reduce((sum, size) => sum + size, 0);
-    }
-
-    info() {
-      const { exists, uri, size, modificationTime, creationTime } = this;
-      if (!exists) return { exists, uri };
-      const files = fs.readdirSync(this.realPath);
-      return { exists, uri, size, modificationTime, creationTime, files };
-    }
-
     create({ intermediates = false, idempotent = false, overwrite = false } = {}) {
       this.refuseContentUri('Directory.create');
       if (this.exists && idempotent) return;
@@ -38,14 +23,6 @@ export function createDirectoryClass(app: AppProcess, Entry) {
         if (!this.exists) fs.mkdirSync(this.realPath, { recursive: intermediates });
         else if (!overwrite) throw new Error('Unable to create: it already exists');
       });
-    }
-
-    createFile(name: string) {
-      return this.createChild(name, (path) => fs.writeFileSync(path, '', { flag: 'wx' }));
-    }
-
-    createDirectory(name: string) {
-      return this.createChild(name, (path) => fs.mkdirSync(path));
     }
 
     listAsRecords() {
@@ -58,13 +35,6 @@ export function createDirectoryClass(app: AppProcess, Entry) {
           const uri = uriBelow(disk, this.location, join(path, entry.name));
           return { isDirectory: entry.isDirectory(), uri: entry.isDirectory() ? `${uri}/` : uri };
         });
-    }
-
-    private createChild(name: string, create: (path: string) => void) {
-      if (/^\.{0,2}$|[/\\]/.test(name)) throw new Error('child name must be a single path segment');
-      const path = join(this.realPath, name);
-      this.change('create', path, () => create(path));
-      return { uri: uriBelow(disk, this.location, path) };
     }
   };
 }

@@ -30,7 +30,6 @@ export function installStandIns(app: AppProcess) {
     'expo-localization': system.createLocalization(app),
     'expo-screen-capture': system.createScreenCapture(app),
     'expo-secure-store': createSecureStore(app),
-    'expo-splash-screen': { preventAutoHideAsync: nothing, hideAsync: nothing, hide() {} },
     'expo-video': createVideo(app),
     'react-native': system.createReactNative(app),
     'react-native-pdf': asDefault(createPdf(app)),

@@ -32,7 +32,7 @@ export function createSecureStore(app: AppProcess) {
   };
   return {
     AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
-    WHEN_UNLOCKED_THIS_DEVICE_ONLY: 6,
+    // Bugsnag keeps its device id with these two.
     getItem: (key) => get(valid(key)),
     setItem: (key, value) => set(valid(key), value),
     getItemAsync: (key) => app.later(() => get(valid(key))),

@@ -1,5 +1,4 @@
-import { createHash, randomFillSync, randomUUID } from 'node:crypto';
-import { useEffect } from 'react';
+import { createHash, randomFillSync } from 'node:crypto';
 import type { AppProcess } from '../appProcess';
 import { subscribe } from '../emitter';
 
@@ -18,8 +17,6 @@ export function createReactNative({ device }: AppProcess) {
     Linking: {
       getInitialURL: async () => device.initialUrl,
       addEventListener: (_type, listener) => subscribe(events, 'url', listener),
-      openURL: async (url) => void system.openedUrls.push(url),
-      openSettings: async () => void system.openedUrls.push('app-settings:'),
     },
     BackHandler: { addEventListener: (_type, listener) => subscribe(events, 'back', listener) },
     Share: {
@@ -55,15 +52,8 @@ export function createNetInfo({ device }: AppProcess) {
 export function createKeepAwake(app: AppProcess) {
   const tags = app.device.system.keepAwakeTags;
   return {
-    isAvailableAsync: async () => true,
     activateKeepAwakeAsync: async (tag = 'default') => void tags.add(tag),
     deactivateKeepAwake: async (tag = 'default') => void (app.alive && tags.delete(tag)),
-    useKeepAwake(tag = 'default') {
-      useEffect(() => {
-        tags.add(tag);
-        return () => void (app.alive && tags.delete(tag));
-      }, [tag]);
-    },
   };
 }
 
@@ -84,15 +74,13 @@ export function createLocalization({ device }: AppProcess) {
   const languageTag = device.options.locale ?? 'en-US';
   const [languageCode, regionCode = null] = languageTag.split('-');
   const locales = [{ languageTag, languageCode, regionCode }];
-  return { getLocales: () => locales, useLocales: () => locales };
+  return { getLocales: () => locales };
 }
 
 export function createCrypto(app: AppProcess) {
   return {
     CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
     getRandomValues: randomFillSync,
-    getRandomBytes: (length) => randomFillSync(new Uint8Array(length)),
-    randomUUID,
     digest: (algorithm, bytes) =>
       app.later(() => new Uint8Array(createHash(algorithm).update(bytes).digest()).buffer),
   };

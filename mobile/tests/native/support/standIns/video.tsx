@@ -102,7 +102,6 @@ export function createVideo(app: AppProcess) {
   }
 
   return {
-    createVideoPlayer: (source) => new VideoPlayer(source),
     useVideoPlayer(source, setUp) {
       const key = JSON.stringify(source);
       const player = useMemo(() => {

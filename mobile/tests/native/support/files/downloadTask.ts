@@ -4,9 +4,9 @@ import type { AppProcess } from '../appProcess';
 import { SharedObject } from '../emitter';
 import { isAndroid } from './disk';
 
-export function createTransferClasses(app: AppProcess) {
+export function createDownloadTaskClass(app: AppProcess) {
   /** Android writes into the destination as bytes arrive; iOS moves a finished file there. */
-  class FileSystemDownloadTask extends SharedObject {
+  return class FileSystemDownloadTask extends SharedObject {
     private cancelled = false;
     private hangUp = () => {};
 
@@ -52,26 +52,5 @@ export function createTransferClasses(app: AppProcess) {
       this.cancelled = true;
       this.hangUp();
     }
-  }
-
-  /** Resolves on any status. */
-  class FileSystemUploadTask extends SharedObject {
-    cancel = () => {};
-
-    async start(url: string, file, { httpMethod, headers }) {
-      const bytes = file.bytesSync();
-      const { done, cancel } = app.network.exchange({
-        url,
-        method: httpMethod,
-        headers,
-        body: bytes,
-        onSent: () => this.emit('progress', { bytesSent: bytes.length, totalBytes: bytes.length }),
-      });
-      this.cancel = cancel;
-      const { response, body } = await done;
-      return { status: response.statusCode, headers: response.headers, body: body.toString() };
-    }
-  }
-
-  return { FileSystemDownloadTask, FileSystemUploadTask };
+  };
 }
