@@ -2,16 +2,8 @@ import { createHash } from 'node:crypto';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
-import {
-  hostMarkedMeeting,
-  MARKER,
-  NOTE,
-  runApp,
-  seatWithContent,
-  serverPerTest,
-  until,
-} from './erasureSupport';
-import { Tablet } from './support';
+import { hostMarkedMeeting, MARKER, NOTE, seatWithContent } from './erasureSupport';
+import { runApp, serverPerTest, Tablet, until } from './support';
 
 const room = serverPerTest();
 

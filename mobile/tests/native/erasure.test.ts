@@ -3,19 +3,16 @@ import { join } from 'node:path';
 import { startTestServer } from '../../../testkit/server';
 import {
   expectNothingLeft,
-  FILE,
   hostMarkedMeeting,
   HOUR,
   MARKER,
   MINUTE,
   NOTE,
+  prepareDraft,
   receiptOf,
-  runApp,
   seatWithContent,
-  serverPerTest,
-  until,
 } from './erasureSupport';
-import { Tablet } from './support';
+import { runApp, serverPerTest, Tablet, until } from './support';
 
 const room = serverPerTest();
 const newTablet = () => new Tablet({ serverUrl: room.proxy.url });
@@ -71,11 +68,7 @@ test('E8 the search finds the marker when erasing is switched off', async () => 
 
 test('E1 an abandoned draft and an orphaned folder go at launch', async () => {
   const tablet = newTablet();
-  const { meetings } = await runApp(tablet);
-  await meetings.prepare(
-    { title: MARKER, agenda: [], password: null, files: [{ ...FILE, kind: 'pdf', pageCount: 1 }] },
-    { signal: new AbortController().signal, onProgress() {} },
-  );
+  await prepareDraft(await runApp(tablet), MARKER);
   tablet.disk.put(join(tablet.disk.cache, 'meetings/orphan/notes/1.json'), NOTE);
   expect(tablet.search(MARKER)).toHaveLength(2);
   tablet.kill();

@@ -1,6 +1,6 @@
 import { samplePdf } from '../../../testkit/samples';
-import { expectNothingLeft, MARKER, serverPerTest } from './erasureSupport';
-import { launchTablet } from './support';
+import { expectNothingLeft, MARKER } from './erasureSupport';
+import { launchTablet, serverPerTest } from './support';
 
 const room = serverPerTest();
 

@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
-import { waitFor } from '@testing-library/react-native/pure';
-import { startFaultProxy, type FaultProxy } from '../../../testkit/faultProxy';
 import { hostMeeting, type ScriptedDevice } from '../../../testkit/scriptedDevice';
-import { startTestServer, type TestServer } from '../../../testkit/server';
+import { type TestServer } from '../../../testkit/server';
 import type { Launched } from '../../src/launch';
-import { Tablet } from './support';
+import { runApp, until, type Tablet } from './support';
 
 export const MARKER = 'Zebrafinch';
 export const NOTE = `${MARKER} note`;
@@ -13,22 +11,6 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const FILE = { name: `${MARKER}.pdf`, content: Buffer.from(`%PDF ${MARKER} `.repeat(999)) };
 const STROKE = { color: '#112233', width: 0.004, points: [[0.25, 0.75]] as [number, number][] };
-
-/** A server, and a proxy in front of it through which tablets connect, for each test. */
-export function serverPerTest() {
-  const room = {} as { server: TestServer; proxy: FaultProxy };
-  beforeEach(async () => {
-    room.server = await startTestServer();
-    room.proxy = await startFaultProxy(room.server.url);
-  });
-  afterEach(async () => {
-    await room.proxy.close();
-    await room.server.stop();
-  });
-  return room;
-}
-
-export const until = (check: () => unknown) => waitFor(check, { interval: 5 });
 
 export function hostMarkedMeeting(server: TestServer) {
   return hostMeeting(server.url, {
@@ -38,9 +20,6 @@ export function hostMarkedMeeting(server: TestServer) {
     files: [{ ...FILE, pageCount: 3 }],
   });
 }
-
-/** Starts the app without its screens. */
-export const runApp = (tablet: Tablet): Promise<Launched> => tablet.require('src/launch').launch();
 
 /** Seats a tablet that holds the file, a note, a whiteboard stroke, a ballot and a question. */
 export async function seatWithContent(host: ScriptedDevice, tablet: Tablet) {
@@ -68,6 +47,13 @@ export async function seatWithContent(host: ScriptedDevice, tablet: Tablet) {
     expect(tablet.search(NOTE)).toHaveLength(1);
   });
   return { ...app, tablet, session, page, deviceId: app.store.getState().device.id };
+}
+
+/** Uploads the marked file as a draft. */
+export function prepareDraft({ meetings }: Launched, title: string, pageCount = 1) {
+  const files = [{ ...FILE, kind: 'pdf' as const, pageCount }];
+  const transfer = { signal: new AbortController().signal, onProgress() {} };
+  return meetings.prepare({ title, agenda: [], password: null, files }, transfer);
 }
 
 export async function receiptOf(host: ScriptedDevice, deviceId: string): Promise<number | null> {

@@ -1,7 +1,6 @@
 import { samplePdf } from '../../../testkit/samples';
 import { hostMeeting, joinMeeting } from '../../../testkit/scriptedDevice';
-import { serverPerTest, until } from './erasureSupport';
-import { launchTablet, Tablet } from './support';
+import { launchTablet, serverPerTest, Tablet, until } from './support';
 
 const room = serverPerTest();
 const DOWNLOADS = { method: 'GET', path: /materials/ };

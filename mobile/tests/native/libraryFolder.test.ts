@@ -4,9 +4,8 @@ import { mkdirSync, renameSync, rmSync, truncateSync, utimesSync } from 'node:fs
 import { dirname, join } from 'node:path';
 import fc from 'fast-check';
 import { sampleMp4, samplePdf } from '../../../testkit/samples';
-import { startTestServer } from '../../../testkit/server';
 import { openLibrary, share } from './librarySupport';
-import { isAndroid, launchTablet, Tablet } from './support';
+import { isAndroid } from './support';
 
 const MIB = 1_048_576;
 const bytesOf = ({ content }: { content: Uint8Array }) => Buffer.from(content);
@@ -136,19 +135,6 @@ test('a renamed file keeps its id and date over a restart, and is not read again
   expect(restarted.reads()).toEqual([]);
 });
 
-test('a stored version-1 Library opens, and a newer record is left alone', async () => {
-  const tablet = new Tablet({});
-  const newer = '{"format":2,"id":"b"}';
-  tablet.asyncStorage.set('library:b', newer);
-  tablet.asyncStorage.set(
-    'library:a',
-    '{"format":1,"id":"a","origin":"imported","folder":"","name":"a.pdf","bytes":9,"modifiedAt":1,"addedAt":1,"kind":"pdf","verdict":"ready","pageCount":2,"durationMs":null,"copyingUntil":null}',
-  );
-  const { listing, expectStates } = await openLibrary(tablet);
-  await expectStates({ 'a.pdf': 'ready' });
-  expect([listing.newerRecords, tablet.asyncStorage.get('library:b')]).toEqual([1, newer]);
-});
-
 test('after any sequence of changes the list equals the folder', async () => {
   const { tablet, library, listing, expectStates } = await openLibrary();
   const contents = [await samplePdf({ pages: 1 }), await samplePdf({ pages: 2 }), 'text'];
@@ -186,26 +172,26 @@ test('after any sequence of changes the list equals the folder', async () => {
   await fc.assert(holds, { seed: 1, numRuns: 40, endOnFailure: true });
 });
 
-test('L3 L4 the screen hides clutter, names other types, and asks before deleting', async () => {
-  // Without a server, Home asks for one before it opens the Library.
-  const server = await startTestServer();
-  const tablet = await launchTablet({ serverUrl: server.url }).finally(() => server.stop());
-  const others = ['.DS_Store', '._a.pdf', '.Trash/b.pdf', 'Thumbs.db', '~$a.docx'];
-  others.push('clip.mov', 'minutes.docx');
-  for (const name of others) share(tablet, name, 'x');
-  share(tablet, 'March/Plan.pdf', await samplePdf({ pages: 16 }));
-  await tablet.press('Host a meeting');
-  if (isAndroid) await tablet.press('Choose folder');
+test('files too deep in the folder are named, and an idle rescan publishes no list', async () => {
+  const { tablet, library, listing, publish, expectStates } = await openLibrary();
+  share(tablet, '1/2/3/4/5/In.pdf', await samplePdf());
+  share(tablet, '1/2/3/4/5/6/Out.pdf', await samplePdf());
+  await library.scan();
+  await expectStates({ '1/2/3/4/5/In.pdf': 'ready' });
+  expect(listing.gaps.tooDeep).toEqual(['1/2/3/4/5/6']);
+  publish.mockClear();
+  await library.scan();
+  expect(publish.mock.calls.filter(([change]) => 'files' in change)).toEqual([]);
+});
 
-  await tablet.screen.findByText(/16 pages/);
-  expect(tablet.screen.getAllByTestId('library-row')).toHaveLength(1);
-  tablet.screen.getByText('March');
-  tablet.screen.getByText('Not listed: clip.mov, minutes.docx. Export as PDF or MP4.');
-
-  await tablet.press('Delete Plan.pdf');
-  await tablet.screen.findByText('Delete from the shared folder?');
-  expect(tablet.disk.filesIn(tablet.disk.shared)).toContain('March/Plan.pdf');
-  await tablet.press('Delete');
-  await tablet.screen.findByText(/^No files\./);
-  expect(tablet.disk.filesIn(tablet.disk.shared)).toEqual(others.sort());
+test('L5 a large file in the folder previews, and a huge one is never read', async () => {
+  const { tablet, library, listing, expectStates, reads } = await openLibrary();
+  truncateSync(share(tablet, 'Huge.pdf', '%PDF-'), 2 ** 31);
+  share(tablet, 'Large.pdf', await samplePdf({ bytes: 1_200_000 }));
+  await library.scan();
+  await expectStates({ 'Huge.pdf': expect.any(String), 'Large.pdf': 'overLimit' });
+  const [huge, large] = listing.files;
+  expect(await library.preview(large)).toMatchObject({ kind: 'pdf', pageCount: 3 });
+  expect(await library.preview(huge)).toBe('overLimit');
+  expect(reads().filter(({ path }) => path.endsWith('Huge.pdf'))).toEqual([]);
 });

@@ -1,8 +1,8 @@
-import { rmSync, truncateSync } from 'node:fs';
+import { rmSync } from 'node:fs';
 import { waitFor } from '@testing-library/react-native/pure';
 import { samplePdf } from '../../../testkit/samples';
 import { startTestServer, type TestServer } from '../../../testkit/server';
-import { openLibrary, share } from './librarySupport';
+import { share } from './librarySupport';
 import { isAndroid, launchTablet, type Tablet } from './support';
 
 let server: TestServer;
@@ -33,28 +33,29 @@ test('L8 Start meeting names a file that was removed after Review', async () => 
   await tablet.screen.findByText(/“Plan.pdf” was removed or renamed. Nothing was sent./);
 });
 
-test('files too deep in the folder are named, and an idle rescan publishes no list', async () => {
-  const { tablet, library, listing, publish, expectStates } = await openLibrary();
-  share(tablet, '1/2/3/4/5/In.pdf', await samplePdf());
-  share(tablet, '1/2/3/4/5/6/Out.pdf', await samplePdf());
-  await library.scan();
-  await expectStates({ '1/2/3/4/5/In.pdf': 'ready' });
-  expect(listing.gaps.tooDeep).toEqual(['1/2/3/4/5/6']);
-  publish.mockClear();
-  await library.scan();
-  expect(publish.mock.calls.filter(([change]) => 'files' in change)).toEqual([]);
-});
+test('L3 L4 the screen hides clutter, names other types, and asks before a swipe deletes', async () => {
+  const tablet = await launchTablet({ serverUrl: server.url });
+  const others = ['.DS_Store', '._a.pdf', '.Trash/b.pdf', 'Thumbs.db', '~$a.docx'];
+  others.push('clip.mov', 'minutes.docx');
+  for (const name of others) share(tablet, name, 'x');
+  share(tablet, 'March/Plan.pdf', await samplePdf({ pages: 16 }));
+  await tablet.press('Host a meeting');
+  if (isAndroid) await tablet.press('Choose folder');
 
-test('L5 a large file in the folder previews, and a huge one is never read', async () => {
-  const { tablet, library, listing, expectStates, reads } = await openLibrary();
-  truncateSync(share(tablet, 'Huge.pdf', '%PDF-'), 2 ** 31);
-  share(tablet, 'Large.pdf', await samplePdf({ bytes: 1_200_000 }));
-  await library.scan();
-  await expectStates({ 'Huge.pdf': expect.any(String), 'Large.pdf': 'overLimit' });
-  const [huge, large] = listing.files;
-  expect(await library.preview(large)).toMatchObject({ kind: 'pdf', pageCount: 3 });
-  expect(await library.preview(huge)).toBe('overLimit');
-  expect(reads().filter(({ path }) => path.endsWith('Huge.pdf'))).toEqual([]);
+  await tablet.screen.findByText(/16 pages/);
+  expect(tablet.screen.getAllByTestId('library-row')).toHaveLength(1);
+  tablet.screen.getByText('March');
+  tablet.screen.getByText('Not listed: clip.mov, minutes.docx. Export as PDF or MP4.');
+
+  // Without layout there is no real swipe. Its callbacks must all be able to run on the UI thread.
+  const [{ props }] = tablet.screen.UNSAFE_root.findAll((node) => node.props.gesture);
+  expect(props.gesture.handlers.isWorklet).not.toContain(false);
+  tablet.fire(tablet.screen.getByTestId('library-row'), 'swipeableWillOpen');
+  await tablet.screen.findByText('Delete from the shared folder?');
+  expect(tablet.disk.filesIn(tablet.disk.shared)).toContain('March/Plan.pdf');
+  await tablet.press('Delete');
+  await tablet.screen.findByText(/^No files\./);
+  expect(tablet.disk.filesIn(tablet.disk.shared)).toEqual(others.sort());
 });
 
 test('a denied picker does nothing', async () => {

@@ -2,22 +2,20 @@ import { randomUUID } from 'node:crypto';
 import { WHITEBOARD_ID } from '@paperless/shared';
 import { fireEvent, waitFor } from '@testing-library/react-native/pure';
 import { sampleMp4, samplePdf } from '../../../testkit/samples';
-import { hostMeeting } from '../../../testkit/scriptedDevice';
-import { startTestServer, type TestServer } from '../../../testkit/server';
-import { launchTablet } from './support';
+import { hostMeeting, joinMeeting } from '../../../testkit/scriptedDevice';
+import { prepareDraft } from './erasureSupport';
+import { launchTablet, runApp, serverPerTest, Tablet, until } from './support';
 import { TABLET_WINDOW } from './support/device';
 import { touch } from './viewerSupport';
 
 const [X, Y] = [TABLET_WINDOW.width / 2, TABLET_WINDOW.height / 2];
 
-let server: TestServer;
-beforeEach(async () => void (server = await startTestServer()));
-afterEach(() => server.stop());
+const room = serverPerTest();
 
 async function enterRoom() {
   // First, since compiling the app would keep the host from answering its heartbeats.
-  const tablet = await launchTablet({ serverUrl: server.url });
-  const host = await hostMeeting(server.url, {
+  const tablet = await launchTablet({ serverUrl: room.server.url });
+  const host = await hostMeeting(room.server.url, {
     agenda: ['Adopt the budget'],
     files: [
       { name: 'Plan.pdf', content: await samplePdf({ pages: 9 }), pageCount: 9 },
@@ -84,7 +82,7 @@ test('a participant follows, takes notes, draws, asks and votes, and hears of ea
   await host.perform({ type: 'voteClose', voteId });
   await screen.findByText('Vote result');
 
-  await server.restart();
+  await room.server.restart();
   await waitFor(() =>
     expect(tablet.system.announcements).toEqual([
       'Free. You browse on your own.',
@@ -97,6 +95,8 @@ test('a participant follows, takes notes, draws, asks and votes, and hears of ea
       'The connection is back.',
     ]),
   );
+  expect(tablet.pressBack()).toBe(true);
+  await until(() => expect(screen.queryByText('Vote result')).toBeNull());
 });
 
 test('a tablet that accepts the role has every tool of the presenter', async () => {
@@ -158,4 +158,17 @@ test('a note that cannot be saved says so, and is saved once there is room', asy
   tablet.skipTime(5_000);
   await waitFor(() => expect(screen.queryByText(warning)).toBeNull());
   expect(tablet.search('Check the total')).toHaveLength(1);
+});
+
+test('R2 the presenter sends the first state of a burst at once, and then only the last', async () => {
+  const app = await runApp(new Tablet({ serverUrl: room.server.url }));
+  await prepareDraft(app, 'Budget', 50);
+  await app.meetings.begin();
+  const session = app.meetings.session!;
+  const follower = await joinMeeting(room.server.url, session.seat.meetingId);
+  await until(() => expect(session.online).toBe(true));
+  for (let page = 2; page <= 50; page++) session.changeView({ page });
+  await follower.next('viewstate', ({ view }) => view.page === 50);
+  const states = follower.socket.frames.filter((frame) => frame.type === 'viewstate');
+  expect(states.map(({ view }) => view.page)).toEqual([2, 50]);
 });

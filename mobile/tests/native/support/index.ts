@@ -1,2 +1,3 @@
 export { isAndroid } from './files/disk';
 export { Tablet, launchTablet } from './tablet';
+export { runApp, serverPerTest, until } from './room';
