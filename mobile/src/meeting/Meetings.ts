@@ -1,16 +1,16 @@
-import { hostingKeySchema, type Admission } from '@paperless/shared';
+import type { Admission } from '@paperless/shared';
 import { Failure } from '../api/failure';
 import type { Transfer } from '../api/meetings';
 import { vacated } from '../store/visitSlice';
 import { askToJoin, leavesDoubt, recoverAdmission, settleRequest } from './admission';
 import { sweepOrphans } from './erasure';
 import { uploadDraft, type MeetingPlan } from './hosting';
+import { storeHostingKey } from './hostingKey';
 import { Ledger, type Seat } from './ledger';
 import type { Ports } from './ports';
 import { sendReports } from './reports';
 import type { Session } from './Session';
 import { Stay } from './Stay';
-import { KEY_PREFIXES } from './storedFormat';
 import { Summaries } from './summaries';
 import type { Timer } from './timing';
 
@@ -84,8 +84,7 @@ export class Meetings {
   async prepare(plan: MeetingPlan, transfer: Transfer): Promise<void> {
     const stay = await this.claim(this.ports.newId(), true);
     try {
-      const hostingKey = await this.ports.secrets.getItem(this.hostingKeyName());
-      await uploadDraft(this.ports, stay.seat, plan, hostingKey, transfer);
+      await uploadDraft(this.ports, stay.seat, plan, transfer);
     } catch (error) {
       await stay.end('left');
       throw error;
@@ -109,25 +108,13 @@ export class Meetings {
   }
 
   async setHostingKey(typed: string): Promise<void> {
-    // A Japanese keyboard types full-width letters.
-    const key = hostingKeySchema.safeParse(typed.normalize('NFKC').trim()).data;
-    // No server has such a key, and once stored it would break every request that carried it.
-    if (key === undefined) throw new Failure('hostingKeyNeeded');
-    await this.ports.secrets.setItem(this.hostingKeyName(), key);
+    await storeHostingKey(this.ports, this.serverUrl(), typed);
   }
 
   private serverUrl(): string {
     const { serverUrl } = this.ports.store.getState().device;
     if (serverUrl === null) throw new Failure('unreachable');
     return serverUrl;
-  }
-
-  /** One per server, so that a key is never sent to another. Key stores allow few characters. */
-  private hostingKeyName(): string {
-    return (
-      KEY_PREFIXES.hostingKey +
-      this.serverUrl().replace(/[^a-z0-9.]/gi, (char) => `_${char.charCodeAt(0)}_`)
-    );
   }
 
   private stayFor(seat: Seat): Stay {

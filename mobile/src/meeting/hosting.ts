@@ -5,6 +5,7 @@ import { formatPasswordHash, PASSWORD_ROUNDS, type Material } from '@paperless/s
 import { Failure } from '../api/failure';
 import type { Transfer } from '../api/meetings';
 import { handoutName } from './downloads';
+import { readHostingKey } from './hostingKey';
 import type { Seat } from './ledger';
 import type { Ports } from './ports';
 
@@ -34,7 +35,6 @@ export async function uploadDraft(
   ports: Ports,
   seat: Seat,
   { title, agenda, password, files }: MeetingPlan,
-  hostingKey: string | null,
   { signal, onProgress }: Transfer,
 ): Promise<void> {
   const stopIfCancelled = (): void => {
@@ -54,6 +54,7 @@ export async function uploadDraft(
   const passwordHash =
     password === null ? null : await hashPassword(password, ports.randomHex(SALT_BYTES));
   const { device } = ports.store.getState();
+  const hostingKey = await readHostingKey(ports, seat.serverUrl);
   stopIfCancelled();
   await ports.api.create(
     seat,

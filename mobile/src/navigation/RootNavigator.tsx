@@ -19,7 +19,6 @@ import { SummaryScreen } from '../screens/ending/SummaryScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { ConfirmScreen } from '../screens/host/ConfirmScreen';
 import { DownloadingScreen } from '../screens/join/DownloadingScreen';
-import { useDeclineInvitations } from '../screens/join/Invitations';
 import { JoinScreen } from '../screens/join/JoinScreen';
 import { ReplacedScreen } from '../screens/join/ReplacedScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
@@ -28,6 +27,7 @@ import { RoomScreen } from '../screens/room/RoomScreen';
 import { selectPhase } from '../store/selectors';
 import { useColors } from '../theme';
 import type { Routes, ScreenProps } from './routes';
+import { useDeclineInvitations } from './useDeclineInvitations';
 
 const Stack = createNativeStackNavigator<Routes>();
 

@@ -16,7 +16,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { warmPdfEngine } from '../../platform/pdfEngine';
 import { SPACE } from '../../theme';
 import { DeviceNameField } from '../home/DeviceNameField';
-import { FollowInvitation } from './Invitations';
+import { FollowInvitation } from './FollowInvitation';
 import { MeetingRow } from './MeetingRow';
 import { PasswordDialog } from './PasswordDialog';
 import { useJoining } from './useJoining';

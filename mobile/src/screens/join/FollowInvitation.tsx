@@ -1,12 +1,10 @@
 import { useCallback, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Failure } from '../../api/failure';
 import { Dialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
 import { notify } from '../../components/notify';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { defaultDeviceName } from '../../i18n/defaultDeviceName';
-import { describeFailure } from '../../i18n/failures';
 import { invitationChanged } from '../../store/invitationSlice';
 import { DeviceNameField } from '../home/DeviceNameField';
 import { useServerChoice } from '../home/useServerChoice';
@@ -88,17 +86,4 @@ export function FollowInvitation({ join, titleOf }: Props): ReactElement | null 
     join(invitation.meetingId);
   };
   return <NameIfUnnamed title={titleOf(invitation.meetingId)} onDone={follow} onCancel={dismiss} />;
-}
-
-/** A seated device stays where it is. */
-export function useDeclineInvitations(): void {
-  const dispatch = useAppDispatch();
-  const invitation = useAppSelector((state) => state.invitation);
-  const seatedIn = useAppSelector(({ visit }) => visit.seating?.meetingId);
-  useEffect(() => {
-    if (!invitation || seatedIn === undefined) return;
-    dispatch(invitationChanged(null));
-    if (invitation === 'broken' || invitation.meetingId !== seatedIn)
-      notify(describeFailure(new Failure('alreadySeated')), 'danger');
-  }, [invitation, seatedIn, dispatch]);
 }

@@ -1,0 +1,19 @@
+import { useEffect } from 'react';
+import { Failure } from '../api/failure';
+import { notify } from '../components/notify';
+import { useAppDispatch, useAppSelector } from '../hooks/useStore';
+import { describeFailure } from '../i18n/failures';
+import { invitationChanged } from '../store/invitationSlice';
+
+/** A seated device stays where it is. */
+export function useDeclineInvitations(): void {
+  const dispatch = useAppDispatch();
+  const invitation = useAppSelector((state) => state.invitation);
+  const seatedIn = useAppSelector(({ visit }) => visit.seating?.meetingId);
+  useEffect(() => {
+    if (!invitation || seatedIn === undefined) return;
+    dispatch(invitationChanged(null));
+    if (invitation === 'broken' || invitation.meetingId !== seatedIn)
+      notify(describeFailure(new Failure('alreadySeated')), 'danger');
+  }, [invitation, seatedIn, dispatch]);
+}
