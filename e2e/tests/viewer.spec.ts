@@ -59,6 +59,28 @@ test('R1 followers of every shape show all of the corner that the presenter zoom
   }
 });
 
+test('a latecomer opens on the page shown, and a turn that is taken back leaves no picture', async ({
+  openDevice,
+  server,
+}) => {
+  const presenter = await hostMeeting(server.url, { files: [await agenda()] });
+  presenter.show({ page: 7 });
+  const follower = await enterMeeting(await openDevice());
+  await follower.expectPage(7);
+  const pixelHeight = () => follower.picture(7).evaluate(({ height }) => height / devicePixelRatio);
+  const { height } = await follower.sheetBox();
+  await expect.poll(pixelHeight).toBeCloseTo(height, 0);
+
+  await expect(follower.pane.locator('canvas')).toHaveCount(3);
+  // With frames held back, as in a hidden tab, the turn to page 8 is not rendered.
+  await follower.page.evaluate(() => void (window.requestAnimationFrame = () => 0));
+  presenter.show({ page: 8 });
+  await expect(follower.picture(8)).toBeAttached();
+  presenter.show({ page: 7, zoom: 1.01 });
+  await follower.expectPage(7);
+  await expect(follower.picture(8)).toHaveCount(0);
+});
+
 test('R2 a burst of zoom updates and then a page turn end on the last state', async ({
   openDevice,
   server,

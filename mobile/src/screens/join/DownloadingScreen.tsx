@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileText from 'lucide-react-native/icons/file-text';
 import Film from 'lucide-react-native/icons/film';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
@@ -22,6 +22,7 @@ import { useMeetings } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
 import { i18n } from '../../i18n';
 import { formatBytes } from '../../i18n/format';
+import type { AppState } from '../../store';
 import { selectHasNotes } from '../../store/selectors';
 import { SPACE } from '../../theme';
 
@@ -58,16 +59,37 @@ function FileProgress({ id, name, kind, bytes }: Material): ReactElement {
   );
 }
 
-export function DownloadingScreen(): ReactElement {
+function selectTotal({ room }: AppState): number {
+  return room.meeting?.materials.reduce((sum, { bytes }) => sum + bytes, 0) ?? 0;
+}
+
+function selectReceived({ visit }: AppState): number {
+  return Object.values(visit.handouts).reduce((sum, { receivedBytes }) => sum + receivedBytes, 0);
+}
+
+function TotalProgress(): ReactElement {
+  const { t } = useTranslation();
+  const [received, total] = [useAppSelector(selectReceived), useAppSelector(selectTotal)];
+  return (
+    <>
+      <ProgressBar label={t('join.downloading.total')} fraction={received / total} />
+      <Text size="small">{amountText(received, total)}</Text>
+    </>
+  );
+}
+
+/** Arriving bytes render only the bars, which leaves the thread to the first page. */
+export const DownloadingScreen = memo(function DownloadingScreen(): ReactElement {
   const { t } = useTranslation();
   const meetings = useMeetings();
   const meeting = useAppSelector(({ room }) => room.meeting);
-  const { handouts, downloadFailure: failure, seating } = useAppSelector(({ visit }) => visit);
+  const seating = useAppSelector(({ visit }) => visit.seating);
+  const failure = useAppSelector(({ visit }) => visit.downloadFailure);
+  const needed = useAppSelector((state) =>
+    failure ? selectTotal(state) - selectReceived(state) : 0,
+  );
   const leavingCosts = useAppSelector(selectHasNotes) || seating?.hosts;
   const [asking, setAsking] = useState(false);
-  const materials = meeting?.materials ?? [];
-  const total = materials.reduce((sum, { bytes }) => sum + bytes, 0);
-  const received = materials.reduce((sum, { id }) => sum + (handouts[id]?.receivedBytes ?? 0), 0);
   const leave = (): void => (leavingCosts ? setAsking(true) : void meetings.leave());
   return (
     <Screen
@@ -95,7 +117,7 @@ export function DownloadingScreen(): ReactElement {
         <Notice
           tone="danger"
           icon={CircleAlert}
-          text={t(`join.downloading.${failure}`, { needed: formatBytes(total - received) })}
+          text={t(`join.downloading.${failure}`, { needed: formatBytes(needed) })}
         />
       )}
       <Later>
@@ -103,18 +125,17 @@ export function DownloadingScreen(): ReactElement {
           <Card>
             <Text size="heading">{meeting.title}</Text>
             <Text color="muted">{t('join.downloading.hint')}</Text>
-            <ProgressBar label={t('join.downloading.total')} fraction={received / total} />
-            <Text size="small">{amountText(received, total)}</Text>
+            <TotalProgress />
           </Card>
         ) : (
           <SkeletonRows />
         )}
         <View style={{ gap: SPACE.sm }}>
-          {materials.map((material) => (
+          {meeting?.materials.map((material) => (
             <FileProgress key={material.id} {...material} />
           ))}
         </View>
       </Later>
     </Screen>
   );
-}
+});
