@@ -68,16 +68,16 @@ export class Meetings {
       .map(({ meetingId }) => meetingId);
   }
 
-  async join(meetingId: string, password?: string): Promise<void> {
+  /** Until the seat is granted, `signal` takes the request back, even with its answer on the way. */
+  async join(meetingId: string, password?: string, signal?: AbortSignal): Promise<void> {
     const stay = await this.claim(meetingId, false);
     if (stay.seat.stage === 'seated') return stay.resume(LAUNCH_PATIENCE_MS);
+    const withdraw = (): void => {
+      if (stay.seat.stage === 'requested' && !stay.seat.hosts) void stay.end('left');
+    };
+    if (signal?.aborted) return withdraw();
+    signal?.addEventListener('abort', withdraw);
     await this.enter(stay, askToJoin(this.ports, this.ledger, stay, password));
-  }
-
-  /** Takes back a join that has not been granted yet, even if its answer is on the way. */
-  async withdraw(): Promise<void> {
-    const seat = this.stay?.seat;
-    if (seat?.stage === 'requested' && !seat.hosts) await this.leave();
   }
 
   /** Creates and fills a draft. `onProgress` is given a fraction. */

@@ -50,17 +50,18 @@ export function useJoining(): Joining {
   const meetings = useMeetings();
   const [joiningId, setJoiningId] = useState<string | null>(null);
   const [prompt, setPrompt] = useState<Prompt | null>(null);
-  const cancelled = useRef(false);
+  const request = useRef<AbortController>(null);
 
   async function join(meetingId: string, password?: string): Promise<void> {
     if (joiningId !== null) return;
-    cancelled.current = false;
+    request.current = new AbortController();
+    const { signal } = request.current;
     setJoiningId(meetingId);
     clearMessages();
     try {
-      await meetings.join(meetingId, password);
+      await meetings.join(meetingId, password, signal);
     } catch (error) {
-      if (cancelled.current) return;
+      if (signal.aborted) return;
       const next = promptAfter(error, meetingId, password !== undefined);
       setPrompt(next);
       if (!next) notify(describeFailure(error), 'danger');
@@ -74,9 +75,8 @@ export function useJoining(): Joining {
     prompt,
     join: (meetingId, password) => void join(meetingId, password),
     cancel: () => {
-      cancelled.current = true;
+      request.current?.abort();
       setPrompt(null);
-      void meetings.withdraw();
     },
   };
 }

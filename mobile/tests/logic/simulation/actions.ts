@@ -1,5 +1,6 @@
 import { TIMINGS, WHITEBOARD_ID, type RoomCommand } from '@paperless/shared';
 import type { MeetingPlan } from '../../../src/meeting/hosting';
+import { pause } from '../../../src/meeting/timing';
 import type { RoomState } from '../../../src/store/roomState';
 import { selectPresents, selectWhiteboardStrokes } from '../../../src/store/selectors';
 import { newId, type Device } from './Device';
@@ -101,6 +102,17 @@ export const ACTIONS = {
     outside((world, device, n) => {
       const meeting = pick(world.openMeetings(), n);
       if (meeting) device.waitFor(device.meetings.join(meeting.id));
+    }),
+  ],
+  /** The user goes back, and is at once free to do something else. */
+  joinAndCancel: [
+    4,
+    outside((world, device, n) => {
+      const meeting = pick(world.openMeetings(), n);
+      if (!meeting) return;
+      const request = new AbortController();
+      void device.attempt(device.meetings.join(meeting.id, undefined, request.signal));
+      device.waitFor(pause(n % 40).then(() => request.abort()));
     }),
   ],
   leave: [
