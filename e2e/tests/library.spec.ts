@@ -99,7 +99,7 @@ test('L2 L3 L4 L6 imports are judged, kept, previewed and deleted', async ({ ope
   await page.reload();
   library = await LibraryPage.open(page);
   await expect(library.rows).toHaveText([
-    /^Cut.pdf.*cut short.*Cannot open this file\./,
+    /^Cut.pdf.*Cannot open this file\..*cut short/,
     /^Plan 2.pdf/,
     /^Plan 10.pdf.*16 pages/,
     /^Plan 10.pdf.*2 pages/,
@@ -225,5 +225,5 @@ test('a dropped folder is imported with its subfolders', async ({ openDevice }, 
   for (const type of ['dragEnter', 'dragOver', 'drop'] as const) {
     await session.send('Input.dispatchDragEvent', { type, x: 400, y: 300, data });
   }
-  await expect(library.rows).toHaveText([/^Plan.pdf.*Papers\/March.*Ready/]);
+  await expect(library.rows).toHaveText([/^Plan.pdf.*Ready.*Papers\/March/]);
 });
