@@ -4,8 +4,6 @@ import { joinMeeting, type ScriptedDevice } from './scriptedDevice';
 
 const COLORS = ['#111827', '#2563eb', '#16a34a'];
 const POINTS = 20;
-/** The server paces each socket, so several devices draw at once. */
-const DEVICES = 4;
 
 async function draw(device: ScriptedDevice, index: number, count: number): Promise<void> {
   const [x, y] = [(index * 0.618) % 0.9, 0.02 + (0.96 * index) / count];
@@ -18,12 +16,15 @@ async function draw(device: ScriptedDevice, index: number, count: number): Promi
   await device.perform({ type: 'stroke', page: 1, stroke });
 }
 
-/** Shows the whiteboard and covers its first page with strokes. It needs four free seats. */
-export async function scribble(presenter: ScriptedDevice, count: number): Promise<void> {
+/**
+ * Shows the whiteboard and covers its first page with strokes. The server paces each socket, so a
+ * device in each of the free `seats` draws.
+ */
+export async function scribble(presenter: ScriptedDevice, count: number, seats = 4): Promise<void> {
   presenter.show({ materialId: WHITEBOARD_ID });
-  const work = Array.from({ length: DEVICES }, async (_, first) => {
+  const work = Array.from({ length: seats }, async (_, first) => {
     const device = await joinMeeting(presenter.serverUrl, presenter.meetingId);
-    for (let index = first; index < count; index += DEVICES) await draw(device, index, count);
+    for (let index = first; index < count; index += seats) await draw(device, index, count);
     await device.leave();
   });
   await Promise.all(work);
