@@ -4,13 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { INK_WIDTH, inkPaths, type Line } from './strokePaths';
 
-const BATCH_SIZE = 50;
+const NEWEST_STROKES = 50;
+/** Matches one random id in 32. */
+const STARTS_BATCH = /[0-7]0$/;
 /** The same on light and dark, as the paper is. */
 const HIGHLIGHT = { fill: 'rgba(250, 204, 21, 0.3)', stroke: '#b45309' };
 const HIGHLIGHT_EDGE = 3;
 
 export function inkHeight({ width, height }: Size): number {
-  return Math.round((10 * INK_WIDTH * height) / width) / 10;
+  return Math.round((INK_WIDTH * height) / width);
 }
 
 interface LayerProps {
@@ -62,6 +64,16 @@ function isSameInk(before: InkProps, after: InkProps): boolean {
   );
 }
 
+/** Cut by id and not by count, so that undoing an old stroke changes one batch and shifts no other. */
+function inBatches(strokes: readonly Stroke[]): Stroke[][] {
+  const batches: Stroke[][] = [];
+  for (const stroke of strokes) {
+    if (batches.length === 0 || STARTS_BATCH.test(stroke.id)) batches.push([]);
+    batches.at(-1)?.push(stroke);
+  }
+  return batches;
+}
+
 const Batch = memo(function Batch({ strokes, height }: InkProps): ReactElement {
   return <Lines lines={strokes} height={height} />;
 }, isSameInk);
@@ -69,20 +81,16 @@ const Batch = memo(function Batch({ strokes, height }: InkProps): ReactElement {
 const Batches = memo(function Batches({ strokes, height }: InkProps): ReactElement {
   return (
     <InkLayer height={height}>
-      {Array.from({ length: Math.ceil(strokes.length / BATCH_SIZE) }, (_, index) => (
-        <Batch
-          key={index}
-          strokes={strokes.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE)}
-          height={height}
-        />
+      {inBatches(strokes).map((batch) => (
+        <Batch key={batch[0]?.id} strokes={batch} height={height} />
       ))}
     </InkLayer>
   );
 }, isSameInk);
 
-/** Full batches share one layer and the newest strokes have another, which alone is drawn again. */
+/** The older strokes share one layer and the newest have another, which alone is drawn again. */
 export const Ink = memo(function Ink({ strokes, height }: InkProps): ReactElement {
-  const settled = strokes.length - (strokes.length % BATCH_SIZE);
+  const settled = strokes.length - (strokes.length % NEWEST_STROKES);
   return (
     <View testID="ink" style={styles.cover}>
       {settled > 0 && <Batches strokes={strokes.slice(0, settled)} height={height} />}
