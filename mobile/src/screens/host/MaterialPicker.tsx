@@ -3,8 +3,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { List } from '../../components/List';
 import { notify } from '../../components/notify';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useStore';
@@ -66,7 +67,7 @@ export function MaterialPicker({ control, importing, above, below }: Props): Rea
   };
 
   return (
-    <FlatList
+    <List
       data={search.files}
       renderItem={renderOption}
       ListHeaderComponent={
@@ -94,7 +95,6 @@ export function MaterialPicker({ control, importing, above, below }: Props): Rea
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={below}
       ListEmptyComponent={<LibraryPlaceholder />}
-      keyboardShouldPersistTaps="handled"
       style={styles.fill}
       contentContainerStyle={styles.list}
     />

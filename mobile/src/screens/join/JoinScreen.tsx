@@ -3,10 +3,11 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/SkeletonRows';
@@ -79,12 +80,11 @@ export function JoinScreen({ navigation }: ScreenProps<'Join'>): ReactElement {
       <Card>
         <DeviceNameField />
       </Card>
-      <FlatList
+      <List
         testID="meeting-list"
         data={meetings}
         refreshing={refreshing}
         onRefresh={refresh}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.rows}
         ListHeaderComponent={
           meetings?.length ? (

@@ -3,8 +3,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -91,7 +92,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
       }
     >
       <ImportStatus importing={importing} />
-      <FlatList
+      <List
         data={search.files}
         extraData={folderLost}
         renderItem={({ item }) => (
@@ -113,7 +114,6 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
         ListEmptyComponent={<LibraryPlaceholder withSteps />}
         refreshing={refreshing}
         onRefresh={refresh}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />
     </Screen>

@@ -1,3 +1,4 @@
+import type { Vote } from '@paperless/shared';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AgendaList } from '../../components/AgendaList';
@@ -6,15 +7,23 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useStore';
 import { SPACE } from '../../theme';
+import { RowList } from './RowList';
 import type { SheetProps } from './sheets';
 import { TallyBars } from './TallyBars';
+
+const renderResult = ({ subject, tally }: Vote): ReactElement => (
+  <Card>
+    <Text weight="medium">{subject}</Text>
+    {tally && <TallyBars tally={tally} />}
+  </Card>
+);
 
 export function AgendaSheet({ onClose }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const agenda = useAppSelector(({ room }) => room.meeting?.agenda) ?? [];
   const closed = useAppSelector(({ room }) => room.votes).filter(({ state }) => state === 'closed');
-  return (
-    <Sheet title={t('tools.agenda.title')} onClose={onClose}>
+  const header = (
+    <>
       {agenda.length === 0 ? (
         <Text color="muted">{t('tools.agenda.none')}</Text>
       ) : (
@@ -24,12 +33,11 @@ export function AgendaSheet({ onClose }: SheetProps): ReactElement {
         {t('tools.agenda.results')}
       </Text>
       {closed.length === 0 && <Text color="muted">{t('tools.agenda.noResults')}</Text>}
-      {closed.map(({ id, subject, tally }) => (
-        <Card key={id}>
-          <Text weight="medium">{subject}</Text>
-          {tally && <TallyBars tally={tally} />}
-        </Card>
-      ))}
+    </>
+  );
+  return (
+    <Sheet title={t('tools.agenda.title')} onClose={onClose} scrolls={false}>
+      <RowList header={header} items={closed} renderRow={renderResult} />
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import type { Question } from '@paperless/shared';
 import Check from 'lucide-react-native/icons/check';
 import Inbox from 'lucide-react-native/icons/inbox';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Actions } from '../../components/Actions';
 import { Badge } from '../../components/Badge';
@@ -19,7 +19,7 @@ import type { DraftProps, SheetProps } from './sheets';
 import { useSend } from './useCommand';
 import { useSubmission } from './useSubmission';
 
-function QuestionRow({ question }: { question: Question }): ReactElement {
+const QuestionRow = memo(function QuestionRow({ question }: { question: Question }): ReactElement {
   const { t } = useTranslation();
   const send = useSend();
   const presents = useAppSelector(selectPresents);
@@ -40,7 +40,7 @@ function QuestionRow({ question }: { question: Question }): ReactElement {
       }
     />
   );
-}
+});
 
 const renderQuestion = (question: Question): ReactElement => <QuestionRow question={question} />;
 

@@ -1,27 +1,35 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { List } from '../../components/List';
 import { SPACE } from '../../theme';
 
 interface Props<Item> {
   items: Item[];
   renderRow: (item: Item) => ReactElement;
+  header?: ReactElement;
 }
 
-/** A sheet's list that may grow long. It mounts little beyond what is in view. */
+/** A sheet's list that may grow long. */
 export function RowList<Item extends { id: string }>({
   items,
   renderRow,
+  header,
 }: Props<Item>): ReactElement {
   return (
-    <FlatList
+    <List
       data={items}
       renderItem={({ item }) => renderRow(item)}
       initialNumToRender={8}
-      windowSize={3}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
       style={styles.list}
       contentContainerStyle={styles.rows}
     />
   );
 }
 
-const styles = StyleSheet.create({ list: { flexGrow: 0 }, rows: { gap: SPACE.sm } });
+const styles = StyleSheet.create({
+  list: { flexGrow: 0 },
+  header: { gap: SPACE.md },
+  rows: { gap: SPACE.sm },
+});
