@@ -25,7 +25,9 @@ export async function settle(page: Page) {
   await page.evaluate(async () => {
     // A toast fades in and out, and is judged as it stands in between.
     const solid = new CSSStyleSheet();
-    solid.replaceSync('div:has(> [data-testid=toast]) { opacity: 1 !important }');
+    solid.replaceSync(
+      'div:has(> [data-testid=toast]) { opacity: 1 !important; transform: none !important }',
+    );
     document.adoptedStyleSheets = [solid];
     await new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done)));
     await new Promise((done) => requestIdleCallback(done, { timeout: 1000 }));

@@ -46,6 +46,7 @@ export async function findMeeting(guide: Guide, server: TestServer, proxy: Fault
     await password.press('Enter');
   };
   await enter('guess');
+  await expect(page.getByTestId('toast')).toHaveCount(0);
   await guide.stop('wrong-password', guide.text('join.password.wrong', { triesLeft: 2 }));
   await enter('guess');
   await expect(guide.text('join.password.wrong', { triesLeft: 1 })).toBeVisible();

@@ -38,9 +38,10 @@ export function Toasts({ children }: { children: ReactNode }): ReactElement {
           placement="top"
           offsetTop={top + SPACE.xs}
           swipeEnabled={false}
-          renderToast={({ type, message }) => (
-            <ToastCard tone={type as ToastTone} message={message as ReactNode} />
-          )}
+          // Of toasts that are hidden together, the library leaves some in the tree, transparent.
+          renderToast={({ open, type, message }) =>
+            open ? <ToastCard tone={type as ToastTone} message={message as ReactNode} /> : <></>
+          }
         >
           {null}
         </ToastProvider>

@@ -37,7 +37,8 @@ export function MaterialTabs({ label, selectedId, onSelect }: Props): ReactEleme
     () => strip.current?.scrollTo({ x: Math.max(0, start - TARGET), animated: false }),
     [start, width],
   );
-  const maxWidth = Math.max(MIN_TAB_WIDTH * useTextScale(), width / documents.length);
+  const leastWidth = Math.min(MIN_TAB_WIDTH * useTextScale(), width ? width - TARGET : Infinity);
+  const maxWidth = Math.max(leastWidth, width / documents.length);
   return (
     <ScrollView
       ref={strip}

@@ -17,11 +17,12 @@ import { useTextScale } from '../../platform/textScale';
 import { selectPresents, selectSynced } from '../../store/selectors';
 import { RADIUS, SPACE, TARGET, useColors } from '../../theme';
 import { LeftTabs } from './MaterialTabs';
-import { selectView } from './roomSelectors';
+import { selectDocuments, selectView } from './roomSelectors';
 import type { OpensSheets } from './sheets';
 
-/** Below this the tabs get a line of their own. */
-const ONE_LINE_WIDTH = 1000;
+/** The title and the buttons, and a usual tab. Tabs that would not fit get a line of their own. */
+const FIXED_WIDTH = 460;
+const TAB_WIDTH = 135;
 
 function SyncBadge(): ReactElement {
   const { t } = useTranslation();
@@ -55,7 +56,8 @@ function SyncBadge(): ReactElement {
 export const RoomHeader = memo(function RoomHeader({ onOpen }: OpensSheets): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const isWide = useWindowDimensions().width / useTextScale() >= ONE_LINE_WIDTH;
+  const tabs = useAppSelector((state) => selectDocuments(state).length);
+  const isWide = useWindowDimensions().width / useTextScale() >= FIXED_WIDTH + tabs * TAB_WIDTH;
   // In a split each pane has its own tabs.
   const hasTabs = useAppSelector((state) => !selectView(state).split);
   const title = useAppSelector(({ room }) => room.meeting?.title);
