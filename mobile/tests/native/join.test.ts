@@ -152,7 +152,7 @@ test('Cancel during the check of a server keeps the old one', async () => {
   await tablet.press('Connect');
   await until(() => expect(room.proxy.count({ path: '/health' })).toBe(1));
   await tablet.press('Cancel');
-  await until(() => expect(tablet.screen.queryByText('Connect')).not.toBeOnTheScreen());
+  await until(() => expect(tablet.screen.queryAllByText('Connect').length).toBe(0));
   answer();
   // A later check through the same proxy ends after the cancelled one.
   await tablet.require('src/api/serverCheck').checkServer(room.proxy.url);

@@ -79,7 +79,7 @@ test('a hosting key is asked for, however it is typed, until the server takes it
     for (const typed of ['clerk-2023', 'clérk-2024', ' ｃｌｅｒｋ－２０２４ ']) {
       await tablet.type('Hosting key', typed);
       await tablet.press('Continue');
-      await waitFor(() => expect(tablet.screen.queryByDisplayValue(typed)).not.toBeOnTheScreen());
+      await waitFor(() => expect(tablet.screen.queryAllByDisplayValue(typed).length).toBe(0));
     }
     await tablet.screen.findByText('Begin');
   } finally {

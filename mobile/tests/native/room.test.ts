@@ -96,7 +96,7 @@ test('a participant follows, takes notes, draws, asks and votes, and hears of ea
     ]),
   );
   expect(tablet.pressBack()).toBe(true);
-  await until(() => expect(screen.queryByText('Vote result')).not.toBeOnTheScreen());
+  await until(() => expect(screen.queryAllByText('Vote result').length).toBe(0));
 });
 
 test('a tablet that accepts the role has every tool of the presenter', async () => {
@@ -156,7 +156,7 @@ test('a note that cannot be saved says so, and is saved once there is room', asy
 
   tablet.disk.freeBytes = 2 ** 30;
   tablet.skipTime(5_000);
-  await waitFor(() => expect(screen.queryByText(warning)).not.toBeOnTheScreen());
+  await waitFor(() => expect(screen.queryAllByText(warning).length).toBe(0));
   expect(tablet.search('Check the total')).toHaveLength(1);
 });
 
