@@ -41,4 +41,7 @@ export async function shareFolder(guide: Guide) {
   await breakMethod(page, 'IDBDatabase.prototype.transaction');
   await guide.press('home.host');
   await guide.stop('library-failed', guide.text('library.failed'));
+  await page.addInitScript('FontFace = undefined');
+  await page.reload();
+  await guide.stop('launch-failed', guide.text('ending.crash.hint'));
 }

@@ -32,6 +32,7 @@ export async function meetTrouble(
   await guide.dismiss();
   await guide.stop('notes-unsaved', guide.text('room.notesUnsaved'));
   await mendNotes();
+  await expect(guide.text('join.reconnecting')).toBeHidden();
   const second = await page.context().newPage();
   await second.goto('/');
   await expect(guide.text('join.replaced.title')).toBeVisible();

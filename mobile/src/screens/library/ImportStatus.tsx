@@ -52,7 +52,7 @@ export function DropTarget(): ReactElement {
 const styles = StyleSheet.create({
   target: {
     position: 'absolute',
-    inset: SPACE.lg,
+    inset: SPACE.sm,
     borderWidth: 2,
     borderStyle: 'dashed',
     borderRadius: RADIUS.sheet,
