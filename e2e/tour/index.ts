@@ -7,7 +7,7 @@ import { HOSTING_KEY, prepareMeeting } from './organiser';
 import { attendMeeting } from './participant';
 import { leadMeeting } from './presenter';
 import { chooseServer, shareFolder } from './setUp';
-import { meetTrouble } from './trouble';
+import { loseSeat, meetTrouble } from './trouble';
 
 export const SCHEMES = ['light', 'dark'] as const;
 
@@ -42,7 +42,7 @@ export function tour(purpose: string, locale: string, visit: Visit) {
       const proxy = await openProxy();
       const guide = new Guide(await openDevice({ via: proxy, locale }), locale, visit);
       await prepareMeeting(guide, proxy);
-      await leadMeeting(guide, server);
+      await leadMeeting(guide, server, proxy);
     });
   });
 
@@ -52,6 +52,7 @@ export function tour(purpose: string, locale: string, visit: Visit) {
     const chair = await findMeeting(guide, server, proxy);
     await attendMeeting(guide, chair);
     await meetTrouble(guide, server, proxy, chair);
+    await loseSeat(guide, server, proxy);
   });
 
   test(`${purpose}: choosing a server and a folder`, async ({ openDevice }) => {

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { TIMINGS } from '@paperless/shared';
 import { expect } from '@playwright/test';
+import type { FaultProxy } from '../../testkit/faultProxy';
 import { joinMeeting } from '../../testkit/scriptedDevice';
 import type { TestServer } from '../../testkit/server';
 import type { Guide } from './guide';
 
-export async function leadMeeting(guide: Guide, server: TestServer) {
+export async function leadMeeting(guide: Guide, server: TestServer, proxy: FaultProxy) {
   const { page } = guide;
   const serverUrl = server.url;
   const painted = page.locator('canvas[data-quality=sharp]');
@@ -74,7 +75,8 @@ export async function leadMeeting(guide: Guide, server: TestServer) {
   await guide.stop('summary', guide.text('ending.receipts.count', { erased: 1, total: 3 }));
   await guide.press('ending.home');
   await guide.stop('past-meetings', page.getByTestId('past-meeting'));
+  proxy.inject({ kind: 'cut' });
   await page.getByTestId('past-meeting').click();
-  await guide.stop('past-summary', guide.button('ending.summary.delete'));
+  await guide.stop('past-summary-offline', guide.text('ending.receipts.unreachable'));
   await guide.sheet('delete-summary', 'ending.summary.delete');
 }

@@ -1,7 +1,8 @@
 import { TIMINGS } from '@paperless/shared';
 import { expect } from '@playwright/test';
 import type { FaultProxy } from '../../testkit/faultProxy';
-import type { ScriptedDevice } from '../../testkit/scriptedDevice';
+import { sampleMp4 } from '../../testkit/samples';
+import { hostMeeting, type ScriptedDevice } from '../../testkit/scriptedDevice';
 import type { TestServer } from '../../testkit/server';
 import { breakMethod, holdNotes } from './faults';
 import type { Guide } from './guide';
@@ -55,4 +56,32 @@ export async function meetTrouble(
   await guide.stop('erase-failed', guide.text('ending.failed.title'));
   await mendStorage();
   await guide.stop('ended', guide.text('ending.title.ended'));
+}
+
+export async function loseSeat(guide: Guide, server: TestServer, proxy: FaultProxy) {
+  const { page } = guide;
+  const files = [{ name: 'Site visit.mp4', content: sampleMp4() }];
+  const chair = await hostMeeting(server.url, { title: 'Planning board', files });
+  await page.evaluate(() => {
+    HTMLMediaElement.prototype.play = () => Promise.reject(new DOMException('', 'NotAllowedError'));
+  });
+  await guide.press('ending.home');
+  await guide.press('home.join');
+  await page.getByText('Planning board').click();
+  await expect(page.getByText('0:00 / 0:20')).toBeVisible();
+  chair.show({ videoPlaying: true });
+  await guide.stop('video-needs-tap', guide.button('viewer.watch'));
+
+  proxy.inject({ kind: 'cut' });
+  await expect(guide.text('join.reconnecting')).toBeVisible();
+  await page.evaluate((ms) => {
+    const { now } = Date;
+    Date.now = () => now() + ms;
+    dispatchEvent(new Event('online'));
+  }, TIMINGS.materialExpiry);
+  await guide.stop('expired', guide.text('join.downloading.expired'));
+  const { attendees } = await chair.connect();
+  await chair.perform({ type: 'remove', deviceId: attendees[1]!.deviceId });
+  proxy.heal();
+  await guide.stop('removed', guide.text('ending.title.removed'));
 }
