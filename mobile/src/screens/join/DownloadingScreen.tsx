@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileText from 'lucide-react-native/icons/file-text';
 import Film from 'lucide-react-native/icons/film';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,6 +12,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConnectionStrip } from '../../components/ConnectionStrip';
 import { Later } from '../../components/Later';
+import { EmptyState } from '../../components/EmptyState';
 import { LeaveDialog } from '../../components/LeaveDialog';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -91,6 +93,15 @@ export const DownloadingScreen = memo(function DownloadingScreen(): ReactElement
   const leavingCosts = useAppSelector(selectHasNotes) || seating?.hosts;
   const [asking, setAsking] = useState(false);
   const leave = (): void => (leavingCosts ? setAsking(true) : void meetings.leave());
+  const waiting = seating?.expired ? (
+    <EmptyState
+      icon={ShieldCheck}
+      title={t('join.downloading.expiredTitle')}
+      hint={t('join.downloading.expired')}
+    />
+  ) : (
+    <SkeletonRows />
+  );
   return (
     <Screen
       title={t('join.downloading.title')}
@@ -112,7 +123,7 @@ export const DownloadingScreen = memo(function DownloadingScreen(): ReactElement
         </>
       }
     >
-      {seating?.expired && <Notice text={t('join.downloading.expired')} />}
+      {meeting && seating?.expired && <Notice text={t('join.downloading.expired')} />}
       {failure && (
         <Notice
           tone="danger"
@@ -128,7 +139,7 @@ export const DownloadingScreen = memo(function DownloadingScreen(): ReactElement
             <TotalProgress />
           </Card>
         ) : (
-          <SkeletonRows />
+          waiting
         )}
         <View style={{ gap: SPACE.sm }}>
           {meeting?.materials.map((material) => (
