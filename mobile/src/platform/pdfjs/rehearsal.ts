@@ -2,14 +2,18 @@ import { closeDocument } from './documents';
 import { sketchOrder } from './orders';
 import { paint, wipe } from './paint';
 
+/** At the first image wider than 2,048 pixels, as any scan is, pdf.js probes the largest canvas. */
+const WIDE_IMAGE = `BI /W 2056 /H 1 /BPC 1 /CS /G /F /AHx ID ${'0F'.repeat(257)}> EI`;
+const CONTENT = `BT /F 9 Tf 1 1 Td [(Warm)-200(up)] TJ ET 0 0 9 9 re f ${WIDE_IMAGE}`;
+
 /** A page with a word, a shape and an image. pdf.js rebuilds the missing index. */
 const SAMPLE = `%PDF-1.7
 1 0 obj <</Type/Catalog/Pages 2 0 R>> endobj
 2 0 obj <</Type/Pages/Kids[3 0 R]/Count 1>> endobj
 3 0 obj <</Type/Page/Parent 2 0 R/MediaBox[0 0 400 20]/Contents 4 0 R
   /Resources<</Font<</F<</Type/Font/Subtype/Type1/BaseFont/Helvetica>>>>>>>> endobj
-4 0 obj <</Length 97>> stream
-BT /F 9 Tf 1 1 Td [(Warm)-200(up)] TJ ET 0 0 9 9 re f BI /W 1 /H 1 /BPC 8 /CS /G /F /AHx ID 80> EI
+4 0 obj <</Length ${CONTENT.length}>> stream
+${CONTENT}
 endstream endobj
 trailer <</Root 1 0 R>>`;
 
