@@ -1,10 +1,10 @@
 import { dragged, scrolled, type Layout, type Point } from '@paperless/shared';
 import { useEffect, useRef, type RefObject } from 'react';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { useWheel, type ViewRef } from '../../platform/viewerInput';
 import type { DraftHandle } from './Draft';
 import { isSameCamera } from './touches';
 import type { CameraRig } from './useCamera';
-import { useLatestCallback } from './useLatestCallback';
 import type { TouchSignal } from './useTouchGesture';
 import type { ViewActions } from './useViewActions';
 

@@ -96,10 +96,10 @@ export function JoinScreen({ navigation }: ScreenProps<'Join'>): ReactElement {
         ListEmptyComponent={meetings ? empty : unlisted}
         renderItem={({ item }) => (
           <MeetingRow
-            meeting={item}
+            {...item}
             own={ownIds.includes(item.id)}
             joining={joiningId === item.id}
-            onPress={() => join(item.id)}
+            onJoin={join}
           />
         )}
       />

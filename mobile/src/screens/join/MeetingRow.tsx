@@ -2,23 +2,22 @@ import type { ListedMeeting } from '@paperless/shared';
 import Lock from 'lucide-react-native/icons/lock';
 import Presentation from 'lucide-react-native/icons/presentation';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Row';
 
-interface Props {
-  meeting: ListedMeeting;
+interface Props extends ListedMeeting {
   own: boolean;
   joining: boolean;
-  onPress: () => void;
+  onJoin: (meetingId: string) => void;
 }
 
 /** A full meeting can still be tapped: the server knows best, and says why not. */
-export function MeetingRow({ meeting, own, joining, onPress }: Props): ReactElement {
+export const MeetingRow = memo(function MeetingRow(props: Props): ReactElement {
   const { t } = useTranslation();
-  const { title, hostName, locked, attendeeCount, maxDevices } = meeting;
+  const { id, title, hostName, locked, attendeeCount, maxDevices, own, joining, onJoin } = props;
   return (
     <Row
       testID="meeting-row"
@@ -26,7 +25,7 @@ export function MeetingRow({ meeting, own, joining, onPress }: Props): ReactElem
       title={title}
       subtitle={t('join.list.host', { name: hostName })}
       aria-busy={joining}
-      onPress={onPress}
+      onPress={() => onJoin(id)}
       trailing={
         <>
           {joining && <ActivityIndicator aria-hidden />}
@@ -40,4 +39,4 @@ export function MeetingRow({ meeting, own, joining, onPress }: Props): ReactElem
       }
     />
   );
-}
+});

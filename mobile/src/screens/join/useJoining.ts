@@ -2,6 +2,7 @@ import { TIMINGS } from '@paperless/shared';
 import { useRef, useState } from 'react';
 import { Failure } from '../../api/failure';
 import { clearMessages, notify } from '../../components/notify';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { useMeetings } from '../../hooks/useMeetings';
 import { i18n } from '../../i18n';
 import { describeFailure } from '../../i18n/failures';
@@ -73,7 +74,7 @@ export function useJoining(): Joining {
   return {
     joiningId,
     prompt,
-    join: (meetingId, password) => void join(meetingId, password),
+    join: useLatestCallback((meetingId, password) => void join(meetingId, password)),
     cancel: () => {
       request.current?.abort();
       setPrompt(null);
