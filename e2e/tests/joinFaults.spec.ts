@@ -116,3 +116,21 @@ test('Cancel takes back a password that is on its way, be it wrong or right', as
   await expect.poll(() => openMeetings(server)).toMatchObject([{ attendeeCount: 1 }]);
   await expect(list.toast).toHaveCount(0);
 });
+
+test('Back takes back a join whose answer is on its way', async ({
+  openDevice,
+  openProxy,
+  server,
+}) => {
+  const host = await hostPlan(server);
+  const proxy = await openProxy();
+  const answer = proxy.inject({ kind: 'stall' }, { method: 'POST', path: '/join' });
+  const page = await openDevice({ via: proxy });
+  await (await JoinPage.open(page)).rows.click();
+  await host.next('presence');
+  await press(page, 'Back');
+  answer();
+  await expect.poll(() => openMeetings(server)).toMatchObject([{ attendeeCount: 1 }]);
+  await expect(page.getByRole('button', { name: 'Join a meeting' })).toBeVisible();
+  expect(proxy.count({ path: '/materials/' })).toBe(0);
+});
