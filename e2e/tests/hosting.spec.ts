@@ -1,3 +1,4 @@
+import { TIMINGS } from '@paperless/shared';
 import { sampleMp4, samplePdf } from '../../testkit/samples';
 import { expect, test } from '../fixtures';
 import { openMeetings } from '../fixtures/meetings';
@@ -47,4 +48,61 @@ test('Back, a failed upload and Cancel all keep the meeting as it was entered', 
   await confirm.start();
   await confirm.begin();
   expect(await listed()).toMatchObject([{ title: 'Budget', locked: true }]);
+});
+
+const waysToLoseADraft = {
+  'an idle hour': ({ server }) => server.advanceClock(TIMINGS.draftIdle + 1_000),
+  'a second tab': async ({ page }) => {
+    const second = await page.context().newPage();
+    const deleted = second.waitForResponse((answer) => answer.request().method() !== 'GET');
+    await second.goto('/');
+    await deleted;
+    await second.close();
+  },
+};
+
+for (const [way, loseDraft] of Object.entries(waysToLoseADraft)) {
+  test(`Begin opens the meeting after ${way} has cost the draft`, async ({
+    openDevice,
+    server,
+  }) => {
+    const page = await openDevice();
+    const confirm = await reviewMeeting(page, { title: 'Budget', files: await sampleFiles() });
+    await confirm.start();
+    await expect(confirm.readyDialog).toBeVisible();
+    await loseDraft({ page, server });
+
+    await confirm.begin();
+    await expect(page.getByTestId('pane-left')).toBeVisible();
+    expect(await openMeetings(server)).toMatchObject([{ title: 'Budget', attendeeCount: 1 }]);
+    const stored = await page.evaluate(() => Object.keys(localStorage));
+    expect(stored.filter((key) => key.includes('summaryKey.'))).toHaveLength(1);
+  });
+}
+
+test('One failed upload stops the others, whose progress would hide the error', async ({
+  openDevice,
+  openProxy,
+}) => {
+  const proxy = await openProxy();
+  const page = await openDevice({ via: proxy });
+  const confirm = await reviewMeeting(page, { title: 'Budget', files: await sampleFiles() });
+  // Slowed in the browser, which counts a byte as sent once the system has taken it.
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: 30_000,
+  });
+  proxy.inject({ kind: 'cut' }, { method: 'PUT' });
+  const failures: (string | undefined)[] = [];
+  page.on('requestfailed', (request) => {
+    if (request.method() === 'PUT') failures.push(request.failure()?.errorText);
+  });
+
+  await confirm.start();
+  await expect.poll(() => failures).toHaveLength(2);
+  await expect(page.getByRole('alert').filter({ hasText: 'Cannot reach' })).toBeVisible();
+  expect(failures[1]).toBe('net::ERR_ABORTED');
 });

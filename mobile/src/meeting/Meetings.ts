@@ -94,7 +94,6 @@ export class Meetings {
   async begin(): Promise<void> {
     const { stay } = this;
     if (!stay) throw new Failure('unknownMeeting');
-    await this.summaries.keepKey(stay.seat);
     await this.enter(stay, this.ports.api.open(stay.seat));
   }
 
@@ -154,6 +153,7 @@ export class Meetings {
       this.report();
       throw error;
     });
+    if (admission && stay.seat.hosts) await this.summaries.keepKey(stay.seat);
     if (admission && stay.seat.cause !== null && stay.seat.serverId === null) {
       // Given up while it was being granted, so the server may have heard the two the other way round.
       await this.ledger.record(stay.seat);

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { failureCode } from '../../api/failure';
+import { failureCode, type FailureCode } from '../../api/failure';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useMeetings } from '../../hooks/useMeetings';
 import { i18n } from '../../i18n';
@@ -22,6 +22,9 @@ export interface Hosting {
   cancel: () => void;
 }
 
+/** A draft lapses when it is idle, and another tab's launch clears it away. */
+const DRAFT_GONE: (FailureCode | null)[] = ['meetingEnded', 'unknownMeeting'];
+
 function afterFailure(error: unknown, triedKey: boolean): Step {
   if (error instanceof StaleFilesError) {
     return {
@@ -43,8 +46,9 @@ export function useHosting({ files, ...details }: Registration): Hosting {
 
   // A draft that cannot be deleted now expires on the server.
   const deleteDraft = (): void => void meetings.leave().catch(() => undefined);
+  const showReady = (): void => setStep({ name: 'ready' });
 
-  const start = async (hostingKey?: string): Promise<void> => {
+  const start = async (hostingKey?: string, onUploaded = showReady): Promise<void> => {
     const upload = new AbortController();
     const { signal } = upload;
     undo.current = () => upload.abort();
@@ -59,19 +63,25 @@ export function useHosting({ files, ...details }: Registration): Hosting {
       await meetings.prepare({ ...details, files: snapshots }, { onProgress, signal });
       if (signal.aborted) return deleteDraft();
       undo.current = deleteDraft;
-      setStep({ name: 'ready' });
+      onUploaded();
     } catch (error) {
       if (!signal.aborted) setStep(afterFailure(error, hostingKey !== undefined));
+    } finally {
+      // After one file fails, the progress of the others would cover the error.
+      upload.abort();
     }
   };
 
-  const begin = async (): Promise<void> => {
+  const begin = async (isFresh = false): Promise<void> => {
     // On success the room replaces this screen, which must not delete the meeting.
     undo.current = null;
     setStep({ name: 'ready', beginning: true });
     try {
       await meetings.begin();
     } catch (error) {
+      if (!isFresh && DRAFT_GONE.includes(failureCode(error))) {
+        return start(undefined, () => void begin(true));
+      }
       undo.current = deleteDraft;
       setStep({ name: 'ready', failure: describeFailure(error) });
     }
