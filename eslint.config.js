@@ -13,9 +13,9 @@ const SOURCE = [
 
 /** The app's folders from top to bottom. None imports from a row above its own. */
 const APP_LAYERS = [
-  ['screens', 'components', 'navigation', 'hooks'],
+  ['screens', 'viewer', 'components', 'navigation', 'hooks'],
   ['store', 'library', 'meeting'],
-  ['api', 'platform'],
+  ['api', 'platform', 'device'],
 ].map((layer) => layer.map((folder) => `mobile/src/${folder}`));
 
 const zones = [

@@ -9,7 +9,7 @@ import { MeetingsContext } from './src/hooks/useMeetings';
 import { launch, type Launched } from './src/launch';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { Safeguards } from './src/navigation/Safeguards';
-import { reportCrash } from './src/platform/crashReports';
+import { reportCrash } from './src/platform/system/crashReports';
 import { CrashScreen } from './src/screens/ending/CrashScreen';
 
 export function App(): ReactElement | null {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTextScale } from '../platform/textScale';
+import { useTextScale } from '../platform/access/textScale';
 import { SPACE } from '../theme';
 import { Text } from './Text';
 

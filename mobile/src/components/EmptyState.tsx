@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTextScale } from '../platform/textScale';
+import { useTextScale } from '../platform/access/textScale';
 import { SPACE, WIDTH, type Tone } from '../theme';
 import { Actions } from './Actions';
 import { Emblem } from './Emblem';

@@ -1,5 +1,5 @@
 import { Component, type ReactNode } from 'react';
-import { reportCrash } from '../platform/crashReports';
+import { reportCrash } from '../platform/system/crashReports';
 
 interface Props {
   fallback: (retry: () => void) => ReactNode;

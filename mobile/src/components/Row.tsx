@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTextScale } from '../platform/textScale';
+import { useTextScale } from '../platform/access/textScale';
 import { ICON, RADIUS, SPACE, useColors } from '../theme';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';

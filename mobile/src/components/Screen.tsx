@@ -2,7 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useTextScale } from '../platform/textScale';
+import { useTextScale } from '../platform/access/textScale';
 import { SPACE, TARGET, useColors, WIDTH } from '../theme';
 import { Actions } from './Actions';
 import { Button } from './Button';

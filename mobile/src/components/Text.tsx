@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { announceAlert } from '../platform/announce';
-import { FONTS } from '../platform/fonts';
-import { scalable } from '../platform/textScale';
+import { announceAlert } from '../platform/access/announce';
+import { FONTS } from '../platform/access/fonts';
+import { scalable } from '../platform/access/textScale';
 import { TYPE, useColors, type Palette } from '../theme';
 
 interface Props extends TextProps {

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { FONTS } from '../platform/fonts';
-import { scalable } from '../platform/textScale';
+import { FONTS } from '../platform/access/fonts';
+import { scalable } from '../platform/access/textScale';
 import { ICON, RADIUS, SPACE, TARGET, TYPE, useColors } from '../theme';
 import { Text } from './Text';
 

@@ -1,5 +1,5 @@
 import { Toast } from 'react-native-toast-notifications';
-import { announce, clearAnnouncements } from '../platform/announce';
+import { announce, clearAnnouncements } from '../platform/access/announce';
 import type { ToastTone } from './Toasts';
 
 /** Shows a toast and says it to a screen reader. The same text is never shown twice at once. */

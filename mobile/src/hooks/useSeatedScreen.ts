@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { notify } from '../components/notify';
 import { i18n } from '../i18n';
-import { keepAwake } from '../platform/keepAwake';
-import { coverInAppSwitcher } from '../platform/screenCover';
+import { keepAwake } from '../platform/system/keepAwake';
+import { coverInAppSwitcher } from '../platform/system/screenCover';
 import { useAppSelector } from './useStore';
 
 /** While the device has a seat, its screen stays on and out of the app switcher's picture. */

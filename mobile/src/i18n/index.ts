@@ -1,7 +1,7 @@
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { declareLanguage } from '../platform/pageLanguage';
+import { declareLanguage } from '../platform/access/pageLanguage';
 import { de } from './locales/de';
 import { en } from './locales/en';
 import { ja } from './locales/ja';

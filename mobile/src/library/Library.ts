@@ -5,7 +5,7 @@ import type {
   OfferedFile,
   PreviewCopy,
   SharedFolder,
-} from '../platform/libraryPorts';
+} from '../platform/files/libraryPorts';
 import { Catalog } from './catalog';
 import { Checker } from './checker';
 import { Contents } from './contents';

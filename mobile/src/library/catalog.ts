@@ -1,4 +1,4 @@
-import type { LibraryStorage } from '../platform/libraryPorts';
+import type { LibraryStorage } from '../platform/files/libraryPorts';
 import { libraryFileSchema, type LibraryFile } from './libraryFile';
 import type { Changes } from './reconcile';
 

@@ -1,13 +1,13 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { meetingsApi } from '../api/meetings';
 import { openSocketChannel } from '../api/socketChannel';
-import { newId } from '../platform/ids';
-import { keyValue } from '../platform/keyValue';
-import { meetingFolders } from '../platform/meetingFolders';
-import { preparePdf, releasePdfs, warmPdfEngine } from '../platform/pdfEngine';
-import { randomBytes } from '../platform/random';
-import { secrets } from '../platform/secrets';
-import { sha256Hex } from '../platform/sha256';
+import { newId } from '../device/ids';
+import { keyValue } from '../device/keyValue';
+import { meetingFolders } from '../platform/storage/meetingFolders';
+import { preparePdf, releasePdfs, warmPdfEngine } from '../platform/pdf/pdfEngine';
+import { randomBytes } from '../device/random';
+import { secrets } from '../platform/storage/secrets';
+import { sha256Hex } from '../platform/crypto/sha256';
 import type { Ports } from './ports';
 
 export const devicePorts: Omit<Ports, 'store'> = {

@@ -1,7 +1,7 @@
 import type { Material } from '@paperless/shared';
 import { bearer } from '../api/http';
 import { meetingUrl } from '../api/meetings';
-import type { MeetingFolder } from '../platform/meetingFolders.types';
+import type { MeetingFolder } from '../platform/storage/meetingFolders.types';
 import { selectShownView } from '../store/selectors';
 import { downloadFailureChanged, handoutChanged } from '../store/visitSlice';
 import type { Seat } from './ledger';

@@ -1,5 +1,5 @@
 import type { Stroke } from '@paperless/shared';
-import type { MeetingFolder } from '../platform/meetingFolders.types';
+import type { MeetingFolder } from '../platform/storage/meetingFolders.types';
 import {
   noteChanged,
   notesUnsavedChanged,

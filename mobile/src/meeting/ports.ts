@@ -1,9 +1,9 @@
 import type { OpenChannel } from '../api/MeetingChannel';
 import type { MeetingsApi } from '../api/meetings';
-import type { KeyValue } from '../platform/keyValue';
-import type { MeetingFolders } from '../platform/meetingFolders.types';
-import type { Secrets } from '../platform/secrets';
-import type { Arrival } from '../platform/pdfEngine';
+import type { KeyValue } from '../device/keyValue';
+import type { MeetingFolders } from '../platform/storage/meetingFolders.types';
+import type { Secrets } from '../platform/storage/secrets';
+import type { Arrival } from '../platform/pdf/pdfEngine';
 import type { AppStore } from '../store';
 
 /** All that the meeting logic needs of a device, so that a test can run five in one process. */

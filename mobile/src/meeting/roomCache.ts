@@ -1,4 +1,4 @@
-import type { MeetingFolder } from '../platform/meetingFolders.types';
+import type { MeetingFolder } from '../platform/storage/meetingFolders.types';
 import type { AppStore } from '../store';
 import { roomRestored } from '../store/roomSlice';
 import type { RoomState } from '../store/roomState';

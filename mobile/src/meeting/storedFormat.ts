@@ -1,4 +1,4 @@
-import type { KeyValue } from '../platform/keyValue';
+import type { KeyValue } from '../device/keyValue';
 
 /** Of seats, notes, summaries and the cached room. Raise it only with a migration in `decode`. */
 const FORMAT_VERSION = 1;

@@ -1,10 +1,10 @@
 import { openingView } from '@paperless/shared';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Screen } from '../components/Screen';
-import type { ViewChange } from '../components/viewer/types';
-import { Viewer } from '../components/viewer/Viewer';
+import type { ViewChange } from '../viewer/types';
+import { Viewer } from '../viewer/Viewer';
 import type { ScreenProps } from '../navigation/routes';
-import { releasePdf } from '../platform/pdfEngine';
+import { releasePdf } from '../platform/pdf/pdfEngine';
 
 /** A Library file as the meeting will show it. */
 export function PreviewScreen({ navigation, route }: ScreenProps<'Preview'>): ReactElement {

@@ -11,7 +11,7 @@ test('Bugsnag is not loaded without a key', async () => {
   const start = jest.fn();
   const tablet = new Tablet({ standIns: { '@bugsnag/expo': { start } } });
   await runApp(tablet);
-  tablet.require('src/platform/crashReports').reportCrash(new Error('Broken'));
+  tablet.require('src/platform/system/crashReports').reportCrash(new Error('Broken'));
   expect(start).not.toHaveBeenCalled();
 });
 
@@ -28,7 +28,7 @@ test('a crash report holds no title, name, path or note', async () => {
     bugsnag: { apiKey: 'a'.repeat(32), endpoints: { notify: url, sessions: url } },
     standIns: { 'expo-device': {}, 'expo-application': {} },
   });
-  const { reportCrash } = tablet.require('src/platform/crashReports');
+  const { reportCrash } = tablet.require('src/platform/system/crashReports');
   Object.assign(tablet.process!.standIns.get('expo-crypto')!, {
     digestStringAsync: async (_kind, body) => createHash('sha1').update(body).digest('hex'),
   });

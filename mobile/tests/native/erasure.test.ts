@@ -56,7 +56,7 @@ test.each(
 
 test('E8 the search finds the marker when erasing is switched off', async () => {
   const tablet = newTablet();
-  const { meetingFolders } = tablet.require('src/platform/meetingFolders');
+  const { meetingFolders } = tablet.require('src/platform/storage/meetingFolders');
   const { open } = meetingFolders;
   meetingFolders.open = (id) => ({ ...open(id), remove: async () => {}, holds: async () => false });
   const app = await seated(tablet);

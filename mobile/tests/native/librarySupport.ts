@@ -20,9 +20,9 @@ export async function openLibrary(tablet = new Tablet({})) {
   const listing: Listing = { ...tablet.require('src/library/listing').initialListing };
   const publish = jest.fn((change) => void Object.assign(listing, change));
   const library: Library = new (tablet.require('src/library/Library').Library)({
-    folder: tablet.require('src/platform/sharedFolder').sharedFolder,
-    storage: tablet.require('src/platform/libraryStorage').libraryStorage,
-    newId: tablet.require('src/platform/ids').newId,
+    folder: tablet.require('src/platform/files/sharedFolder').sharedFolder,
+    storage: tablet.require('src/platform/files/libraryStorage').libraryStorage,
+    newId: tablet.require('src/device/ids').newId,
     publish,
   });
   await library.chooseFolder();
@@ -38,7 +38,10 @@ export async function openLibrary(tablet = new Tablet({})) {
     waitFor(() => expect(states()).toEqual(expected), { interval: 5 });
   const pick = async (files: { name: string; bytes: Uint8Array | string }[]) => {
     tablet.willPick(files);
-    return library.import(await tablet.require('src/platform/filePicker').pickFiles(), () => {});
+    return library.import(
+      await tablet.require('src/platform/files/filePicker').pickFiles(),
+      () => {},
+    );
   };
   const reads = () => tablet.disk.operations.filter(({ kind }) => kind === 'read');
   return { tablet, library, listing, publish, expectStates, pick, reads };

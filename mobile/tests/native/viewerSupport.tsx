@@ -26,7 +26,7 @@ export const touch = {
 export async function showViewer(name: string, bytes: Uint8Array, document, initial = {}) {
   const tablet = new Tablet({});
   tablet.require('src/i18n');
-  const { Viewer } = tablet.require('src/components/viewer/Viewer');
+  const { Viewer } = tablet.require('src/viewer/Viewer');
   const { File, Paths } = tablet.require('../node_modules/expo-file-system/src');
   const file = new File(Paths.cache, name);
   file.create();

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { notify } from '../../components/notify';
-import { shareText } from '../../platform/share';
+import { shareText } from '../../platform/files/share';
 import type { Summary } from '../../store/summariesSlice';
 import { summaryAsText } from './summaryText';
 

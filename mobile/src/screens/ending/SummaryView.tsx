@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
-import { useTextScale } from '../../platform/textScale';
+import { useTextScale } from '../../platform/access/textScale';
 import type { Summary } from '../../store/summariesSlice';
 import { ICON, SPACE, useColors } from '../../theme';
 import { Receipts } from './Receipts';

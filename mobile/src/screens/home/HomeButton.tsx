@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useTextScale } from '../../platform/textScale';
+import { useTextScale } from '../../platform/access/textScale';
 import { RADIUS, SPACE, useColors } from '../../theme';
 
 const LEAST_WIDTH = 220;

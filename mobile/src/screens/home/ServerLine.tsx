@@ -8,7 +8,7 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useStore';
-import { SERVER_IS_FIXED } from '../../platform/defaultServer';
+import { SERVER_IS_FIXED } from '../../platform/network/defaultServer';
 import { SPACE } from '../../theme';
 
 export function ServerLine({ onChange }: { onChange: () => void }): ReactElement {

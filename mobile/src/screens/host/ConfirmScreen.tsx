@@ -10,7 +10,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/routes';
-import { canKeepAwake } from '../../platform/keepAwake';
+import { canKeepAwake } from '../../platform/system/keepAwake';
 import { SPACE } from '../../theme';
 import { HostingKeyDialog } from './HostingKeyDialog';
 import { RegistrationSummary } from './RegistrationSummary';

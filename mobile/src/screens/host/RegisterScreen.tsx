@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { useWatchedLibrary } from '../../hooks/useLibrary';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
-import { useTextScale } from '../../platform/textScale';
+import { useTextScale } from '../../platform/access/textScale';
 import { selectFitFiles } from '../../store/librarySlice';
 import { SPACE } from '../../theme';
 import { DropTarget } from '../library/ImportStatus';

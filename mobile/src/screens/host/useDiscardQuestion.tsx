@@ -7,7 +7,7 @@ import {
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components/Dialog';
-import { warnBeforeUnload } from '../../platform/unloadWarning';
+import { warnBeforeUnload } from '../../platform/system/unloadWarning';
 
 /** Holds back every way of leaving a form that was filled in, and returns the dialog that asks. */
 export function useDiscardQuestion(filledIn: boolean): ReactElement | null {

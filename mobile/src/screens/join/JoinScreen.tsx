@@ -14,7 +14,7 @@ import { SkeletonRows } from '../../components/SkeletonRows';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
-import { warmPdfEngine } from '../../platform/pdfEngine';
+import { warmPdfEngine } from '../../platform/pdf/pdfEngine';
 import { SPACE } from '../../theme';
 import { DeviceNameField } from '../home/DeviceNameField';
 import { FollowInvitation } from './FollowInvitation';

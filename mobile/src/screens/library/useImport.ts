@@ -5,9 +5,9 @@ import { useLibrary } from '../../hooks/useLibrary';
 import { i18n } from '../../i18n';
 import type { ImportReport } from '../../library/importer';
 import { noGaps, walk, type Gaps } from '../../library/walk';
-import { listenForDrops } from '../../platform/fileDrop';
-import { pickFiles } from '../../platform/filePicker';
-import type { FolderEntry, OfferedFile, ReadableEntry } from '../../platform/libraryPorts';
+import { listenForDrops } from '../../platform/files/fileDrop';
+import { pickFiles } from '../../platform/files/filePicker';
+import type { FolderEntry, OfferedFile, ReadableEntry } from '../../platform/files/libraryPorts';
 import { describeGaps, listNames } from './fileText';
 
 export interface Importing {

@@ -13,8 +13,8 @@ import { notify } from '../../components/notify';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useStore';
-import { LINK_HANDOVER, passLinkOn } from '../../platform/links';
-import { useTextScale } from '../../platform/textScale';
+import { LINK_HANDOVER, passLinkOn } from '../../platform/network/links';
+import { useTextScale } from '../../platform/access/textScale';
 import { SPACE } from '../../theme';
 import { QrCode } from '../join/QrCode';
 

@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useSession } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
-import { useTextScale } from '../../platform/textScale';
+import { useTextScale } from '../../platform/access/textScale';
 import { ICON, RADIUS, SPACE, TARGET, useColors } from '../../theme';
 import { selectDocuments, selectView } from './roomSelectors';
 

@@ -7,7 +7,7 @@ import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
-import { Thumbnail } from '../../components/viewer/Thumbnail';
+import { Thumbnail } from '../../viewer/Thumbnail';
 import { useSession } from '../../hooks/useMeetings';
 import { useAppSelector, useAppStore } from '../../hooks/useStore';
 import { pageKey, type PageRef } from '../../store/notesSlice';

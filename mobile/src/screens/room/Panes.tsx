@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SideViewer } from '../../components/viewer/SideViewer';
-import type { Tool, ViewerProps } from '../../components/viewer/types';
-import { Viewer } from '../../components/viewer/Viewer';
+import { SideViewer } from '../../viewer/SideViewer';
+import type { Tool, ViewerProps } from '../../viewer/types';
+import { Viewer } from '../../viewer/Viewer';
 import { useSession } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
 import type { AppState } from '../../store';

@@ -12,7 +12,7 @@ import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
 import { useAppSelector } from '../../hooks/useStore';
 import { formatTime } from '../../i18n/format';
-import { newId } from '../../platform/ids';
+import { newId } from '../../device/ids';
 import { selectPresents } from '../../store/selectors';
 import { RowList } from './RowList';
 import type { DraftProps, SheetProps } from './sheets';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable, type TouchableProps } from '../../components/Touchable';
-import { useTextScale } from '../../platform/textScale';
+import { useTextScale } from '../../platform/access/textScale';
 import { ICON, RADIUS, SPACE, useColors } from '../../theme';
 
 interface Props extends Omit<TouchableProps, 'children' | 'style'> {

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Stage } from '../../components/Stage';
-import type { Tool } from '../../components/viewer/types';
+import type { Tool } from '../../viewer/types';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectPresents } from '../../store/selectors';
 import { INKS } from './DrawingControls';

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { LeaveDialog } from '../../components/LeaveDialog';
 import { notify } from '../../components/notify';
 import { useAppSelector } from '../../hooks/useStore';
-import { announce } from '../../platform/announce';
+import { announce } from '../../platform/access/announce';
 import { selectOpenVote, selectPresents } from '../../store/selectors';
 import { AgendaSheet } from './AgendaSheet';
 import { AttendeesSheet } from './AttendeesSheet';

@@ -9,7 +9,7 @@ import { useCountdown } from '../../hooks/useCountdown';
 import { useSession } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
 import { formatDuration } from '../../i18n/format';
-import { announce } from '../../platform/announce';
+import { announce } from '../../platform/access/announce';
 import { selectOnline, selectOpenVote, selectPresents } from '../../store/selectors';
 import { selectDocument, selectNameOf, selectShows } from './roomSelectors';
 import type { OpensSheets } from './sheets';

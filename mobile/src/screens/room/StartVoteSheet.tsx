@@ -9,7 +9,7 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useAppSelector } from '../../hooks/useStore';
-import { newId } from '../../platform/ids';
+import { newId } from '../../device/ids';
 import { selectOnline } from '../../store/selectors';
 import type { DraftProps, SheetProps } from './sheets';
 import { useSubmission } from './useSubmission';

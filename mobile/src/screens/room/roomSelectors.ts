@@ -1,6 +1,6 @@
 import { WHITEBOARD_ID, type Stroke, type ViewState } from '@paperless/shared';
 import { createSelector } from '@reduxjs/toolkit';
-import type { ViewerDocument } from '../../components/viewer/types';
+import type { ViewerDocument } from '../../viewer/types';
 import { i18n } from '../../i18n';
 import type { AppState } from '../../store';
 import { pageKey, type PageRef } from '../../store/notesSlice';

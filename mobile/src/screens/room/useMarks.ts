@@ -1,8 +1,8 @@
 import { WHITEBOARD_ID } from '@paperless/shared';
-import type { MarkProps, Tool } from '../../components/viewer/types';
+import type { MarkProps, Tool } from '../../viewer/types';
 import { useSession } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
-import { newId } from '../../platform/ids';
+import { newId } from '../../device/ids';
 import type { PageRef } from '../../store/notesSlice';
 import { selectStrokes } from './roomSelectors';
 import { useSend } from './useCommand';

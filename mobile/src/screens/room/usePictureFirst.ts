@@ -1,7 +1,7 @@
 import { LIMITS, sizeOfPage } from '@paperless/shared';
 import { useCallback, useLayoutEffect, useRef, useSyncExternalStore, type Ref } from 'react';
 import { useAppStore } from '../../hooks/useStore';
-import type { PdfPageHandle } from '../../platform/pdfPageProps';
+import type { PdfPageHandle } from '../../platform/pdf/pdfPageProps';
 import type { AppState } from '../../store';
 import type { TimedView } from '../../store/roomState';
 import { selectShownView } from '../../store/selectors';

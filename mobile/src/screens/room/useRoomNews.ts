@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { notify } from '../../components/notify';
 import { useAppStore } from '../../hooks/useStore';
 import { i18n } from '../../i18n';
-import { announce } from '../../platform/announce';
+import { announce } from '../../platform/access/announce';
 import type { AppState } from '../../store';
 import { selectPresents, selectSynced } from '../../store/selectors';
 import { selectNameOf } from './roomSelectors';

@@ -1,11 +1,11 @@
 import { pause } from '../../../src/meeting/timing';
-import type { KeyValue } from '../../../src/platform/keyValue';
+import type { KeyValue } from '../../../src/device/keyValue';
 import type {
   DownloadRequest,
   MeetingFolder,
   MeetingFolders,
   Scope,
-} from '../../../src/platform/meetingFolders.types';
+} from '../../../src/platform/storage/meetingFolders.types';
 
 const DISK_MS = 2;
 

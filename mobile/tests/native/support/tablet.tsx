@@ -9,7 +9,7 @@ export class Tablet extends Device {
   /** Testing Library's queries for what this tablet shows. */
   screen!: RenderResult;
 
-  /** A module of the app, such as 'src/platform/files', as this tablet's process sees it. */
+  /** A module of the app, such as 'src/launch', as this tablet's process sees it. */
   require(path: string) {
     if (!this.process) installStandIns((this.process = new AppProcess(this)));
     return this.process.load(require.resolve(`../../../${path}`));

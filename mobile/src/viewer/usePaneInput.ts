@@ -1,7 +1,7 @@
 import { dragged, scrolled, type Layout, type Point } from '@paperless/shared';
 import { useEffect, useRef, type RefObject } from 'react';
-import { useLatestCallback } from '../../hooks/useLatestCallback';
-import { useWheel, type ViewRef } from '../../platform/viewerInput';
+import { useLatestCallback } from '../hooks/useLatestCallback';
+import { useWheel, type ViewRef } from '../platform/viewing/viewerInput';
 import type { DraftHandle } from './Draft';
 import { isSameCamera } from './touches';
 import type { CameraRig } from './useCamera';

@@ -3,7 +3,7 @@ import { memo, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'r
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Pdf from 'react-native-pdf';
-import { Magnified } from './Magnified';
+import { Magnified } from '../viewing/Magnified';
 import type { PdfPageProps } from './pdfPageProps';
 
 /** The page in view and its two neighbours. A turn reloads only the view that is furthest away. */

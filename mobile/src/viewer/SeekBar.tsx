@@ -2,9 +2,9 @@ import { clamp } from '@paperless/shared';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { formatDuration } from '../../i18n/format';
-import { useKeys } from '../../platform/viewerInput';
-import { RADIUS, SPACE, TARGET, useColors } from '../../theme';
+import { formatDuration } from '../i18n/format';
+import { useKeys } from '../platform/viewing/viewerInput';
+import { RADIUS, SPACE, TARGET, useColors } from '../theme';
 
 export const SEEK_STEP_MS = 5_000;
 const KNOB = 16;

@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
-import type { KeyValue } from './keyValue';
+import type { KeyValue } from '../../device/keyValue';
 
 export type Secrets = Omit<KeyValue, 'getAllKeys'>;
 

@@ -10,8 +10,8 @@ import Shrink from 'lucide-react-native/icons/shrink';
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SPACE, TARGET, useColors } from '../../theme';
-import { Later } from '../Later';
+import { SPACE, TARGET, useColors } from '../theme';
+import { Later } from '../components/Later';
 import { BarButton, BarGroup, Readout, sideTestID, type Side } from './BarParts';
 import type { ViewActions } from './useViewActions';
 

@@ -2,7 +2,7 @@ import { clamp, TIMINGS } from '@paperless/shared';
 import { useEventListener } from 'expo';
 import { useVideoPlayer, type VideoPlayer, type VideoView } from 'expo-video';
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
-import { hasPicture, startPlaying } from '../../platform/videoPlayback';
+import { hasPicture, startPlaying } from '../platform/viewing/videoPlayback';
 import type { ViewerProps } from './types';
 
 export interface Playback {

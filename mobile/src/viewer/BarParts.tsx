@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACE } from '../../theme';
-import { Button } from '../Button';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { RADIUS, SPACE } from '../theme';
+import { Button } from '../components/Button';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
 import type { ViewerProps } from './types';
 
 export type Side = NonNullable<ViewerProps['side']>;

@@ -4,11 +4,11 @@ import X from 'lucide-react-native/icons/x';
 import { memo, useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useTextScale } from '../../platform/textScale';
-import { SPACE } from '../../theme';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { TextField } from '../TextField';
+import { useTextScale } from '../platform/access/textScale';
+import { SPACE } from '../theme';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { TextField } from '../components/TextField';
 import { BarButton, BarGroup, Readout, sideTestID, type Side } from './BarParts';
 import type { ViewActions } from './useViewActions';
 

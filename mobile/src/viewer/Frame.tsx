@@ -3,9 +3,9 @@ import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 're
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
-import { firstSize, useKeys } from '../../platform/viewerInput';
-import { SPACE, useColors } from '../../theme';
-import { Button } from '../Button';
+import { firstSize, useKeys } from '../platform/viewing/viewerInput';
+import { SPACE, useColors } from '../theme';
+import { Button } from '../components/Button';
 import { Pane } from './Pane';
 import type { ViewerProps } from './types';
 import { usePageLayout, type PageLayout } from './usePageLayout';

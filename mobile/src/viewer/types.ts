@@ -1,6 +1,6 @@
 import type { MaterialKind, PageSize, Rect, Stroke, ViewState } from '@paperless/shared';
 import type { ReactNode, Ref } from 'react';
-import type { PdfPageHandle } from '../../platform/pdfPageProps';
+import type { PdfPageHandle } from '../platform/pdf/pdfPageProps';
 
 export interface ViewerDocument {
   id: string;

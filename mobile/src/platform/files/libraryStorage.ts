@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { newId } from './ids';
+import { newId } from '../../device/ids';
 import type { LibraryStorage } from './libraryPorts';
 import { removeIfThere } from './removeIfThere';
 

@@ -1,2 +1,0 @@
-// A browser has nothing safer than its origin's storage.
-export { keyValue as secrets } from './keyValue';
