@@ -10,8 +10,8 @@ import { Text } from './Text';
 
 export function ConnectionStrip(): ReactElement | null {
   const { t } = useTranslation();
-  const isLost = useAppSelector(({ visit }) => visit.connection === 'reconnecting');
-  const turnedAway = useAppSelector(({ visit }) => visit.turnedAway);
+  const isLost = useAppSelector(({ connection }) => connection.status === 'reconnecting');
+  const turnedAway = useAppSelector(({ connection }) => connection.turnedAway);
   const [wasLost, setWasLost] = useState(false);
   if (isLost && !wasLost) setWasLost(true);
   useAnnouncement(wasLost && t(isLost ? 'join.connectionLost' : 'join.connectionBack'));

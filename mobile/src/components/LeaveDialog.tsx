@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMeetings } from '../hooks/useMeetings';
 import { useAppSelector } from '../hooks/useStore';
-import { selectHasNotes } from '../store/selectors';
+import { selectHasNotes, selectSeat } from '../store/selectors';
 import { Dialog } from './Dialog';
 
 /** Says what leaving erases, and leaves. */
 export function LeaveDialog({ onCancel }: { onCancel: () => void }): ReactElement {
   const { t } = useTranslation();
   const meetings = useMeetings();
-  const hosts = useAppSelector(({ visit }) => visit.seating?.hosts);
+  const hosts = useAppSelector((state) => selectSeat(state)?.hosts);
   const loss = useAppSelector(selectHasNotes) ? 'notes' : 'materials';
   return (
     <Dialog

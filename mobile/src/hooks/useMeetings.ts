@@ -1,6 +1,6 @@
 import { createContext, use, useState } from 'react';
 import type { Meetings } from '../meeting/Meetings';
-import type { Session } from '../meeting/Session';
+import type { Attendance } from '../meeting/Attendance';
 
 export const MeetingsContext = createContext<Meetings | null>(null);
 
@@ -10,9 +10,9 @@ export function useMeetings(): Meetings {
   return meetings;
 }
 
-/** For screens that exist only while the device is seated. They keep the session they began with. */
-export function useSession(): Session {
-  const [session] = useState(useMeetings().session);
-  if (!session) throw new Error('useSession needs a seat');
-  return session;
+/** For screens that exist only while the device is seated. They keep the attendance they began with. */
+export function useAttendance(): Attendance {
+  const [attendance] = useState(useMeetings().attendance);
+  if (!attendance) throw new Error('useAttendance needs a seat');
+  return attendance;
 }

@@ -1,15 +1,15 @@
 import type { Admission } from '@paperless/shared';
 import { Failure } from '../api/failure';
 import type { Transfer } from '../api/meetings';
-import { vacated } from '../store/visitSlice';
+import { vacated } from '../store/seatSlice';
 import { askToJoin, leavesDoubt, recoverAdmission, settleRequest } from './admission';
 import { sweepOrphans } from './erasure';
 import { uploadDraft, type MeetingPlan } from './hosting';
 import { storeHostingKey } from './hostingKey';
-import { Ledger, type Seat } from './ledger';
+import { SeatRecords, type SeatRecord } from './seatRecords';
 import type { Ports } from './ports';
 import { sendReports } from './reports';
-import type { Session } from './Session';
+import type { Attendance } from './Attendance';
 import { Stay } from './Stay';
 import { Summaries } from './summaries';
 import type { Timer } from './timing';
@@ -21,34 +21,34 @@ const LAUNCH_PATIENCE_MS = 1_500;
 /** The device's way into and out of meetings. It sits in at most one at a time. */
 export class Meetings {
   readonly summaries: Summaries;
-  private readonly ledger: Ledger;
+  private readonly seats: SeatRecords;
   private stay: Stay | null = null;
   private reportRetry: Timer | undefined;
 
   constructor(private readonly ports: Ports) {
-    this.ledger = new Ledger(ports);
+    this.seats = new SeatRecords(ports);
     this.summaries = new Summaries(ports);
   }
 
-  get session(): Session | null {
-    return this.stay?.session ?? null;
+  get attendance(): Attendance | null {
+    return this.stay?.attendance ?? null;
   }
 
   /** At launch, or in a replaced tab: finishes any erasure, then returns to the seat. */
   async resume(): Promise<void> {
-    await Promise.all([this.summaries.load(), sweepOrphans(this.ports, this.ledger)]);
-    const seats = await this.ledger.seats();
-    const held = seats.find(({ stage }) => stage === 'seated');
-    for (const seat of seats.filter(({ stage }) => stage === 'erasing')) {
+    await Promise.all([this.summaries.load(), sweepOrphans(this.ports, this.seats)]);
+    const stored = await this.seats.all();
+    const held = stored.find(({ stage }) => stage === 'seated');
+    for (const seat of stored.filter(({ stage }) => stage === 'erasing')) {
       await this.stayFor(seat).resume(LAUNCH_PATIENCE_MS);
     }
     if (held) {
       this.stay = this.stayFor(held);
       await this.stay.resume(LAUNCH_PATIENCE_MS);
-    } else if (this.ports.store.getState().visit.replaced) {
+    } else if (this.ports.store.getState().seat.replaced) {
       this.dismissExit();
     }
-    const asked = seats.find(({ stage }) => stage === 'requested');
+    const asked = stored.find(({ stage }) => stage === 'requested');
     if (asked && !this.stay) {
       this.stay = this.stayFor(asked);
       this.recover(this.stay);
@@ -63,7 +63,7 @@ export class Meetings {
 
   /** The meetings in which this device has a seat, or may have. */
   async ownMeetingIds(): Promise<string[]> {
-    return (await this.ledger.seats())
+    return (await this.seats.all())
       .filter(({ cause }) => cause === null)
       .map(({ meetingId }) => meetingId);
   }
@@ -77,7 +77,7 @@ export class Meetings {
     };
     if (signal?.aborted) return withdraw();
     signal?.addEventListener('abort', withdraw);
-    await this.enter(stay, askToJoin(this.ports, this.ledger, stay, password));
+    await this.enter(stay, askToJoin(this.ports, this.seats, stay, password));
   }
 
   /** Creates and fills a draft. `onProgress` is given a fraction. */
@@ -85,6 +85,7 @@ export class Meetings {
     const stay = await this.claim(this.ports.newId(), true);
     try {
       await uploadDraft(this.ports, stay.seat, plan, transfer);
+      if (stay.seat.cause !== null) throw new Failure('cancelled');
     } catch (error) {
       await stay.end('left');
       throw error;
@@ -116,14 +117,14 @@ export class Meetings {
     return serverUrl;
   }
 
-  private stayFor(seat: Seat): Stay {
-    const { ports, ledger, summaries } = this;
-    return new Stay({ ports, ledger, summaries, report: () => this.report() }, seat);
+  private stayFor(seat: SeatRecord): Stay {
+    const { ports, seats, summaries } = this;
+    return new Stay({ ports, seats, summaries, report: () => this.report() }, seat);
   }
 
   /** The current stay stands for its own record, so that no seat is run or ended twice. */
   private async stays(): Promise<Stay[]> {
-    return (await this.ledger.seats()).map((seat) =>
+    return (await this.seats.all()).map((seat) =>
       seat.id === this.stay?.seat.id ? this.stay : this.stayFor(seat),
     );
   }
@@ -137,14 +138,14 @@ export class Meetings {
     );
     const same = here.find(({ seat }) => seat.cause === null);
     const others = stays.filter((stay) => stay !== same && stay.seat.cause === null);
-    if (this.session || others.some(({ seat }) => seat.stage === 'seated'))
+    if (this.attendance || others.some(({ seat }) => seat.stage === 'seated'))
       throw new Failure('alreadySeated');
     await Promise.all(others.map((stay) => stay.end('left')));
     // The server must know that an earlier seat was left before it gives this device another.
-    if (here.some((stay) => stay !== same)) await sendReports(this.ports, this.ledger, serverUrl);
+    if (here.some((stay) => stay !== same)) await sendReports(this.ports, this.seats, serverUrl);
     // Asked again, since a recovery may have given the seat up meanwhile.
     const usable = same?.seat.cause === null ? same : null;
-    this.stay = usable ?? this.stayFor(await this.ledger.create({ serverUrl, meetingId, hosts }));
+    this.stay = usable ?? this.stayFor(await this.seats.create({ serverUrl, meetingId, hosts }));
     return this.stay;
   }
 
@@ -156,13 +157,13 @@ export class Meetings {
     if (admission && stay.seat.hosts) await this.summaries.keepKey(stay.seat);
     if (admission && stay.seat.cause !== null && stay.seat.serverId === null) {
       // Given up while it was being granted, so the server may have heard the two the other way round.
-      await this.ledger.record(stay.seat);
+      await this.seats.record(stay.seat);
       return stay.end('left');
     }
     if (stay !== this.stay || stay.seat.stage !== 'requested') return;
     if (!admission) return stay.end('left');
     if (admission.meeting.id !== stay.seat.meetingId) throw new Failure('strangeAnswer');
-    await this.ledger.update(stay.seat, {
+    await this.seats.update(stay.seat, {
       stage: 'seated',
       serverId: admission.serverId,
       checkedAt: this.ports.now(),
@@ -173,7 +174,7 @@ export class Meetings {
   /** In the background, and only until the user has chosen something else. */
   private recover(stay: Stay): void {
     if (stay !== this.stay || stay.seat.stage !== 'requested') return;
-    this.enter(stay, recoverAdmission(this.ports, this.ledger, stay)).catch((error: unknown) => {
+    this.enter(stay, recoverAdmission(this.ports, this.seats, stay)).catch((error: unknown) => {
       if (leavesDoubt(error)) setTimeout(() => this.recover(stay), RETRY_MS);
     });
   }
@@ -190,7 +191,7 @@ export class Meetings {
     const settled = this.stays().then((stays) =>
       Promise.all(stays.map((stay) => settleRequest(this.ports, stay))),
     );
-    Promise.all([sendReports(this.ports, this.ledger), settled]).then(
+    Promise.all([sendReports(this.ports, this.seats), settled]).then(
       (outcomes) => retryUnless(outcomes.flat().every(Boolean)),
       () => retryUnless(false),
     );

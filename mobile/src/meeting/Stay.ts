@@ -1,10 +1,10 @@
 import type { Admission, ServerMessage } from '@paperless/shared';
-import { vacated, type ExitCause } from '../store/visitSlice';
+import { vacated, type ExitCause } from '../store/seatSlice';
 import { erase } from './erasure';
 import { ContactClock } from './expiry';
-import type { Ledger, Seat } from './ledger';
+import type { SeatRecords, SeatRecord } from './seatRecords';
 import type { Ports } from './ports';
-import { Session } from './Session';
+import { Attendance } from './Attendance';
 import type { Summaries } from './summaries';
 import type { Timer } from './timing';
 
@@ -14,7 +14,7 @@ const SUMMARISED: ServerMessage['type'][] = ['snapshot', 'presence', 'voteClose'
 
 export interface StayContext {
   ports: Ports;
-  ledger: Ledger;
+  seats: SeatRecords;
   summaries: Summaries;
   /** Something is owed to the server. */
   report(): void;
@@ -22,16 +22,16 @@ export interface StayContext {
 
 /** A seat from admission to erasure: it runs sessions, and decides when everything has to go. */
 export class Stay {
-  session: Session | null = null;
+  attendance: Attendance | null = null;
   private readonly contact: ContactClock;
   private checks: Timer | undefined;
   private retry: Timer | undefined;
 
   constructor(
     private readonly context: StayContext,
-    readonly seat: Seat,
+    readonly seat: SeatRecord,
   ) {
-    this.contact = new ContactClock(context.ports, context.ledger, seat);
+    this.contact = new ContactClock(context.ports, context.seats, seat);
   }
 
   /** Picks a stored seat up. Nothing is shown of a meeting that has ended or expired meanwhile. */
@@ -42,9 +42,9 @@ export class Stay {
   }
 
   async start(admission?: Admission): Promise<void> {
-    if (this.session || this.seat.cause !== null) return;
+    if (this.attendance || this.seat.cause !== null) return;
     const { ports, summaries } = this.context;
-    const session = new Session(ports, this.seat, {
+    const attendance = new Attendance(ports, this.seat, {
       onHeard: (message) => {
         this.contact.heard();
         if (this.seat.hosts && SUMMARISED.includes(message.type))
@@ -54,27 +54,27 @@ export class Stay {
         void this.end(farewell.cause, 'endedAt' in farewell ? farewell.endedAt : undefined),
       onReplaced: () => void this.yieldSeat(),
     });
-    this.session = session;
+    this.attendance = attendance;
     this.checks = setInterval(() => void this.check(), CHECK_INTERVAL_MS);
-    await session.start(admission);
+    await attendance.start(admission);
     if (this.seat.hosts && admission) summaries.record(this.seat, ports.store.getState().room);
   }
 
   wake(networkChanged: boolean): void {
-    if (!this.session) return;
-    this.session.wake(networkChanged);
+    if (!this.attendance) return;
+    this.attendance.wake(networkChanged);
     void this.check();
   }
 
   async end(cause: ExitCause, at = this.context.ports.now()): Promise<void> {
-    const { ports, ledger, summaries } = this.context;
+    const { ports, seats, summaries } = this.context;
     const firstCause = this.seat.cause ?? cause;
     const summarised = summaries.close(this.seat.meetingId, {
       at,
       cause: firstCause,
-      witnessed: this.session?.online ?? false,
+      witnessed: this.attendance?.online ?? false,
     });
-    const erased = await erase(ports, ledger, this.seat, firstCause, () => this.stop());
+    const erased = await erase(ports, seats, this.seat, firstCause, () => this.stop());
     await summarised;
     this.context.report();
     if (!erased) this.retry = setTimeout(() => void this.end(firstCause), ERASE_RETRY_MS);
@@ -83,32 +83,32 @@ export class Stay {
   private async stop(): Promise<void> {
     clearInterval(this.checks);
     clearTimeout(this.retry);
-    const { session } = this;
-    this.session = null;
-    await session?.stop();
+    const { attendance } = this;
+    this.attendance = null;
+    await attendance?.stop();
   }
 
   /** While there is no socket, asks the server in plain HTTP. Returns whether all may stay as it is. */
   private async check(patienceMs?: number): Promise<boolean> {
-    const { session, seat } = this;
-    if (session?.online) return true;
+    const { attendance, seat } = this;
+    if (attendance?.online) return true;
     const overdue = this.contact.overdue() && !seat.expired;
     const status = await this.context.ports.api
       .status(seat, overdue ? undefined : patienceMs)
       .catch(() => null);
-    if (this.session !== session || seat.cause !== null) return false;
+    if (this.attendance !== attendance || seat.cause !== null) return false;
     if (status?.serverId === seat.serverId && status.id === seat.meetingId) {
       if (status.cause) await this.end(status.cause, status.endedAt);
       else this.contact.heard();
       return !status.cause;
     }
-    if (!overdue || session?.online) return true;
+    if (!overdue || attendance?.online) return true;
     await this.expire();
     return false;
   }
 
   private async expire(): Promise<void> {
-    const erased = await erase(this.context.ports, this.context.ledger, this.seat, 'expired', () =>
+    const erased = await erase(this.context.ports, this.context.seats, this.seat, 'expired', () =>
       this.stop(),
     );
     if (this.seat.cause !== null) return;

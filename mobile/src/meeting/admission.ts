@@ -1,6 +1,6 @@
 import type { Admission } from '@paperless/shared';
 import { failureCode, type FailureCode } from '../api/failure';
-import type { Ledger } from './ledger';
+import type { SeatRecords } from './seatRecords';
 import type { Ports } from './ports';
 import { sendReports } from './reports';
 import type { Stay } from './Stay';
@@ -23,7 +23,7 @@ export function leavesDoubt(error: unknown): boolean {
 
 export async function askToJoin(
   ports: Ports,
-  ledger: Ledger,
+  seats: SeatRecords,
   stay: Stay,
   password?: string,
 ): Promise<Admission> {
@@ -34,9 +34,7 @@ export async function askToJoin(
   } catch (error) {
     // Another request for the same seat may have settled it meanwhile.
     if (seat.stage !== 'requested' || leavesDoubt(error)) throw error;
-    await (seat.hosts || OVER.includes(failureCode(error))
-      ? stay.end('left')
-      : ledger.forget(seat));
+    await (seat.hosts || OVER.includes(failureCode(error)) ? stay.end('left') : seats.forget(seat));
     throw error;
   }
 }
@@ -44,14 +42,14 @@ export async function askToJoin(
 /** For a seat whose request was never answered: its admission, or null if it is to be given up. */
 export async function recoverAdmission(
   ports: Ports,
-  ledger: Ledger,
+  seats: SeatRecords,
   stay: Stay,
 ): Promise<Admission | null> {
   const { seat } = stay;
   if (!seat.hosts) {
     // An earlier seat that the server still holds for this device would be in the way.
-    await sendReports(ports, ledger, seat.serverUrl);
-    return seat.stage === 'requested' ? askToJoin(ports, ledger, stay) : null;
+    await sendReports(ports, seats, seat.serverUrl);
+    return seat.stage === 'requested' ? askToJoin(ports, seats, stay) : null;
   }
   const status = await ports.api.status(seat).catch((error: unknown) => {
     if (failureCode(error) !== 'unknownMeeting') throw error;

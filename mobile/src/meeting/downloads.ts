@@ -1,10 +1,9 @@
 import type { Material } from '@paperless/shared';
 import { bearer } from '../api/http';
-import { meetingUrl } from '../api/meetings';
+import { meetingUrl, type SeatAddress } from '../api/meetings';
 import type { MeetingFolder } from '../platform/storage/meetingFolders.types';
+import { downloadFailureChanged, handoutChanged } from '../store/downloadsSlice';
 import { selectShownView } from '../store/selectors';
-import { downloadFailureChanged, handoutChanged } from '../store/visitSlice';
-import type { Seat } from './ledger';
 import type { Ports } from './ports';
 import { pause, type Timer } from './timing';
 
@@ -29,8 +28,9 @@ export class Downloads {
 
   constructor(
     private readonly ports: Ports,
-    private readonly seat: Seat,
+    private readonly seat: SeatAddress,
     private readonly folder: MeetingFolder,
+    private readonly isErased: () => boolean,
   ) {}
 
   /** Also finds files that the system has purged since. */
@@ -39,7 +39,7 @@ export class Downloads {
     const { store } = this.ports;
     const missing = (store.getState().room.meeting?.materials ?? []).filter((material) => {
       const uri = this.folder.handoutUri(handoutName(material));
-      if (uri !== store.getState().visit.handouts[material.id]?.uri) {
+      if (uri !== store.getState().downloads.handouts[material.id]?.uri) {
         if (uri) this.hand(material, uri);
         else this.show(material, 0);
       }
@@ -149,7 +149,7 @@ export class Downloads {
       return null;
     } finally {
       // The system can finish writing after the folder was erased, and so bring it back.
-      if (this.seat.cause !== null) await this.folder.remove('everything');
+      if (this.isErased()) await this.folder.remove('everything');
     }
   }
 }

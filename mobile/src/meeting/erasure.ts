@@ -1,12 +1,12 @@
-import { vacated, type Exit } from '../store/visitSlice';
-import type { Ledger, Seat } from './ledger';
+import { vacated, type Exit } from '../store/seatSlice';
+import type { SeatRecords, SeatRecord } from './seatRecords';
 import type { Ports } from './ports';
 
-/** The folders that belong to no seat, as a crash or a cleared ledger leaves them. */
-export async function sweepOrphans({ folders }: Ports, ledger: Ledger): Promise<void> {
+/** The folders that belong to no seat, as a crash or cleared records leaves them. */
+export async function sweepOrphans({ folders }: Ports, seats: SeatRecords): Promise<void> {
   // Folders first: a seat is always recorded before its folder is made.
   const folderIds = await folders.ids().catch(() => []);
-  const owners = await ledger.ids();
+  const owners = await seats.ids();
   const orphans = folderIds.filter((id) => !owners.includes(id));
   await Promise.allSettled(orphans.map((id) => folders.open(id).remove('everything')));
 }
@@ -17,8 +17,8 @@ export async function sweepOrphans({ folders }: Ports, ledger: Ledger): Promise<
  */
 export async function erase(
   ports: Ports,
-  ledger: Ledger,
-  seat: Seat,
+  seats: SeatRecords,
+  seat: SeatRecord,
   cause: Exit['cause'],
   stopWriting: () => Promise<void>,
 ): Promise<boolean> {
@@ -34,17 +34,17 @@ export async function erase(
   };
 
   // A disk too full for the intent must not keep the files.
-  const intent = ledger
+  const intent = seats
     .update(seat, expiry ? { expired: true } : { stage: 'erasing', cause })
     .catch(() => undefined);
   const stopped = stopWriting();
   // Closes the viewers and empties the store. A retry goes on showing the failure.
-  if (ports.store.getState().visit.exit?.status !== 'failed') show('erasing');
+  if (ports.store.getState().seat.exit?.status !== 'failed') show('erasing');
   await Promise.all([intent, stopped]);
   try {
     await Promise.all([ports.viewers.release(), folder.remove(scope)]);
     if (await folder.holds(scope)) throw new Error('The folder is still there');
-    if (!expiry) await ledger.update(seat, { stage: 'erased', erasedAt: ports.now() });
+    if (!expiry) await seats.update(seat, { stage: 'erased', erasedAt: ports.now() });
   } catch {
     show('failed');
     return false;

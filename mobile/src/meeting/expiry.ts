@@ -1,5 +1,5 @@
 import { TIMINGS } from '@paperless/shared';
-import type { Ledger, Seat } from './ledger';
+import type { SeatRecords, SeatRecord } from './seatRecords';
 import type { Ports } from './ports';
 
 /** Clocks are corrected by this much without anyone setting them. */
@@ -13,8 +13,8 @@ export class ContactClock {
 
   constructor(
     private readonly ports: Ports,
-    private readonly ledger: Ledger,
-    private readonly seat: Seat,
+    private readonly seats: SeatRecords,
+    private readonly seat: SeatRecord,
   ) {}
 
   heard(): void {
@@ -35,12 +35,12 @@ export class ContactClock {
     return this.seat.unheardMs >= TIMINGS.materialExpiry;
   }
 
-  private note(change: Partial<Seat>, urgent: boolean): void {
+  private note(change: Partial<SeatRecord>, urgent: boolean): void {
     this.uptimeAtCheck = performance.now();
     Object.assign(this.seat, change, { checkedAt: this.ports.now() });
     if (!urgent && this.uptimeAtCheck - this.savedAt < SAVE_INTERVAL_MS) return;
     this.savedAt = this.uptimeAtCheck;
     // A failed write leaves an older record, which only expires sooner.
-    this.ledger.update(this.seat, {}).catch(() => undefined);
+    this.seats.update(this.seat, {}).catch(() => undefined);
   }
 }

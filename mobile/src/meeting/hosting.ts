@@ -6,7 +6,7 @@ import { Failure } from '../api/failure';
 import type { Transfer } from '../api/meetings';
 import { handoutName } from './downloads';
 import { readHostingKey } from './hostingKey';
-import type { Seat } from './ledger';
+import type { SeatRecord } from './seatRecords';
 import type { Ports } from './ports';
 
 const SALT_BYTES = 16;
@@ -33,12 +33,12 @@ async function hashPassword(password: string, saltHex: string): Promise<string> 
 /** Creates the draft and uploads its files. `onProgress` is given a fraction. */
 export async function uploadDraft(
   ports: Ports,
-  seat: Seat,
+  seat: SeatRecord,
   { title, agenda, password, files }: MeetingPlan,
   { signal, onProgress }: Transfer,
 ): Promise<void> {
   const stopIfCancelled = (): void => {
-    if (signal.aborted || seat.cause !== null) throw new Failure('cancelled');
+    if (signal.aborted) throw new Failure('cancelled');
   };
   const uploads = await Promise.all(
     files.map(async ({ content: given, name, kind, pageCount, pageSizes }, order) => {

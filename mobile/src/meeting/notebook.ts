@@ -90,7 +90,7 @@ export class Notebook {
 
   private write(): void {
     if (this.closed || this.unwritten.size === 0) return;
-    // Taken now, because the store is emptied when the session stops.
+    // Taken now, because the store is emptied when the attendance stops.
     const notes = this.notes();
     const keys = [...this.unwritten];
     this.unwritten.clear();

@@ -1,12 +1,12 @@
 import { TIMINGS } from '@paperless/shared';
 import { failureCode, type FailureCode } from '../api/failure';
-import type { Ledger, Seat } from './ledger';
+import type { SeatRecords, SeatRecord } from './seatRecords';
 import type { Ports } from './ports';
 
 /** Answers that only the seat's own server gives, and that asking again would not change. */
 const FINAL: (FailureCode | null)[] = ['meetingEnded', 'seatGone', 'noSeat'];
 
-async function delivered(seat: Seat, report: Promise<void>): Promise<boolean> {
+async function delivered(seat: SeatRecord, report: Promise<void>): Promise<boolean> {
   try {
     await report;
     return true;
@@ -16,13 +16,13 @@ async function delivered(seat: Seat, report: Promise<void>): Promise<boolean> {
   }
 }
 
-async function settle(ports: Ports, ledger: Ledger, seat: Seat): Promise<boolean> {
+async function settle(ports: Ports, seats: SeatRecords, seat: SeatRecord): Promise<boolean> {
   const left = seat.cause !== 'left' || (await delivered(seat, ports.api.leave(seat)));
   if (seat.erasedAt === null) return false;
   const erasedAgoMs = Math.max(0, ports.now() - seat.erasedAt);
   const confirmed = left && (await delivered(seat, ports.api.confirmErasure(seat, erasedAgoMs)));
   if (!confirmed && erasedAgoMs < TIMINGS.receiptRetention) return false;
-  await ledger.forget(seat);
+  await seats.forget(seat);
   return true;
 }
 
@@ -32,11 +32,11 @@ async function settle(ports: Ports, ledger: Ledger, seat: Seat): Promise<boolean
  */
 export async function sendReports(
   ports: Ports,
-  ledger: Ledger,
+  seats: SeatRecords,
   serverUrl?: string,
 ): Promise<boolean> {
-  const owing = (await ledger.seats()).filter(
+  const owing = (await seats.all()).filter(
     (seat) => seat.cause !== null && seat.serverUrl === (serverUrl ?? seat.serverUrl),
   );
-  return (await Promise.all(owing.map((seat) => settle(ports, ledger, seat)))).every(Boolean);
+  return (await Promise.all(owing.map((seat) => settle(ports, seats, seat)))).every(Boolean);
 }

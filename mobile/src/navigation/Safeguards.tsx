@@ -3,10 +3,11 @@ import { ErrorBoundary } from '../components/ErrorBoundary';
 import { useSeatedScreen } from '../hooks/useSeatedScreen';
 import { useAppSelector } from '../hooks/useStore';
 import { CrashScreen } from '../screens/ending/CrashScreen';
+import { selectSeat } from '../store/selectors';
 
 /** What holds for every screen. The meeting runs outside React, so it survives a failed render. */
 export function Safeguards({ children }: { children: ReactNode }): ReactElement {
-  const seated = useAppSelector(({ visit }) => visit.seating !== null);
+  const seated = useAppSelector((state) => selectSeat(state) !== null);
   useSeatedScreen();
   return (
     // The key clears a failure when the seat goes, so that the end of the meeting is shown.

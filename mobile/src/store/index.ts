@@ -1,21 +1,25 @@
 import { configureStore, type EnhancedStore } from '@reduxjs/toolkit';
 import type { Storage } from 'redux-persist';
 import type { Listing } from '../library/listing';
+import { connectionSlice, type ConnectionState } from './connectionSlice';
 import { deviceSlice, type DeviceState } from './deviceSlice';
+import { downloadsSlice, type DownloadsState } from './downloadsSlice';
 import { invitationSlice, type Invitation } from './invitationSlice';
 import { libraryReducer } from './librarySlice';
 import { notesSlice, type NotesState } from './notesSlice';
 import { persisted } from './persistence';
 import { roomSlice } from './roomSlice';
 import type { RoomState } from './roomState';
+import { seatSlice, type SeatState } from './seatSlice';
 import { summariesSlice, type Summary } from './summariesSlice';
-import { visitSlice, type VisitState } from './visitSlice';
 
 export interface AppState {
   device: DeviceState;
   library: Listing;
   invitation: Invitation;
-  visit: VisitState;
+  seat: SeatState;
+  connection: ConnectionState;
+  downloads: DownloadsState;
   room: RoomState;
   notes: NotesState;
   summaries: Record<string, Summary>;
@@ -30,7 +34,9 @@ export function createAppStore(storage: Storage): AppStore {
       device: persisted('device', deviceSlice.reducer, storage),
       library: libraryReducer,
       invitation: invitationSlice.reducer,
-      visit: visitSlice.reducer,
+      seat: seatSlice.reducer,
+      connection: connectionSlice.reducer,
+      downloads: downloadsSlice.reducer,
       room: roomSlice.reducer,
       notes: notesSlice.reducer,
       summaries: summariesSlice.reducer,

@@ -1,6 +1,6 @@
 import type { Stroke } from '@paperless/shared';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { vacated } from './visitSlice';
+import { vacated } from './seatSlice';
 
 export interface PageRef {
   materialId: string;

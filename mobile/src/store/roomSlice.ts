@@ -2,7 +2,7 @@ import { openingView, type Admission, type ServerMessage, type ViewState } from 
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { applyMessage } from './roomEvents';
 import { emptyRoom, type QueuedCommand, type RoomState, type TimedView } from './roomState';
-import { seated, vacated } from './visitSlice';
+import { seated, vacated } from './seatSlice';
 
 export type ViewChange = Partial<Omit<ViewState, 'seq' | 'meetingId'>>;
 

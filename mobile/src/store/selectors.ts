@@ -1,21 +1,26 @@
 import type { Stroke, Vote } from '@paperless/shared';
 import { createSelector } from '@reduxjs/toolkit';
+import { selectMayEnter } from './downloadsSlice';
 import type { AppState } from './index';
 import type { TimedView } from './roomState';
+import type { Exit, HeldSeat } from './seatSlice';
 
 export type Phase = 'outside' | 'downloading' | 'room' | 'replaced' | 'exit';
 
 /** Decides which screens exist, so that Back cannot reach a room that is over. */
-export function selectPhase({ visit, room }: AppState): Phase {
-  if (visit.exit) return 'exit';
-  if (visit.replaced) return 'replaced';
-  if (!visit.seating) return 'outside';
-  return room.meeting?.materials.every(({ id }) => visit.handouts[id]?.uri)
-    ? 'room'
-    : 'downloading';
+export function selectPhase(state: AppState): Phase {
+  if (state.seat.exit) return 'exit';
+  if (state.seat.replaced) return 'replaced';
+  if (!state.seat.held) return 'outside';
+  return selectMayEnter(state) ? 'room' : 'downloading';
 }
 
-export const selectOnline = ({ visit }: AppState): boolean => visit.connection === 'online';
+/** The seat in which the device sits now. */
+export const selectSeat = ({ seat }: AppState): HeldSeat | null => seat.held;
+
+export const selectExit = ({ seat }: AppState): Exit | null => seat.exit;
+
+export const selectOnline = ({ connection }: AppState): boolean => connection.status === 'online';
 
 export const selectPresents = ({ room }: AppState): boolean =>
   room.presenterDeviceId === room.deviceId;

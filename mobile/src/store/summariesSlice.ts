@@ -1,6 +1,6 @@
 import type { Tally } from '@paperless/shared';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { ExitCause } from './visitSlice';
+import type { ExitCause } from './seatSlice';
 
 export interface SummaryAttendee {
   deviceId: string;

@@ -37,7 +37,7 @@ test('a crash report holds no title, name, path or note', async () => {
   try {
     const host = await hostMarkedMeeting(room.server);
     const { store, page } = await seatWithContent(host, tablet);
-    const { uri } = store.getState().visit.handouts[page.materialId];
+    const { uri } = store.getState().downloads.handouts[page.materialId];
     const telling = `${MARKER} title, ${store.getState().device.name}, ${uri}, ${NOTE}`;
 
     reportCrash(new TypeError(telling, { cause: { telling } }));

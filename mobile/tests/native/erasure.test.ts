@@ -12,6 +12,7 @@ import {
   receiptOf,
   seatWithContent,
 } from './erasureSupport';
+import { selectExit, selectSeat } from '../../src/store/selectors';
 import { runApp, serverPerTest, Tablet, until } from './support';
 
 const room = serverPerTest();
@@ -22,7 +23,7 @@ async function seated(tablet = newTablet()) {
   return { host, ...(await seatWithContent(host, tablet)) };
 }
 
-const exitOf = ({ store }) => store.getState().visit.exit;
+const exitOf = ({ store }) => selectExit(store.getState());
 const erased = (app) => until(() => expect(exitOf(app)?.status).toBe('erased'));
 const confirmed = ({ host, deviceId }) =>
   until(async () => expect(await receiptOf(host, deviceId)).not.toBeNull());
@@ -82,13 +83,13 @@ test('E2 the folder stays gone when the end meets a download and a note', async 
   const lift = room.proxy.inject({ kind: 'stall', afterBytes: 4_000 }, { path: /materials/ });
   const app = await runApp(tablet);
   await app.meetings.join(host.meetingId);
-  const session = app.meetings.session!;
+  const attendance = app.meetings.attendance!;
   const page = { materialId: host.snapshot.meeting.materials[0].id, page: 1 };
-  const handout = () => app.store.getState().visit.handouts[page.materialId];
+  const handout = () => app.store.getState().downloads.handouts[page.materialId];
   await until(() => expect(handout().receivedBytes).toBeGreaterThan(0));
   expect(handout().uri).toBeNull();
-  await until(() => expect(session.online).toBe(true));
-  const typing = setInterval(() => session.notes.setText(page, `${NOTE} ${Math.random()}`), 0);
+  await until(() => expect(attendance.online).toBe(true));
+  const typing = setInterval(() => attendance.notes.setText(page, `${NOTE} ${Math.random()}`), 0);
   try {
     await host.perform({ type: 'end' });
     await erased(app);
@@ -116,7 +117,7 @@ test.each(['the end', 'Leave'])('E3 a kill after any step of erasing on %s', asy
     tablet.online = false;
     const { store } = await runApp(tablet);
     expectNothingLeft(tablet);
-    expect(store.getState().visit.seating).toBeNull();
+    expect(selectSeat(store.getState())).toBeNull();
     tablet.kill();
     tablet.online = true;
     await runApp(tablet);
@@ -165,7 +166,7 @@ test.each(
   const app = await seated();
   const { tablet } = app;
   tablet.setOnline(false);
-  await until(() => expect(app.session.online).toBe(false));
+  await until(() => expect(app.attendance.online).toBe(false));
   tablet.skipTime(11 * HOUR);
   await until(() => expect([...tablet.asyncStorage.values()].join()).toMatch(/unheardMs":39\d{6}/));
   expect(tablet.search(MARKER)).toHaveLength(3);
@@ -185,7 +186,7 @@ test.each([404, 410, 200, 'another server'])('E5 an answer from %s is no ending'
     if (other) room.proxy.retarget(other.url);
     else room.proxy.inject({ kind: 'portal', status: what as number });
     const { store } = await runApp(tablet);
-    await until(() => expect(store.getState().visit.connection).toBe('reconnecting'));
+    await until(() => expect(store.getState().connection.status).toBe('reconnecting'));
     expect(exitOf({ store })).toBeNull();
     expect(store.getState().room.meeting?.id).toBe(host.meetingId);
     expect(tablet.search(MARKER)).toHaveLength(3);

@@ -8,6 +8,7 @@ import {
   receiptOf,
   seatWithContent,
 } from './erasureSupport';
+import { selectSeat } from '../../src/store/selectors';
 import { runApp, serverPerTest, Tablet, until } from './support';
 
 const room = serverPerTest();
@@ -72,7 +73,7 @@ test('E9 a host that was away at a timed end keeps its summary, marked incomplet
   const { meetings, store } = app;
   await prepareDraft(app, 'Budget', 7);
   await meetings.begin();
-  await joinMeeting(room.server.url, store.getState().visit.seating!.meetingId, { name: 'Ada' });
+  await joinMeeting(room.server.url, selectSeat(store.getState())!.meetingId, { name: 'Ada' });
   await until(() =>
     expect(tablet.search('"Ada"')).toContainEqual(expect.stringMatching(/^summary/)),
   );

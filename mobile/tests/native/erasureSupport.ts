@@ -27,18 +27,18 @@ export async function seatWithContent(host: ScriptedDevice, tablet: Tablet) {
   await host.command({ type: 'voteOpen', voteId, subject: `${MARKER} vote` });
   const app = await runApp(tablet);
   await app.meetings.join(host.meetingId);
-  const session = app.meetings.session!;
+  const attendance = app.meetings.attendance!;
   const page = { materialId: host.snapshot.meeting.materials[0].id, page: 1 };
-  await until(() => expect(session.online).toBe(true));
-  session.notes.setText(page, NOTE);
-  session.notes.addStroke(page, STROKE);
-  await session.send({ type: 'stroke', page: 1, stroke: { ...STROKE, id: randomUUID() } });
-  await session.send({
+  await until(() => expect(attendance.online).toBe(true));
+  attendance.notes.setText(page, NOTE);
+  attendance.notes.addStroke(page, STROKE);
+  await attendance.send({ type: 'stroke', page: 1, stroke: { ...STROKE, id: randomUUID() } });
+  await attendance.send({
     type: 'ballot',
     voteId: app.store.getState().room.votes[0].id,
     choice: 'for',
   });
-  await session.send({ type: 'question', questionId: randomUUID(), text: `${MARKER} question` });
+  await attendance.send({ type: 'question', questionId: randomUUID(), text: `${MARKER} question` });
   await until(() => {
     // The room is written to the folder every two seconds.
     tablet.skipTime(100);
@@ -46,7 +46,7 @@ export async function seatWithContent(host: ScriptedDevice, tablet: Tablet) {
     expect(tablet.search(`%PDF ${MARKER}`)).toHaveLength(1);
     expect(tablet.search(NOTE)).toHaveLength(1);
   });
-  return { ...app, tablet, session, page, deviceId: app.store.getState().device.id };
+  return { ...app, tablet, attendance, page, deviceId: app.store.getState().device.id };
 }
 
 /** Uploads the marked file as a draft. */

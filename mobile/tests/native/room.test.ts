@@ -164,10 +164,10 @@ test('R2 the presenter sends the first state of a burst at once, and then only t
   const app = await runApp(new Tablet({ serverUrl: room.server.url }));
   await prepareDraft(app, 'Budget', 50);
   await app.meetings.begin();
-  const session = app.meetings.session!;
-  const follower = await joinMeeting(room.server.url, session.seat.meetingId);
-  await until(() => expect(session.online).toBe(true));
-  for (let page = 2; page <= 50; page++) session.changeView({ page });
+  const attendance = app.meetings.attendance!;
+  const follower = await joinMeeting(room.server.url, attendance.seat.meetingId);
+  await until(() => expect(attendance.online).toBe(true));
+  for (let page = 2; page <= 50; page++) attendance.changeView({ page });
   await follower.next('viewstate', ({ view }) => view.page === 50);
   const states = follower.socket.frames.filter((frame) => frame.type === 'viewstate');
   expect(states.map(({ view }) => view.page)).toEqual([2, 50]);

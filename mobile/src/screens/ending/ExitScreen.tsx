@@ -6,7 +6,8 @@ import { Screen } from '../../components/Screen';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useMeetings } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
-import type { Exit } from '../../store/visitSlice';
+import type { Exit } from '../../store/seatSlice';
+import { selectExit } from '../../store/selectors';
 import { ErasedReport } from './ErasedReport';
 import { ErasingState } from './ErasingState';
 import { exitTitle } from './exitText';
@@ -47,7 +48,7 @@ function Erased({ exit }: { exit: Exit }): ReactElement {
 
 /** What follows the room. It says that the meeting has ended only once the erasure is verified. */
 export function ExitScreen(): ReactElement | null {
-  const exit = useAppSelector(({ visit }) => visit.exit);
+  const exit = useAppSelector(selectExit);
   // A toast or an announcement can quote the meeting.
   useLayoutEffect(clearMessages, []);
   if (!exit) return null;

@@ -1,5 +1,5 @@
 import { i18n } from '../../i18n';
-import type { Exit } from '../../store/visitSlice';
+import type { Exit } from '../../store/seatSlice';
 
 /** A meeting goes on without a participant who leaves or is removed, but not without its host. */
 export function exitTitle({ cause, hosts }: Exit): string {

@@ -25,7 +25,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { i18n } from '../../i18n';
 import { formatBytes } from '../../i18n/format';
 import type { AppState } from '../../store';
-import { selectHasNotes } from '../../store/selectors';
+import { selectHasNotes, selectSeat } from '../../store/selectors';
 import { SPACE } from '../../theme';
 
 function amountText(received: number, total: number): string {
@@ -37,8 +37,9 @@ function amountText(received: number, total: number): string {
 
 function FileProgress({ id, name, kind, bytes }: Material): ReactElement {
   const { t } = useTranslation();
-  const { receivedBytes = 0, uri } = useAppSelector(({ visit }) => visit.handouts[id]) ?? {};
-  const failed = useAppSelector(({ visit }) => visit.downloadFailure !== null) && !uri;
+  const { receivedBytes = 0, uri } =
+    useAppSelector(({ downloads }) => downloads.handouts[id]) ?? {};
+  const failed = useAppSelector(({ downloads }) => downloads.failure !== null) && !uri;
   const done = uri ? (
     <Badge label={t('join.downloading.done')} tone="success" icon={Check} />
   ) : undefined;
@@ -65,8 +66,11 @@ function selectTotal({ room }: AppState): number {
   return room.meeting?.materials.reduce((sum, { bytes }) => sum + bytes, 0) ?? 0;
 }
 
-function selectReceived({ visit }: AppState): number {
-  return Object.values(visit.handouts).reduce((sum, { receivedBytes }) => sum + receivedBytes, 0);
+function selectReceived({ downloads }: AppState): number {
+  return Object.values(downloads.handouts).reduce(
+    (sum, { receivedBytes }) => sum + receivedBytes,
+    0,
+  );
 }
 
 function TotalProgress(): ReactElement {
@@ -85,15 +89,15 @@ export const DownloadingScreen = memo(function DownloadingScreen(): ReactElement
   const { t } = useTranslation();
   const meetings = useMeetings();
   const meeting = useAppSelector(({ room }) => room.meeting);
-  const seating = useAppSelector(({ visit }) => visit.seating);
-  const failure = useAppSelector(({ visit }) => visit.downloadFailure);
+  const seat = useAppSelector(selectSeat);
+  const failure = useAppSelector(({ downloads }) => downloads.failure);
   const needed = useAppSelector((state) =>
     failure ? selectTotal(state) - selectReceived(state) : 0,
   );
-  const leavingCosts = useAppSelector(selectHasNotes) || seating?.hosts;
+  const leavingCosts = useAppSelector(selectHasNotes) || seat?.hosts;
   const [asking, setAsking] = useState(false);
   const leave = (): void => (leavingCosts ? setAsking(true) : void meetings.leave());
-  const waiting = seating?.expired ? (
+  const waiting = seat?.expired ? (
     <EmptyState
       icon={ShieldCheck}
       title={t('join.downloading.expiredTitle')}
@@ -117,13 +121,13 @@ export const DownloadingScreen = memo(function DownloadingScreen(): ReactElement
             <Button
               look="primary"
               label={t('common.retry')}
-              onPress={() => meetings.session?.retryDownloads()}
+              onPress={() => meetings.attendance?.retryDownloads()}
             />
           )}
         </>
       }
     >
-      {meeting && seating?.expired && <Notice text={t('join.downloading.expired')} />}
+      {meeting && seat?.expired && <Notice text={t('join.downloading.expired')} />}
       {failure && (
         <Notice
           tone="danger"

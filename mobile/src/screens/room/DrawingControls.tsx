@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Touchable } from '../../components/Touchable';
 import { BarButton } from '../../viewer/BarParts';
-import { useSession } from '../../hooks/useMeetings';
+import { useAttendance } from '../../hooks/useMeetings';
 import { useAppSelector, useAppStore } from '../../hooks/useStore';
 import { newId } from '../../device/ids';
 import type { PageRef } from '../../store/notesSlice';
@@ -56,7 +56,7 @@ export function InkChoice({ color, onChange }: InkProps): ReactElement {
 /** Takes back this device's last stroke on the page. */
 export function UndoButton(at: PageRef): ReactElement {
   const { t } = useTranslation();
-  const { notes } = useSession();
+  const { notes } = useAttendance();
   const send = useSend();
   const strokeId = useAppSelector(
     (state) =>

@@ -15,6 +15,7 @@ import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useStore';
 import { LINK_HANDOVER, passLinkOn } from '../../platform/network/links';
 import { useTextScale } from '../../platform/access/textScale';
+import { selectSeat } from '../../store/selectors';
 import { SPACE } from '../../theme';
 import { QrCode } from '../join/QrCode';
 
@@ -22,12 +23,12 @@ const LEAST_TEXT_WIDTH = 200;
 
 export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement | null {
   const { t } = useTranslation();
-  const seating = useAppSelector(({ visit }) => visit.seating);
+  const seat = useAppSelector(selectSeat);
   const locked = useAppSelector(({ room }) => room.meeting?.locked);
   const [forApp, setForApp] = useState(false);
   const minWidth = LEAST_TEXT_WIDTH * useTextScale();
-  if (!seating) return null;
-  const link = forApp ? appLink(seating) : browserLink(seating);
+  if (!seat) return null;
+  const link = forApp ? appLink(seat) : browserLink(seat);
 
   const passOn = (): void =>
     void passLinkOn(link).then(
@@ -55,7 +56,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
         </>
       }
     >
-      {isOnThisDevice(seating.serverUrl) && (
+      {isOnThisDevice(seat.serverUrl) && (
         <Notice icon={TriangleAlert} text={t('join.invite.localhost')} />
       )}
       <View style={styles.columns}>

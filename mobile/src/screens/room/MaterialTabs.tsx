@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useSession } from '../../hooks/useMeetings';
+import { useAttendance } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTextScale } from '../../platform/access/textScale';
 import { ICON, RADIUS, SPACE, TARGET, useColors } from '../../theme';
@@ -81,12 +81,12 @@ export function MaterialTabs({ label, selectedId, onSelect }: Props): ReactEleme
 
 export function LeftTabs(): ReactElement {
   const { t } = useTranslation();
-  const session = useSession();
+  const attendance = useAttendance();
   return (
     <MaterialTabs
       label={t('room.materials')}
       selectedId={useAppSelector((state) => selectView(state).materialId)}
-      onSelect={(materialId) => session.changeView({ materialId })}
+      onSelect={(materialId) => attendance.changeView({ materialId })}
     />
   );
 }

@@ -8,7 +8,7 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { Thumbnail } from '../../viewer/Thumbnail';
-import { useSession } from '../../hooks/useMeetings';
+import { useAttendance } from '../../hooks/useMeetings';
 import { useAppSelector, useAppStore } from '../../hooks/useStore';
 import { pageKey, type PageRef } from '../../store/notesSlice';
 import { selectDocument, selectDocuments, selectShownPages } from './roomSelectors';
@@ -17,7 +17,7 @@ import type { SheetProps } from './sheets';
 
 function NoteField({ at }: { at: PageRef }): ReactElement {
   const { t } = useTranslation();
-  const { notes } = useSession();
+  const { notes } = useAttendance();
   const store = useAppStore();
   const [text, setText] = useState(() => store.getState().notes.byPage[pageKey(at)]?.text ?? '');
   const name = useAppSelector((state) => selectDocument(state, at.materialId)?.name);
@@ -58,7 +58,7 @@ export function TextNoteSheet({ onClose }: SheetProps): ReactElement {
 
 export function NoteIndexSheet({ onClose }: SheetProps): ReactElement {
   const { t } = useTranslation();
-  const session = useSession();
+  const attendance = useAttendance();
   const notes = Object.values(useAppSelector((state) => state.notes.byPage)).sort(
     (a, b) => a.page - b.page,
   );
@@ -79,7 +79,7 @@ export function NoteIndexSheet({ onClose }: SheetProps): ReactElement {
       title={t('room.place', { name: document.name, page })}
       leading={<Thumbnail document={document} page={page} strokes={strokes} />}
       onPress={() => {
-        session.showPage({ materialId, page });
+        attendance.showPage({ materialId, page });
         onClose();
       }}
     >

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SideViewer } from '../../viewer/SideViewer';
 import type { Tool, ViewerProps } from '../../viewer/types';
 import { Viewer } from '../../viewer/Viewer';
-import { useSession } from '../../hooks/useMeetings';
+import { useAttendance } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
 import type { AppState } from '../../store';
 import { selectPresents, selectSynced } from '../../store/selectors';
@@ -32,7 +32,7 @@ function TabLine({ children }: { children: ReactNode }): ReactElement {
 }
 
 function LeftPane({ tool }: Props): ReactElement | null {
-  const session = useSession();
+  const attendance = useAttendance();
   const [{ view, at }, pageHandle] = usePictureFirst();
   const { materialId, page } = view;
   const document = useAppSelector((state) => selectDocument(state, materialId));
@@ -47,13 +47,15 @@ function LeftPane({ tool }: Props): ReactElement | null {
       pageHandle={pageHandle}
       videoAt={at}
       control={control}
-      onChange={(change) => session.changeView(change)}
-      onReport={(change) => session.reportView(change)}
+      onChange={(change) => attendance.changeView(change)}
+      onReport={(change) => attendance.reportView(change)}
       barExtras={
         <>
           {tool.kind === 'pen' && <UndoButton materialId={materialId} page={page} />}
           {document.kind === 'whiteboard' && (
-            <AddPageButton onAdded={(added) => session.changeView({ materialId, page: added })} />
+            <AddPageButton
+              onAdded={(added) => attendance.changeView({ materialId, page: added })}
+            />
           )}
         </>
       }
@@ -64,7 +66,7 @@ function LeftPane({ tool }: Props): ReactElement | null {
 function RightPane({ tool }: Props): ReactElement | null {
   const { t } = useTranslation();
   const colors = useColors();
-  const session = useSession();
+  const attendance = useAttendance();
   const materialId = useAppSelector((state) => {
     const view = selectView(state);
     return view.rightMaterialId ?? view.materialId;
@@ -73,7 +75,7 @@ function RightPane({ tool }: Props): ReactElement | null {
   const document = useAppSelector((state) => selectDocument(state, materialId));
   const marks = useMarks({ materialId, page }, tool);
   const show = (rightMaterialId: string, rightPage: number): void =>
-    session.changeView({ rightMaterialId, rightPage });
+    attendance.changeView({ rightMaterialId, rightPage });
   if (!document) return null;
   return (
     <View style={[styles.pane, styles.right, { borderColor: colors.border }]}>

@@ -11,7 +11,7 @@ import { Button } from '../../components/Button';
 import { Later } from '../../components/Later';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useSession } from '../../hooks/useMeetings';
+import { useAttendance } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTextScale } from '../../platform/access/textScale';
 import { selectPresents, selectSynced } from '../../store/selectors';
@@ -26,7 +26,7 @@ const TAB_WIDTH = 135;
 
 function SyncBadge(): ReactElement {
   const { t } = useTranslation();
-  const session = useSession();
+  const attendance = useAttendance();
   const synced = useAppSelector(selectSynced);
   const presents = useAppSelector(selectPresents);
   const badge = synced ? (
@@ -45,7 +45,7 @@ function SyncBadge(): ReactElement {
     <Touchable
       testID="sync-badge"
       accessibilityHint={t(synced ? 'room.syncedHint' : 'room.freeHint')}
-      onPress={() => session.setSynced(!synced)}
+      onPress={() => attendance.setSynced(!synced)}
       style={styles.badge}
     >
       {badge}

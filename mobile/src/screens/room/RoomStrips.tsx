@@ -6,7 +6,7 @@ import { ConnectionStrip } from '../../components/ConnectionStrip';
 import { Notice } from '../../components/Notice';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCountdown } from '../../hooks/useCountdown';
-import { useSession } from '../../hooks/useMeetings';
+import { useAttendance } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
 import { formatDuration } from '../../i18n/format';
 import { announce } from '../../platform/access/announce';
@@ -39,7 +39,7 @@ function EndingStrip(): ReactElement | null {
 
 function PointingStrip(): ReactElement | null {
   const { t } = useTranslation();
-  const session = useSession();
+  const attendance = useAttendance();
   const highlight = useHighlight();
   const name = useAppSelector((state) =>
     highlight && !selectShows(state, highlight) && state.room.own && !selectPresents(state)
@@ -54,7 +54,7 @@ function PointingStrip(): ReactElement | null {
   const { materialId, page } = highlight;
   return (
     <Notice strip tone="accent" text={text}>
-      <Button label={t('room.show')} onPress={() => session.showPage({ materialId, page })} />
+      <Button label={t('room.show')} onPress={() => attendance.showPage({ materialId, page })} />
     </Notice>
   );
 }

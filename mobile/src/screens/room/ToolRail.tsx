@@ -17,7 +17,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Later } from '../../components/Later';
 import { notify } from '../../components/notify';
 import type { Tool } from '../../viewer/types';
-import { useSession } from '../../hooks/useMeetings';
+import { useAttendance } from '../../hooks/useMeetings';
 import { useAppSelector, useAppStore } from '../../hooks/useStore';
 import { useTextScale } from '../../platform/access/textScale';
 import { pageKey } from '../../store/notesSlice';
@@ -40,17 +40,17 @@ interface Props extends OpensSheets {
 
 function SplitButton(): ReactElement {
   const { t } = useTranslation();
-  const session = useSession();
+  const attendance = useAttendance();
   const store = useAppStore();
   const isSplit = useAppSelector((state) => selectView(state).split);
   // The first split shows the next page, or the next material after a last page.
   const toggle = (): void => {
     const { materialId, page, rightMaterialId } = selectView(store.getState());
-    if (isSplit || rightMaterialId) return session.changeView({ split: !isSplit });
+    if (isSplit || rightMaterialId) return attendance.changeView({ split: !isSplit });
     const documents = selectDocuments(store.getState());
     const index = documents.findIndex(({ id }) => id === materialId);
     const next = documents[(index + 1) % documents.length];
-    session.changeView(
+    attendance.changeView(
       page < (documents[index]?.pageCount ?? 1)
         ? { split: true, rightMaterialId: materialId, rightPage: page + 1 }
         : { split: true, rightMaterialId: next?.id ?? materialId, rightPage: 1 },

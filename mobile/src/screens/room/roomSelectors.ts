@@ -22,7 +22,7 @@ export function selectNameOf({ room }: AppState, deviceId: string | null | undef
 export const selectDocuments = createSelector(
   [
     ({ room }: AppState) => room.meeting?.materials,
-    ({ visit }: AppState) => visit.handouts,
+    ({ downloads }: AppState) => downloads.handouts,
     ({ room }: AppState) => room.whiteboard.length,
   ],
   (materials = [], handouts, whiteboardPages): ViewerDocument[] => [

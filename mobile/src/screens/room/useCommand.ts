@@ -1,24 +1,24 @@
 import type { RoomCommand } from '@paperless/shared';
 import { useCallback, useState } from 'react';
 import { notify } from '../../components/notify';
-import { useSession } from '../../hooks/useMeetings';
+import { useAttendance } from '../../hooks/useMeetings';
 import { describeFailure } from '../../i18n/failures';
 
 /** Resolves to whether the server took the command. If not, the user has been told why. */
 type Send = (command: RoomCommand) => Promise<boolean>;
 
 export function useSend(): Send {
-  const session = useSession();
+  const attendance = useAttendance();
   return useCallback(
     (command) =>
-      session.send(command).then(
+      attendance.send(command).then(
         () => true,
         (error: unknown) => {
           notify(describeFailure(error), 'danger');
           return false;
         },
       ),
-    [session],
+    [attendance],
   );
 }
 

@@ -1,6 +1,6 @@
 import { WHITEBOARD_ID } from '@paperless/shared';
 import type { MarkProps, Tool } from '../../viewer/types';
-import { useSession } from '../../hooks/useMeetings';
+import { useAttendance } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
 import { newId } from '../../device/ids';
 import type { PageRef } from '../../store/notesSlice';
@@ -10,7 +10,7 @@ import { useHighlight } from './useHighlight';
 
 /** What a pane shows on its page, and where the marks go that are drawn there. */
 export function useMarks(at: PageRef, tool: Tool): MarkProps {
-  const { notes } = useSession();
+  const { notes } = useAttendance();
   const send = useSend();
   const strokes = useAppSelector((state) => selectStrokes(state, at));
   const highlight = useHighlight();

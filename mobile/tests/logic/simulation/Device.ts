@@ -1,7 +1,7 @@
 import { sha256Of } from '../../../../server/src/secrets';
 import { Failure } from '../../../src/api/failure';
 import { Meetings } from '../../../src/meeting/Meetings';
-import type { Session } from '../../../src/meeting/Session';
+import type { Attendance } from '../../../src/meeting/Attendance';
 import { createAppStore, type AppState, type AppStore } from '../../../src/store';
 import { deviceDefaulted } from '../../../src/store/deviceSlice';
 import { selectPhase, type Phase } from '../../../src/store/selectors';
@@ -51,8 +51,8 @@ export class Device {
   }
 
   /** Only while the room is on the screen. */
-  get room(): Session | null {
-    return this.phase === 'room' ? this.meetings.session : null;
+  get room(): Attendance | null {
+    return this.phase === 'room' ? this.meetings.attendance : null;
   }
 
   launch(): void {
@@ -88,7 +88,7 @@ export class Device {
     this.run.alive = false;
     this.network.cut(true);
     // Only to spare the clock its timers: the dead run can no longer reach anything.
-    void this.meetings.session?.stop();
+    void this.meetings.attendance?.stop();
   }
 
   /** A screen shows a `Failure`. Any other error is a fault of the app. */

@@ -2,7 +2,7 @@ import { TIMINGS, WHITEBOARD_ID, type RoomCommand } from '@paperless/shared';
 import type { MeetingPlan } from '../../../src/meeting/hosting';
 import { pause } from '../../../src/meeting/timing';
 import type { RoomState } from '../../../src/store/roomState';
-import { selectPresents, selectWhiteboardStrokes } from '../../../src/store/selectors';
+import { selectPresents, selectWhiteboardStrokes, selectExit } from '../../../src/store/selectors';
 import { newId, type Device } from './Device';
 import { SECRET, type World } from './World';
 
@@ -41,7 +41,7 @@ function byPresenter(action: Action): Action {
 
 function outside(action: Action): Action {
   return (world, device, n) => {
-    const { exit } = device.state.visit;
+    const exit = selectExit(device.state);
     if (device.phase === 'exit' && exit?.status === 'erased') device.meetings.dismissExit();
     if (device.phase === 'outside') action(world, device, n);
   };

@@ -2,7 +2,13 @@ import type { ViewState } from '@paperless/shared';
 import { receiptsOf, snapshotFor, type LiveMeeting } from '@paperless/shared/rules';
 import { assert, expect } from 'vitest';
 import { emptyRoom } from '../../../src/store/roomState';
-import { selectPresents, selectShownView, selectSynced } from '../../../src/store/selectors';
+import {
+  selectPresents,
+  selectShownView,
+  selectSynced,
+  selectExit,
+  selectSeat,
+} from '../../../src/store/selectors';
 import type { Device } from './Device';
 import { SECRET, type World } from './World';
 
@@ -16,7 +22,7 @@ function assertAgrees(world: World, device: Device, meeting: LiveMeeting): void 
   const truth = snapshotFor(meeting, id, world.hub.serverId, world.hub.now());
   const roster = (attendees: typeof room.attendees) => attendees.map(({ lastSeen, ...a }) => a);
   assert.equal(device.phase, 'room', `${name}'s screen`);
-  assert.equal(state.visit.connection, 'online', `${name}'s connection`);
+  assert.equal(state.connection.status, 'online', `${name}'s connection`);
   const { presenterDeviceId, whiteboard, votes, questions } = truth;
   assert.deepInclude(room, { presenterDeviceId, whiteboard, votes, questions, outbox: [] }, name);
   assert.deepEqual(roster(room.attendees), roster(truth.attendees), `${name}'s attendees`);
@@ -33,14 +39,14 @@ function assertAgrees(world: World, device: Device, meeting: LiveMeeting): void 
 export function assertAgreement(world: World): void {
   const open = world.openMeetings();
   for (const device of world.devices) {
-    const shown = device.state.visit.seating?.meetingId;
+    const shown = selectSeat(device.state)?.meetingId;
     const held = open.filter(({ seats }) => seats.some(({ deviceId }) => deviceId === device.id));
     expect(shown ? [shown] : [], `${device.name}'s seats`).toEqual(held.map(({ id }) => id));
     if (shown) assertAgrees(world, device, held[0]);
-    else assert.isNull(device.meetings.session, `${device.name} runs no session`);
+    else assert.isNull(device.meetings.attendance, `${device.name} runs no attendance`);
   }
   for (const meeting of open) {
-    const room = world.devices.filter(({ state }) => state.visit.seating?.meetingId === meeting.id);
+    const room = world.devices.filter(({ state }) => selectSeat(state)?.meetingId === meeting.id);
     assert.equal(room.filter(({ state }) => selectPresents(state)).length, 1, 'presenters');
     world.witness.assertNothingLost(meeting);
   }
@@ -57,9 +63,9 @@ export function assertNothingLeft(world: World): void {
     expect(keys, `${name}'s records`).toEqual(keys.filter(spared));
     assert.notInclude(JSON.stringify([state, ...disk.records.values()]), SECRET, name);
     assert.deepEqual(state.room, emptyRoom, `${name}'s room`);
-    assert.isNull(state.visit.seating, `${name}'s seating`);
-    assert.isNull(meetings.session, `${name}'s session`);
-    assert.include([undefined, 'erased'], state.visit.exit?.status, `${name}'s last screen`);
+    assert.isNull(selectSeat(state), `${name}'s seat`);
+    assert.isNull(meetings.attendance, `${name}'s attendance`);
+    assert.include([undefined, 'erased'], selectExit(state)?.status, `${name}'s last screen`);
     for (const { end } of Object.values(state.summaries))
       assert.isNotNull(end, `${name}'s summary`);
   }

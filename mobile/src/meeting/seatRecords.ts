@@ -1,12 +1,12 @@
 import type { SeatAddress } from '../api/meetings';
-import type { ExitCause } from '../store/visitSlice';
+import type { ExitCause } from '../store/seatSlice';
 import type { Ports } from './ports';
 import { encode, KEY_PREFIXES, keysUnder, readAllUnder } from './storedFormat';
 
 const SEAT_KEY_BYTES = 32;
 
 /** A seat, from before its first request until the server has its receipt. It holds no content. */
-export interface Seat extends SeatAddress {
+export interface SeatRecord extends SeatAddress {
   /** Also names the seat's folder. */
   id: string;
   hosts: boolean;
@@ -22,11 +22,11 @@ export interface Seat extends SeatAddress {
 }
 
 /** Seats on disk, one record each and always read afresh, since two browser tabs share them. */
-export class Ledger {
+export class SeatRecords {
   constructor(private readonly ports: Ports) {}
 
-  async seats(): Promise<Seat[]> {
-    const stored = await readAllUnder<Seat>(this.ports.records, KEY_PREFIXES.seat);
+  async all(): Promise<SeatRecord[]> {
+    const stored = await readAllUnder<SeatRecord>(this.ports.records, KEY_PREFIXES.seat);
     return Promise.all(
       stored.map(async (seat) => ({
         ...seat,
@@ -45,8 +45,10 @@ export class Ledger {
     );
   }
 
-  async create(request: Pick<Seat, 'serverUrl' | 'meetingId' | 'hosts'>): Promise<Seat> {
-    const seat: Seat = {
+  async create(
+    request: Pick<SeatRecord, 'serverUrl' | 'meetingId' | 'hosts'>,
+  ): Promise<SeatRecord> {
+    const seat: SeatRecord = {
       ...request,
       id: this.ports.newId(),
       seatKey: this.ports.randomHex(SEAT_KEY_BYTES),
@@ -62,13 +64,13 @@ export class Ledger {
     return seat;
   }
 
-  async record(seat: Seat): Promise<void> {
+  async record(seat: SeatRecord): Promise<void> {
     await this.ports.secrets.setItem(KEY_PREFIXES.seatKey + seat.id, seat.seatKey);
     await this.update(seat, {});
   }
 
   /** Changes the seat in memory at once, so that a later write never brings back an older stage. */
-  update(seat: Seat, change: Partial<Seat>): Promise<void> {
+  update(seat: SeatRecord, change: Partial<SeatRecord>): Promise<void> {
     Object.assign(seat, change);
     return this.ports.records.setItem(
       KEY_PREFIXES.seat + seat.id,
@@ -77,7 +79,7 @@ export class Ledger {
   }
 
   /** The record goes last, as no key store can be listed: a launch finishes from there. */
-  async forget(seat: Seat): Promise<void> {
+  async forget(seat: SeatRecord): Promise<void> {
     if (seat.stage !== 'erased') {
       await this.update(seat, { stage: 'erased', cause: 'left', erasedAt: this.ports.now() });
     }

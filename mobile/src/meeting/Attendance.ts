@@ -8,6 +8,7 @@ import {
   type ViewState,
 } from '@paperless/shared';
 import { Failure } from '../api/failure';
+import { connected, disconnected } from '../store/connectionSlice';
 import type { PageRef } from '../store/notesSlice';
 import {
   admitted,
@@ -18,9 +19,9 @@ import {
   type ViewChange,
 } from '../store/roomSlice';
 import { selectPhase, selectPresents, selectSynced } from '../store/selectors';
-import { connected, disconnected, seated } from '../store/visitSlice';
+import { seated } from '../store/seatSlice';
 import { Downloads } from './downloads';
-import type { Seat } from './ledger';
+import type { SeatRecord } from './seatRecords';
 import { Link, type LinkListener } from './link';
 import { Notebook } from './notebook';
 import { Outbox } from './outbox';
@@ -31,13 +32,13 @@ import { throttle } from './timing';
 /** A heartbeat is this late only if the socket died while the device slept. */
 const STALE_MS = 1.5 * TIMINGS.heartbeat;
 
-export interface SessionListener extends Pick<LinkListener, 'onOver' | 'onReplaced'> {
+export interface AttendanceListener extends Pick<LinkListener, 'onOver' | 'onReplaced'> {
   /** After every message but a view state. */
   onHeard(message: ServerMessage): void;
 }
 
 /** One stay in one meeting: what the room's screen calls, and all that must stop before erasing. */
-export class Session {
+export class Attendance {
   readonly notes: Notebook;
   private readonly link: Link;
   private readonly outbox: Outbox;
@@ -51,13 +52,13 @@ export class Session {
 
   constructor(
     private readonly ports: Ports,
-    readonly seat: Seat,
-    private readonly listener: SessionListener,
+    readonly seat: SeatRecord,
+    private readonly listener: AttendanceListener,
   ) {
     const folder = ports.folders.open(seat.id);
     const runId = ports.newId();
     this.notes = new Notebook(ports, seat.meetingId, folder);
-    this.downloads = new Downloads(ports, seat, folder);
+    this.downloads = new Downloads(ports, seat, folder, () => seat.cause !== null);
     this.link = new Link(ports.openChannel, seat, {
       ...listener,
       hello: () => ({
