@@ -1,6 +1,7 @@
 import * as fs from 'node:fs';
 import { dirname } from 'node:path';
 import type { AppProcess } from '../appProcess';
+import { openHandle } from './fileHandle';
 
 export function createFileClass(app: AppProcess, Entry) {
   const { disk } = app.device;
@@ -39,6 +40,10 @@ export function createFileClass(app: AppProcess, Entry) {
       const bytes = typeof content === 'string' ? Buffer.from(content, encoding) : content;
       const write = (part) => fs.writeFileSync(this.realPath, part, { flag: append ? 'a' : 'w' });
       this.change('write', this.realPath, () => disk.fill(bytes, write), bytes.length);
+    }
+
+    open(mode) {
+      return openHandle(app, this, mode);
     }
 
     bytesSync() {
