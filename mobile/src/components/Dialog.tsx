@@ -10,6 +10,8 @@ interface Props {
   confirm: ButtonProps;
   cancelLabel?: string;
   onCancel: () => void;
+  /** It appears without the user's doing, perhaps under a finger. */
+  unbidden?: boolean;
   children?: ReactNode;
 }
 
@@ -20,6 +22,7 @@ export function Dialog({
   confirm,
   cancelLabel,
   onCancel,
+  unbidden,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -28,6 +31,7 @@ export function Dialog({
       kind="dialog"
       title={title}
       onClose={onCancel}
+      unbidden={unbidden}
       footer={
         <>
           <Button label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />

@@ -9,6 +9,7 @@ import { RADIUS, SPACE, useColors, WIDTH } from '../theme';
 import { Actions } from './Actions';
 import { Button } from './Button';
 import { useCoverStage } from './Stage';
+import { ArrivalShield } from './taps';
 import { Text } from './Text';
 
 interface Props {
@@ -19,6 +20,8 @@ interface Props {
   kind?: 'sheet' | 'dialog';
   /** False where the content scrolls by itself, as a FlatList does. */
   scrolls?: boolean;
+  /** It appears without the user's doing, perhaps under a finger. */
+  unbidden?: boolean;
   children?: ReactNode;
 }
 
@@ -29,6 +32,7 @@ export function Sheet({
   footer,
   kind = 'sheet',
   scrolls = true,
+  unbidden,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -81,6 +85,7 @@ export function Sheet({
           </View>
         ) : null}
       </View>
+      {unbidden && <ArrivalShield />}
     </SafeAreaView>
   );
 }

@@ -7,9 +7,12 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { TARGET } from '../theme';
+import { admitTap } from './taps';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
+  /** For a control that is meant to be tapped fast, as a page turn is. Any other acts once. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -18,6 +21,7 @@ export function Touchable({
   style,
   role = 'button',
   onPress,
+  repeats,
   ...rest
 }: TouchableProps): ReactElement {
   // react-native-web lets the space bar press buttons only.
@@ -33,7 +37,7 @@ export function Touchable({
       {...rest}
       {...keyboard}
       role={role}
-      onPress={() => onPress()}
+      onPress={(event) => admitTap(event, repeats) && onPress()}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );

@@ -1,19 +1,28 @@
 import { Toast } from 'react-native-toast-notifications';
 import { announce, clearAnnouncements } from '../platform/access/announce';
-import type { ToastTone } from './Toasts';
+import { showOffer, type ToastAction, type ToastTone } from './Toasts';
 
-/** Shows a toast and says it to a screen reader. The same text is never shown twice at once. */
-export function notify(text: string, tone: ToastTone = 'accent'): void {
+const idsByText = new Map<string, string>();
+
+/**
+ * Shows a toast and says it to a screen reader. A text that is still showing comes afresh. Of
+ * toasts with an action, only the latest stays.
+ */
+export function notify(text: string, tone: ToastTone = 'accent', action?: ToastAction): void {
   // The first screen's effects run before the one in which the provider sets up Toast.
   queueMicrotask(() => {
-    if (Toast.isOpen(text)) return;
-    Toast.show(text, { id: text, type: tone });
     announce(text);
+    if (action) return showOffer({ text, tone, action });
+    const earlier = idsByText.get(text);
+    if (earlier !== undefined) Toast.hide(earlier);
+    idsByText.set(text, Toast.show(text, { type: tone }));
   });
 }
 
 export function clearMessages(): void {
   clearAnnouncements();
+  idsByText.clear();
+  showOffer(null);
   // The library has no Toast until its provider has mounted.
   Toast?.hideAll();
 }

@@ -1,6 +1,4 @@
 import { useEffect } from 'react';
-import { notify } from '../components/notify';
-import { i18n } from '../i18n';
 import { keepAwake } from '../platform/system/keepAwake';
 import { coverInAppSwitcher } from '../platform/system/screenCover';
 import { selectSeat } from '../store/selectors';
@@ -8,16 +6,14 @@ import { useAppSelector } from './useStore';
 
 /** While the device has a seat, its screen stays on and out of the app switcher's picture. */
 export function useSeatedScreen(): void {
-  const hosts = useAppSelector((state) => selectSeat(state)?.hosts);
+  const isSeated = useAppSelector((state) => selectSeat(state) !== null);
   useEffect(() => {
-    if (hosts === undefined) return;
+    if (!isSeated) return;
     const uncover = coverInAppSwitcher();
-    const letSleep = keepAwake(() => {
-      if (hosts) notify(i18n.t('ending.maySleep'));
-    });
+    const letSleep = keepAwake();
     return () => {
       uncover();
       letSleep();
     };
-  }, [hosts]);
+  }, [isSeated]);
 }

@@ -27,7 +27,7 @@ interface BarButtonProps {
 }
 
 export const BarButton = memo(function BarButton(props: BarButtonProps): ReactElement {
-  return <Button look="plain" iconOnly {...props} />;
+  return <Button look="plain" iconOnly repeats {...props} />;
 });
 
 interface ReadoutProps {

@@ -1,11 +1,11 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
-const TAG = 'meeting';
-
-export const canKeepAwake: boolean = true;
+let holders = 0;
 
 /** Keeps the screen on until the result is called. */
-export function keepAwake(onRefused: () => void): () => void {
-  activateKeepAwakeAsync(TAG).catch(onRefused);
-  return () => void deactivateKeepAwake(TAG).catch(() => undefined);
+export function keepAwake(): () => void {
+  const tag = `meeting-${++holders}`;
+  // Android rejects both while it has no activity, and then it has no screen to keep on.
+  activateKeepAwakeAsync(tag).catch(() => undefined);
+  return () => void deactivateKeepAwake(tag).catch(() => undefined);
 }

@@ -1,6 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Moon from 'lucide-react-native/icons/moon';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -10,7 +9,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/routes';
-import { canKeepAwake } from '../../platform/system/keepAwake';
+import { keepAwake } from '../../platform/system/keepAwake';
 import { SPACE } from '../../theme';
 import { HostingKeyDialog } from './HostingKeyDialog';
 import { RegistrationSummary } from './RegistrationSummary';
@@ -32,6 +31,8 @@ export function ConfirmScreen({ navigation, route }: ScreenProps<'Confirm'>): Re
   const { t } = useTranslation();
   const { step, start, begin, cancel } = useHosting(route.params);
   const uploading = step.name === 'uploading';
+  // Through the upload. It also lets Safari start inside the tap on Begin, the last one for an hour.
+  useEffect(keepAwake, []);
 
   return (
     <Screen
@@ -64,7 +65,6 @@ export function ConfirmScreen({ navigation, route }: ScreenProps<'Confirm'>): Re
               confirm={{ label: t('host.ready.begin'), busy: step.beginning, onPress: begin }}
               onCancel={cancel}
             >
-              {!canKeepAwake && <Notice icon={Moon} text={t('ending.maySleep')} />}
               {step.failure !== undefined && (
                 <Notice tone="danger" icon={CircleAlert} text={step.failure} />
               )}

@@ -59,6 +59,7 @@ export function OfferDialog(): ReactElement {
     <Dialog
       title={t('tools.handOver.offerTitle')}
       message={message}
+      unbidden
       cancelLabel={t('tools.handOver.decline')}
       onCancel={() => answer(false)}
       confirm={{ label: t('tools.handOver.accept'), busy, onPress: () => answer(true) }}

@@ -22,6 +22,7 @@ interface Props {
 }
 
 const PRESENTER_SHEETS: (SheetName | null)[] = ['startVote', 'inbox', 'handOver', 'end'];
+const VOTE_SHEETS: (SheetName | null)[] = ['startVote', 'vote'];
 /** A vote waits for these, or the finger on its way to a key or an answer would cast a ballot. */
 const UNINTERRUPTED: (SheetName | null)[] = ['textNote', 'ask', 'end', 'leave'];
 
@@ -32,14 +33,18 @@ export function RoomSheets({ sheet, onChange }: Props): ReactElement | null {
   const [voteWaits, setVoteWaits] = useState(false);
   const isBusy = UNINTERRUPTED.includes(sheet);
   const isOffered = useAppSelector(({ room }) => room.offer?.toDeviceId === room.deviceId);
-  const lostRole = !useAppSelector(selectPresents) && PRESENTER_SHEETS.includes(sheet);
+  const presents = useAppSelector(selectPresents);
+  const lostRole = !presents && PRESENTER_SHEETS.includes(sheet);
   const openVoteId = useAppSelector((state) => selectOpenVote(state)?.id);
 
   const onClose = (): void => {
-    onChange(voteWaits ? 'vote' : null);
+    onChange(voteWaits ? 'voteNews' : null);
     setVoteWaits(false);
   };
-  const showVote = (): void => (isBusy ? setVoteWaits(true) : onChange('vote'));
+  const showVote = (): void => {
+    if (isBusy) setVoteWaits(true);
+    else onChange(presents && VOTE_SHEETS.includes(sheet) ? 'vote' : 'voteNews');
+  };
   const onRoleLost = useEffectEvent(onClose);
   const onVoteFound = useEffectEvent(showVote);
   useEffect(() => void (lostRole && onRoleLost()), [lostRole]);
@@ -59,7 +64,8 @@ export function RoomSheets({ sheet, onChange }: Props): ReactElement | null {
     noteIndex: <NoteIndexSheet onClose={onClose} />,
     agenda: <AgendaSheet onClose={onClose} />,
     startVote: <StartVoteSheet onClose={onClose} draft={subject} onDraftChange={setSubject} />,
-    vote: <VoteSheet onClose={onClose} />,
+    vote: <VoteSheet onClose={onClose} unbidden={false} />,
+    voteNews: <VoteSheet onClose={onClose} unbidden />,
     ask: <AskSheet onClose={onClose} draft={question} onDraftChange={setQuestion} />,
     inbox: <InboxSheet onClose={onClose} />,
     handOver: <HandOverSheet onClose={onClose} />,

@@ -37,6 +37,7 @@ function Ballot({ vote: { id, ownChoice } }: { vote: Vote }): ReactElement {
             look={choice === ownChoice ? 'primary' : 'secondary'}
             icon={choice === ownChoice ? Check : undefined}
             disabled={!online}
+            repeats
             onPress={() => void send({ type: 'ballot', voteId: id, choice })}
             style={styles.choice}
           />
@@ -54,7 +55,10 @@ function Ballot({ vote: { id, ownChoice } }: { vote: Vote }): ReactElement {
 }
 
 /** The latest vote: its ballot while it is open, then its result. */
-export function VoteSheet({ onClose }: SheetProps): ReactElement | null {
+export function VoteSheet({
+  onClose,
+  unbidden,
+}: SheetProps & { unbidden: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const { send, busy } = useCommand();
   const vote = useAppSelector(({ room }) => room.votes.at(-1));
@@ -64,6 +68,8 @@ export function VoteSheet({ onClose }: SheetProps): ReactElement | null {
   const close = (): void => void send({ type: 'voteClose', voteId: vote.id });
   return (
     <Sheet
+      key={vote.id}
+      unbidden={unbidden}
       title={t(isOpen ? 'tools.vote.title' : 'tools.vote.result')}
       onClose={onClose}
       footer={

@@ -6,6 +6,7 @@ export type SheetName =
   | 'agenda'
   | 'startVote'
   | 'vote'
+  | 'voteNews'
   | 'ask'
   | 'inbox'
   | 'handOver'
