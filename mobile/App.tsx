@@ -1,6 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Toasts } from './src/components/Toasts';
@@ -31,21 +30,19 @@ export function App(): ReactElement | null {
   }
   if (!launched) return null;
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <Provider store={launched.store}>
-          <Toasts>
-            <LibraryContext value={launched.library}>
-              <MeetingsContext value={launched.meetings}>
-                <Safeguards>
-                  <RootNavigator />
-                </Safeguards>
-              </MeetingsContext>
-            </LibraryContext>
-          </Toasts>
-        </Provider>
-        <StatusBar />
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <Provider store={launched.store}>
+        <Toasts>
+          <LibraryContext value={launched.library}>
+            <MeetingsContext value={launched.meetings}>
+              <Safeguards>
+                <RootNavigator />
+              </Safeguards>
+            </MeetingsContext>
+          </LibraryContext>
+        </Toasts>
+      </Provider>
+      <StatusBar />
+    </SafeAreaProvider>
   );
 }

@@ -4,15 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import {
-  lazy,
-  Suspense,
-  useDeferredValue,
-  useEffect,
-  useState,
-  type ComponentType,
-  type ReactElement,
-} from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { useAppSelector } from '../hooks/useStore';
 import { ExitScreen } from '../screens/ending/ExitScreen';
 import { SummaryScreen } from '../screens/ending/SummaryScreen';
@@ -21,22 +13,24 @@ import { ConfirmScreen } from '../screens/host/ConfirmScreen';
 import { DownloadingScreen } from '../screens/join/DownloadingScreen';
 import { JoinScreen } from '../screens/join/JoinScreen';
 import { ReplacedScreen } from '../screens/join/ReplacedScreen';
-import { LibraryScreen } from '../screens/library/LibraryScreen';
-import { PreviewScreen } from '../screens/PreviewScreen';
-import { RoomScreen } from '../screens/room/RoomScreen';
 import { selectPhase } from '../store/selectors';
 import { useColors } from '../theme';
-import type { Routes, ScreenProps } from './routes';
+import { onDemand } from './onDemand';
+import type { Routes } from './routes';
 import { useDeclineInvitations } from './useDeclineInvitations';
 
 const Stack = createNativeStackNavigator<Routes>();
 
+const LibraryScreen = onDemand(async () => (await import('./paperScreens')).Library);
+const PreviewScreen = onDemand(async () => (await import('./paperScreens')).Preview);
+const RoomScreen = onDemand(
+  async () => (await import('./paperScreens')).Room,
+  <DownloadingScreen />,
+);
 // The form's libraries are for organisers alone, so a guest's browser never fetches them.
-async function loadRegister(): Promise<{ default: ComponentType<ScreenProps<'Register'>> }> {
-  return { default: (await import('../screens/host/RegisterScreen')).RegisterScreen };
-}
-const RegisterScreen = lazy(loadRegister);
-const PRELOAD_REGISTER = { focus: (): void => void loadRegister().catch(() => undefined) };
+const RegisterScreen = onDemand(
+  async () => (await import('../screens/host/RegisterScreen')).RegisterScreen,
+);
 
 function Outside(): ReactElement {
   const colors = useColors();
@@ -54,14 +48,19 @@ function Outside(): ReactElement {
       theme={theme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <Suspense>{children}</Suspense>}
-      >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeScreen} />
-        <Stack.Screen name="Join" component={JoinScreen} />
+        <Stack.Screen
+          name="Join"
+          component={JoinScreen}
+          listeners={{ focus: RoomScreen.preload }}
+        />
         <Stack.Screen name="Summary" component={SummaryScreen} />
-        <Stack.Screen name="Library" component={LibraryScreen} listeners={PRELOAD_REGISTER} />
+        <Stack.Screen
+          name="Library"
+          component={LibraryScreen}
+          listeners={{ focus: RegisterScreen.preload }}
+        />
         <Stack.Screen name="Register" component={RegisterScreen} />
         <Stack.Screen name="Confirm" component={ConfirmScreen} />
         <Stack.Screen
@@ -78,6 +77,9 @@ function Outside(): ReactElement {
 export function RootNavigator(): ReactElement {
   useDeclineInvitations();
   const phase = useAppSelector(selectPhase);
+  useEffect(() => {
+    if (phase === 'downloading') RoomScreen.preload();
+  }, [phase]);
   // The room is built in slices, between which the first page's painting can go on.
   const isRoomBuilt = useDeferredValue(phase === 'room');
   switch (phase) {

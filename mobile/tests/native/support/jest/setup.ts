@@ -42,7 +42,8 @@ Object.defineProperty(require('react-native'), 'SafeAreaView', { value: View });
 // On a cold cache, compiling the app holds the event loop for so long that the server would drop
 // a test's devices as silent.
 beforeAll(async () => {
-  await require('../tablet').launchTablet();
+  const tablet = await require('../tablet').launchTablet();
+  tablet.require('src/navigation/paperScreens');
   await discardDevices();
 }, 300_000);
 afterEach(discardDevices);
