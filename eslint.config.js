@@ -13,8 +13,10 @@ const SOURCE = [
 
 /** The app's folders from top to bottom. None imports from a row above its own. */
 const APP_LAYERS = [
-  ['screens', 'viewer', 'components', 'navigation', 'hooks'],
-  ['store', 'library', 'meeting'],
+  ['screens', 'navigation'],
+  ['viewer'],
+  ['components', 'hooks'],
+  ['store', 'library', 'meeting', 'documents'],
   ['api', 'platform', 'device'],
 ].map((layer) => layer.map((folder) => `mobile/src/${folder}`));
 
@@ -22,7 +24,7 @@ const zones = [
   ...APP_LAYERS.slice(1).map((layer, index) => ({
     target: layer,
     from: APP_LAYERS.slice(0, index + 1).flat(),
-    message: 'Imports run one way: screens → store, library, meeting → api, platform → shared.',
+    message: 'Imports run one way: see APP_LAYERS in eslint.config.js.',
   })),
   { target: 'shared/src', from: ['server', 'mobile', 'testkit'] },
   { target: 'server/src', from: ['mobile', 'testkit'] },

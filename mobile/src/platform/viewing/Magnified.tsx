@@ -1,5 +1,5 @@
 import { clamp, type Size } from '@paperless/shared';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { PixelRatio, View } from 'react-native';
 
 export interface MagnifiedProps {
@@ -17,7 +17,7 @@ const SETTLE_MS = 250;
  * A transform magnifies a native view's pixels. Once the zoom has settled, this lays its content
  * out larger and shrinks it back, so that it is drawn with more of them.
  */
-export function Magnified({ size, zoom, hidden, children }: MagnifiedProps): ReactElement {
+export function Magnified({ size, zoom, hidden, children }: MagnifiedProps): ReactNode {
   const [settledZoom, setSettledZoom] = useState(zoom);
   useEffect(() => {
     const timer = setTimeout(() => setSettledZoom(zoom), SETTLE_MS);
