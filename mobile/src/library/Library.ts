@@ -5,7 +5,7 @@ import type {
   OfferedFile,
   PreviewCopy,
   SharedFolder,
-} from '../platform/files/libraryPorts';
+} from '../device/files/libraryPorts';
 import { Catalog } from './catalog';
 import { Checker } from './checker';
 import { Contents } from './contents';

@@ -1,4 +1,4 @@
-import type { LibraryStorage } from '../platform/files/libraryPorts';
+import type { LibraryStorage } from '../device/files/libraryPorts';
 import { libraryFileSchema, type LibraryFile } from './libraryFile';
 import type { Changes } from './reconcile';
 

@@ -1,4 +1,4 @@
-import type { FileEntry, LibraryStorage, Stamp } from '../platform/files/libraryPorts';
+import type { FileEntry, LibraryStorage, Stamp } from '../device/files/libraryPorts';
 import { pathOf, sameStamp, type LibraryFile } from './libraryFile';
 import type { Sighting } from './walk';
 

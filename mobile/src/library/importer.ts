@@ -1,4 +1,4 @@
-import type { LibraryStorage, OfferedFile } from '../platform/files/libraryPorts';
+import type { LibraryStorage, OfferedFile } from '../device/files/libraryPorts';
 import type { Catalog } from './catalog';
 import type { Contents } from './contents';
 import { findingsOf, inspect } from './inspect';

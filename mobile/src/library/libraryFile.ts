@@ -1,6 +1,6 @@
 import { LIMITS } from '@paperless/shared';
 import * as z from 'zod';
-import type { Stamp } from '../platform/files/libraryPorts';
+import type { Stamp } from '../device/files/libraryPorts';
 import { kindByName, mayHideDocument } from './names';
 
 /** Raise it whenever a record changes shape, and keep reading the older ones. */

@@ -1,4 +1,4 @@
-import type { FolderEntry, ReadableEntry, Stamp } from '../platform/files/libraryPorts';
+import type { FolderEntry, ReadableEntry, Stamp } from '../device/files/libraryPorts';
 import { pathOf } from './libraryFile';
 import { isClutter } from './names';
 import { createPacer } from './pacing';

@@ -1,4 +1,4 @@
-import type { DropListener, FolderEntry, ReadableEntry } from './libraryPorts';
+import type { DropListener, FolderEntry, ReadableEntry } from '../../device/files/libraryPorts';
 
 type Dropped = ReadableEntry | FolderEntry<ReadableEntry>;
 

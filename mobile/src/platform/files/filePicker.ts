@@ -1,8 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { PICKER_TYPES, type OfferedFile } from './libraryPorts';
-import { removeIfThere } from './removeIfThere';
+import { PICKER_TYPES, type OfferedFile } from '../../device/files/libraryPorts';
+import { removeIfThere } from '../../device/files/removeIfThere';
 
 export async function pickFiles(): Promise<OfferedFile[]> {
   const { assets } = await getDocumentAsync({

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { PICKER_TYPES, type OfferedFile } from './libraryPorts';
+import { PICKER_TYPES, type OfferedFile } from '../../device/files/libraryPorts';
 
 export async function pickFiles(): Promise<OfferedFile[]> {
   const { assets, output } = await getDocumentAsync({

@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { newId } from '../../device/ids';
-import type { LibraryStorage } from './libraryPorts';
-import { removeIfThere } from './removeIfThere';
+import type { LibraryStorage } from '../../device/files/libraryPorts';
+import { removeIfThere } from '../../device/files/removeIfThere';
 
 /** One key per file, since Android refuses a value of more than 2 MB. */
 const RECORD_PREFIX = 'library:';

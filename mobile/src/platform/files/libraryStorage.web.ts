@@ -1,5 +1,5 @@
 import { createStore, del, delMany, get, set, setMany, values } from 'idb-keyval';
-import type { LibraryStorage } from './libraryPorts';
+import type { LibraryStorage } from '../../device/files/libraryPorts';
 
 const MIME_TYPES = { pdf: 'application/pdf', mp4: 'video/mp4' };
 

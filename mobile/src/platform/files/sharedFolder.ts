@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, Paths, type File } from 'expo-file-system';
 import { Platform } from 'react-native';
-import type { FileEntry, FolderEntry, SharedFolder } from './libraryPorts';
+import type { FileEntry, FolderEntry, SharedFolder } from '../../device/files/libraryPorts';
 
 const GRANT_KEY = 'sharedFolderUri';
 /** Only this provider is visible over USB, and only its addresses carry the files' names. */

@@ -1,5 +1,5 @@
 import { createStore, get, set } from 'idb-keyval';
-import type { FileEntry, FolderEntry, SharedFolder } from './libraryPorts';
+import type { FileEntry, FolderEntry, SharedFolder } from '../../device/files/libraryPorts';
 
 // The parts of the File System Access API that only Chromium has, and only on a secure origin.
 declare global {

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { newId } from '../../device/ids';
 import type { MeetingFolder, MeetingFolders, Scope } from './meetingFolders.types';
-import { removeIfThere } from '../files/removeIfThere';
+import { removeIfThere } from '../../device/files/removeIfThere';
 
 const ROOM_FILE = 'room.json';
 const PART = '.part';

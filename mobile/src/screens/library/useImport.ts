@@ -7,7 +7,7 @@ import type { ImportReport } from '../../library/importer';
 import { noGaps, walk, type Gaps } from '../../library/walk';
 import { listenForDrops } from '../../platform/files/fileDrop';
 import { pickFiles } from '../../platform/files/filePicker';
-import type { FolderEntry, OfferedFile, ReadableEntry } from '../../platform/files/libraryPorts';
+import type { FolderEntry, OfferedFile, ReadableEntry } from '../../device/files/libraryPorts';
 import { describeGaps, listNames } from './fileText';
 
 export interface Importing {

@@ -6,7 +6,7 @@ import { i18n } from '../../i18n';
 import type { LibraryFile } from '../../library/libraryFile';
 import { StaleFilesError } from '../../library/snapshot';
 import type { ScreenProps } from '../../navigation/routes';
-import type { PreviewCopy } from '../../platform/files/libraryPorts';
+import type { PreviewCopy } from '../../device/files/libraryPorts';
 import { describeStale, whyNoPreview } from './fileText';
 
 /** Opens a copy of a file in the viewer, so that a change in the folder cannot disturb it. */
