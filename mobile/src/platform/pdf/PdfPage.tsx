@@ -1,96 +1,117 @@
-import { clamp, fitted, sizeOfPage, type PageSize } from '@paperless/shared';
-import { memo, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { fitted, sizeOfPage, type PageSize } from '@paperless/shared';
+import { memo, useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Pdf from 'react-native-pdf';
 import { Magnified } from '../viewing/Magnified';
 import type { PdfPageProps } from './pdfPageProps';
 
-/** The page in view and its two neighbours. A turn reloads only the view that is furthest away. */
-const VIEWS = 3;
+/** Android crashes if a view goes while it paints, and does not say when it has finished. */
+const PAINTING_MS = 700;
+/** Bounds memory. Pages that are turned faster than views can go are skipped. */
+const MOST_VIEWS = 8;
+/** iOS refits a resized page only within the old limits. */
+const SCALE = { minScale: 0.01, maxScale: 100 };
+
+/** One native view. It shows one page for life: asked for another, Android paints page 1. */
+interface PageView {
+  page: number;
+  result?: PageSize | 'failed';
+  canGo?: boolean;
+}
 
 interface PainterProps {
   uri: string;
   page: number;
-  onLoad: (page: number, size: PageSize) => void;
-  onError: (page: number) => void;
+  isShown: boolean;
+  onChange: (view: PageView) => void;
 }
 
-/** Both systems reload the document when any prop of the PDF view changes, so only `page` does. */
-const Painter = memo(function Painter({ uri, page, onLoad, onError }: PainterProps): ReactElement {
+const Painter = memo(function Painter(props: PainterProps): ReactElement {
+  const { uri, page, isShown, onChange } = props;
   const source = useMemo(() => ({ uri }), [uri]);
-  const [loadedPage, setLoadedPage] = useState<number>();
-  // iOS takes its scale from the first page until the view is next resized, which this causes.
-  const unsettled = loadedPage !== page && styles.unsettled;
+  const [result, setResult] = useState<PageView['result']>();
+  const [replacements, setReplacements] = useState(0);
+  const hasLoaded = useRef(false);
+  useEffect(() => {
+    onChange({ page, result });
+    if (!result || isShown) return;
+    const timer = setTimeout(() => onChange({ page, result, canGo: true }), PAINTING_MS);
+    return () => clearTimeout(timer);
+  }, [page, result, isShown, onChange]);
+
+  const onLoad = (size: PageSize): void => {
+    // Android loads again when a list or a screen brings the view back, and then loads page 1.
+    const hasLostPage = hasLoaded.current && page > 1;
+    hasLoaded.current = !hasLostPage;
+    setResult(hasLostPage ? undefined : size);
+    if (hasLostPage) setReplacements((count) => count + 1);
+  };
+  // iOS takes its scale from the first page until the view is next resized, which `loading` causes.
   return (
-    <View collapsable={false} style={[styles.fill, unsettled]}>
+    <View collapsable={false} style={[styles.fill, !result && styles.loading]}>
       <Pdf
+        key={replacements}
         source={source}
         page={page}
         singlePage
         spacing={0}
-        maxScale={1}
+        {...SCALE}
         enableDoubleTapZoom={false}
         enableTextSelection={false}
         trustAllCerts={false}
         renderActivityIndicator={() => <View />}
-        onLoadComplete={(_count, _path, { width, height }) => {
-          setLoadedPage(page);
-          onLoad(page, [width, height]);
-        }}
-        onPageChanged={() => setLoadedPage(page)}
-        onError={() => onError(page)}
+        onLoadComplete={(_count, _path, { width, height }) => onLoad([width, height])}
+        onError={() => setResult('failed')}
         style={styles.pdf}
       />
     </View>
   );
 });
 
-function pagesByView(page: number, pageCount: number | undefined): number[] {
-  if (pageCount === undefined) return [page];
-  const count = Math.min(VIEWS, pageCount);
-  const first = clamp(page - 1, 1, pageCount - count + 1);
-  return Array.from(
-    { length: count },
-    (_, view) => first + ((view + count * first - first) % count),
-  );
+/** The page, its neighbours once it is in, and the views that cannot go yet, in their old order. */
+function viewsFor(views: PageView[], page: number, pageCount = 0): PageView[] {
+  const neighbours = [page + 1, page - 1].filter((near) => near >= 1 && near <= pageCount);
+  const isIn = views.some((view) => view.page === page && view.result);
+  const kept = views.filter((view) => !view.canGo || [page, ...neighbours].includes(view.page));
+  const added = (isIn ? neighbours : [page])
+    .filter((wanted) => !kept.some((view) => view.page === wanted))
+    .map((wanted) => ({ page: wanted }));
+  return [...kept, ...added].slice(0, MOST_VIEWS);
 }
 
-export function PdfPage(props: PdfPageProps): ReactElement {
+function PageViews(props: PdfPageProps): ReactElement {
   const { uri, page, pageCount, pageSizes, box, sheet, focus } = props;
-  const latest = useRef(props);
-  const results = useRef(new Map<string, PageSize | 'failed'>());
-  const tell = useCallback(() => {
-    const { uri, page, onShape, onError } = latest.current;
-    const result = results.current.get(`${uri} ${page}`);
-    if (result === 'failed') onError?.();
-    else if (result) onShape(result);
-  }, []);
-  const record = useCallback(
-    (loaded: number, result: PageSize | 'failed' = 'failed') => {
-      results.current.set(`${uri} ${loaded}`, result);
-      tell();
-    },
-    [uri, tell],
+  const [known, setKnown] = useState<PageView[]>([]);
+  const views = viewsFor(known, page, pageCount);
+  if (views.length !== known.length || views.some((view, index) => view !== known[index])) {
+    setKnown(views);
+  }
+  const onChange = useCallback(
+    (changed: PageView) =>
+      setKnown((old) => old.map((view) => (view.page === changed.page ? changed : view))),
+    [],
   );
-  useLayoutEffect(() => {
-    latest.current = props;
-  });
-  useLayoutEffect(tell, [tell, uri, page]);
 
-  // Keyed by file: Android forgets `page` once loaded, and would open another file at its first.
+  const result = views.find((view) => view.page === page)?.result;
+  const tell = useEffectEvent(() => {
+    if (result === 'failed') props.onError?.();
+    else if (result) props.onShape(result);
+  });
+  useEffect(() => tell(), [result]);
+
   return (
-    <View key={uri} pointerEvents="none" style={StyleSheet.absoluteFill}>
-      {pagesByView(page, pageCount).map((held, view) => {
+    <View pointerEvents="none" style={StyleSheet.absoluteFill}>
+      {views.map(({ page: held }) => {
         const shape = sizeOfPage(pageSizes, held);
         return (
           <Magnified
-            key={view}
+            key={held}
             size={shape ? fitted(shape, box) : sheet}
-            zoom={held === page ? (focus?.zoom ?? 1) : 1}
+            zoom={focus?.zoom ?? 1}
             hidden={held !== page}
           >
-            <Painter uri={uri} page={held} onLoad={record} onError={record} />
+            <Painter uri={uri} page={held} isShown={held === page} onChange={onChange} />
           </Magnified>
         );
       })}
@@ -98,8 +119,12 @@ export function PdfPage(props: PdfPageProps): ReactElement {
   );
 }
 
+export function PdfPage(props: PdfPageProps): ReactElement {
+  return <PageViews key={props.uri} {...props} />;
+}
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  unsettled: { marginBottom: 1 },
+  loading: { marginBottom: 1 },
   pdf: { flex: 1, backgroundColor: 'transparent' },
 });

@@ -20,9 +20,10 @@ const SETTLE_MS = 250;
 export function Magnified({ size, zoom, hidden, children }: MagnifiedProps): ReactNode {
   const [settledZoom, setSettledZoom] = useState(zoom);
   useEffect(() => {
+    if (hidden) return;
     const timer = setTimeout(() => setSettledZoom(zoom), SETTLE_MS);
     return () => clearTimeout(timer);
-  }, [zoom]);
+  }, [zoom, hidden]);
 
   const affordable = Math.sqrt(PIXEL_BUDGET / (size.width * size.height)) / PixelRatio.get();
   const factor = clamp(Math.ceil(settledZoom), 1, Math.max(1, affordable));
