@@ -76,6 +76,7 @@ function materialOf(
   const kind = /\.mp4$/i.test(name) ? 'mp4' : 'pdf';
   return {
     id: randomUUID(),
+    version: 1,
     name,
     kind,
     bytes: content.length,

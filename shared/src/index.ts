@@ -8,3 +8,4 @@ export * from './passwordHash';
 export * from './protocol';
 export * from './refusals';
 export * from './text';
+export * from './views';

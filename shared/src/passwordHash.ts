@@ -18,3 +18,14 @@ export function parsePasswordHash(text: string): PasswordHash | null {
   if (!saltHex || !keyHex || Number(rounds) > MAX_ROUNDS) return null;
   return { rounds: Number(rounds), saltHex, keyHex };
 }
+
+/** The form that the host hashes: full-width letters as plain ones, and no spaces around it. */
+export function tidyPassword(typed: string): string {
+  return typed.normalize('NFKC').trim();
+}
+
+/** What the server tries. A script hashes its password as it stands, so that form counts too. */
+export function passwordForms(typed: string): string[] {
+  const asTyped = typed.normalize('NFC');
+  return [...new Set([tidyPassword(typed), asTyped.trim(), asTyped])];
+}

@@ -1,16 +1,21 @@
 import * as z from 'zod';
-import { meetingInfoSchema } from './http';
-import { LIMITS } from './limits';
+import { manifestSchema, meetingInfoSchema } from './http';
+import { CEILINGS, LIMITS } from './limits';
 import {
   attendeeSchema,
   choiceSchema,
   departureSchema,
+  doorSchema,
   endCauseSchema,
+  formerAttendeeSchema,
   hex32BytesSchema,
   highlightSchema,
   idSchema,
+  materialSchema,
   pageSchema,
+  publicKeySchema,
   questionSchema,
+  sealableTextSchema,
   strokeSchema,
   tallySchema,
   textSchema,
@@ -18,6 +23,7 @@ import {
   viewStateSchema,
   voteSchema,
   whiteboardPageSchema,
+  wrappedKeySchema,
 } from './model';
 import { refusalSchema } from './refusals';
 
@@ -56,6 +62,9 @@ const helloSchema = frame('hello', {
 });
 export type Hello = z.infer<typeof helloSchema>;
 
+const deviceIdsSchema = z.array(idSchema).max(CEILINGS.devices);
+const agendaItemSchema = z.int().min(0);
+
 const roomCommandSchemas = [
   frame('viewstate', { commandId, view: viewStateSchema }),
   frame('sync', { commandId, synced: z.boolean() }),
@@ -63,20 +72,61 @@ const roomCommandSchemas = [
   frame('downloading', { commandId, downloading: z.boolean() }),
   frame('highlight', { commandId, highlight: highlightSchema }),
   frame('whiteboardPage', { commandId, pageId: idSchema }),
+  frame('whiteboardPageRemove', { commandId, pageId: idSchema }),
   frame('stroke', {
     commandId,
     page: pageSchema,
-    stroke: strokeSchema.omit({ authorDeviceId: true }),
+    /** Given, it names the page, whose number changes when an earlier one is removed. */
+    pageId: idSchema.optional(),
+    stroke: strokeSchema.omit({ authorDeviceId: true, serial: true }),
   }),
+  frame('strokes', { commandId, pageId: idSchema, after: z.int() }),
   frame('undo', { commandId, page: pageSchema, strokeId: idSchema }),
-  frame('voteOpen', { commandId, voteId: idSchema, subject: textSchema(LIMITS.questionChars) }),
+  frame('voteOpen', {
+    commandId,
+    voteId: idSchema,
+    subject: sealableTextSchema(LIMITS.motionChars),
+    agendaItem: agendaItemSchema.optional(),
+  }),
   frame('ballot', { commandId, voteId: idSchema, choice: choiceSchema }),
   frame('voteClose', { commandId, voteId: idSchema }),
-  frame('question', { commandId, questionId: idSchema, text: textSchema(LIMITS.questionChars) }),
+  frame('voteWithdraw', { commandId, voteId: idSchema }),
+  frame('voting', { commandId, deviceId: idSchema, voting: z.boolean() }),
+  frame('question', {
+    commandId,
+    questionId: idSchema,
+    text: sealableTextSchema(LIMITS.questionChars),
+  }),
   frame('questionAnswered', { commandId, questionId: idSchema }),
   frame('handOver', { commandId, toDeviceId: idSchema }),
   frame('handOverAnswer', { commandId, accept: z.boolean() }),
+  frame('handOverWithdraw', { commandId }),
+  frame('handBack', { commandId }),
+  frame('takeBack', { commandId }),
   frame('remove', { commandId, deviceId: idSchema }),
+  frame('freeSeat', { commandId, deviceId: idSchema }),
+  frame('rename', {
+    commandId,
+    deviceId: idSchema,
+    displayName: textSchema(LIMITS.deviceNameChars),
+  }),
+  frame('door', { commandId, askToAdmit: z.boolean() }),
+  frame('doorAnswer', { commandId, deviceIds: deviceIdsSchema, admit: z.boolean() }),
+  frame('materialDeclare', {
+    commandId,
+    material: materialSchema,
+    withheldFrom: deviceIdsSchema.optional(),
+  }),
+  frame('materialAccept', { commandId, materialId: idSchema }),
+  frame('materialCancel', { commandId, materialId: idSchema }),
+  frame('materialWithdraw', { commandId, materialId: idSchema }),
+  frame('materialOrder', { commandId, materialIds: z.array(idSchema).max(CEILINGS.files) }),
+  frame('materialWithhold', { commandId, materialId: idSchema, deviceIds: deviceIdsSchema }),
+  frame('agendaItem', { commandId, agendaItem: agendaItemSchema.nullable() }),
+  frame('break', { commandId, minutes: z.int().min(1).max(LIMITS.breakMinutes) }),
+  frame('breakEnd', { commandId }),
+  frame('keyWrap', { commandId, publicKey: publicKeySchema, wrappedKey: wrappedKeySchema }),
+  frame('keyReject', { commandId, wrappedKey: wrappedKeySchema }),
   frame('keepOpen', { commandId }),
   frame('end', { commandId }),
 ] as const;
@@ -89,11 +139,21 @@ export const clientMessageSchema = z.discriminatedUnion('type', [
 ]);
 export type ClientMessage = z.infer<typeof clientMessageSchema>;
 
+/** A snapshot lists everyone; `presence` only those who have changed, come or gone. */
 const presenceShape = {
   presenterDeviceId: idSchema,
   attendees: z.array(attendeeSchema),
-  formerAttendees: z.array(attendeeSchema.pick({ deviceId: true, displayName: true })),
+  formerAttendees: z.array(formerAttendeeSchema),
 };
+/** All that cannot be read without the meeting's key, and that key if this seat has it yet. */
+const contentShape = {
+  wrappedKey: wrappedKeySchema.nullable(),
+  meeting: meetingInfoSchema,
+  whiteboard: z.array(whiteboardPageSchema),
+  votes: z.array(voteSchema),
+  questions: z.array(questionSchema),
+};
+const breakSchema = z.object({ remainingMs: z.number() });
 const shownHighlightSchema = highlightSchema.extend({ remainingMs: z.number() });
 const offerSchema = z.object({ toDeviceId: idSchema, remainingMs: z.number() });
 const countdownSchema = z.object({ cause: timerCauseSchema, remainingMs: z.number() });
@@ -101,18 +161,27 @@ const countdownSchema = z.object({ cause: timerCauseSchema, remainingMs: z.numbe
 export const serverMessageSchema = z.discriminatedUnion('type', [
   frame('snapshot', {
     serverId: idSchema,
-    meeting: meetingInfoSchema,
+    ...contentShape,
     ...presenceShape,
     view: viewStateSchema,
     viewAgeMs: z.number(),
     forceSyncCount: z.int(),
     highlight: shownHighlightSchema.nullable(),
-    whiteboard: z.array(whiteboardPageSchema),
-    votes: z.array(voteSchema),
-    questions: z.array(questionSchema),
     offer: offerSchema.nullable(),
     countdown: countdownSchema.nullable(),
+    break: breakSchema.nullable(),
+    agendaItem: agendaItemSchema.nullable(),
+    /** Only the organiser is told who waits. */
+    door: doorSchema,
+    /** The seats for which this device is asked to wrap the meeting's key. */
+    keyRequests: z.array(publicKeySchema),
   }),
+  frame('key', contentShape),
+  frame('keyRequest', { publicKey: publicKeySchema }),
+  frame('materials', manifestSchema.shape),
+  frame('door', { door: doorSchema }),
+  frame('agendaItem', { agendaItem: agendaItemSchema.nullable() }),
+  frame('break', { break: breakSchema.nullable() }),
   frame('heartbeat', {}),
   frame('ack', { commandId: z.string() }),
   frame('refused', { commandId, ...refusalSchema.shape }),
@@ -121,18 +190,22 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
   frame('forceSync', { forceSyncCount: z.int() }),
   frame('highlight', { highlight: shownHighlightSchema }),
   frame('whiteboardPage', { page: whiteboardPageSchema }),
+  frame('whiteboardPageRemove', { pageId: idSchema }),
   frame('stroke', { page: pageSchema, stroke: strokeSchema }),
+  frame('strokes', { after: z.int(), page: whiteboardPageSchema }),
   frame('undo', { page: pageSchema, strokeId: idSchema }),
   frame('voteOpen', { vote: voteSchema }),
-  frame('ballot', { voteId: idSchema, choice: choiceSchema }),
+  /** Null once the ballot no longer counts. */
+  frame('ballot', { voteId: idSchema, choice: choiceSchema.nullable() }),
   frame('tally', { voteId: idSchema, tally: tallySchema.nullable() }),
   frame('voteClose', { vote: voteSchema }),
+  frame('voteWithdraw', { voteId: idSchema }),
   frame('question', { question: questionSchema }),
   frame('inbox', { questions: z.array(questionSchema) }),
   frame('handOver', { offer: offerSchema }),
   frame('handOverAnswer', {
     toDeviceId: idSchema,
-    outcome: z.enum(['accepted', 'declined', 'lapsed']),
+    outcome: z.enum(['accepted', 'declined', 'lapsed', 'withdrawn']),
   }),
   frame('countdown', { countdown: countdownSchema.nullable() }),
   frame('ended', {

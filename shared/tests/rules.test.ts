@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { openingView, TIMINGS } from '../src';
+import { LITE_LIMITS, openingView, TIMINGS } from '../src';
 import { createDraft, decide, pulseOf, SERVER_ACTOR, snapshotFor, withPulse } from '../src/rules';
 import type { Command, LiveMeeting, Meeting } from '../src/rules';
 
@@ -26,6 +26,7 @@ function room() {
     undefined,
     { ...details, accessMode: 'none', materials: [file] },
     'host',
+    { limits: LITE_LIMITS, storageKey: '' },
     0,
   ) as Meeting;
   const act = (actor: string, command: Command, now = 0) => {
@@ -57,7 +58,7 @@ describe('the meeting rules', () => {
     ).toEqual(['Kim', 'Kim (2)', 'Kim (3)']);
   });
 
-  test('S6 leave a silent presenter the role at 59 s, and not at 61 s', () => {
+  test('leave a silent presenter the role at 59 s, and not at 61 s', () => {
     const { act, live } = room();
     act('host', { type: 'handOver', toDeviceId: 'kim' });
     act('kim', { type: 'handOverAnswer', accept: true });

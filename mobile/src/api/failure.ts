@@ -13,7 +13,7 @@ export type FailureCode =
 export class Failure extends Error {
   constructor(
     readonly code: FailureCode,
-    readonly details: Pick<Refusal, 'triesLeft' | 'retryAfterMs'> = {},
+    readonly details: Pick<Refusal, 'triesLeft' | 'retryAfterMs' | 'limit'> = {},
   ) {
     super(code);
   }

@@ -1,6 +1,7 @@
 import { serverMessageSchema, type ServerMessage } from '@paperless/shared';
 import type { OpenChannel } from './MeetingChannel';
 import { meetingUrl } from './meetings';
+import { withWholeWhiteboard } from './wholeWhiteboard';
 
 /** A frame that is not of this protocol version is passed over. */
 function parseFrame(data: unknown): ServerMessage | undefined {
@@ -11,7 +12,7 @@ function parseFrame(data: unknown): ServerMessage | undefined {
   }
 }
 
-export const openSocketChannel: OpenChannel = (meeting, listener) => {
+const openSocket: OpenChannel = (meeting, listener) => {
   const socket = new WebSocket(`${meetingUrl(meeting).replace(/^http/, 'ws')}/socket`);
   socket.onopen = (): void => listener.onOpen();
   socket.onclose = ({ code }): void => listener.onClose(code);
@@ -31,3 +32,5 @@ export const openSocketChannel: OpenChannel = (meeting, listener) => {
     },
   };
 };
+
+export const openSocketChannel = withWholeWhiteboard(openSocket);

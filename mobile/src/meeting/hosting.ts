@@ -47,7 +47,16 @@ export async function uploadDraft(
       return {
         content,
         sent: 0,
-        material: { id: ports.newId(), name, kind, pageCount, pageSizes, order, ...facts },
+        material: {
+          id: ports.newId(),
+          version: 1,
+          name,
+          kind,
+          pageCount,
+          pageSizes,
+          order,
+          ...facts,
+        },
       };
     }),
   );

@@ -1,4 +1,13 @@
-import type { ServerMessage, ServerMessageOf, Snapshot, ViewState } from '@paperless/shared';
+import {
+  fitView,
+  withoutWhiteboardPage,
+  type ServerMessage,
+  type ServerMessageOf,
+  type Snapshot,
+  type ViewState,
+  type WhiteboardPage,
+} from '@paperless/shared';
+import { current } from '@reduxjs/toolkit';
 import type { RoomState } from './roomState';
 
 function runningUntil<Timed extends { remainingMs: number }>(
@@ -21,12 +30,63 @@ function takeView(room: RoomState, view: ViewState, at: number): void {
   if (!room.own) room.lastPages[view.materialId] = view.page;
 }
 
-function takePresence(room: RoomState, presence: Omit<ServerMessageOf<'presence'>, 'type'>): void {
+function takePresenter(room: RoomState, presenterDeviceId: string): void {
   const presented = room.presenterDeviceId === room.deviceId;
-  if (presented !== (presence.presenterDeviceId === room.deviceId)) room.own = null;
-  room.presenterDeviceId = presence.presenterDeviceId;
-  room.attendees = presence.attendees;
-  room.formerAttendees = presence.formerAttendees;
+  if (presented !== (presenterDeviceId === room.deviceId)) room.own = null;
+  room.presenterDeviceId = presenterDeviceId;
+}
+
+function takePresenceChanges(room: RoomState, changes: ServerMessageOf<'presence'>): void {
+  takePresenter(room, changes.presenterDeviceId);
+  // Not through the draft, which would wrap each of a thousand attendees.
+  const all = new Map(
+    [...current(room.attendees), ...changes.attendees].map((one) => [one.deviceId, one]),
+  );
+  for (const { deviceId } of changes.formerAttendees) all.delete(deviceId);
+  room.attendees = [...all.values()];
+  room.formerAttendees.push(...changes.formerAttendees);
+}
+
+/** A device's own view stays on a file that is withheld from it, where the pane says so. */
+function fitOwnView({ own, meeting, whiteboard }: RoomState): void {
+  if (!own || !meeting) return;
+  const withheld = meeting.withheldMaterialIds.map((id) => ({ id, pageCount: null }));
+  own.view = fitView(own.view, { materials: [...meeting.materials, ...withheld], whiteboard });
+}
+
+/** A batch is the whole truth about its range of serials. Strokes outside it stay as they are. */
+function withBatch(
+  known: WhiteboardPage | undefined,
+  batch: WhiteboardPage,
+  after: number,
+): WhiteboardPage {
+  const { strokes = [] } = known ?? {};
+  const { moreAfter = Infinity } = batch;
+  return {
+    ...batch,
+    strokes: [
+      ...strokes.filter(({ serial = Infinity }) => serial <= after),
+      ...batch.strokes,
+      ...strokes.filter(({ serial = 0 }) => serial > moreAfter),
+    ],
+  };
+}
+
+function takeContent(room: RoomState, content: Omit<ServerMessageOf<'key'>, 'type'>): void {
+  const known = new Map(current(room.whiteboard).map((page) => [page.id, page]));
+  room.meeting = content.meeting;
+  room.whiteboard = content.whiteboard.map((page) => withBatch(known.get(page.id), page, 0));
+  room.votes = content.votes;
+  room.questions = content.questions;
+  fitOwnView(room);
+}
+
+function removeWhiteboardPage(room: RoomState, pageId: string): void {
+  const removed = room.whiteboard.findIndex(({ id }) => id === pageId);
+  if (removed < 0) return;
+  room.whiteboard.splice(removed, 1);
+  for (const [index, page] of room.whiteboard.entries()) page.index = index;
+  if (room.own) room.own.view = withoutWhiteboardPage(room.own.view, removed + 1);
 }
 
 /** A count and not a bare signal, so that it reaches a device that was offline. */
@@ -36,13 +96,15 @@ function takeForceSync(room: RoomState, count: number): void {
 }
 
 function takeSnapshot(room: RoomState, snapshot: Snapshot, now: number): void {
-  room.meeting ??= snapshot.meeting;
-  takePresence(room, snapshot);
+  takeContent(room, snapshot);
+  takePresenter(room, snapshot.presenterDeviceId);
   takeForceSync(room, snapshot.forceSyncCount);
   takeView(room, snapshot.view, now - snapshot.viewAgeMs);
-  room.whiteboard = snapshot.whiteboard;
-  room.votes = snapshot.votes;
-  room.questions = snapshot.questions;
+  room.attendees = snapshot.attendees;
+  room.formerAttendees = snapshot.formerAttendees;
+  room.door = snapshot.door;
+  room.agendaItem = snapshot.agendaItem;
+  room.break = runningUntil(snapshot.break, now);
   room.highlight = runningUntil(snapshot.highlight, now);
   room.offer = runningUntil(snapshot.offer, now);
   room.countdown = runningUntil(snapshot.countdown, now);
@@ -54,7 +116,33 @@ export function applyMessage(room: RoomState, message: ServerMessage, now: numbe
     case 'snapshot':
       return takeSnapshot(room, message, now);
     case 'presence':
-      return takePresence(room, message);
+      return takePresenceChanges(room, message);
+    case 'key':
+      return takeContent(room, message);
+    case 'materials': {
+      const { type: _, ...manifest } = message;
+      if (room.meeting) Object.assign(room.meeting, manifest);
+      return fitOwnView(room);
+    }
+    case 'whiteboardPageRemove':
+      return removeWhiteboardPage(room, message.pageId);
+    case 'strokes': {
+      const { page, after } = message;
+      room.whiteboard[page.index] = withBatch(current(room.whiteboard)[page.index], page, after);
+      return;
+    }
+    case 'voteWithdraw':
+      room.votes = room.votes.filter(({ id }) => id !== message.voteId);
+      return;
+    case 'door':
+      room.door = message.door;
+      return;
+    case 'agendaItem':
+      room.agendaItem = message.agendaItem;
+      return;
+    case 'break':
+      room.break = runningUntil(message.break, now);
+      return;
     case 'viewstate':
       return takeView(room, message.view, now - (message.ageMs ?? 0));
     case 'forceSync':
@@ -104,6 +192,7 @@ export function applyMessage(room: RoomState, message: ServerMessage, now: numbe
       room.countdown = runningUntil(message.countdown, now);
       return;
     case 'heartbeat':
+    case 'keyRequest':
     case 'ended':
     case 'unseated':
       return;

@@ -21,7 +21,7 @@ export type QueuedCommand = RoomCommand & { commandId: string };
 
 export interface RoomState extends Pick<
   Snapshot,
-  'attendees' | 'formerAttendees' | 'whiteboard' | 'votes' | 'questions'
+  'attendees' | 'formerAttendees' | 'whiteboard' | 'votes' | 'questions' | 'door' | 'agendaItem'
 > {
   deviceId: string;
   meeting: MeetingInfo | null;
@@ -38,6 +38,7 @@ export interface RoomState extends Pick<
   /** How the last offer ended. */
   offerAnswer: ServerMessageOf<'handOverAnswer'> | null;
   countdown: { cause: TimerCause; until: number } | null;
+  break: { until: number } | null;
   /** Commands that the server has not answered, oldest first. */
   outbox: QueuedCommand[];
 }
@@ -59,5 +60,8 @@ export const emptyRoom: RoomState = {
   offer: null,
   offerAnswer: null,
   countdown: null,
+  break: null,
+  agendaItem: null,
+  door: { askToAdmit: false, waiting: [] },
   outbox: [],
 };

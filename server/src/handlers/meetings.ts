@@ -4,6 +4,7 @@ import {
   healthSchema,
   HOSTING_KEY_HEADER,
   listedMeetingSchema,
+  LITE_LIMITS,
   meetingStatusSchema,
   PRODUCT_ID,
   PROTOCOL_VERSION,
@@ -41,6 +42,7 @@ export function meetingRoutes(api: Api, service: MeetingService, hostingKey?: st
       protocol: PROTOCOL_VERSION,
       serverId: await service.readServerId(),
       hostingKeyNeeded: hostingKey !== undefined,
+      limits: LITE_LIMITS,
     }),
   );
 

@@ -68,7 +68,7 @@ export class Replica {
     // A new term shows the same view under a higher number, which is no news.
     if (after.viewAt === before.viewAt && after.view.seq !== before.view.seq + 1) return;
     const message = { type: 'viewstate', view: after.view } as const;
-    this.audience.publish([{ message, except: after.presenterDeviceId }]);
+    this.audience.publish([{ message, except: [after.presenterDeviceId] }]);
   }
 
   adopt(ledger: Ledger, events: MeetingEvent[]): void {

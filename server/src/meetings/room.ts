@@ -87,7 +87,8 @@ export class Room {
     const command = typeof given === 'function' ? await given(before) : given;
     const decision = decide(before, command, actor, at);
     const { meeting, events } = decision;
-    if (meeting === before) return { decision };
+    if (meeting === before)
+      return { decision, publish: () => this.replica.audience.publish(events) };
 
     const entryBody = JSON.stringify({ pulse, command, actor, at } satisfies Entry);
     const ends = meeting.state === 'ended' && before.state !== 'ended';

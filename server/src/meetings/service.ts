@@ -1,10 +1,12 @@
-import type {
-  Admission,
-  DraftRequest,
-  JoinRequest,
-  ListedMeeting,
-  MeetingStatus,
-  Receipt,
+import { randomBytes } from 'node:crypto';
+import {
+  LITE_LIMITS,
+  type Admission,
+  type DraftRequest,
+  type JoinRequest,
+  type ListedMeeting,
+  type MeetingStatus,
+  type Receipt,
 } from '@paperless/shared';
 import {
   admissionOf,
@@ -48,7 +50,13 @@ export class MeetingService {
   async create(request: DraftRequest, caller: Caller): Promise<MeetingStatus> {
     const room = this.rooms.get(request.id);
     const meeting = await room.create((existing) => {
-      const draft = createDraft(existing, request, caller.keyHash, this.node.now());
+      const draft = createDraft(
+        existing,
+        request,
+        caller.keyHash,
+        { limits: LITE_LIMITS, storageKey: randomBytes(32).toString('hex') },
+        this.node.now(),
+      );
       if ('code' in draft) throw new Refused(draft);
       if (!existing) this.quotas.claim(room, draft, caller.address);
       return draft;
@@ -65,7 +73,7 @@ export class MeetingService {
   }
 
   async open(id: string, caller: Caller): Promise<Admission> {
-    return this.admit(await this.submit(id, { type: 'open' }, caller));
+    return this.admit(await this.submit(id, { type: 'open' }, caller), caller);
   }
 
   async listOpen(): Promise<ListedMeeting[]> {
@@ -93,7 +101,7 @@ export class MeetingService {
       if (refusal?.code !== 'passwordNeeded') return attempt;
       return { ...attempt, passwordCorrect: await matchesPassword(password, meeting.passwordHash) };
     };
-    return this.admit(await this.rooms.get(id).submit({ actor: caller.keyHash, command }));
+    return this.admit(await this.rooms.get(id).submit({ actor: caller.keyHash, command }), caller);
   }
 
   async download(id: string, materialId: string, caller: Caller): Promise<Buffer> {
@@ -124,8 +132,8 @@ export class MeetingService {
     return this.rooms.get(id).submit({ actor: caller.keyHash, command });
   }
 
-  private admit(meeting: Meeting): Admission {
+  private admit(meeting: Meeting, caller: Caller): Admission {
     if (meeting.state === 'ended') throw new Refused('meetingEnded');
-    return admissionOf(meeting, this.node.serverId);
+    return admissionOf(meeting, caller.keyHash, this.node.serverId);
   }
 }

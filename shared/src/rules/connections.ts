@@ -1,16 +1,11 @@
 import type { CloseReason, ServerMessage } from '../protocol';
-import { accept, refuse, type Decision } from './decision';
-import {
-  seatOfKey,
-  withSeat,
-  type Connection,
-  type LiveMeeting,
-  type Meeting,
-  type Seat,
-} from './meeting';
+import { seatOfKey, type Connection, type LiveMeeting, type Meeting, type Seat } from './meeting';
+import type { Outcome } from './outcomes';
 import { startTerm } from './presenting';
-import { announceSeat } from './seats';
-import { presenceOf } from './visibility';
+import { accept, refuse, type Verdict } from './verdict';
+
+/** A frame that a device sends proves only that it has what was sent well before. */
+const ROUND_TRIP_MS = 1_000;
 
 export interface Arrival {
   deviceId: string;
@@ -18,24 +13,38 @@ export interface Arrival {
   downloading: boolean;
 }
 
-/** The arriving device is left out of the event: its first frame must be the snapshot. */
-export function connect(meeting: LiveMeeting, arrival: Arrival, seat: Seat, now: number): Decision {
-  const { deviceId, connection, downloading } = arrival;
-  if (seat.deviceId !== deviceId) return refuse(meeting, 'noSeat');
-  if (meeting.state !== 'open') return refuse(meeting, 'notOpen');
-  const seated = withSeat(meeting, deviceId, { connection, downloading, lastSeen: now });
-  const next = deviceId === meeting.presenterDeviceId ? startTerm(seated) : seated;
-  return accept(next, { message: presenceOf(next), except: deviceId });
+/** The time before which the device has certainly been told of everything. */
+export function toldUpTo(seat: Seat): number {
+  const answered = seat.connection !== null && seat.lastSeen > (seat.connectedAt ?? Infinity);
+  return answered ? seat.lastSeen - ROUND_TRIP_MS : seat.toldUpTo;
 }
 
-export function disconnect(
-  meeting: LiveMeeting,
-  connectionId: string,
-  seat: Seat,
-  now: number,
-): Decision {
-  if (seat.connection?.id !== connectionId) return accept(meeting);
-  return announceSeat(meeting, seat, { connection: null, lastSeen: now });
+export function changeConnection(seat: Seat, change: Partial<Seat>): Outcome {
+  return {
+    type: 'seatChanged',
+    deviceId: seat.deviceId,
+    change: { ...change, toldUpTo: toldUpTo(seat) },
+  };
+}
+
+export function connect(meeting: LiveMeeting, arrival: Arrival, seat: Seat, now: number): Verdict {
+  const { deviceId, connection, downloading } = arrival;
+  if (seat.deviceId !== deviceId) return refuse('noSeat');
+  if (meeting.state !== 'open') return refuse('notOpen');
+  const connected = changeConnection(seat, {
+    connection,
+    downloading,
+    connectedAt: now,
+    lastSeen: now,
+  });
+  return deviceId === meeting.presenterDeviceId
+    ? accept(connected, startTerm(meeting))
+    : accept(connected);
+}
+
+export function disconnect(connectionId: string, seat: Seat, now: number): Verdict {
+  if (seat.connection?.id !== connectionId) return accept();
+  return accept(changeConnection(seat, { connection: null, lastSeen: now }));
 }
 
 export interface Farewell {

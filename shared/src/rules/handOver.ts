@@ -1,79 +1,50 @@
 import { TIMINGS } from '../limits';
-import type { ServerMessageOf } from '../protocol';
-import {
-  accept,
-  andThen,
-  refuse,
-  type Decision,
-  type MeetingEvent,
-  type RoomRule,
-} from './decision';
-import { openVoteOf, seatOfDevice, withSeat, type LiveMeeting } from './meeting';
+import { seatOfDevice, type LiveMeeting } from './meeting';
+import type { OfferOutcome, Outcome } from './outcomes';
 import { startTerm } from './presenting';
-import { presenceOf, questionsSeenBy, voteSeenBy } from './visibility';
+import { accept, refuse, type Rule, type Verdict } from './verdict';
 
-type OfferOutcome = ServerMessageOf<'handOverAnswer'>['outcome'];
-
-export function closeOffer(meeting: LiveMeeting, outcome: OfferOutcome): Decision<LiveMeeting> {
-  if (!meeting.offer) return accept(meeting);
-  const { toDeviceId } = meeting.offer;
-  return accept(
-    { ...meeting, offer: null },
-    { message: { type: 'handOverAnswer', toDeviceId, outcome } },
-  );
-}
-
-/** The inbox and the live tally, as a device may see them after a change of role. */
-function deskOf(meeting: LiveMeeting, deviceId: string): MeetingEvent[] {
-  const questions = questionsSeenBy(meeting, deviceId);
-  const inbox: MeetingEvent = { only: deviceId, message: { type: 'inbox', questions } };
-  const vote = openVoteOf(meeting);
-  if (!vote) return [inbox];
-  const { tally } = voteSeenBy(meeting, vote, deviceId);
-  return [inbox, { only: deviceId, message: { type: 'tally', voteId: vote.id, tally } }];
+export function closeOffer({ offer }: LiveMeeting, outcome: OfferOutcome): Outcome[] {
+  return offer ? [{ type: 'offerClosed', toDeviceId: offer.toDeviceId, outcome }] : [];
 }
 
 export function passRole(
   meeting: LiveMeeting,
   toDeviceId: string,
   offerOutcome: OfferOutcome,
-  now: number,
-): Decision<LiveMeeting> {
-  const next = startTerm({
-    ...withSeat(meeting, toDeviceId, { synced: true }),
-    presenterDeviceId: toDeviceId,
-    activeAt: now,
-  });
-  const told = accept(
-    next,
-    // The old presenter was never sent its own states, and may have moved on since the last.
-    {
-      only: meeting.presenterDeviceId,
-      message: { type: 'viewstate', view: next.view, ageMs: now - next.viewAt },
-    },
-    { message: presenceOf(next) },
-    ...deskOf(next, meeting.presenterDeviceId),
-    ...deskOf(next, toDeviceId),
-  );
-  return andThen(told, (passed) => closeOffer(passed, offerOutcome));
+): Outcome[] {
+  return [
+    startTerm(meeting),
+    { type: 'rolePassed', toDeviceId },
+    ...closeOffer(meeting, offerOutcome),
+  ];
 }
 
-export const offerRole: RoomRule<'handOver'> = (meeting, { toDeviceId }, seat, now) => {
+export const offerRole: Rule<'handOver'> = (meeting, { toDeviceId }, seat, now) => {
   const target = seatOfDevice(meeting, toDeviceId);
-  if (!target || toDeviceId === seat.deviceId) return refuse(meeting, 'unknownAttendee');
-  if (!target.connection) return refuse(meeting, 'attendeeOffline');
-  if (meeting.offer && meeting.offer.expiresAt > now) return refuse(meeting, 'offerPending');
+  if (!target || target === seat) return refuse('unknownAttendee');
+  if (target.screen) return refuse('screenOnly');
+  if (!target.connection) return refuse('attendeeOffline');
+  if (meeting.offer && meeting.offer.expiresAt > now) return refuse('offerPending');
+  return accept({
+    type: 'roleOffered',
+    offer: { toDeviceId, expiresAt: now + TIMINGS.handOverOffer },
+  });
+};
+
+export const answerOffer: Rule<'handOverAnswer'> = (meeting, answer, { deviceId }, now) => {
+  const { offer } = meeting;
+  if (offer?.toDeviceId !== deviceId || offer.expiresAt <= now) return refuse('noOffer');
   return accept(
-    { ...meeting, offer: { toDeviceId, expiresAt: now + TIMINGS.handOverOffer } },
-    { message: { type: 'handOver', offer: { toDeviceId, remainingMs: TIMINGS.handOverOffer } } },
+    ...(answer.accept ? passRole(meeting, deviceId, 'accepted') : closeOffer(meeting, 'declined')),
   );
 };
 
-export const answerOffer: RoomRule<'handOverAnswer'> = (meeting, answer, seat, now) => {
-  const { offer } = meeting;
-  if (offer?.toDeviceId !== seat.deviceId || offer.expiresAt <= now)
-    return refuse(meeting, 'noOffer');
-  return answer.accept
-    ? passRole(meeting, seat.deviceId, 'accepted', now)
-    : closeOffer(meeting, 'declined');
-};
+export const withdrawOffer: Rule<'handOverWithdraw'> = (meeting) =>
+  meeting.offer ? accept(...closeOffer(meeting, 'withdrawn')) : refuse('noOffer');
+
+/** The role goes home without an offer, as it does when a presenter leaves. */
+export const returnRole = (meeting: LiveMeeting): Verdict =>
+  meeting.presenterDeviceId === meeting.hostDeviceId
+    ? accept()
+    : accept(...passRole(meeting, meeting.hostDeviceId, 'lapsed'));

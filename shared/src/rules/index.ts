@@ -1,10 +1,13 @@
 export { farewellFor, type Farewell } from './connections';
-export { decide, SERVER_ACTOR, type Command } from './decide';
-export { reaches, type Decision, type MeetingEvent } from './decision';
-export { createDraft, hostKeyHashOf } from './lifecycle';
-export { seatOfKey, whyNoSeat } from './meeting';
+export { decide, SERVER_ACTOR, type Command, type Decision } from './decide';
+export { createDraft } from './lifecycle';
+export { downloadTarget, heldVersions, uploadTarget, type VersionRef } from './materials';
+export { hostKeyHashOf, seatOfDevice, seatOfKey, whyNoSeat } from './meeting';
 export type { Connection, EndedMeeting, LiveMeeting, Meeting, Seat } from './meeting';
+export { fitsPulse, type Outcome } from './outcomes';
 export { pulseOf, withPulse, type Pulse } from './pulse';
-export { receiptsOf } from './receipts';
+export { receiptsOf } from './remains';
+export { replay } from './replay';
 export { nextDeadline } from './timers';
+export { reaches, type MeetingEvent } from './verdict';
 export { admissionOf, listingOf, snapshotFor, statusOf } from './visibility';

@@ -1,14 +1,23 @@
 import { LIMITS, TIMINGS } from '../limits';
-import { accept, refuse, type Decision } from './decision';
+import { refusal } from '../refusals';
+import { applicantOfKey, forgetApplicants, holdAtDoor } from './door';
 import { newSeat } from './lifecycle';
-import { seatOfDevice, seatOfKey, type LiveMeeting, type WrongPassword } from './meeting';
-import { presenceOf } from './visibility';
-import { liveTally } from './votes';
+import {
+  seatOfDevice,
+  seatOfKey,
+  whyNoSeat,
+  type LiveMeeting,
+  type WrongPassword,
+} from './meeting';
+import { distinctName } from './seats';
+import { accept, refuse, type Verdict } from './verdict';
 
 export interface JoinAttempt {
   deviceId: string;
   displayName: string;
   address: string;
+  screen?: boolean;
+  publicKey?: string;
   /**
    * Left out at first. Only if that is refused with `passwordNeeded` does the caller check the
    * password and decide again, so a locked device's guesses are never evaluated.
@@ -35,34 +44,24 @@ function countWrongPassword(
   meeting: LiveMeeting,
   { deviceId, address }: JoinAttempt,
   now: number,
-): Decision {
-  const remembered = {
-    ...meeting,
-    wrongPasswords: meeting.wrongPasswords.filter(
-      ({ at }) => now - at < TIMINGS.wrongPasswordMemory,
-    ),
-  };
-  const attempt =
-    ((lastWrongPassword(remembered, deviceId)?.attempt ?? 0) % LIMITS.passwordTries) + 1;
-  const next = {
-    ...remembered,
-    wrongPasswords: [...remembered.wrongPasswords, { deviceId, address, at: now, attempt }],
-  };
-  return attempt < LIMITS.passwordTries
-    ? refuse(next, 'wrongPassword', { triesLeft: LIMITS.passwordTries - attempt })
-    : refuse(next, 'joinLocked', { retryAfterMs: TIMINGS.passwordLock });
+): Verdict {
+  const forgetsBefore = now - TIMINGS.wrongPasswordMemory;
+  const last = lastWrongPassword(meeting, deviceId);
+  const attempt = ((last && last.at > forgetsBefore ? last.attempt : 0) % LIMITS.passwordTries) + 1;
+  return refuse(
+    attempt < LIMITS.passwordTries
+      ? refusal('wrongPassword', { triesLeft: LIMITS.passwordTries - attempt })
+      : refusal('joinLocked', { retryAfterMs: TIMINGS.passwordLock }),
+    { type: 'passwordMissed', wrong: { deviceId, address, at: now, attempt }, forgetsBefore },
+  );
 }
 
-/** "Kim", then "Kim (2)". Former seats count, as they stay on the organiser's receipts. */
-function distinctName(meeting: LiveMeeting, { deviceId, displayName }: JoinAttempt): string {
-  const taken = new Set(
-    [...meeting.seats, ...meeting.formerSeats]
-      .filter((seat) => seat.deviceId !== deviceId)
-      .map((seat) => seat.displayName.toLowerCase()),
-  );
-  let name = displayName;
-  for (let count = 2; taken.has(name.toLowerCase()); count += 1) name = `${displayName} (${count})`;
-  return name;
+function checkPassword(meeting: LiveMeeting, attempt: JoinAttempt, now: number): Verdict | null {
+  if (meeting.passwordHash === null) return null;
+  const retryAfterMs = lockedForMs(meeting, attempt, now);
+  if (retryAfterMs > 0) return refuse(refusal('joinLocked', { retryAfterMs }));
+  if (attempt.passwordCorrect === undefined) return refuse('passwordNeeded');
+  return attempt.passwordCorrect ? null : countWrongPassword(meeting, attempt, now);
 }
 
 export function join(
@@ -70,25 +69,28 @@ export function join(
   attempt: JoinAttempt,
   keyHash: string,
   now: number,
-): Decision {
-  if (meeting.state !== 'open') return refuse(meeting, 'notOpen');
-  const held = seatOfDevice(meeting, attempt.deviceId);
-  if (held?.keyHash === keyHash) return accept(meeting);
-  if (held ?? seatOfKey(meeting, keyHash)) return refuse(meeting, 'idTaken');
-  if (meeting.formerSeats.some((seat) => seat.keyHash === keyHash)) {
-    return refuse(meeting, 'seatGone');
-  }
-  const retryAfterMs = lockedForMs(meeting, attempt, now);
-  if (retryAfterMs > 0) return refuse(meeting, 'joinLocked', { retryAfterMs });
-  if (meeting.seats.length >= LIMITS.devicesPerMeeting) return refuse(meeting, 'meetingFull');
-  if (meeting.seats.length + meeting.formerSeats.length >= LIMITS.seatsPerMeeting) {
-    return refuse(meeting, 'tooManySeats');
-  }
-  if (meeting.passwordHash !== null) {
-    if (attempt.passwordCorrect === undefined) return refuse(meeting, 'passwordNeeded');
-    if (!attempt.passwordCorrect) return countWrongPassword(meeting, attempt, now);
-  }
-  const seat = newSeat(attempt.deviceId, keyHash, distinctName(meeting, attempt), now);
-  const next = { ...meeting, seats: [...meeting.seats, seat] };
-  return accept(next, { message: presenceOf(next) }, ...liveTally(next));
+): Verdict {
+  if (meeting.state !== 'open') return refuse('notOpen');
+  const { deviceId, displayName, screen = false, publicKey = null } = attempt;
+  const held = seatOfDevice(meeting, deviceId);
+  if (held?.keyHash === keyHash && (held.publicKey ?? publicKey) === publicKey) return accept();
+  if (held ?? seatOfKey(meeting, keyHash)) return refuse('idTaken');
+  if (whyNoSeat(meeting, keyHash) === 'seatGone') return refuse('seatGone');
+  const formerDevices = new Set(meeting.formerSeats.map((seat) => seat.deviceId));
+  if (formerDevices.size >= LIMITS.formerDevices && !formerDevices.has(deviceId))
+    return refuse('tooManySeats');
+
+  const applicant = applicantOfKey(meeting, keyHash);
+  if (applicant && (applicant.deviceId !== deviceId || applicant.publicKey !== publicKey))
+    return refuse('idTaken');
+  const device = { deviceId, keyHash, displayName, screen, publicKey };
+  const stopped =
+    (applicant ? null : checkPassword(meeting, attempt, now)) ?? holdAtDoor(meeting, device, now);
+  if (stopped) return stopped;
+  const seat = newSeat(
+    { ...device, displayName: distinctName(meeting, deviceId, displayName) },
+    now,
+  );
+  const waited = meeting.applicants.filter((other) => other.deviceId === deviceId);
+  return accept({ type: 'seated', seat }, ...forgetApplicants(waited));
 }

@@ -1,40 +1,25 @@
 import type { DraftRequest } from '../http';
-import { LIMITS } from '../limits';
+import type { MeetingLimits } from '../limits';
 import { openingView, WHITEBOARD_ID, type EndCause } from '../model';
-import { refusal, type Refusal } from '../refusals';
-import { accept, refuse, type Decision } from './decision';
-import {
-  seatOfDevice,
-  withSeat,
-  type EndedMeeting,
-  type LiveMeeting,
-  type Meeting,
-  type Seat,
-} from './meeting';
+import { overLimit, refusal, type Refusal } from '../refusals';
+import { hostKeyHashOf, type Identity, type LiveMeeting, type Meeting, type Seat } from './meeting';
+import { missedByHost, stubsOf } from './remains';
+import { accept, refuse, type Rule, type Verdict } from './verdict';
 
-export interface Upload {
-  materialId: string;
-  bytes: number;
-  sha256: string;
-}
-
-export function newSeat(deviceId: string, keyHash: string, displayName: string, now: number): Seat {
+export function newSeat(identity: Identity, now: number): Seat {
   return {
-    deviceId,
-    keyHash,
-    displayName,
+    ...identity,
     synced: true,
     downloading: true,
     connection: null,
     joinedAt: now,
+    connectedAt: null,
     lastSeen: now,
+    toldUpTo: now,
     appliedCommandIds: [],
+    wrappedKey: null,
+    keyAsk: null,
   };
-}
-
-export function hostKeyHashOf(meeting: Meeting): string | null {
-  if (meeting.state === 'ended') return meeting.hostKeyHash;
-  return seatOfDevice(meeting, meeting.hostDeviceId)?.keyHash ?? null;
 }
 
 /** `existing` is the meeting that already has this id: a host's repeated request gets it back. */
@@ -42,41 +27,63 @@ export function createDraft(
   existing: Meeting | undefined,
   request: DraftRequest,
   keyHash: string,
+  { limits, storageKey }: { limits: MeetingLimits; storageKey: string },
   now: number,
 ): LiveMeeting | Refusal {
   if (existing) {
     if (hostKeyHashOf(existing) !== keyHash) return refusal('idTaken');
     return existing.state === 'ended' ? refusal('meetingEnded') : existing;
   }
-  if (request.materials.length > LIMITS.filesPerMeeting) return refusal('tooManyFiles');
-  if (request.materials.some(({ bytes }) => bytes > LIMITS.fileBytes)) {
-    return refusal('fileTooLarge');
-  }
-  const { id, title, agenda, passwordHash, hostDeviceId, hostName } = request;
+  if (request.materials.length > limits.files) return overLimit('files', limits);
+  if (request.materials.some(({ bytes }) => bytes > limits.fileBytes))
+    return overLimit('fileBytes', limits);
+  const { id, title, agenda, agendaLinks = [], passwordHash, hostDeviceId, sealing } = request;
   const materials = [...request.materials].sort((a, b) => a.order - b.order);
+  const host = newSeat(
+    {
+      deviceId: hostDeviceId,
+      keyHash,
+      displayName: request.hostName,
+      screen: false,
+      publicKey: request.publicKey ?? null,
+    },
+    now,
+  );
   return {
     id,
     state: 'draft',
+    limits,
     title,
     agenda,
+    agendaLinks,
+    agendaItem: null,
     passwordHash,
+    keyCheck: sealing?.keyCheck ?? null,
+    storageKey: sealing ? null : storageKey,
     hostDeviceId,
-    hostName,
     presenterDeviceId: hostDeviceId,
     createdAt: now,
     openedAt: null,
     materials,
+    incoming: [],
+    withholdings: {},
+    lastVersions: Object.fromEntries(materials.map((material) => [material.id, material.version])),
     uploadedMaterialIds: [],
-    seats: [{ ...newSeat(hostDeviceId, keyHash, hostName, now), downloading: false }],
+    seats: [{ ...host, downloading: false, wrappedKey: sealing?.wrappedKey ?? null }],
     formerSeats: [],
+    nonVotingDeviceIds: [],
+    askToAdmit: false,
+    applicants: [],
     wrongPasswords: [],
     view: { ...openingView(materials[0]?.id ?? WHITEBOARD_ID), meetingId: id },
     viewAt: now,
     activeAt: now,
+    breakUntil: 0,
     forceSyncCount: 0,
     highlight: null,
     // Rules make up no ids, so the first page borrows the meeting's.
-    whiteboard: [{ id, index: 0, strokes: [] }],
+    whiteboard: [{ id, strokes: [] }],
+    ink: { lastSerial: 0, points: 0 },
     undoneStrokeIds: [],
     votes: [],
     questions: [],
@@ -85,45 +92,29 @@ export function createDraft(
   };
 }
 
-export function recordUpload(meeting: LiveMeeting, upload: Upload, now: number): Decision {
-  if (meeting.state === 'open') return refuse(meeting, 'alreadyOpen');
-  const declared = meeting.materials.find(({ id }) => id === upload.materialId);
-  if (!declared) {
-    const full = meeting.materials.length === LIMITS.filesPerMeeting;
-    return refuse(meeting, full ? 'tooManyFiles' : 'unknownMaterial');
-  }
-  if (declared.bytes !== upload.bytes || declared.sha256 !== upload.sha256) {
-    return refuse(meeting, 'uploadMismatch');
-  }
-  const uploadedMaterialIds = [...new Set([...meeting.uploadedMaterialIds, declared.id])];
-  return accept({ ...meeting, uploadedMaterialIds, activeAt: now });
+export function openMeeting(meeting: LiveMeeting): Verdict {
+  if (meeting.state === 'open') return accept();
+  const complete = meeting.uploadedMaterialIds.length === meeting.materials.length;
+  return complete ? accept({ type: 'opened' }) : refuse('filesMissing');
 }
 
-export function openMeeting(meeting: LiveMeeting, now: number): Decision {
-  if (meeting.state === 'open') return accept(meeting);
-  if (meeting.uploadedMaterialIds.length < meeting.materials.length) {
-    return refuse(meeting, 'filesMissing');
-  }
-  const heard = withSeat(meeting, meeting.hostDeviceId, { lastSeen: now });
-  return accept({ ...heard, state: 'open', openedAt: now, activeAt: now });
+export function endMeeting(meeting: LiveMeeting, cause: EndCause, now: number): Verdict {
+  const hostEndsIt =
+    cause === 'presenterEnded' && meeting.presenterDeviceId === meeting.hostDeviceId;
+  return accept({
+    type: 'ended',
+    remains: {
+      id: meeting.id,
+      state: 'ended',
+      endedAt: now,
+      cause,
+      deletedAt: null,
+      hostKeyHash: hostKeyHashOf(meeting),
+      stubs: stubsOf(meeting),
+      missed: hostEndsIt ? null : missedByHost(meeting),
+    },
+  });
 }
 
-/** There is no event: `farewellFor` tells each socket, those that connect later included. */
-export function endMeeting(meeting: LiveMeeting, cause: EndCause, now: number): Decision {
-  const ended: EndedMeeting = {
-    id: meeting.id,
-    state: 'ended',
-    endedAt: now,
-    cause,
-    hostKeyHash: hostKeyHashOf(meeting),
-    stubs: [
-      ...meeting.seats.map(({ deviceId, keyHash }) => ({ deviceId, keyHash, erasedAt: null })),
-      ...meeting.formerSeats.map(({ deviceId, keyHash, erasedAt }) => ({
-        deviceId,
-        keyHash,
-        erasedAt,
-      })),
-    ],
-  };
-  return accept(ended);
-}
+export const endByPresenter: Rule<'end'> = (meeting, _command, _seat, now) =>
+  endMeeting(meeting, 'presenterEnded', now);

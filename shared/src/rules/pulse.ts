@@ -1,4 +1,5 @@
 import type { ViewState } from '../model';
+import { fitView } from '../views';
 import type { LiveMeeting, Meeting } from './meeting';
 import { opensTerm } from './presenting';
 
@@ -33,5 +34,6 @@ export function withPulse(meeting: Meeting, pulse: Pulse | null): Meeting {
     ...seat,
     lastSeen: Math.max(seat.lastSeen, pulse.heardAt[seat.deviceId] ?? seat.lastSeen),
   }));
-  return { ...meeting, seats, view, viewAt, activeAt };
+  // A state can be on its way while the file that it shows is withdrawn.
+  return { ...meeting, seats, view: fitView(view, meeting), viewAt, activeAt };
 }

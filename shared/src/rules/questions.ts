@@ -1,33 +1,17 @@
 import { LIMITS } from '../limits';
-import type { Question } from '../model';
-import { accept, refuse, type MeetingEvent, type RoomRule } from './decision';
-import type { LiveMeeting } from './meeting';
+import { accept, refuse, type Rule } from './verdict';
 
-function tellAuthorAndPresenter(meeting: LiveMeeting, question: Question): MeetingEvent[] {
-  const readers = new Set([question.deviceId, meeting.presenterDeviceId]);
-  return [...readers].map((only) => ({ only, message: { type: 'question', question } }));
-}
-
-export const askQuestion: RoomRule<'question'> = (meeting, { questionId, text }, seat, now) => {
-  if (meeting.questions.some(({ id }) => id === questionId)) return refuse(meeting, 'idTaken');
-  if (meeting.questions.length >= LIMITS.questionsPerMeeting)
-    return refuse(meeting, 'tooManyQuestions');
-  const question: Question = {
-    id: questionId,
-    deviceId: seat.deviceId,
-    authorName: seat.displayName,
-    text,
-    state: 'new',
-    createdAt: now,
-  };
-  const questions = [...meeting.questions, question];
-  return accept({ ...meeting, questions }, ...tellAuthorAndPresenter(meeting, question));
+export const askQuestion: Rule<'question'> = (meeting, { questionId: id, text }, seat, now) => {
+  if (meeting.questions.some((question) => question.id === id)) return refuse('idTaken');
+  if (meeting.questions.length >= LIMITS.questionsPerMeeting) return refuse('tooManyQuestions');
+  const { deviceId, displayName: authorName } = seat;
+  return accept({
+    type: 'questionAsked',
+    question: { id, deviceId, authorName, text, state: 'new', createdAt: now },
+  });
 };
 
-export const markAnswered: RoomRule<'questionAnswered'> = (meeting, { questionId }) => {
-  const asked = meeting.questions.find(({ id }) => id === questionId);
-  if (!asked) return refuse(meeting, 'unknownQuestion');
-  const answered: Question = { ...asked, state: 'answered' };
-  const questions = meeting.questions.map((question) => (question === asked ? answered : question));
-  return accept({ ...meeting, questions }, ...tellAuthorAndPresenter(meeting, answered));
-};
+export const markAnswered: Rule<'questionAnswered'> = (meeting, { questionId }) =>
+  meeting.questions.some(({ id }) => id === questionId)
+    ? accept({ type: 'questionAnswered', questionId })
+    : refuse('unknownQuestion');

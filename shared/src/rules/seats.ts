@@ -1,53 +1,90 @@
+import { LIMITS } from '../limits';
 import type { Departure } from '../model';
-import { accept, andThen, refuse, type Decision, type RoomRule } from './decision';
 import { closeOffer, passRole } from './handOver';
 import { endMeeting } from './lifecycle';
-import { seatOfDevice, withSeat, type LiveMeeting, type Seat } from './meeting';
-import { presenceOf } from './visibility';
-import { liveTally, withdrawBallot } from './votes';
+import { dropOffersOf } from './materials';
+import { seatOfDevice, type LiveMeeting, type Seat } from './meeting';
+import type { Outcome } from './outcomes';
+import { accept, refuse, type Rule, type Verdict } from './verdict';
+import { withdrawBallot } from './votes';
 
-/** Changes a seat and tells everyone. */
-export function announceSeat(
-  meeting: LiveMeeting,
-  seat: Seat,
-  change: Partial<Seat>,
-): Decision<LiveMeeting> {
-  const next = withSeat(meeting, seat.deviceId, change);
-  return accept(next, { message: presenceOf(next) });
+function changeSeat({ deviceId }: Seat, change: Partial<Seat>): Verdict {
+  return accept({ type: 'seatChanged', deviceId, change });
 }
 
-function unseat(meeting: LiveMeeting, seat: Seat, departure: Departure, now: number): Decision {
-  const { deviceId, keyHash, displayName } = seat;
-  const next = {
-    ...withdrawBallot(meeting, deviceId),
-    seats: meeting.seats.filter((other) => other.deviceId !== deviceId),
-    formerSeats: [
-      ...meeting.formerSeats,
-      { deviceId, keyHash, displayName, departure, erasedAt: null },
-    ],
+/** "Kim", then "Kim (2)". Former seats count, as they stay on the organiser's receipts. */
+export function distinctName(meeting: LiveMeeting, deviceId: string, wanted: string): string {
+  const taken = new Set(
+    [...meeting.seats, ...meeting.formerSeats]
+      .filter((seat) => seat.deviceId !== deviceId)
+      .map((seat) => seat.displayName.toLowerCase()),
+  );
+  let name = wanted;
+  for (let count = 2; taken.has(name.toLowerCase()); count += 1) name = `${wanted} (${count})`;
+  return name;
+}
+
+/** A device that keeps coming and going loses its oldest record, a settled one if there is any. */
+function recordToForget(meeting: LiveMeeting, deviceId: string): string | undefined {
+  const own = meeting.formerSeats.filter((seat) => seat.deviceId === deviceId);
+  if (own.length < LIMITS.formerSeatsPerDevice) return undefined;
+  return (own.find(({ erasedAt }) => erasedAt !== null) ?? own[0])?.keyHash;
+}
+
+function unseat(meeting: LiveMeeting, seat: Seat, departure: Departure, now: number): Outcome[] {
+  const { deviceId, keyHash, displayName, screen, joinedAt } = seat;
+  const former = {
+    deviceId,
+    keyHash,
+    displayName,
+    screen,
+    joinedAt,
+    leftAt: now,
+    departure,
+    erasedAt: null,
   };
-  if (deviceId === meeting.presenterDeviceId)
-    return passRole(next, meeting.hostDeviceId, 'lapsed', now);
-  const told = accept(next, { message: presenceOf(next) }, ...liveTally(next));
-  return next.offer?.toDeviceId === deviceId
-    ? andThen(told, (rest) => closeOffer(rest, 'lapsed'))
-    : told;
+  return [
+    ...(deviceId === meeting.presenterDeviceId
+      ? passRole(meeting, meeting.hostDeviceId, 'lapsed')
+      : []),
+    ...(deviceId === meeting.offer?.toDeviceId ? closeOffer(meeting, 'lapsed') : []),
+    ...dropOffersOf(meeting, deviceId),
+    { type: 'unseated', former, forgetsKeyHash: recordToForget(meeting, deviceId) },
+  ];
 }
 
-export function leave(meeting: LiveMeeting, seat: Seat, now: number): Decision {
-  if (seat.deviceId !== meeting.hostDeviceId) return unseat(meeting, seat, 'left', now);
+export function leave(meeting: LiveMeeting, seat: Seat, now: number): Verdict {
+  if (seat.deviceId !== meeting.hostDeviceId) return accept(...unseat(meeting, seat, 'left', now));
   return endMeeting(meeting, meeting.state === 'draft' ? 'draftAbandoned' : 'hostLeft', now);
 }
 
-export const removeAttendee: RoomRule<'remove'> = (meeting, { deviceId }, seat, now) => {
-  if (seat.deviceId !== meeting.hostDeviceId) return refuse(meeting, 'hostOnly');
+/** It shuts the door too, or the device would be back with one tap. */
+export const removeAttendee: Rule<'remove'> = (meeting, { deviceId }, host, now) => {
   const target = seatOfDevice(meeting, deviceId);
-  if (!target || deviceId === seat.deviceId) return refuse(meeting, 'unknownAttendee');
-  return unseat(meeting, target, 'removed', now);
+  if (!target || target === host) return refuse('unknownAttendee');
+  return accept(...withdrawBallot(meeting, deviceId), ...unseat(meeting, target, 'removed', now), {
+    type: 'doorSet',
+    askToAdmit: true,
+  });
 };
 
-export const setSynced: RoomRule<'sync'> = (meeting, { synced }, seat) =>
-  announceSeat(meeting, seat, { synced: synced || seat.deviceId === meeting.presenterDeviceId });
+export const freeSeat: Rule<'freeSeat'> = (meeting, { deviceId }, host, now) => {
+  const target = seatOfDevice(meeting, deviceId);
+  if (!target || target === host) return refuse('unknownAttendee');
+  return target.connection
+    ? refuse('attendeeOnline')
+    : accept(...unseat(meeting, target, 'freed', now));
+};
 
-export const setDownloading: RoomRule<'downloading'> = (meeting, { downloading }, seat) =>
-  announceSeat(meeting, seat, { downloading });
+export const rename: Rule<'rename'> = (meeting, { deviceId, displayName }, seat) => {
+  const target = seatOfDevice(meeting, deviceId);
+  if (!target) return refuse('unknownAttendee');
+  if (target !== seat && seat.deviceId !== meeting.hostDeviceId) return refuse('hostOnly');
+  return changeSeat(target, { displayName: distinctName(meeting, deviceId, displayName) });
+};
+
+export const setSynced: Rule<'sync'> = (meeting, { synced }, seat) =>
+  changeSeat(seat, { synced: synced || seat.deviceId === meeting.presenterDeviceId });
+
+export const setDownloading: Rule<'downloading'> = (_meeting, { downloading }, seat) =>
+  changeSeat(seat, { downloading });

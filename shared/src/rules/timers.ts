@@ -1,20 +1,24 @@
 import { TIMINGS } from '../limits';
-import { accept, andThen, type Decision } from './decision';
+import { changeConnection } from './connections';
+import { forgetApplicants, forgottenAt } from './door';
 import { closeOffer, passRole } from './handOver';
+import { nextKeyAskAt } from './keys';
 import { endMeeting } from './lifecycle';
 import { seatOfDevice, type LiveMeeting, type Meeting, type Seat } from './meeting';
+import type { Outcome } from './outcomes';
 import { startTerm } from './presenting';
-import { countdownOf, presenceOf } from './visibility';
+import { expireRemains, remainsExpireAt } from './remains';
+import { accept, type Rule, type Verdict } from './verdict';
 
 type Countdown = NonNullable<LiveMeeting['countdown']>;
 
-function lastSeen(meeting: LiveMeeting, deviceId: string): number {
-  return seatOfDevice(meeting, deviceId)?.lastSeen ?? -Infinity;
+function absentSince(meeting: LiveMeeting, deviceId: string): number {
+  return Math.max(seatOfDevice(meeting, deviceId)?.lastSeen ?? 0, meeting.breakUntil);
 }
 
 function nextEnding(meeting: LiveMeeting): Countdown {
-  const absentAt = lastSeen(meeting, meeting.hostDeviceId) + TIMINGS.hostAbsence;
-  const idleAt = meeting.activeAt + TIMINGS.presenterIdle;
+  const absentAt = absentSince(meeting, meeting.hostDeviceId) + TIMINGS.hostAbsence;
+  const idleAt = Math.max(meeting.activeAt, meeting.breakUntil) + TIMINGS.presenterIdle;
   return absentAt <= idleAt
     ? { cause: 'hostAbsent', endsAt: absentAt }
     : { cause: 'presenterIdle', endsAt: idleAt };
@@ -22,7 +26,7 @@ function nextEnding(meeting: LiveMeeting): Countdown {
 
 function reclaimAt(meeting: LiveMeeting): number {
   if (meeting.presenterDeviceId === meeting.hostDeviceId) return Infinity;
-  return lastSeen(meeting, meeting.presenterDeviceId) + TIMINGS.presenterReclaim;
+  return absentSince(meeting, meeting.presenterDeviceId) + TIMINGS.presenterReclaim;
 }
 
 function silentAt(seat: Seat): number {
@@ -31,58 +35,56 @@ function silentAt(seat: Seat): number {
 
 /** The earliest time at which `tick` would change the meeting, or null for never. */
 export function nextDeadline(meeting: Meeting): number | null {
-  if (meeting.state === 'ended') {
-    return meeting.hostKeyHash === null ? null : meeting.endedAt + TIMINGS.receiptRetention;
-  }
+  if (meeting.state === 'ended') return remainsExpireAt(meeting);
   if (meeting.state === 'draft') return meeting.activeAt + TIMINGS.draftIdle;
   return Math.min(
     nextEnding(meeting).endsAt - (meeting.countdown ? 0 : TIMINGS.endingWarning),
     reclaimAt(meeting),
     meeting.offer?.expiresAt ?? Infinity,
+    nextKeyAskAt(meeting),
     ...meeting.seats.map(silentAt),
+    ...meeting.applicants.map(forgottenAt),
   );
 }
 
 /** Starts, moves or stops the warning that everyone sees before an automatic end. */
-export function refreshCountdown(meeting: LiveMeeting, now: number): Decision<LiveMeeting> {
+export function refreshCountdown(meeting: LiveMeeting, now: number): Outcome[] {
   const ending = nextEnding(meeting);
   const countdown = ending.endsAt - now <= TIMINGS.endingWarning ? ending : null;
-  if (countdown?.endsAt === meeting.countdown?.endsAt) return accept(meeting);
-  const next = { ...meeting, countdown };
-  return accept(next, { message: { type: 'countdown', countdown: countdownOf(next, now) } });
+  return countdown?.endsAt === meeting.countdown?.endsAt
+    ? []
+    : [{ type: 'countdownSet', countdown }];
 }
 
-function dropSilent(meeting: LiveMeeting, now: number): Decision<LiveMeeting> {
-  if (meeting.seats.every((seat) => silentAt(seat) > now)) return accept(meeting);
-  const seats = meeting.seats.map((seat) =>
-    silentAt(seat) > now ? seat : { ...seat, connection: null },
-  );
-  const next = { ...meeting, seats };
-  return accept(next, { message: presenceOf(next) });
+function settleRole(meeting: LiveMeeting, now: number): Outcome[] {
+  if (reclaimAt(meeting) <= now) return passRole(meeting, meeting.hostDeviceId, 'lapsed');
+  return meeting.offer && meeting.offer.expiresAt <= now ? closeOffer(meeting, 'lapsed') : [];
 }
 
-function settleRole(meeting: LiveMeeting, now: number): Decision<LiveMeeting> {
-  if (reclaimAt(meeting) <= now) return passRole(meeting, meeting.hostDeviceId, 'lapsed', now);
-  return meeting.offer && meeting.offer.expiresAt <= now
-    ? closeOffer(meeting, 'lapsed')
-    : accept(meeting);
-}
-
-export function tick(meeting: Meeting, now: number): Decision {
-  if ((nextDeadline(meeting) ?? Infinity) > now) return accept(meeting);
-  if (meeting.state === 'ended') return accept({ ...meeting, hostKeyHash: null, stubs: [] });
+export function tick(meeting: Meeting, now: number): Verdict {
+  if ((nextDeadline(meeting) ?? Infinity) > now) return accept();
+  if (meeting.state === 'ended') return expireRemains(meeting, now);
   if (meeting.state === 'draft') return endMeeting(meeting, 'draftAbandoned', now);
   const { cause, endsAt } = nextEnding(meeting);
   if (endsAt <= now) return endMeeting(meeting, cause, now);
-  return andThen(dropSilent(meeting, now), (heard) => settleRole(heard, now));
+  const silent = meeting.seats.filter((seat) => silentAt(seat) <= now);
+  return accept(
+    ...silent.map((seat) => changeConnection(seat, { connection: null })),
+    ...forgetApplicants(meeting.applicants.filter((applicant) => forgottenAt(applicant) <= now)),
+    ...settleRole(meeting, now),
+  );
 }
 
 /** After a time in which no server ran, every deadline starts afresh. */
-export function resume(meeting: LiveMeeting, socketsSurvived: boolean, now: number): Decision {
-  const seats = meeting.seats.map((seat) => ({
-    ...seat,
-    connection: socketsSurvived ? seat.connection : null,
-    lastSeen: now,
-  }));
-  return accept(startTerm({ ...meeting, seats, activeAt: now }));
+export function resume(meeting: LiveMeeting, socketsSurvived: boolean, now: number): Verdict {
+  // The organiser counts as heard from now on, which must not count as having been told.
+  const host = seatOfDevice(meeting, meeting.hostDeviceId);
+  const untold = host?.connection ? [changeConnection(host, { connectedAt: now })] : [];
+  return accept(...untold, { type: 'resumed', socketsSurvived }, startTerm(meeting));
 }
+
+export const startBreak: Rule<'break'> = (_meeting, { minutes }, _seat, now) =>
+  accept({ type: 'breakSet', until: now + minutes * 60_000 });
+
+export const endBreak: Rule<'breakEnd'> = (meeting, _command, _seat, now) =>
+  meeting.breakUntil > now ? accept({ type: 'breakSet', until: now }) : accept();

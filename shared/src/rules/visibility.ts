@@ -1,77 +1,139 @@
 // What each device, and the public, may see of a meeting.
-import type { Admission, ListedMeeting, MeetingInfo, MeetingStatus } from '../http';
+import type { Admission, ListedMeeting, Manifest, MeetingInfo, MeetingStatus } from '../http';
 import { LIMITS } from '../limits';
-import type { Question, Tally, Vote } from '../model';
+import type { Door, FormerAttendee, Question, Tally, Vote } from '../model';
 import type { ServerMessageOf, Snapshot } from '../protocol';
-import { seatOfDevice, type LiveMeeting, type Meeting, type VoteRecord } from './meeting';
+import {
+  isWithheld,
+  mayVote,
+  pointsIn,
+  seatOfDevice,
+  seatOfKey,
+  type LiveMeeting,
+  type Meeting,
+  type Seat,
+  type VoteRecord,
+} from './meeting';
+
+/** What a stroke's id, author and colour take on the wire, in points. */
+const POINTS_PER_STROKE_HEAD = 8;
 
 export function statusOf(meeting: Meeting, serverId: string): MeetingStatus {
   const status = { id: meeting.id, state: meeting.state, serverId };
-  return meeting.state === 'ended'
-    ? { ...status, endedAt: meeting.endedAt, cause: meeting.cause }
-    : status;
+  if (meeting.state !== 'ended') return status;
+  const { endedAt, cause, deletedAt } = meeting;
+  return { ...status, endedAt, cause, ...(deletedAt !== null && { deletedAt }) };
 }
 
 export function listingOf(meeting: LiveMeeting): ListedMeeting {
   return {
     id: meeting.id,
     title: meeting.title,
-    hostName: meeting.hostName,
+    hostName: seatOfDevice(meeting, meeting.hostDeviceId)?.displayName ?? '',
     locked: meeting.passwordHash !== null,
     attendeeCount: meeting.seats.length,
-    maxDevices: LIMITS.devicesPerMeeting,
+    maxDevices: meeting.limits.devices,
   };
 }
 
-function infoOf(meeting: LiveMeeting): MeetingInfo {
-  const { id, title, agenda, hostDeviceId, materials } = meeting;
+export function manifestFor(meeting: LiveMeeting, deviceId: string): Manifest {
+  const hosts = deviceId === meeting.hostDeviceId;
+  const withheld = meeting.materials.filter(({ id }) => isWithheld(meeting, id, deviceId));
+  return {
+    materials: meeting.materials.filter((material) => !withheld.includes(material)),
+    withheldMaterialIds: withheld.map(({ id }) => id),
+    withholdings: hosts ? meeting.withholdings : {},
+    incoming: meeting.incoming.filter(({ fromDeviceId }) => hosts || fromDeviceId === deviceId),
+    lastVersions: meeting.lastVersions,
+  };
+}
+
+function infoFor(meeting: LiveMeeting, deviceId: string): MeetingInfo {
+  const { id, title, agenda, agendaLinks, hostDeviceId, limits, keyCheck, storageKey } = meeting;
   const { locked, maxDevices } = listingOf(meeting);
   const openedAt = meeting.openedAt ?? meeting.createdAt;
-  return { id, title, agenda, hostDeviceId, locked, maxDevices, openedAt, materials };
+  const info = { id, title, agenda, agendaLinks, hostDeviceId, locked, maxDevices, limits };
+  return { ...info, keyCheck, storageKey, openedAt, ...manifestFor(meeting, deviceId) };
 }
 
-export function admissionOf(meeting: LiveMeeting, serverId: string): Admission {
-  return { serverId, meeting: infoOf(meeting), shownMaterialId: meeting.view.materialId };
+export function admissionOf(meeting: LiveMeeting, keyHash: string, serverId: string): Admission {
+  const info = infoFor(meeting, seatOfKey(meeting, keyHash)?.deviceId ?? '');
+  return { serverId, meeting: info, shownMaterialId: meeting.view.materialId };
 }
 
-export function presenceOf(meeting: LiveMeeting): ServerMessageOf<'presence'> {
+export function presenceOf(
+  meeting: LiveMeeting,
+  seats: Seat[],
+  formerSeats: FormerAttendee[] = [],
+): ServerMessageOf<'presence'> {
   const { presenterDeviceId } = meeting;
-  const formerNames = new Map(meeting.formerSeats.map((seat) => [seat.deviceId, seat.displayName]));
   return {
     type: 'presence',
     presenterDeviceId,
-    attendees: meeting.seats.map((seat) => ({
+    attendees: seats.map((seat) => ({
       deviceId: seat.deviceId,
       displayName: seat.displayName,
       role: seat.deviceId === presenterDeviceId ? 'presenter' : 'participant',
       synced: seat.synced,
       online: seat.connection !== null,
       downloading: seat.downloading,
+      screen: seat.screen,
+      voting: mayVote(meeting, seat),
       joinedAt: seat.joinedAt,
       lastSeen: seat.lastSeen,
     })),
-    formerAttendees: [...formerNames]
-      .filter(([deviceId]) => !seatOfDevice(meeting, deviceId))
-      .map(([deviceId, displayName]) => ({ deviceId, displayName })),
+    formerAttendees: formerSeats.map(
+      ({ deviceId, displayName, screen, joinedAt, leftAt, departure }) => ({
+        deviceId,
+        displayName,
+        screen,
+        joinedAt,
+        leftAt,
+        departure,
+      }),
+    ),
   };
 }
 
-export function tallyOf(meeting: LiveMeeting, vote: VoteRecord): Tally {
+export function doorSeenBy(meeting: LiveMeeting, viewerDeviceId: string): Door {
+  if (viewerDeviceId !== meeting.hostDeviceId) return { askToAdmit: false, waiting: [] };
+  const { askToAdmit } = meeting;
+  return {
+    askToAdmit,
+    waiting: meeting.applicants
+      .filter(({ standing }) => standing !== 'turnedAway')
+      .map(({ deviceId, displayName, screen, standing }) => ({
+        deviceId,
+        displayName,
+        screen,
+        waitsFor: askToAdmit && standing === 'unanswered' ? 'admission' : 'seat',
+      })),
+  };
+}
+
+/** A ballot counts though its voter has left. Not voted is those present who could, and have not. */
+export function tallyOf(meeting: LiveMeeting, { ballots }: VoteRecord): Tally {
   const tally = { for: 0, against: 0, abstain: 0, notVoted: 0 };
-  for (const { deviceId } of meeting.seats) tally[vote.ballots[deviceId] ?? 'notVoted'] += 1;
+  for (const choice of Object.values(ballots)) tally[choice] += 1;
+  for (const seat of meeting.seats) {
+    if (!ballots[seat.deviceId] && mayVote(meeting, seat)) tally.notVoted += 1;
+  }
   return tally;
 }
 
 export function voteSeenBy(meeting: LiveMeeting, vote: VoteRecord, deviceId: string): Vote {
+  const { id, subject, agendaItem, openedAt, result } = vote;
   const presents = deviceId === meeting.presenterDeviceId;
   return {
-    id: vote.id,
-    subject: vote.subject,
-    state: vote.result ? 'closed' : 'open',
-    openedAt: vote.openedAt,
-    closedAt: vote.result?.closedAt ?? null,
-    tally: vote.result?.tally ?? (presents ? tallyOf(meeting, vote) : null),
+    id,
+    subject,
+    agendaItem,
+    state: result ? 'closed' : 'open',
+    openedAt,
+    closedAt: result?.closedAt ?? null,
+    tally: result?.tally ?? (presents ? tallyOf(meeting, vote) : null),
     ownChoice: vote.ballots[deviceId] ?? null,
+    entitled: deviceId === meeting.hostDeviceId ? result?.entitled : undefined,
   };
 }
 
@@ -81,17 +143,47 @@ export function questionsSeenBy(meeting: LiveMeeting, deviceId: string): Questio
   return meeting.questions.filter((question) => question.deviceId === deviceId);
 }
 
+/** Every page, with as many strokes as one frame should carry: the first ones, or those asked for. */
+export function whiteboardBatch(
+  meeting: LiveMeeting,
+  asked?: { pageId: string; after: number },
+): Snapshot['whiteboard'] {
+  let room: number = LIMITS.pointsPerBatch;
+  return meeting.whiteboard.map(({ id, strokes: all }, index) => {
+    const after = asked?.after ?? 0;
+    const rest = asked && asked.pageId !== id ? [] : all.filter(({ serial }) => serial > after);
+    const cut = rest.findIndex((stroke) => (room -= pointsIn(stroke) + POINTS_PER_STROKE_HEAD) < 0);
+    if (cut < 0) return { id, index, strokes: rest };
+    return { id, index, strokes: rest.slice(0, cut), moreAfter: rest[cut - 1]?.serial ?? after };
+  });
+}
+
 export function countdownOf({ countdown }: LiveMeeting, now: number): Snapshot['countdown'] {
   return countdown && { cause: countdown.cause, remainingMs: countdown.endsAt - now };
 }
 
-function running<Timed extends { expiresAt: number }>(
-  timed: Timed | null,
+export function breakOf({ breakUntil }: LiveMeeting, now: number): Snapshot['break'] {
+  return breakUntil > now ? { remainingMs: breakUntil - now } : null;
+}
+
+export function timeLeft<Timed extends { expiresAt: number }>(
+  { expiresAt, ...rest }: Timed,
   now: number,
-): (Omit<Timed, 'expiresAt'> & { remainingMs: number }) | null {
-  if (!timed || timed.expiresAt <= now) return null;
-  const { expiresAt, ...rest } = timed;
+): Omit<Timed, 'expiresAt'> & { remainingMs: number } {
   return { ...rest, remainingMs: expiresAt - now };
+}
+
+export function contentFor(
+  meeting: LiveMeeting,
+  deviceId: string,
+): Omit<ServerMessageOf<'key'>, 'type'> {
+  return {
+    wrappedKey: seatOfDevice(meeting, deviceId)?.wrappedKey ?? null,
+    meeting: infoFor(meeting, deviceId),
+    whiteboard: whiteboardBatch(meeting),
+    votes: meeting.votes.map((vote) => voteSeenBy(meeting, vote, deviceId)),
+    questions: questionsSeenBy(meeting, deviceId),
+  };
 }
 
 export function snapshotFor(
@@ -100,19 +192,23 @@ export function snapshotFor(
   serverId: string,
   now: number,
 ): Snapshot {
+  const { highlight, offer, seats } = meeting;
   return {
-    ...presenceOf(meeting),
+    ...presenceOf(meeting, seats, meeting.formerSeats),
+    ...contentFor(meeting, deviceId),
     type: 'snapshot',
     serverId,
-    meeting: infoOf(meeting),
     view: meeting.view,
     viewAgeMs: Math.max(0, now - meeting.viewAt),
     forceSyncCount: meeting.forceSyncCount,
-    highlight: running(meeting.highlight, now),
-    whiteboard: meeting.whiteboard,
-    votes: meeting.votes.map((vote) => voteSeenBy(meeting, vote, deviceId)),
-    questions: questionsSeenBy(meeting, deviceId),
-    offer: running(meeting.offer, now),
+    highlight: highlight && highlight.expiresAt > now ? timeLeft(highlight, now) : null,
+    offer: offer && offer.expiresAt > now ? timeLeft(offer, now) : null,
     countdown: countdownOf(meeting, now),
+    break: breakOf(meeting, now),
+    agendaItem: meeting.agendaItem,
+    door: doorSeenBy(meeting, deviceId),
+    keyRequests: seats.flatMap(({ publicKey, wrappedKey, keyAsk }) =>
+      publicKey && !wrappedKey && keyAsk?.holderDeviceId === deviceId ? [publicKey] : [],
+    ),
   };
 }

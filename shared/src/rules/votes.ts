@@ -1,64 +1,62 @@
 import { LIMITS } from '../limits';
-import { accept, refuse, type MeetingEvent, type RoomRule } from './decision';
-import { openVoteOf, type LiveMeeting, type VoteRecord } from './meeting';
-import { tallyOf, voteSeenBy } from './visibility';
+import { mayVote, openVoteOf, seatOfDevice, type LiveMeeting } from './meeting';
+import type { Outcome } from './outcomes';
+import { accept, refuse, type Rule } from './verdict';
+import { tallyOf } from './visibility';
 
-function withOpenVote(meeting: LiveMeeting, vote: VoteRecord): LiveMeeting {
-  return { ...meeting, votes: [...meeting.votes.slice(0, -1), vote] };
+export function withdrawBallot(meeting: LiveMeeting, deviceId: string): Outcome[] {
+  return openVoteOf(meeting)?.ballots[deviceId]
+    ? [{ type: 'ballotSet', deviceId, choice: null }]
+    : [];
 }
 
-function tellEach(
-  meeting: LiveMeeting,
-  type: 'voteOpen' | 'voteClose',
-  vote: VoteRecord,
-): MeetingEvent[] {
-  return meeting.seats.map(({ deviceId }) => ({
-    only: deviceId,
-    message: { type, vote: voteSeenBy(meeting, vote, deviceId) },
-  }));
-}
-
-/** The presenter's count of the open vote, if there is one. */
-export function liveTally(meeting: LiveMeeting): MeetingEvent[] {
-  const vote = openVoteOf(meeting);
-  if (!vote) return [];
-  const tally = tallyOf(meeting, vote);
-  return [{ only: meeting.presenterDeviceId, message: { type: 'tally', voteId: vote.id, tally } }];
-}
-
-export function withdrawBallot(meeting: LiveMeeting, deviceId: string): LiveMeeting {
-  const vote = openVoteOf(meeting);
-  if (!vote) return meeting;
-  const ballots = Object.fromEntries(
-    Object.entries(vote.ballots).filter(([voter]) => voter !== deviceId),
-  );
-  return withOpenVote(meeting, { ...vote, ballots });
-}
-
-export const openVote: RoomRule<'voteOpen'> = (meeting, { voteId, subject }, _seat, now) => {
-  if (openVoteOf(meeting)) return refuse(meeting, 'voteAlreadyOpen');
-  if (meeting.votes.some(({ id }) => id === voteId)) return refuse(meeting, 'idTaken');
-  if (meeting.votes.length >= LIMITS.votesPerMeeting) return refuse(meeting, 'tooManyVotes');
-  const vote = { id: voteId, subject, openedAt: now, ballots: {}, result: null };
-  const next = { ...meeting, votes: [...meeting.votes, vote] };
-  return accept(next, ...tellEach(next, 'voteOpen', vote));
+export const openVote: Rule<'voteOpen'> = (
+  meeting,
+  { voteId: id, subject, agendaItem },
+  _seat,
+  now,
+) => {
+  if (openVoteOf(meeting)) return refuse('voteAlreadyOpen');
+  if (meeting.votes.some((vote) => vote.id === id)) return refuse('idTaken');
+  if (meeting.votes.length >= LIMITS.votesPerMeeting) return refuse('tooManyVotes');
+  if ((agendaItem ?? -1) >= meeting.agenda.length) return refuse('invalid');
+  return accept({
+    type: 'voteOpened',
+    vote: { id, subject, agendaItem, openedAt: now, ballots: {}, result: null },
+  });
 };
 
-export const castBallot: RoomRule<'ballot'> = (meeting, { voteId, choice }, { deviceId }) => {
+export const castBallot: Rule<'ballot'> = (meeting, { voteId, choice }, seat) => {
+  if (openVoteOf(meeting)?.id !== voteId) return refuse('voteNotOpen');
+  return mayVote(meeting, seat)
+    ? accept({ type: 'ballotSet', deviceId: seat.deviceId, choice })
+    : refuse('notVoting');
+};
+
+export const closeVote: Rule<'voteClose'> = (meeting, { voteId }, _seat, now) => {
   const vote = openVoteOf(meeting);
-  if (vote?.id !== voteId) return refuse(meeting, 'voteNotOpen');
-  const next = withOpenVote(meeting, { ...vote, ballots: { ...vote.ballots, [deviceId]: choice } });
+  if (vote?.id !== voteId) return refuse('voteNotOpen');
+  const present = meeting.seats
+    .filter((seat) => mayVote(meeting, seat))
+    .map(({ deviceId }) => deviceId);
+  const entitled = [...new Set([...present, ...Object.keys(vote.ballots)])];
+  return accept({
+    type: 'voteClosed',
+    result: { closedAt: now, tally: tallyOf(meeting, vote), entitled },
+  });
+};
+
+export const withdrawVote: Rule<'voteWithdraw'> = (meeting, { voteId }) =>
+  openVoteOf(meeting)?.id === voteId
+    ? accept({ type: 'voteWithdrawn', voteId })
+    : refuse('voteNotOpen');
+
+export const setVoting: Rule<'voting'> = (meeting, { deviceId, voting }) => {
+  const target = seatOfDevice(meeting, deviceId);
+  if (!target) return refuse('unknownAttendee');
+  if (target.screen) return refuse('screenOnly');
   return accept(
-    next,
-    { only: deviceId, message: { type: 'ballot', voteId, choice } },
-    ...liveTally(next),
+    { type: 'votingSet', deviceId, voting },
+    ...(voting ? [] : withdrawBallot(meeting, deviceId)),
   );
-};
-
-export const closeVote: RoomRule<'voteClose'> = (meeting, { voteId }, _seat, now) => {
-  const vote = openVoteOf(meeting);
-  if (vote?.id !== voteId) return refuse(meeting, 'voteNotOpen');
-  const closed = { ...vote, result: { closedAt: now, tally: tallyOf(meeting, vote) } };
-  const next = withOpenVote(meeting, closed);
-  return accept(next, ...tellEach(next, 'voteClose', closed));
 };

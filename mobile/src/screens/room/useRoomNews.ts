@@ -17,7 +17,7 @@ function tellOfRole(before: AppState, now: AppState): void {
   }
   if (offerAnswer === before.room.offerAnswer || !offerAnswer || !selectPresents(now)) return;
   const { outcome, toDeviceId } = offerAnswer;
-  if (outcome === 'accepted' || toDeviceId === presenterDeviceId) return;
+  if (outcome === 'accepted' || outcome === 'withdrawn' || toDeviceId === presenterDeviceId) return;
   notify(i18n.t(`tools.handOver.${outcome}`, { name: selectNameOf(now, toDeviceId) }));
 }
 

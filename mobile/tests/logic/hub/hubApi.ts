@@ -1,4 +1,9 @@
-import { draftRequestSchema, joinRequestSchema, type Admission } from '@paperless/shared';
+import {
+  draftRequestSchema,
+  joinRequestSchema,
+  LITE_LIMITS,
+  type Admission,
+} from '@paperless/shared';
 import {
   admissionOf,
   createDraft,
@@ -33,9 +38,9 @@ export function hubApi(hub: Hub): HubApi {
     return meeting;
   }
 
-  function admit(meeting: Meeting): Admission {
+  function admit({ seatKey }: SeatAddress, meeting: Meeting): Admission {
     if (meeting.state === 'ended') throw new Failure('meetingEnded');
-    return structuredClone(admissionOf(meeting, hub.serverId));
+    return structuredClone(admissionOf(meeting, seatKey, hub.serverId));
   }
 
   return {
@@ -49,7 +54,13 @@ export function hubApi(hub: Hub): HubApi {
     async create({ seatKey }, request) {
       const { data } = draftRequestSchema.safeParse(request);
       if (!data) throw new Failure('invalid');
-      const draft = createDraft(reach().meetings.get(data.id), data, seatKey, hub.now());
+      const draft = createDraft(
+        reach().meetings.get(data.id),
+        data,
+        seatKey,
+        { limits: LITE_LIMITS, storageKey: '0'.repeat(64) },
+        hub.now(),
+      );
       if ('code' in draft) throw new Failure(draft.code);
       hub.save(draft);
       return statusOf(draft, hub.serverId);
@@ -63,7 +74,7 @@ export function hubApi(hub: Hub): HubApi {
       onProgress(content.length);
     },
 
-    open: async (seat) => admit(submit(seat, { type: 'open' })),
+    open: async (seat) => admit(seat, submit(seat, { type: 'open' })),
 
     async join(seat, request) {
       const { data } = joinRequestSchema.safeParse(request);
@@ -72,7 +83,10 @@ export function hubApi(hub: Hub): HubApi {
       const meeting = reach().read(seat.meetingId);
       const hash = meeting.state === 'ended' ? null : meeting.passwordHash;
       const passwordCorrect = password && hash ? await matchesPassword(password, hash) : undefined;
-      return admit(submit(seat, { type: 'join', ...device, address: 'hub', passwordCorrect }));
+      return admit(
+        seat,
+        submit(seat, { type: 'join', ...device, address: 'hub', passwordCorrect }),
+      );
     },
 
     async download({ meetingId, seatKey }, materialId) {
