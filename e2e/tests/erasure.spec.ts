@@ -49,7 +49,7 @@ async function expectErased(page: Page, heading = 'Meeting ended') {
   await expect.poll(() => page.workers().length).toBe(0);
 }
 
-test('Acceptance 12: E1 E8 the end erases a participant, and the host sees the receipts', async ({
+test('Acceptance 12: the end erases a participant, and the host sees the receipts', async ({
   openDevice,
   server,
 }) => {
@@ -104,7 +104,7 @@ test('Acceptance 12: E1 E8 the end erases a participant, and the host sees the r
   expect(await host.evaluate(() => JSON.stringify(localStorage))).not.toContain('summary');
 });
 
-test('E1 E4 removal erases, and a closed tab erases when it is next opened', async ({
+test('removal erases, and a closed tab erases when it is next opened', async ({
   openDevice,
   server,
   chair,
@@ -124,7 +124,7 @@ test('E1 E4 removal erases, and a closed tab erases when it is next opened', asy
   await expect(closed.getByText('The presenter did nothing for 30 minutes.')).toBeVisible();
 });
 
-test('E6 E3 E8 with deleting switched off the marker is found, and a reload finishes', async ({
+test('with deleting switched off the marker is found, and a reload finishes', async ({
   openDevice,
   chair,
 }) => {
@@ -145,7 +145,7 @@ test('E6 E3 E8 with deleting switched off the marker is found, and a reload fini
   await expect.poll(() => confirmedReceipts(chair)).toBe(1);
 });
 
-test('E5 E4 a portal ends nothing, and after 12 hours only the notes are left', async ({
+test('a portal ends nothing, and after 12 hours only the notes are left', async ({
   openDevice,
   openProxy,
   chair,
@@ -175,7 +175,7 @@ test('E5 E4 a portal ends nothing, and after 12 hours only the notes are left', 
   await expectErased(guest);
 });
 
-test('E2 an end during a download leaves nothing when the late bytes come', async ({
+test('an end during a download leaves nothing when the late bytes come', async ({
   openDevice,
   openProxy,
   chair,
@@ -192,7 +192,7 @@ test('E2 an end during a download leaves nothing when the late bytes come', asyn
   await expectErased(page);
 });
 
-test('E9 a host that was away at a timed end has its summary, marked incomplete', async ({
+test('a host that was away at a timed end has its summary, marked incomplete', async ({
   openDevice,
   server,
 }) => {

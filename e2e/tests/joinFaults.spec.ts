@@ -8,7 +8,7 @@ import { press } from '../pages/controls';
 const pdfs = (...names: string[]) =>
   Promise.all(names.map(async (name) => ({ name, content: await samplePdf({ text: name }) })));
 
-test('J6 a bad download is retried three times, and finished files are kept', async ({
+test('a bad download is retried three times, and finished files are kept', async ({
   openDevice,
   openProxy,
   server,
@@ -42,7 +42,7 @@ test('J6 a bad download is retried three times, and finished files are kept', as
   expect(paths.map(proxy.count)).toEqual([1, 5, 5, 5, 2]);
 });
 
-test('J2 a lost answer costs no second seat, and Cancel frees the seat', async ({
+test('a lost answer costs no second seat, and Cancel frees the seat', async ({
   openDevice,
   openProxy,
   server,
@@ -66,7 +66,7 @@ test('J2 a lost answer costs no second seat, and Cancel frees the seat', async (
   await expect.poll(listed).toMatchObject([{ attendeeCount: 1 }]);
 });
 
-test('J9 a tap on a stale row says whether the meeting ended or filled', async ({
+test('a tap on a stale row says whether the meeting ended or filled', async ({
   openDevice,
   openProxy,
   server,

@@ -4,7 +4,7 @@ import { expect, test } from '../fixtures';
 import { hostPlan, openMeetings } from '../fixtures/meetings';
 import { JoinPage, joinFromList } from '../pages/JoinPage';
 
-test('J7 a late joiner gets the page, the split view, the strokes and the vote', async ({
+test('a late joiner gets the page, the split view, the strokes and the vote', async ({
   openDevice,
   server,
 }) => {

@@ -7,6 +7,7 @@ import {
   type ServerMessage,
   type ViewState,
 } from '@paperless/shared';
+import { throttle } from 'es-toolkit/function';
 import { Failure } from '../api/failure';
 import { connected, disconnected } from '../store/connectionSlice';
 import type { PageRef } from '../store/notesSlice';
@@ -19,15 +20,13 @@ import {
   type ViewChange,
 } from '../store/roomSlice';
 import { selectPhase, selectPresents, selectSynced } from '../store/selectors';
-import { seated } from '../store/seatSlice';
+import { seated, type Seat } from '../store/seatSlice';
 import { Downloads } from './downloads';
-import type { SeatRecord } from './seatRecords';
 import { Link, type LinkListener } from './link';
 import { Notebook } from './notebook';
 import { Outbox } from './outbox';
 import type { Ports } from './ports';
 import { keepRoomCached } from './roomCache';
-import { throttle } from './timing';
 
 /** A heartbeat is this late only if the socket died while the device slept. */
 const STALE_MS = 1.5 * TIMINGS.heartbeat;
@@ -35,15 +34,17 @@ const STALE_MS = 1.5 * TIMINGS.heartbeat;
 export interface AttendanceListener extends Pick<LinkListener, 'onOver' | 'onReplaced'> {
   /** After every message but a view state. */
   onHeard(message: ServerMessage): void;
+  /** Whether the folder has gone for good, or is going. */
+  isErased(): boolean;
 }
 
-/** One stay in one meeting: what the room's screen calls, and all that must stop before erasing. */
+/** A seat at work: what the room's screen calls, and all that must stop before erasing. */
 export class Attendance {
   readonly notes: Notebook;
   private readonly link: Link;
   private readonly outbox: Outbox;
   private readonly downloads: Downloads;
-  private readonly publishing = throttle(TIMINGS.viewInterval, () => this.publishView());
+  private readonly publishing = throttle(() => this.publishView(), TIMINGS.viewInterval);
   private readonly upkeep = setInterval(() => this.repair(), TIMINGS.heartbeat);
   private stopCaching?: () => void;
   private publishedSeq = 0;
@@ -52,13 +53,13 @@ export class Attendance {
 
   constructor(
     private readonly ports: Ports,
-    readonly seat: SeatRecord,
+    readonly seat: Seat,
     private readonly listener: AttendanceListener,
   ) {
     const folder = ports.folders.open(seat.id);
     const runId = ports.newId();
     this.notes = new Notebook(ports, seat.meetingId, folder);
-    this.downloads = new Downloads(ports, seat, folder, () => seat.cause !== null);
+    this.downloads = new Downloads(ports, seat, folder, () => listener.isErased());
     this.link = new Link(ports.openChannel, seat, {
       ...listener,
       hello: () => ({
@@ -81,13 +82,10 @@ export class Attendance {
 
   async start(admission?: Admission): Promise<void> {
     const { store, folders } = this.ports;
-    const { id, meetingId, serverUrl, hosts, expired } = this.seat;
     await this.notes.load();
     if (this.stopped) return;
-    store.dispatch(
-      seated({ meetingId, serverUrl, hosts, expired, deviceId: store.getState().device.id }),
-    );
-    this.stopCaching = keepRoomCached(store, folders.open(id));
+    store.dispatch(seated({ deviceId: store.getState().device.id }));
+    this.stopCaching = keepRoomCached(store, folders.open(this.seat.id));
     if (admission) store.dispatch(admitted(admission));
     this.retryDownloads();
     this.link.connect();
@@ -121,7 +119,7 @@ export class Attendance {
   changeView(change: ViewChange): void {
     if (this.stopped) return;
     this.ports.store.dispatch(viewChanged({ change, now: performance.now() }));
-    if (selectPresents(this.ports.store.getState())) this.publishing.request();
+    if (selectPresents(this.ports.store.getState())) this.publishing();
     else this.reportSeat();
   }
 
@@ -197,7 +195,7 @@ export class Attendance {
     this.outbox.observe(message);
     if (message.type === 'snapshot') {
       store.dispatch(connected());
-      if (this.isAheadOf(message.view)) this.publishing.request();
+      if (this.isAheadOf(message.view)) this.publishing();
       this.retryDownloads();
     }
     if (message.type !== 'refused') this.reportSeat();

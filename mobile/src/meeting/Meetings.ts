@@ -1,114 +1,143 @@
 import type { Admission } from '@paperless/shared';
-import { Failure } from '../api/failure';
+import { Failure, failureCode, type FailureCode } from '../api/failure';
 import type { Transfer } from '../api/meetings';
-import { vacated } from '../store/seatSlice';
-import { askToJoin, leavesDoubt, recoverAdmission, settleRequest } from './admission';
+import { seatEvent, type Seat, type SeatEvent, type SeatState } from '../store/seatSlice';
+import { selectIsCurrent } from '../store/selectors';
+import type { Attendance } from './Attendance';
 import { sweepOrphans } from './erasure';
+import { FormerSeats } from './FormerSeats';
 import { uploadDraft, type MeetingPlan } from './hosting';
 import { storeHostingKey } from './hostingKey';
-import { SeatRecords, type SeatRecord } from './seatRecords';
 import type { Ports } from './ports';
-import { sendReports } from './reports';
-import type { Attendance } from './Attendance';
-import { Stay } from './Stay';
+import { LAUNCH_PATIENCE_MS, SeatEffects, woke } from './seatEffects';
+import { SeatRecords, type SeatRecord } from './seatRecords';
 import { Summaries } from './summaries';
-import type { Timer } from './timing';
 
-const RETRY_MS = 10_000;
-/** How long a launch waits to hear whether its meeting has ended. */
-const LAUNCH_PATIENCE_MS = 1_500;
+/** After these the server may have seated the device all the same, so it asks again with that key. */
+const UNCERTAIN: (FailureCode | null)[] = [
+  'unreachable',
+  'strangeAnswer',
+  'unavailable',
+  'serverFault',
+  'tooFast',
+];
 
-/** The device's way into and out of meetings. It sits in at most one at a time. */
+/** What the user can ask of the device's one seat. `store/seatSlice.ts` says what follows. */
 export class Meetings {
   readonly summaries: Summaries;
-  private readonly seats: SeatRecords;
-  private stay: Stay | null = null;
-  private reportRetry: Timer | undefined;
+  private readonly records: SeatRecords;
+  private readonly formerSeats: FormerSeats;
+  private readonly effects: SeatEffects;
 
   constructor(private readonly ports: Ports) {
-    this.seats = new SeatRecords(ports);
     this.summaries = new Summaries(ports);
+    this.records = new SeatRecords(ports);
+    this.formerSeats = new FormerSeats(ports, this.records);
+    this.effects = new SeatEffects(ports, this.records, this.formerSeats, this.summaries);
   }
 
   get attendance(): Attendance | null {
-    return this.stay?.attendance ?? null;
+    return this.effects.attendance;
   }
 
   /** At launch, or in a replaced tab: finishes any erasure, then returns to the seat. */
   async resume(): Promise<void> {
-    await Promise.all([this.summaries.load(), sweepOrphans(this.ports, this.seats)]);
-    const stored = await this.seats.all();
-    const held = stored.find(({ stage }) => stage === 'seated');
-    for (const seat of stored.filter(({ stage }) => stage === 'erasing')) {
-      await this.stayFor(seat).resume(LAUNCH_PATIENCE_MS);
-    }
-    if (held) {
-      this.stay = this.stayFor(held);
-      await this.stay.resume(LAUNCH_PATIENCE_MS);
-    } else if (this.ports.store.getState().seat.replaced) {
-      this.dismissExit();
-    }
-    const asked = stored.find(({ stage }) => stage === 'requested');
-    if (asked && !this.stay) {
-      this.stay = this.stayFor(asked);
-      this.recover(this.stay);
-    }
-    this.report();
+    await Promise.all([this.summaries.load(), sweepOrphans(this.ports, this.records)]);
+    const stored = await this.records.all();
+    const held =
+      stored.find(({ stage }) => stage === 'seated') ??
+      stored.find(({ stage, serverId }) => stage === 'erasing' && serverId !== null);
+    const draft = stored.find(({ stage, hosts }) => stage === 'requested' && hosts);
+    if (held) await this.pickUp(held);
+    else if (draft && this.state.stage === 'outside') await this.enterIfBegun(draft);
+    else this.dismissExit();
+    void this.formerSeats.settle();
   }
 
   wake(networkChanged: boolean): void {
-    this.stay?.wake(networkChanged);
-    this.report();
+    this.ports.store.dispatch(woke({ networkChanged }));
+    void this.formerSeats.settle();
   }
 
   /** The meetings in which this device has a seat, or may have. */
   async ownMeetingIds(): Promise<string[]> {
-    return (await this.seats.all())
+    return (await this.records.all())
       .filter(({ cause }) => cause === null)
       .map(({ meetingId }) => meetingId);
   }
 
   /** Until the seat is granted, `signal` takes the request back, even with its answer on the way. */
   async join(meetingId: string, password?: string, signal?: AbortSignal): Promise<void> {
-    const stay = await this.claim(meetingId, false);
-    if (stay.seat.stage === 'seated') return stay.resume(LAUNCH_PATIENCE_MS);
-    const withdraw = (): void => {
-      if (stay.seat.stage === 'requested' && !stay.seat.hosts) void stay.end('left');
-    };
-    if (signal?.aborted) return withdraw();
-    signal?.addEventListener('abort', withdraw);
-    await this.enter(stay, askToJoin(this.ports, this.seats, stay, password));
+    const held = await this.seatOfOtherTab(meetingId);
+    if (signal?.aborted) return;
+    if (held) return this.pickUp(held);
+    const seat = this.claim(meetingId, false);
+    signal?.addEventListener('abort', () => this.isAsking(seat) && this.withdraw(seat));
+    await this.request(seat, async () => {
+      await this.records.add(seat, { stage: 'requested' });
+      // The server must know that an earlier seat was left before it gives this device another.
+      await this.formerSeats.settle((other) => other.meetingId === meetingId);
+      if (!this.isAsking(seat)) return;
+      const { device } = this.ports.store.getState();
+      const asking = { deviceId: device.id, displayName: device.name, password };
+      const admission = await this.ports.api.join(seat, asking).catch(async (error: unknown) => {
+        await this.refused(seat, error);
+        throw error;
+      });
+      await this.enter(seat, admission);
+    });
   }
 
   /** Creates and fills a draft. `onProgress` is given a fraction. */
   async prepare(plan: MeetingPlan, transfer: Transfer): Promise<void> {
-    const stay = await this.claim(this.ports.newId(), true);
+    const meetingId = this.ports.newId();
+    await this.seatOfOtherTab(meetingId);
+    if (transfer.signal.aborted) throw new Failure('cancelled');
+    const seat = this.claim(meetingId, true);
     try {
-      await uploadDraft(this.ports, stay.seat, plan, transfer);
-      if (stay.seat.cause !== null) throw new Failure('cancelled');
+      const record = await this.records.add(seat, { stage: 'requested' });
+      await uploadDraft(this.ports, record, plan, transfer);
+      if (!this.isAsking(seat)) throw new Failure('cancelled');
     } catch (error) {
-      await stay.end('left');
+      this.withdraw(seat);
       throw error;
     }
   }
 
   async begin(): Promise<void> {
-    const { stay } = this;
-    if (!stay) throw new Failure('unknownMeeting');
-    await this.enter(stay, this.ports.api.open(stay.seat));
+    const { state } = this;
+    if (state.stage !== 'joining') throw new Failure('unknownMeeting');
+    const { seat } = state;
+    await this.request(seat, async () => this.enter(seat, await this.ports.api.open(seat)));
   }
 
   /** Erases at once, with or without a connection; the server is told when it can be. */
   async leave(): Promise<void> {
-    if (this.stay?.seat.cause === null) await this.stay.end('left');
+    const { state } = this;
+    if (state.stage === 'joining') return this.withdraw(state.seat);
+    const witnessed = this.attendance?.online ?? false;
+    this.tell({ type: 'ended', ending: { cause: 'left', at: this.ports.now(), witnessed } });
+    await this.settled();
   }
 
   dismissExit(): void {
-    this.ports.store.dispatch(vacated({}));
+    this.tell({ type: 'dismissed' });
   }
 
   async setHostingKey(typed: string): Promise<void> {
     await storeHostingKey(this.ports, this.serverUrl(), typed);
+  }
+
+  private get state(): SeatState {
+    return this.ports.store.getState().seat;
+  }
+
+  private tell(event: SeatEvent): void {
+    this.ports.store.dispatch(seatEvent(event));
+  }
+
+  private isAsking(seat: Seat): boolean {
+    return this.state.stage === 'joining' && this.state.seat.id === seat.id;
   }
 
   private serverUrl(): string {
@@ -117,83 +146,89 @@ export class Meetings {
     return serverUrl;
   }
 
-  private stayFor(seat: SeatRecord): Stay {
-    const { ports, seats, summaries } = this;
-    return new Stay({ ports, seats, summaries, report: () => this.report() }, seat);
+  /** Resolves once the seat has something to show. */
+  private async settled(): Promise<void> {
+    await new Promise<void>((resolve) => {
+      const look = (): void => {
+        const { state } = this;
+        if (state.stage === 'returning' || ('failed' in state && !state.failed)) return;
+        unsubscribe();
+        resolve();
+      };
+      const unsubscribe = this.ports.store.subscribe(look);
+      look();
+    });
+    await this.effects.started;
   }
 
-  /** The current stay stands for its own record, so that no seat is run or ended twice. */
-  private async stays(): Promise<Stay[]> {
-    return (await this.seats.all()).map((seat) =>
-      seat.id === this.stay?.seat.id ? this.stay : this.stayFor(seat),
-    );
+  private pickUp(seat: SeatRecord): Promise<void> {
+    if (this.state.stage === 'joining') this.withdraw(this.state.seat);
+    const { cause } = seat;
+    const ending = cause ? { cause, at: this.ports.now(), witnessed: false } : undefined;
+    this.tell({ type: 'found', seat, ending });
+    return this.settled();
+  }
+
+  /** The answer to Begin may have been lost with the app. Any other draft is given up. */
+  private async enterIfBegun(draft: Seat): Promise<void> {
+    const status = await this.ports.api.status(draft, LAUNCH_PATIENCE_MS).catch(() => null);
+    if (status?.state !== 'open') return;
+    this.tell({ type: 'asked', seat: draft });
+    await this.begin().catch(() => this.withdraw(draft));
+  }
+
+  /** Refuses a seat in any other meeting. */
+  private async seatOfOtherTab(meetingId: string): Promise<SeatRecord | undefined> {
+    const held = (await this.records.all()).find(({ stage }) => stage === 'seated');
+    if (held && held.meetingId !== meetingId) throw new Failure('alreadySeated');
+    return held;
   }
 
   /** The seat to ask with: the one already asked for, so that a lost answer costs no second seat. */
-  private async claim(meetingId: string, hosts: boolean): Promise<Stay> {
+  private claim(meetingId: string, hosts: boolean): Seat {
     const serverUrl = this.serverUrl();
-    const stays = await this.stays();
-    const here = stays.filter(
-      ({ seat }) => seat.meetingId === meetingId && seat.serverUrl === serverUrl,
-    );
-    const same = here.find(({ seat }) => seat.cause === null);
-    const others = stays.filter((stay) => stay !== same && stay.seat.cause === null);
-    if (this.attendance || others.some(({ seat }) => seat.stage === 'seated'))
-      throw new Failure('alreadySeated');
-    await Promise.all(others.map((stay) => stay.end('left')));
-    // The server must know that an earlier seat was left before it gives this device another.
-    if (here.some((stay) => stay !== same)) await sendReports(this.ports, this.seats, serverUrl);
-    // Asked again, since a recovery may have given the seat up meanwhile.
-    const usable = same?.seat.cause === null ? same : null;
-    this.stay = usable ?? this.stayFor(await this.seats.create({ serverUrl, meetingId, hosts }));
-    return this.stay;
-  }
-
-  private async enter(stay: Stay, answer: Promise<Admission | null>): Promise<void> {
-    const admission = await answer.catch((error: unknown) => {
-      this.report();
-      throw error;
-    });
-    if (admission && stay.seat.hosts) await this.summaries.keepKey(stay.seat);
-    if (admission && stay.seat.cause !== null && stay.seat.serverId === null) {
-      // Given up while it was being granted, so the server may have heard the two the other way round.
-      await this.seats.record(stay.seat);
-      return stay.end('left');
+    const { state } = this;
+    if (state.stage === 'joining') {
+      if (state.seat.meetingId === meetingId && state.seat.serverUrl === serverUrl)
+        return state.seat;
+      this.withdraw(state.seat);
     }
-    if (stay !== this.stay || stay.seat.stage !== 'requested') return;
-    if (!admission) return stay.end('left');
-    if (admission.meeting.id !== stay.seat.meetingId) throw new Failure('strangeAnswer');
-    await this.seats.update(stay.seat, {
-      stage: 'seated',
-      serverId: admission.serverId,
-      checkedAt: this.ports.now(),
-    });
-    await stay.start(admission);
+    this.dismissExit();
+    if (this.state.stage !== 'outside') throw new Failure('alreadySeated');
+    const seat = this.records.newSeat({ serverUrl, meetingId, hosts });
+    this.tell({ type: 'asked', seat });
+    return seat;
   }
 
-  /** In the background, and only until the user has chosen something else. */
-  private recover(stay: Stay): void {
-    if (stay !== this.stay || stay.seat.stage !== 'requested') return;
-    this.enter(stay, recoverAdmission(this.ports, this.seats, stay)).catch((error: unknown) => {
-      if (leavesDoubt(error)) setTimeout(() => this.recover(stay), RETRY_MS);
-    });
+  private withdraw(seat: Seat): void {
+    const ending = { cause: 'left', at: this.ports.now(), witnessed: false } as const;
+    if (this.isAsking(seat)) this.tell({ type: 'ended', ending });
+    void this.formerSeats.giveUp(seat);
   }
 
-  /** Goes on until nothing is owed to a server and no request is left in doubt. */
-  private report(): void {
-    const retryUnless = (done: boolean): void => {
-      if (done || this.reportRetry !== undefined) return;
-      this.reportRetry = setTimeout(() => {
-        this.reportRetry = undefined;
-        this.report();
-      }, RETRY_MS);
-    };
-    const settled = this.stays().then((stays) =>
-      Promise.all(stays.map((stay) => settleRequest(this.ports, stay))),
-    );
-    Promise.all([sendReports(this.ports, this.seats), settled]).then(
-      (outcomes) => retryUnless(outcomes.flat().every(Boolean)),
-      () => retryUnless(false),
-    );
+  /** A seat that went meanwhile is given up again: the server may have heard the two reversed. */
+  private async request(seat: Seat, work: () => Promise<void>): Promise<void> {
+    await work();
+    if (!selectIsCurrent(this.ports.store.getState(), seat)) this.withdraw(seat);
+  }
+
+  private async refused(seat: Seat, error: unknown): Promise<void> {
+    const code = failureCode(error);
+    if (!this.isAsking(seat) || UNCERTAIN.includes(code)) return;
+    // An earlier, unanswered request may have taken a seat, which then owes its receipt.
+    if (seat.hosts || code === 'meetingEnded' || code === 'seatGone') return this.withdraw(seat);
+    this.tell({ type: 'refused' });
+    await this.records.forget(seat);
+  }
+
+  private async enter(asked: Seat, admission: Admission): Promise<void> {
+    if (admission.meeting.id !== asked.meetingId) throw new Failure('strangeAnswer');
+    if (asked.hosts) await this.summaries.keepKey(asked);
+    if (!this.isAsking(asked)) return;
+    const seat = { ...asked, serverId: admission.serverId, checkedAt: this.ports.now() };
+    await this.records.save(seat, { stage: 'seated' });
+    if (!this.isAsking(asked)) return;
+    this.tell({ type: 'granted', seat, admission });
+    await this.effects.started;
   }
 }

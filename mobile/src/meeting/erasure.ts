@@ -1,12 +1,12 @@
-import { vacated, type Exit } from '../store/seatSlice';
-import type { SeatRecords, SeatRecord } from './seatRecords';
+import type { ExitCause, Seat } from '../store/seatSlice';
 import type { Ports } from './ports';
+import type { SeatRecords } from './seatRecords';
 
-/** The folders that belong to no seat, as a crash or cleared records leaves them. */
-export async function sweepOrphans({ folders }: Ports, seats: SeatRecords): Promise<void> {
+/** The folders that belong to no seat, as a crash or cleared records leave them. */
+export async function sweepOrphans({ folders }: Ports, records: SeatRecords): Promise<void> {
   // Folders first: a seat is always recorded before its folder is made.
   const folderIds = await folders.ids().catch(() => []);
-  const owners = await seats.ids();
+  const owners = await records.ids();
   const orphans = folderIds.filter((id) => !owners.includes(id));
   await Promise.allSettled(orphans.map((id) => folders.open(id).remove('everything')));
 }
@@ -17,38 +17,25 @@ export async function sweepOrphans({ folders }: Ports, seats: SeatRecords): Prom
  */
 export async function erase(
   ports: Ports,
-  seats: SeatRecords,
-  seat: SeatRecord,
-  cause: Exit['cause'],
-  stopWriting: () => Promise<void>,
+  records: SeatRecords,
+  seat: Seat,
+  cause: ExitCause | 'expired',
+  /** Resolves once nothing more is written to the folder, and no viewer has its files open. */
+  released?: Promise<unknown>,
 ): Promise<boolean> {
   const expiry = cause === 'expired';
   const scope = expiry ? 'handouts' : 'everything';
   const folder = ports.folders.open(seat.id);
-  const show = (status: Exit['status']): void => {
-    // A seat that was never admitted has shown nothing, and goes without a word.
-    if (seat.serverId === null) return;
-    ports.store.dispatch(
-      vacated({ exit: { meetingId: seat.meetingId, hosts: seat.hosts, cause, status } }),
-    );
-  };
-
+  const intent = records.save(seat, expiry ? { stage: 'seated' } : { stage: 'erasing', cause });
   // A disk too full for the intent must not keep the files.
-  const intent = seats
-    .update(seat, expiry ? { expired: true } : { stage: 'erasing', cause })
-    .catch(() => undefined);
-  const stopped = stopWriting();
-  // Closes the viewers and empties the store. A retry goes on showing the failure.
-  if (ports.store.getState().seat.exit?.status !== 'failed') show('erasing');
-  await Promise.all([intent, stopped]);
+  await Promise.allSettled([intent, released]);
   try {
-    await Promise.all([ports.viewers.release(), folder.remove(scope)]);
-    if (await folder.holds(scope)) throw new Error('The folder is still there');
-    if (!expiry) await seats.update(seat, { stage: 'erased', erasedAt: ports.now() });
+    await released;
+    await folder.remove(scope);
+    if (await folder.holds(scope)) return false;
+    if (!expiry) await records.save(seat, { stage: 'erased', cause, erasedAt: ports.now() });
+    return true;
   } catch {
-    show('failed');
     return false;
   }
-  if (!expiry) show('erased');
-  return true;
 }

@@ -8,7 +8,7 @@ import {
   type ServerMessageOf,
 } from '@paperless/shared';
 import type { MeetingChannel, OpenChannel } from '../api/MeetingChannel';
-import type { SeatRecord } from './seatRecords';
+import type { Seat } from '../store/seatSlice';
 import type { Timer } from './timing';
 
 const FIRST_DELAY_MS = 250;
@@ -36,7 +36,7 @@ export class Link {
 
   constructor(
     private readonly openChannel: OpenChannel,
-    private readonly seat: SeatRecord,
+    private readonly seat: Seat,
     private readonly listener: LinkListener,
   ) {}
 

@@ -1,3 +1,4 @@
+import { throttle } from 'es-toolkit/function';
 import type { MeetingFolder } from '../platform/storage/meetingFolders.types';
 import type { AppStore } from '../store';
 import { roomRestored } from '../store/roomSlice';
@@ -5,7 +6,6 @@ import type { RoomState } from '../store/roomState';
 import { selectPresents, selectShownView } from '../store/selectors';
 import { QUEUED_OFFLINE } from './outbox';
 import { decode, encode } from './storedFormat';
-import { throttle } from './timing';
 
 const WRITE_INTERVAL_MS = 2_000;
 
@@ -33,19 +33,19 @@ export function keepRoomCached(store: AppStore, folder: MeetingFolder): () => vo
     });
   }
 
-  const writes = throttle(WRITE_INTERVAL_MS, () => {
+  const writes = throttle(() => {
     try {
       folder.cacheRoom(serialise);
     } catch {
       // On a full disk the meeting goes on; only a restart without a connection needs this.
     }
-  });
+  }, WRITE_INTERVAL_MS);
   let written = store.getState().room;
   const unsubscribe = store.subscribe(() => {
     const { room } = store.getState();
     if (room === written || !room.meeting) return;
     written = room;
-    writes.request();
+    writes();
   });
   return () => {
     unsubscribe();

@@ -1,25 +1,17 @@
-import type { SeatAddress } from '../api/meetings';
-import type { ExitCause } from '../store/seatSlice';
+import type { ExitCause, Seat } from '../store/seatSlice';
 import type { Ports } from './ports';
 import { encode, KEY_PREFIXES, keysUnder, readAllUnder } from './storedFormat';
 
 const SEAT_KEY_BYTES = 32;
 
-/** A seat, from before its first request until the server has its receipt. It holds no content. */
-export interface SeatRecord extends SeatAddress {
-  /** Also names the seat's folder. */
-  id: string;
-  hosts: boolean;
+/** A seat as stored, from before its first request until the server has its receipt. */
+export interface SeatRecord extends Seat {
   stage: 'requested' | 'seated' | 'erasing' | 'erased';
-  /** Known once admitted. Only this server can declare the meeting over. */
-  serverId: string | null;
-  /** How long the server had been out of reach at `checkedAt`. */
-  unheardMs: number;
-  checkedAt: number;
-  expired: boolean;
   cause: ExitCause | null;
   erasedAt: number | null;
 }
+
+type Standing = Pick<SeatRecord, 'stage'> & Partial<SeatRecord>;
 
 /** Seats on disk, one record each and always read afresh, since two browser tabs share them. */
 export class SeatRecords {
@@ -45,44 +37,34 @@ export class SeatRecords {
     );
   }
 
-  async create(
-    request: Pick<SeatRecord, 'serverUrl' | 'meetingId' | 'hosts'>,
-  ): Promise<SeatRecord> {
-    const seat: SeatRecord = {
+  /** Not stored until it is added. */
+  newSeat(request: Pick<Seat, 'serverUrl' | 'meetingId' | 'hosts'>): Seat {
+    const { newId, randomHex, now } = this.ports;
+    const contact = { unheardMs: 0, checkedAt: now(), expired: false };
+    return {
       ...request,
-      id: this.ports.newId(),
-      seatKey: this.ports.randomHex(SEAT_KEY_BYTES),
-      stage: 'requested',
+      ...contact,
+      id: newId(),
+      seatKey: randomHex(SEAT_KEY_BYTES),
       serverId: null,
-      unheardMs: 0,
-      checkedAt: this.ports.now(),
-      expired: false,
-      cause: null,
-      erasedAt: null,
     };
-    await this.record(seat);
-    return seat;
   }
 
-  async record(seat: SeatRecord): Promise<void> {
+  /** Stores the seat with its key. */
+  async add(seat: Seat, standing: Standing): Promise<SeatRecord> {
     await this.ports.secrets.setItem(KEY_PREFIXES.seatKey + seat.id, seat.seatKey);
-    await this.update(seat, {});
+    return this.save(seat, standing);
   }
 
-  /** Changes the seat in memory at once, so that a later write never brings back an older stage. */
-  update(seat: SeatRecord, change: Partial<SeatRecord>): Promise<void> {
-    Object.assign(seat, change);
-    return this.ports.records.setItem(
-      KEY_PREFIXES.seat + seat.id,
-      encode({ ...seat, seatKey: undefined }),
-    );
+  async save(seat: Seat, standing: Standing): Promise<SeatRecord> {
+    const record = { ...seat, cause: null, erasedAt: null, ...standing };
+    const text = encode({ ...record, seatKey: undefined });
+    await this.ports.records.setItem(KEY_PREFIXES.seat + seat.id, text);
+    return record;
   }
 
   /** The record goes last, as no key store can be listed: a launch finishes from there. */
-  async forget(seat: SeatRecord): Promise<void> {
-    if (seat.stage !== 'erased') {
-      await this.update(seat, { stage: 'erased', cause: 'left', erasedAt: this.ports.now() });
-    }
+  async forget(seat: Seat): Promise<void> {
     await this.ports.secrets.removeItem(KEY_PREFIXES.seatKey + seat.id);
     await this.ports.records.removeItem(KEY_PREFIXES.seat + seat.id);
   }

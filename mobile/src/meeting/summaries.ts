@@ -1,11 +1,11 @@
 import type { RoomState } from '../store/roomState';
+import type { Seat } from '../store/seatSlice';
 import {
   summaryChanged,
   summaryDeleted,
   type Summary,
   type SummaryAttendee,
 } from '../store/summariesSlice';
-import type { SeatRecord } from './seatRecords';
 import type { Ports } from './ports';
 import { encode, KEY_PREFIXES, readAllUnder } from './storedFormat';
 
@@ -36,11 +36,11 @@ export class Summaries {
   }
 
   /** Keeps a copy of the seat's key, which reads the receipts after the seat is forgotten. */
-  keepKey({ meetingId, seatKey }: SeatRecord): Promise<void> {
+  keepKey({ meetingId, seatKey }: Seat): Promise<void> {
     return this.ports.secrets.setItem(KEY_PREFIXES.summaryKey + meetingId, seatKey);
   }
 
-  record({ meetingId, serverUrl }: SeatRecord, room: RoomState): void {
+  record({ meetingId, serverUrl }: Seat, room: RoomState): void {
     if (!room.meeting) return;
     const seen = [...room.attendees, ...room.formerAttendees];
     void this.save({

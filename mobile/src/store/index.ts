@@ -1,4 +1,9 @@
-import { configureStore, type EnhancedStore } from '@reduxjs/toolkit';
+import {
+  combineReducers,
+  configureStore,
+  createListenerMiddleware,
+  type EnhancedStore,
+} from '@reduxjs/toolkit';
 import type { Storage } from 'redux-persist';
 import type { Listing } from '../library/listing';
 import { connectionSlice, type ConnectionState } from './connectionSlice';
@@ -10,7 +15,7 @@ import { notesSlice, type NotesState } from './notesSlice';
 import { persisted } from './persistence';
 import { roomSlice } from './roomSlice';
 import type { RoomState } from './roomState';
-import { seatSlice, type SeatState } from './seatSlice';
+import { seatReducer, type SeatState } from './seatSlice';
 import { summariesSlice, type Summary } from './summariesSlice';
 
 export interface AppState {
@@ -29,20 +34,27 @@ export type AppStore = EnhancedStore<AppState>;
 
 /** Nothing of a meeting's content may go into a persisted slice. */
 export function createAppStore(storage: Storage): AppStore {
-  return configureStore<AppState>({
-    reducer: {
+  const listeners = createListenerMiddleware({
+    // By default a fault in an effect is only logged.
+    onError: (error) => {
+      throw error;
+    },
+  });
+  return configureStore({
+    reducer: combineReducers({
       device: persisted('device', deviceSlice.reducer, storage),
       library: libraryReducer,
       invitation: invitationSlice.reducer,
-      seat: seatSlice.reducer,
+      seat: seatReducer,
       connection: connectionSlice.reducer,
       downloads: downloadsSlice.reducer,
       room: roomSlice.reducer,
       notes: notesSlice.reducer,
       summaries: summariesSlice.reducer,
-    },
+    }),
     // The checks walk every stroke on every action, and the tools would keep erased content.
-    middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
+    middleware: (defaults) =>
+      defaults({ immutableCheck: false, serializableCheck: false }).prepend(listeners.middleware),
     devTools: false,
   });
 }

@@ -1,50 +1,148 @@
-import type { Departure, EndCause } from '@paperless/shared';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Admission, Departure, EndCause } from '@paperless/shared';
+import { createAction, type Reducer } from '@reduxjs/toolkit';
+import type { SeatAddress } from '../api/meetings';
 
 export type ExitCause = EndCause | Departure;
 
-export interface HeldSeat {
-  meetingId: string;
-  serverUrl: string;
-  deviceId: string;
-  hosts: boolean;
-  /** The handouts were erased after 12 hours without contact, and have not come back yet. */
+/** How long the seat's server had been out of reach at `checkedAt`. */
+export interface Contact {
+  unheardMs: number;
+  checkedAt: number;
+  /** The handouts were erased after 12 hours of it, and have not come back yet. */
   expired: boolean;
 }
 
-export interface Exit {
-  meetingId: string;
+/** A device's place in a meeting. It holds no content. */
+export interface Seat extends SeatAddress, Contact {
+  /** Also names the seat's folder. */
+  id: string;
   hosts: boolean;
-  cause: ExitCause | 'expired';
-  status: 'erasing' | 'failed' | 'erased';
+  /** Known once admitted. Only this server can declare the meeting over. */
+  serverId: string | null;
 }
 
-/** Where this device stands with its one meeting. It holds no content. */
-export interface SeatState {
-  held: HeldSeat | null;
+export interface Ending {
+  cause: ExitCause;
+  at: number;
+  /** The device was connected when it happened. */
+  witnessed: boolean;
+}
+
+/** Where this device stands with its one meeting. `meeting/seatEffects.ts` does each stage's work. */
+export type SeatState =
+  | { stage: 'outside' }
+  /** Asked for and not granted: a join on its way or in doubt, or a host's draft. */
+  | { stage: 'joining'; seat: Seat }
+  /** Found in storage. Nothing is shown until the server has had a moment to say that it is over. */
+  | { stage: 'returning'; seat: Seat }
+  /** Connected, and short of the papers or of the key that opens them. */
+  | { stage: 'downloading'; seat: Seat; admission?: Admission }
+  | { stage: 'seated'; seat: Seat }
   /** Another tab has the seat. */
-  replaced: boolean;
-  exit: Exit | null;
+  | { stage: 'replaced'; seat: Seat }
+  /** The handouts go for want of contact. The notes and the seat stay. */
+  | { stage: 'expiring'; seat: Seat; failed: boolean }
+  | { stage: 'erasing'; seat: Seat; ending: Ending; failed: boolean }
+  /** Erased by Leave, of which the server has yet to hear. */
+  | { stage: 'leaving'; seat: Seat; ending: Ending; unreachable: boolean }
+  | { stage: 'erased'; seat: Seat; ending: Ending };
+
+export type SeatEvent =
+  | { type: 'asked'; seat: Seat }
+  | { type: 'refused' }
+  | { type: 'granted'; seat: Seat; admission: Admission }
+  | { type: 'found'; seat: Seat; ending?: Ending }
+  | { type: 'stillOn' }
+  | { type: 'readiness'; mayEnter: boolean }
+  | { type: 'contact'; contact: Contact }
+  | { type: 'replaced' }
+  | { type: 'overdue' }
+  | { type: 'ended'; ending: Ending }
+  | { type: 'eraseFailed' }
+  | { type: 'eraseVerified' }
+  | { type: 'leaveSent'; delivered: boolean }
+  | { type: 'dismissed' };
+
+const OUTSIDE: SeatState = { stage: 'outside' };
+
+/** Every transition there is. An event that a stage does not name changes nothing. */
+export function transition(state: SeatState, event: SeatEvent): SeatState {
+  const erasing = (seat: Seat, ending: Ending): SeatState => ({
+    stage: 'erasing',
+    seat,
+    ending,
+    failed: false,
+  });
+  const pickedUp = (seat: Seat, ending?: Ending): SeatState =>
+    ending ? erasing(seat, ending) : { stage: 'returning', seat };
+
+  switch (state.stage) {
+    case 'outside':
+      if (event.type === 'asked') return { stage: 'joining', seat: event.seat };
+      if (event.type === 'found') return pickedUp(event.seat, event.ending);
+      return state;
+
+    // A seat that was never granted has shown nothing, and goes without a word.
+    case 'joining':
+      if (event.type === 'granted')
+        return { stage: 'downloading', seat: event.seat, admission: event.admission };
+      if (event.type === 'refused' || event.type === 'ended') return OUTSIDE;
+      return state;
+
+    case 'returning':
+    case 'downloading':
+    case 'seated': {
+      const { stage, seat } = state;
+      if (event.type === 'stillOn' && stage === 'returning') return { stage: 'downloading', seat };
+      if (event.type === 'readiness' && stage !== 'returning')
+        return { stage: event.mayEnter ? 'seated' : 'downloading', seat };
+      if (event.type === 'contact') return { stage, seat: { ...seat, ...event.contact } };
+      if (event.type === 'replaced') return { stage: 'replaced', seat };
+      if (event.type === 'overdue')
+        return { stage: 'expiring', seat: { ...seat, expired: true }, failed: false };
+      if (event.type === 'ended') return erasing(seat, event.ending);
+      return state;
+    }
+
+    case 'replaced':
+      if (event.type === 'found') return pickedUp(event.seat, event.ending);
+      if (event.type === 'ended') return erasing(state.seat, event.ending);
+      if (event.type === 'dismissed') return OUTSIDE;
+      return state;
+
+    case 'expiring':
+      if (event.type === 'eraseFailed') return { ...state, failed: true };
+      if (event.type === 'eraseVerified') return { stage: 'downloading', seat: state.seat };
+      if (event.type === 'ended') return erasing(state.seat, event.ending);
+      return state;
+
+    case 'erasing': {
+      const { seat, ending } = state;
+      if (event.type === 'eraseFailed') return { ...state, failed: true };
+      if (event.type !== 'eraseVerified') return state;
+      return ending.cause === 'left'
+        ? { stage: 'leaving', seat, ending, unreachable: !ending.witnessed }
+        : { stage: 'erased', seat, ending };
+    }
+
+    case 'leaving':
+      if (event.type === 'leaveSent')
+        return event.delivered
+          ? { stage: 'erased', seat: state.seat, ending: state.ending }
+          : { ...state, unreachable: true };
+      return event.type === 'dismissed' ? OUTSIDE : state;
+
+    case 'erased':
+      return event.type === 'dismissed' ? OUTSIDE : state;
+  }
 }
 
-const initialState: SeatState = { held: null, replaced: false, exit: null };
+export const seatEvent = createAction<SeatEvent>('seat/event');
 
-export const seatSlice = createSlice({
-  name: 'seat',
-  initialState,
-  reducers: {
-    seated: (_seat, { payload }: PayloadAction<HeldSeat>) => ({ ...initialState, held: payload }),
-    /** Also empties every slice that holds something of the meeting. */
-    vacated: (_seat, { payload }: PayloadAction<Partial<SeatState>>) => ({
-      ...initialState,
-      ...payload,
-    }),
-  },
-  extraReducers: (builder) => {
-    builder.addCase('connection/connected', (seat) => {
-      if (seat.held) seat.held.expired = false;
-    });
-  },
-});
+export const seatReducer: Reducer<SeatState> = (state = OUTSIDE, action) =>
+  seatEvent.match(action) ? transition(state, action.payload) : state;
 
-export const { seated, vacated } = seatSlice.actions;
+/** Readies the slices that hold the meeting's content. */
+export const seated = createAction<{ deviceId: string }>('seat/seated');
+/** Empties them. */
+export const vacated = createAction('seat/vacated');

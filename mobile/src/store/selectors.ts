@@ -1,24 +1,50 @@
 import type { Stroke, Vote } from '@paperless/shared';
 import { createSelector } from '@reduxjs/toolkit';
-import { selectMayEnter } from './downloadsSlice';
 import type { AppState } from './index';
 import type { TimedView } from './roomState';
-import type { Exit, HeldSeat } from './seatSlice';
+import type { ExitCause, Seat, SeatState } from './seatSlice';
 
 export type Phase = 'outside' | 'downloading' | 'room' | 'replaced' | 'exit';
 
+const PHASES: Record<SeatState['stage'], Phase> = {
+  outside: 'outside',
+  joining: 'outside',
+  returning: 'downloading',
+  downloading: 'downloading',
+  seated: 'room',
+  replaced: 'replaced',
+  expiring: 'exit',
+  erasing: 'exit',
+  leaving: 'exit',
+  erased: 'exit',
+};
+
 /** Decides which screens exist, so that Back cannot reach a room that is over. */
-export function selectPhase(state: AppState): Phase {
-  if (state.seat.exit) return 'exit';
-  if (state.seat.replaced) return 'replaced';
-  if (!state.seat.held) return 'outside';
-  return selectMayEnter(state) ? 'room' : 'downloading';
-}
+export const selectPhase = ({ seat }: AppState): Phase => PHASES[seat.stage];
 
 /** The seat in which the device sits now. */
-export const selectSeat = ({ seat }: AppState): HeldSeat | null => seat.held;
+export const selectSeat = ({ seat }: AppState): Seat | null =>
+  seat.stage === 'downloading' || seat.stage === 'seated' ? seat.seat : null;
 
-export const selectExit = ({ seat }: AppState): Exit | null => seat.exit;
+/** Whether this is the seat that the machine is about, at any stage. */
+export const selectIsCurrent = ({ seat }: AppState, { id }: Seat): boolean =>
+  'seat' in seat && seat.seat.id === id;
+
+export interface Exit {
+  meetingId: string;
+  hosts: boolean;
+  cause: ExitCause | 'expired';
+  status: 'erasing' | 'failed' | 'erased';
+}
+
+export const selectExit = createSelector([({ seat }: AppState) => seat], (state): Exit | null => {
+  if (!('failed' in state || 'ending' in state)) return null;
+  const { meetingId, hosts } = state.seat;
+  const cause = 'ending' in state ? state.ending.cause : 'expired';
+  if ('failed' in state)
+    return { meetingId, hosts, cause, status: state.failed ? 'failed' : 'erasing' };
+  return { meetingId, hosts, cause, status: 'erased' };
+});
 
 export const selectOnline = ({ connection }: AppState): boolean => connection.status === 'online';
 

@@ -37,7 +37,7 @@ test.each(
     left: ({ meetings }) => meetings.leave(),
     removed: ({ host, deviceId }) => host.perform({ type: 'remove', deviceId }),
   }),
-)('E1 E8 nothing remains after %s', async (cause, end) => {
+)('nothing remains after %s', async (cause, end) => {
   const app = await seated();
   await end(app);
   await erased(app);
@@ -55,7 +55,7 @@ test.each(
   expect(room.server.logs()).not.toContain(MARKER);
 });
 
-test('E8 the search finds the marker when erasing is switched off', async () => {
+test('the search finds the marker when erasing is switched off', async () => {
   const tablet = newTablet();
   const { meetingFolders } = tablet.require('src/platform/storage/meetingFolders');
   const { open } = meetingFolders;
@@ -67,7 +67,7 @@ test('E8 the search finds the marker when erasing is switched off', async () => 
   expect(() => expectNothingLeft(tablet)).toThrow();
 });
 
-test('E1 an abandoned draft and an orphaned folder go at launch', async () => {
+test('an abandoned draft and an orphaned folder go at launch', async () => {
   const tablet = newTablet();
   await prepareDraft(await runApp(tablet), MARKER);
   tablet.disk.put(join(tablet.disk.cache, 'meetings/orphan/notes/1.json'), NOTE);
@@ -77,7 +77,7 @@ test('E1 an abandoned draft and an orphaned folder go at launch', async () => {
   await until(() => expectNothingLeft(tablet));
 });
 
-test('E2 the folder stays gone when the end meets a download and a note', async () => {
+test('the folder stays gone when the end meets a download and a note', async () => {
   const host = await hostMarkedMeeting(room.server);
   const tablet = newTablet();
   const lift = room.proxy.inject({ kind: 'stall', afterBytes: 4_000 }, { path: /materials/ });
@@ -102,7 +102,7 @@ test('E2 the folder stays gone when the end meets a download and a note', async 
   expect(readdirSync(join(tablet.disk.cache, 'meetings'))).toEqual([]);
 });
 
-test.each(['the end', 'Leave'])('E3 a kill after any step of erasing on %s', async (cause) => {
+test.each(['the end', 'Leave'])('a kill after any step of erasing on %s', async (cause) => {
   let step = 1;
   for (; ; step += 1) {
     const app = await seated();
@@ -128,7 +128,7 @@ test.each(['the end', 'Leave'])('E3 a kill after any step of erasing on %s', asy
   expect(step).toBeGreaterThan(5);
 });
 
-test('E4 a tablet that was closed or offline at the end erases on first contact', async () => {
+test('a tablet that was closed or offline at the end erases on first contact', async () => {
   const closed = await seated();
   const offline = await seatWithContent(closed.host, newTablet());
   closed.tablet.kill();
@@ -162,7 +162,7 @@ test.each(
       await runApp(tablet);
     },
   }),
-)('E4 materials go after 12 hours without contact, and notes stay: %s', async (_how, pass) => {
+)('materials go after 12 hours without contact, and notes stay: %s', async (_how, pass) => {
   const app = await seated();
   const { tablet } = app;
   tablet.setOnline(false);
@@ -178,7 +178,7 @@ test.each(
   expect(tablet.search(NOTE)).toHaveLength(1);
 });
 
-test.each([404, 410, 200, 'another server'])('E5 an answer from %s is no ending', async (what) => {
+test.each([404, 410, 200, 'another server'])('an answer from %s is no ending', async (what) => {
   const { tablet, host } = await seated();
   tablet.kill();
   const other = typeof what === 'string' ? await startTestServer() : null;
@@ -195,7 +195,7 @@ test.each([404, 410, 200, 'another server'])('E5 an answer from %s is no ending'
   }
 });
 
-test('E7 files and notes come back after the system purges the cache', async () => {
+test('files and notes come back after the system purges the cache', async () => {
   const { tablet } = await seated();
   tablet.disk.purgeCache();
   tablet.skipTime(5_000);

@@ -23,7 +23,7 @@ async function inTheRoom() {
   return { host, tablet, deviceId };
 }
 
-test('E6 a failed deletion is shown and retried, and no receipt goes out', async () => {
+test('a failed deletion is shown and retried, and no receipt goes out', async () => {
   const { host, tablet, deviceId } = await inTheRoom();
   await until(() => expect(tablet.system.screenProtected).toBe(true));
   expect(tablet.system.keepAwakeTags.size).toBe(1);
@@ -67,7 +67,7 @@ test('a rendering error shows a way back into the meeting, and the end still sho
   logged.mockRestore();
 });
 
-test('E9 a host that was away at a timed end keeps its summary, marked incomplete', async () => {
+test('a host that was away at a timed end keeps its summary, marked incomplete', async () => {
   const tablet = newTablet();
   const app = await runApp(tablet);
   const { meetings, store } = app;

@@ -19,7 +19,7 @@ async function tapMeeting(tablet: Tablet) {
 
 const showsPage = (tablet: Tablet, page: number) => tablet.screen.findByText(`${page} / 5`);
 
-test('J10 the app asks once for the server, however it is typed, and names what is wrong', async () => {
+test('the app asks once for the server, however it is typed, and names what is wrong', async () => {
   const { meetingId } = await host();
   const tablet = await launchTablet();
   const { checkServer } = tablet.require('src/api/serverCheck');
@@ -59,7 +59,7 @@ test('J10 the app asks once for the server, however it is typed, and names what 
   await showsPage(tablet, 1);
 });
 
-test('J3 the lock outlives a restart, and a seat comes back offline without the password', async () => {
+test('the lock outlives a restart, and a seat comes back offline without the password', async () => {
   const chair = await host('secret');
   const tablet = await launchTablet({ serverUrl: room.server.url });
   const tryPassword = async (password: string, answer: RegExp) => {
@@ -88,7 +88,7 @@ test('J3 the lock outlives a restart, and a seat comes back offline without the 
   await showsPage(tablet, 4);
 });
 
-test('J6 a damaged file is tried four times, and a finished one is never fetched again', async () => {
+test('a damaged file is tried four times, and a finished one is never fetched again', async () => {
   const [plan, minutes] = (await host()).snapshot.meeting.materials.map(({ id }) => ({
     path: new RegExp(id),
   }));

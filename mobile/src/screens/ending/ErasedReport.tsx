@@ -7,7 +7,7 @@ import { Actions } from '../../components/Actions';
 import { Card } from '../../components/Card';
 import { Emblem } from '../../components/Emblem';
 import { Text } from '../../components/Text';
-import type { Exit } from '../../store/seatSlice';
+import type { Exit } from '../../store/selectors';
 import { ICON, SPACE, useColors } from '../../theme';
 import { exitTitle } from './exitText';
 

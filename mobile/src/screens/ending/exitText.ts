@@ -1,5 +1,5 @@
 import { i18n } from '../../i18n';
-import type { Exit } from '../../store/seatSlice';
+import type { Exit } from '../../store/selectors';
 
 /** A meeting goes on without a participant who leaves or is removed, but not without its host. */
 export function exitTitle({ cause, hosts }: Exit): string {
