@@ -1,13 +1,13 @@
-import { readFileSync } from 'node:fs';
-import { createSecureContext } from 'node:tls';
 import Fastify, { LogController, type FastifyServerOptions } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Config } from './config';
-import { Refused, StartupError } from './errors';
+import { Refused } from './errors';
 import type { Api } from './handlers/api';
+import { healthRoute } from './handlers/health';
 import { materialRoutes } from './handlers/materials';
 import { meetingRoutes } from './handlers/meetings';
 import { openApiRoute } from './handlers/openApi';
+import { warnOfUntrustedProxies } from './handlers/proxies';
 import { sendRefusal } from './handlers/refusals';
 import { seatRoutes } from './handlers/seats';
 import { secure } from './handlers/security';
@@ -16,26 +16,13 @@ import { webRoutes } from './handlers/web';
 import type { MeetingService } from './meetings/service';
 import { isWithin } from './network';
 import type { Gateway } from './realtime/gateway';
+import type { Tls } from './startup/certificate';
+import type { Listener } from './startup/reachable';
 
-function readCertificate(config: Config): { cert: Buffer; key: Buffer } | null {
-  if (!config.TLS_CERT_FILE || !config.TLS_KEY_FILE) return null;
-  try {
-    const pair = {
-      cert: readFileSync(config.TLS_CERT_FILE),
-      key: readFileSync(config.TLS_KEY_FILE),
-    };
-    createSecureContext(pair);
-    return pair;
-  } catch (error) {
-    const cause = (error as Error).message;
-    throw new StartupError(`Cannot use TLS_CERT_FILE and TLS_KEY_FILE: ${cause}.`);
-  }
-}
-
-export function createApi(config: Config): Api {
+export function createApi(config: Config, tls?: Tls): Api {
   const proxies = config.TRUSTED_PROXIES;
   const options: FastifyServerOptions & { https: unknown } = {
-    https: readCertificate(config),
+    https: tls ? { cert: tls.cert, key: tls.key } : null,
     logger: { level: config.LOG_LEVEL, base: null },
     // Fastify's own lines hold addresses and URLs.
     logController: new LogController({ disableRequestLogging: true }),
@@ -63,14 +50,17 @@ export interface Backend {
   config: Config;
   service: MeetingService;
   gateway: Gateway;
+  listener: () => Listener;
 }
 
-export async function addRoutes(api: Api, { config, service, gateway }: Backend): Promise<void> {
+export async function addRoutes(api: Api, backend: Backend): Promise<void> {
+  const { config, service, gateway, listener } = backend;
   api.setValidatorCompiler(validatorCompiler);
   // The answers' schemas type the handlers and fill the OpenAPI document; they are not run.
   api.setSerializerCompiler(() => JSON.stringify);
   api.setErrorHandler(sendRefusal);
   await secure(api, config);
+  warnOfUntrustedProxies(api, config);
   api.setNotFoundHandler((request, reply) =>
     sendRefusal(new Refused('unknownRoute'), request, reply),
   );
@@ -81,6 +71,7 @@ export async function addRoutes(api: Api, { config, service, gateway }: Backend)
   acceptEmptyBodies(api);
 
   await openApiRoute(api);
+  healthRoute(api, service, config, listener);
   meetingRoutes(api, service, config.HOSTING_KEY);
   seatRoutes(api, service);
   socketRoute(api, gateway);

@@ -1,11 +1,11 @@
 import { existsSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { version } from '../../package.json';
-import { bannerFor } from './banner';
 import { readConfig } from './config';
 import { StartupError } from './errors';
 import { keepHeapTight } from './memory';
 import { startServer, type RunningServer } from './server';
+import { bannerFor } from './startup/banner';
 
 const HELP = `Usage: paperless-meeting [--lan]
 
@@ -20,6 +20,7 @@ Settings, from the environment or a .env file in this folder:
   PORT                         The port (8080)
   DATA_DIR                     The folder of the SQLite database (./data)
   DATABASE_URL                 Use PostgreSQL instead: postgres://user:password@host/name
+  PUBLIC_URL                   The address for invitations, such as https://meet.example.org
   TLS_CERT_FILE, TLS_KEY_FILE  Serve HTTPS, to every address
   TRUSTED_PROXIES              The addresses of your reverse proxies
   HOSTING_KEY                  Needed to create a meeting, if set
@@ -63,7 +64,7 @@ async function serve({ now, webDir }: Surroundings): Promise<RunningServer | und
   let closing: Promise<void> | undefined;
   const shutDown = (): void => void (closing ??= server.close().finally(() => process.exit()));
   process.on('SIGINT', shutDown).on('SIGTERM', shutDown);
-  console.log(await bannerFor(config, server.address));
+  console.log(await bannerFor(server.address, config.WEB_DIR));
   return server;
 }
 

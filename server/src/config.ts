@@ -8,12 +8,21 @@ function count(fallback: number): z.ZodDefault<z.ZodCoercedNumber> {
   return z.coerce.number('must be a number').int().positive().default(fallback);
 }
 
+const originSchema = z
+  .url({ protocol: /^https?$/, error: 'must start with https://' })
+  .transform((text) => new URL(text))
+  .refine(
+    ({ href, origin }) => href === `${origin}/`,
+    'must have no path, since the app is served from the root of its host',
+  )
+  .transform(({ origin }) => origin);
+
 const settingsSchema = z
   .object({
     PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(8080),
     HOST: z.string().optional(),
     LAN: z.stringbool('must be true or false').default(false),
-    PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must start with https://' }).optional(),
+    PUBLIC_URL: originSchema.optional(),
     DATA_DIR: z
       .string()
       .default('data')

@@ -13,16 +13,18 @@ import { Rooms } from './meetings/rooms';
 import { MeetingService } from './meetings/service';
 import { Sweeper } from './meetings/sweeper';
 import { Gateway } from './realtime/gateway';
+import { readTls } from './startup/certificate';
+import type { Listener } from './startup/reachable';
 
 export interface RunningServer {
-  address: AddressInfo;
+  address: Listener;
   rooms: Rooms;
   sweeper: Sweeper;
   gateway: Gateway;
   close: () => Promise<void>;
 }
 
-async function listen(api: Api, config: Config): Promise<AddressInfo> {
+async function listen(api: Api, config: Config): Promise<void> {
   const [host, port] = [listenHostOf(config), config.PORT];
   try {
     await api.ready();
@@ -36,11 +38,16 @@ async function listen(api: Api, config: Config): Promise<AddressInfo> {
     }
     throw new StartupError(`Cannot listen on ${host}:${port}: ${(error as Error).message}.`);
   }
-  return api.server.address() as AddressInfo;
 }
 
 export async function startServer(config: Config, now: () => number): Promise<RunningServer> {
-  const api = createApi(config);
+  const tls = readTls(config, now());
+  const api = createApi(config, tls);
+  const listener = (): Listener => ({
+    ...(api.server.address() as AddressInfo),
+    publicUrl: config.PUBLIC_URL,
+    certificate: tls?.certificate,
+  });
   const database = await (config.DATABASE_URL
     ? openPostgres(config.DATABASE_URL)
     : openSqlite(config.DATA_DIR));
@@ -52,9 +59,9 @@ export async function startServer(config: Config, now: () => number): Promise<Ru
   const sweeper = new Sweeper(node, rooms);
   const gateway = new Gateway(node, rooms, config.MAX_SOCKETS_PER_ADDRESS);
   const service = new MeetingService(node, rooms, new Quotas(config, database, rooms));
-  await addRoutes(api, { config, service, gateway });
+  await addRoutes(api, { config, service, gateway, listener });
   await sweeper.recover();
-  const address = await listen(api, config);
+  await listen(api, config);
   sweeper.start();
 
   const close = async (): Promise<void> => {
@@ -65,5 +72,5 @@ export async function startServer(config: Config, now: () => number): Promise<Ru
     await api.close();
     await database.close();
   };
-  return { address, rooms, sweeper, gateway, close };
+  return { address: listener(), rooms, sweeper, gateway, close };
 }

@@ -58,8 +58,13 @@ export function openSqliteFile(folder: string): SqliteFile {
       return outcome?.busy === 0;
     },
     close: () => {
-      file.close();
-      claim.close();
+      try {
+        // libsql keeps the file open while a statement lives, so closing leaves the log beside it.
+        file.exec('PRAGMA journal_mode = DELETE');
+      } finally {
+        file.close();
+        claim.close();
+      }
     },
   };
 }

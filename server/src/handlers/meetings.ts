@@ -1,14 +1,9 @@
 import {
   admissionSchema,
   draftRequestSchema,
-  healthSchema,
   HOSTING_KEY_HEADER,
   listedMeetingSchema,
-  LITE_LIMITS,
   meetingStatusSchema,
-  PRODUCT_ID,
-  PROTOCOL_VERSION,
-  type Health,
 } from '@paperless/shared';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
@@ -33,18 +28,6 @@ export function meetingRoutes(api: Api, service: MeetingService, hostingKey?: st
     if (hostingKey && !isSameSecret(given, hostingKey)) throw new Refused('hostingKeyNeeded');
     done();
   }
-
-  api.get(
-    '/health',
-    { schema: { summary: 'Check the server', response: { 200: healthSchema, ...refusals } } },
-    async (): Promise<Health> => ({
-      product: PRODUCT_ID,
-      protocol: PROTOCOL_VERSION,
-      serverId: await service.readServerId(),
-      hostingKeyNeeded: hostingKey !== undefined,
-      limits: LITE_LIMITS,
-    }),
-  );
 
   api.post(
     '/meetings',
