@@ -63,12 +63,12 @@ export class FormerSeats {
   }
 
   private async report(record: SeatRecord): Promise<boolean> {
-    const { api, store, now } = this.ports;
+    const { api, store } = this.ports;
     if (record.cause === null) return true;
     const left = record.cause !== 'left' || (await delivered(record, api.leave(record)));
     if (this.isCurrent(record)) store.dispatch(seatEvent({ type: 'leaveSent', delivered: left }));
     if (record.erasedAt === null) return false;
-    const erasedAgoMs = Math.max(0, now() - record.erasedAt);
+    const erasedAgoMs = Math.max(0, this.ports.now() - record.erasedAt);
     const confirmed = left && (await delivered(record, api.confirmErasure(record, erasedAgoMs)));
     if (!confirmed && erasedAgoMs < TIMINGS.receiptRetention) return false;
     await this.records.forget(record);

@@ -80,6 +80,9 @@ export class SeatEffects {
   private async run(state: SeatState, task: Task): Promise<void> {
     this.stopAttending();
     switch (state.stage) {
+      case 'outside':
+      case 'seated':
+        return;
       case 'joining':
         return this.watchRequest(state.seat, task);
       case 'returning':
@@ -120,12 +123,16 @@ export class SeatEffects {
   }
 
   private contactClock(seat: Seat, task: Task): ContactClock {
-    return new ContactClock(seat, this.ports.now, (contact) => {
-      if (task.signal.aborted) return;
-      // A failed write leaves an older record, which only expires sooner.
-      this.records.save(seat, { stage: 'seated', ...contact }).catch(() => undefined);
-      tell(task, { type: 'contact', contact });
-    });
+    return new ContactClock(
+      seat,
+      () => this.ports.now(),
+      (contact) => {
+        if (task.signal.aborted) return;
+        // A failed write leaves an older record, which only expires sooner.
+        this.records.save(seat, { stage: 'seated', ...contact }).catch(() => undefined);
+        tell(task, { type: 'contact', contact });
+      },
+    );
   }
 
   /** For as long as there is no socket. Before the handouts go, the server gets its full time. */

@@ -39,13 +39,13 @@ export class SeatRecords {
 
   /** Not stored until it is added. */
   newSeat(request: Pick<Seat, 'serverUrl' | 'meetingId' | 'hosts'>): Seat {
-    const { newId, randomHex, now } = this.ports;
-    const contact = { unheardMs: 0, checkedAt: now(), expired: false };
+    const { ports } = this;
+    const contact = { unheardMs: 0, checkedAt: ports.now(), expired: false };
     return {
       ...request,
       ...contact,
-      id: newId(),
-      seatKey: randomHex(SEAT_KEY_BYTES),
+      id: ports.newId(),
+      seatKey: ports.randomHex(SEAT_KEY_BYTES),
       serverId: null,
     };
   }
