@@ -11,12 +11,16 @@ import { Safeguards } from './src/navigation/Safeguards';
 import { reportCrash } from './src/platform/system/crashReports';
 import { CrashScreen } from './src/screens/ending/CrashScreen';
 
+/** Android mounts the app again when the font size changes, and keeps its JavaScript running. */
+let launching: Promise<Launched> | undefined;
+
 export function App(): ReactElement | null {
   const [launched, setLaunched] = useState<Launched>();
   const [failed, setFailed] = useState(false);
   useEffect(() => {
     if (failed) return;
-    launch().then(setLaunched, (error: Error) => {
+    (launching ??= launch()).then(setLaunched, (error: Error) => {
+      launching = undefined;
       reportCrash(error);
       setFailed(true);
     });

@@ -41,7 +41,6 @@ export async function prepareMeeting(guide: Guide, proxy: FaultProxy) {
   await page.getByRole('radio').last().click();
   await form.password.fill('budget');
   await guide.stop('register', form.chosen);
-  await guide.sheet('discard', 'common.back');
   await guide.press('host.review');
   await guide.press('host.start');
   const key = page.getByRole('dialog').locator('input');

@@ -39,6 +39,9 @@
       [data-testid='toast'] {
         pointer-events: none !important;
       }
+      [data-testid='toast'] button {
+        pointer-events: auto;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #111827;

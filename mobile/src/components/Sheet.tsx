@@ -3,6 +3,7 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useBack } from '../hooks/useBack';
 import { useTextScale } from '../platform/access/textScale';
 import { useModalFocus } from '../platform/access/useModalFocus';
 import { RADIUS, SPACE, useColors, WIDTH } from '../theme';
@@ -40,6 +41,7 @@ export function Sheet({
   const maxWidth = WIDTH[kind] * useTextScale();
   const panel = useRef<View>(null);
   useModalFocus(panel, onClose);
+  useBack(onClose);
   useCoverStage();
   return (
     <SafeAreaView style={[StyleSheet.absoluteFill, styles.layer]}>

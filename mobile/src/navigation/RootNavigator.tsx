@@ -13,10 +13,11 @@ import { ConfirmScreen } from '../screens/host/ConfirmScreen';
 import { DownloadingScreen } from '../screens/join/DownloadingScreen';
 import { JoinScreen } from '../screens/join/JoinScreen';
 import { ReplacedScreen } from '../screens/join/ReplacedScreen';
-import { selectPhase } from '../store/selectors';
+import { selectPhase, type Phase } from '../store/selectors';
 import { useColors } from '../theme';
 import { onDemand } from './onDemand';
 import type { Routes } from './routes';
+import { BackStep, recallSteps, rememberSteps } from './steps';
 import { useDeclineInvitations } from './useDeclineInvitations';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -37,18 +38,29 @@ function Outside(): ReactElement {
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } };
   const navigation = useNavigationContainerRef<Routes>();
   const [ready, setReady] = useState(false);
+  const [steps] = useState(recallSteps);
   const invited = useAppSelector(({ invitation }) => invitation !== null);
   useEffect(() => {
-    if (ready && invited) navigation.navigate('Join');
+    if (ready && invited) navigation.navigate('Join', undefined, { pop: true });
   }, [ready, invited, navigation]);
   return (
     <NavigationContainer
       ref={navigation}
+      initialState={steps}
+      onStateChange={rememberSteps}
       onReady={() => setReady(true)}
       theme={theme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children, route }) => (
+          <>
+            {route.name !== 'Home' && <BackStep onBack={() => navigation.goBack()} />}
+            {children}
+          </>
+        )}
+      >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen
           name="Join"
@@ -73,18 +85,14 @@ function Outside(): ReactElement {
   );
 }
 
-/** A meeting's screens stand outside the stack, so Back can neither leave nor reach the room. */
-export function RootNavigator(): ReactElement {
-  useDeclineInvitations();
-  const phase = useAppSelector(selectPhase);
+function Inside({ phase }: { phase: Exclude<Phase, 'outside'> }): ReactElement {
+  useEffect(() => rememberSteps(undefined), []);
   useEffect(() => {
     if (phase === 'downloading') RoomScreen.preload();
   }, [phase]);
   // The room is built in slices, between which the first page's painting can go on.
   const isRoomBuilt = useDeferredValue(phase === 'room');
   switch (phase) {
-    case 'outside':
-      return <Outside />;
     case 'downloading':
       return <DownloadingScreen />;
     case 'replaced':
@@ -94,4 +102,17 @@ export function RootNavigator(): ReactElement {
     case 'exit':
       return <ExitScreen />;
   }
+}
+
+/** A meeting's screens stand outside the stack, so Back can neither leave nor reach the room. */
+export function RootNavigator(): ReactElement {
+  useDeclineInvitations();
+  const phase = useAppSelector(selectPhase);
+  if (phase === 'outside') return <Outside />;
+  return (
+    <>
+      <BackStep onBack={() => undefined} />
+      <Inside phase={phase} />
+    </>
+  );
 }

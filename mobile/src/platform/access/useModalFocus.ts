@@ -1,13 +1,5 @@
-import { useEffect, type RefObject } from 'react';
-import { BackHandler, type View } from 'react-native';
+import type { RefObject } from 'react';
+import type { View } from 'react-native';
 
-/** Keeps the user inside a modal panel, and makes the system's way back dismiss it. */
-export function useModalFocus(_panel: RefObject<View | null>, onDismiss: () => void): void {
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onDismiss]);
-}
+/** Keeps the keyboard inside a modal panel. On a tablet `aria-modal` does that. */
+export function useModalFocus(_panel: RefObject<View | null>, _onDismiss: () => void): void {}

@@ -1,8 +1,16 @@
-import { Linking, Share } from 'react-native';
+import { AppState, Linking, Share } from 'react-native';
 
 /** Tells of the link that opened the app, and of every later one. */
 export function onLink(listener: (link: string) => void): void {
-  void Linking.getInitialURL().then((link) => link && listener(link));
+  let opener: string | null = null;
+  async function readOpener(): Promise<void> {
+    const link = await Linking.getInitialURL();
+    if (link && link !== opener) listener(link);
+    opener = link;
+  }
+  void readOpener();
+  // Android can start a new activity, by a new link, on JavaScript that is still running.
+  AppState.addEventListener('change', (state) => state === 'active' && void readOpener());
   Linking.addEventListener('url', ({ url }) => listener(url));
 }
 

@@ -1,9 +1,10 @@
 import copy from 'copy-to-clipboard';
 
 export function onLink(listener: (link: string) => void): void {
+  if (location.pathname === '/') return;
   const link = location.href;
   // Or a reload would bring the invitation back, long after it was answered.
-  if (location.pathname !== '/') history.replaceState(null, '', '/');
+  history.replaceState(null, '', '/');
   listener(link);
 }
 

@@ -10,27 +10,31 @@ function isName(typed: string): boolean {
   return length > 0 && length <= LIMITS.deviceNameChars;
 }
 
-/** Saves as it is typed, so that a tap on a meeting never loses a correction. */
+/**
+ * Saves as it is typed, so that a tap on a meeting never loses a correction. While the field holds
+ * no name, the one from before the edit counts.
+ */
 export function DeviceNameField(props: Partial<TextFieldProps>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const name = useAppSelector(({ device }) => device.name);
-  const [typed, setTyped] = useState<string>();
-  const invalid = typed !== undefined && !isName(typed);
+  const [edit, setEdit] = useState<{ typed: string; before: string }>();
+  const invalid = edit !== undefined && !isName(edit.typed);
   return (
     <TextField
       testID="device-name"
       label={t('home.name.label')}
       hint={t('home.name.hint')}
       error={invalid ? t('home.name.invalid', { max: LIMITS.deviceNameChars, name }) : undefined}
-      value={typed ?? name}
+      value={edit?.typed ?? name}
       autoCorrect={false}
       returnKeyType="done"
       onChangeText={(text) => {
-        setTyped(text);
-        if (isName(text)) dispatch(deviceRenamed(tidyText(text)));
+        const before = edit?.before ?? name;
+        setEdit({ typed: text, before });
+        dispatch(deviceRenamed(isName(text) ? tidyText(text) : before));
       }}
-      onBlur={() => !invalid && setTyped(undefined)}
+      onBlur={() => !invalid && setEdit(undefined)}
       {...props}
     />
   );

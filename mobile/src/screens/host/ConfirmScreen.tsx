@@ -8,6 +8,7 @@ import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useWatchedLibrary } from '../../hooks/useLibrary';
 import type { ScreenProps } from '../../navigation/routes';
 import { keepAwake } from '../../platform/system/keepAwake';
 import { SPACE } from '../../theme';
@@ -29,6 +30,7 @@ function UploadProgress({ fraction }: { fraction: number }): ReactElement {
 
 export function ConfirmScreen({ navigation, route }: ScreenProps<'Confirm'>): ReactElement {
   const { t } = useTranslation();
+  useWatchedLibrary();
   const { step, start, begin, cancel } = useHosting(route.params);
   const uploading = step.name === 'uploading';
   // Through the upload. It also lets Safari start inside the tap on Begin, the last one for an hour.

@@ -29,10 +29,9 @@ interface Props {
   importing: Importing;
   /** The rest of the form, where there is room for one column only. */
   above?: ReactElement;
-  below?: ReactElement;
 }
 
-export function MaterialPicker({ control, importing, above, below }: Props): ReactElement {
+export function MaterialPicker({ control, importing, above }: Props): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'materials' });
   const folderLost = useAppSelector(selectFolderLost);
@@ -93,7 +92,6 @@ export function MaterialPicker({ control, importing, above, below }: Props): Rea
         </>
       }
       ListHeaderComponentStyle={styles.header}
-      ListFooterComponent={below}
       ListEmptyComponent={<LibraryPlaceholder />}
       style={styles.fill}
       contentContainerStyle={styles.list}

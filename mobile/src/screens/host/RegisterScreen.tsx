@@ -1,9 +1,10 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { notify } from '../../components/notify';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useWatchedLibrary } from '../../hooks/useLibrary';
@@ -15,10 +16,10 @@ import { SPACE } from '../../theme';
 import { DropTarget } from '../library/ImportStatus';
 import { useImport } from '../library/useImport';
 import { DetailsFields } from './DetailsFields';
+import { EMPTY_FORM, keepForm, keptForm } from './keptForm';
 import { MaterialOrder } from './MaterialOrder';
 import { MaterialPicker } from './MaterialPicker';
-import { EMPTY_FORM, registrationSchema, toRegistration } from './registration';
-import { useDiscardQuestion } from './useDiscardQuestion';
+import { registrationSchema, toRegistration } from './registration';
 
 const TWO_COLUMNS_FROM = 900;
 
@@ -27,18 +28,27 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactEl
   useWatchedLibrary();
   const importing = useImport();
   const fitFiles = useAppSelector(selectFitFiles);
-  const { control, handleSubmit, formState } = useForm({
-    defaultValues: EMPTY_FORM,
+  const [opening] = useState(keptForm);
+  const { control, handleSubmit, formState, subscribe, getValues, reset } = useForm({
+    defaultValues: opening,
     resolver: yupResolver(registrationSchema),
     context: fitFiles,
   });
-  const discardQuestion = useDiscardQuestion(formState.isDirty);
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => keepForm(values) }),
+    [subscribe],
+  );
   const twoColumns = useWindowDimensions().width / useTextScale() >= TWO_COLUMNS_FROM;
 
   const review = handleSubmit((form) => {
     Keyboard.dismiss();
     navigation.navigate('Confirm', toRegistration(form, fitFiles));
   });
+  const clear = (): void => {
+    const cleared = getValues();
+    reset(EMPTY_FORM);
+    notify(t('host.cleared'), 'accent', { label: t('common.undo'), onPress: () => reset(cleared) });
+  };
   const details = <DetailsFields control={control} />;
   // Never above the list, where it would move the rows under a finger as it grows.
   const order = <MaterialOrder control={control} />;
@@ -47,6 +57,7 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactEl
     <Screen
       title={t('host.register')}
       onBack={() => navigation.goBack()}
+      headerActions={<Button look="quiet" label={t('host.clear')} onPress={clear} />}
       width={twoColumns ? 'wide' : 'column'}
       scrolls={false}
       footer={
@@ -58,12 +69,7 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactEl
           <Button label={t('host.review')} look="primary" onPress={() => void review()} />
         </>
       }
-      overlays={
-        <>
-          {discardQuestion}
-          {importing.hovering && <DropTarget />}
-        </>
-      }
+      overlays={importing.hovering && <DropTarget />}
     >
       <View style={styles.columns}>
         {twoColumns && (
@@ -76,14 +82,15 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactEl
           control={control}
           importing={importing}
           above={twoColumns ? undefined : details}
-          below={twoColumns ? undefined : order}
         />
       </View>
+      {!twoColumns && <ScrollView style={styles.underList}>{order}</ScrollView>}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  underList: { flexGrow: 0, maxHeight: '35%' },
   columns: { flex: 1, flexDirection: 'row', gap: SPACE.xxl },
 });

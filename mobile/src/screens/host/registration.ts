@@ -1,4 +1,4 @@
-import { characterCount, LIMITS, tidyText } from '@paperless/shared';
+import { characterCount, LIMITS, tidyPassword, tidyText } from '@paperless/shared';
 import * as yup from 'yup';
 import { i18n } from '../../i18n';
 import type { LibraryFile } from '../../library/libraryFile';
@@ -24,14 +24,6 @@ export interface Registration {
 
 /** The Library's files that may go into a meeting right now, by id. */
 export type FitFiles = ReadonlyMap<string, LibraryFile>;
-
-export const EMPTY_FORM: RegistrationForm = {
-  title: '',
-  agenda: '',
-  accessMode: 'none',
-  password: '',
-  materials: [],
-};
 
 /** Word pastes a soft line break as a vertical tab, and Pages as a line separator. */
 function agendaItems(text: string): string[] {
@@ -60,10 +52,8 @@ function agendaProblem(agenda: string): string | undefined {
 
 function passwordProblem(password: string): string | undefined {
   const { passwordMinChars: min, passwordMaxChars: max } = LIMITS;
-  const length = characterCount(password);
+  const length = characterCount(tidyPassword(password));
   if (length < min || length > max) return i18n.t('host.problems.passwordLength', { min, max });
-  // Nobody who is told the password would type that space.
-  if (password !== password.trim()) return i18n.t('host.problems.passwordSpace');
 }
 
 function materialsProblem(materials: ChosenFile[], fitFiles: FitFiles): string | undefined {
@@ -101,7 +91,7 @@ export function toRegistration(form: RegistrationForm, fitFiles: FitFiles): Regi
   return {
     title: tidyText(form.title),
     agenda: agendaItems(form.agenda),
-    password: form.accessMode === 'password' ? form.password : null,
+    password: form.accessMode === 'password' ? tidyPassword(form.password) : null,
     files: form.materials.flatMap(({ id }) => fitFiles.get(id) ?? []),
   };
 }

@@ -6,6 +6,7 @@ import { i18n } from '../../i18n';
 import { describeFailure } from '../../i18n/failures';
 import { StaleFilesError } from '../../library/snapshot';
 import { describeStale } from '../library/fileText';
+import { forgetForm } from './keptForm';
 import type { Registration } from './registration';
 
 type Step =
@@ -78,6 +79,7 @@ export function useHosting({ files, ...details }: Registration): Hosting {
     setStep({ name: 'ready', beginning: true });
     try {
       await meetings.begin();
+      forgetForm();
     } catch (error) {
       if (!isFresh && DRAFT_GONE.includes(failureCode(error))) {
         return start(undefined, () => void begin(true));
