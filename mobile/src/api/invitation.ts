@@ -1,10 +1,22 @@
-import { idSchema } from '@paperless/shared';
+import { healthSchema, idSchema } from '@paperless/shared';
+import { request } from './http';
 import type { MeetingAddress } from './meetings';
 import { originsOf, parseUrl, tidyAddress } from './serverAddress';
 
 const APP_LINK = 'paperless-meeting://join';
 /** Whatever follows the id is the punctuation of the sentence in which the link stood. */
 const ID = /^[0-9a-f-]{36}/;
+
+const HEALTH_TIMEOUT_MS = 2_000;
+
+/** The address that the server knows to work for other devices, or else this device's own. */
+export function fetchInviteUrl(serverUrl: string): Promise<string> {
+  const health = { url: `${serverUrl}/health`, timeout: HEALTH_TIMEOUT_MS };
+  return request(healthSchema.pick({ inviteUrl: true }), health).then(
+    ({ inviteUrl = '' }) => originsOf(inviteUrl)[0] ?? serverUrl,
+    () => serverUrl,
+  );
+}
 
 export function browserLink({ serverUrl, meetingId }: MeetingAddress): string {
   return `${serverUrl}/join/${meetingId}`;

@@ -15,20 +15,26 @@ import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useStore';
 import { LINK_HANDOVER, passLinkOn } from '../../platform/network/links';
 import { useTextScale } from '../../platform/access/textScale';
-import { selectSeat } from '../../store/selectors';
 import { SPACE } from '../../theme';
-import { QrCode } from '../join/QrCode';
+import { QrCode } from './QrCode';
+import { useInviteAddress } from './useInviteAddress';
 
 const LEAST_TEXT_WIDTH = 200;
 
-export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement | null {
+interface Props {
+  onClose: () => void;
+  /** For a draft, which the store does not hold. */
+  hasPassword?: boolean;
+}
+
+export function InviteSheet({ onClose, hasPassword }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const seat = useAppSelector(selectSeat);
-  const locked = useAppSelector(({ room }) => room.meeting?.locked);
+  const address = useInviteAddress();
+  const locked = useAppSelector(({ room }) => hasPassword ?? room.meeting?.locked);
   const [forApp, setForApp] = useState(false);
   const minWidth = LEAST_TEXT_WIDTH * useTextScale();
-  if (!seat) return null;
-  const link = forApp ? appLink(seat) : browserLink(seat);
+  if (!address) return null;
+  const link = forApp ? appLink(address) : browserLink(address);
 
   const passOn = (): void =>
     void passLinkOn(link).then(
@@ -56,7 +62,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
         </>
       }
     >
-      {isOnThisDevice(seat.serverUrl) && (
+      {isOnThisDevice(address.serverUrl) && (
         <Notice icon={TriangleAlert} text={t('join.invite.localhost')} />
       )}
       <View style={styles.columns}>
