@@ -10,6 +10,7 @@ import { RootNavigator } from './src/navigation/RootNavigator';
 import { Safeguards } from './src/navigation/Safeguards';
 import { reportCrash } from './src/platform/system/crashReports';
 import { CrashScreen } from './src/screens/ending/CrashScreen';
+import { DocumentsProvider } from './src/viewer/DocumentsProvider';
 
 /** Android mounts the app again when the font size changes, and keeps its JavaScript running. */
 let launching: Promise<Launched> | undefined;
@@ -39,9 +40,11 @@ export function App(): ReactElement | null {
         <Toasts>
           <LibraryContext value={launched.library}>
             <MeetingsContext value={launched.meetings}>
-              <Safeguards>
-                <RootNavigator />
-              </Safeguards>
+              <DocumentsProvider documents={launched.documents}>
+                <Safeguards>
+                  <RootNavigator />
+                </Safeguards>
+              </DocumentsProvider>
             </MeetingsContext>
           </LibraryContext>
         </Toasts>

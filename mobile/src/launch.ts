@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { persistStore } from 'redux-persist';
 import { readInvitation } from './api/invitation';
 import { isSafeToUse, originsOf } from './api/serverAddress';
+import { Documents } from './documents/Documents';
 import { defaultDeviceName } from './i18n/defaultDeviceName';
 import { Library } from './library/Library';
 import { devicePorts } from './meeting/devicePorts';
@@ -12,6 +13,7 @@ import { loadFonts } from './platform/access/fonts';
 import { newId } from './device/ids';
 import { libraryStorage } from './platform/files/libraryStorage';
 import { onLink } from './platform/network/links';
+import { createPdfEngine } from './platform/pdf/pdfEngine';
 import { sharedFolder } from './platform/files/sharedFolder';
 import { onWakeup } from './platform/network/wakeups';
 import { createAppStore, type AppStore } from './store';
@@ -23,6 +25,7 @@ export interface Launched {
   store: AppStore;
   library: Library;
   meetings: Meetings;
+  documents: Documents;
 }
 
 /** A browser trusts its own origin. A tablet's configured address is held to the rules of a typed one. */
@@ -48,9 +51,10 @@ export async function launch(): Promise<Launched> {
     newId,
     publish: (change) => store.dispatch(listingChanged(change)),
   });
-  const meetings = new Meetings({ ...devicePorts, store });
+  const documents = new Documents(createPdfEngine());
+  const meetings = new Meetings({ ...devicePorts, store, viewers: documents });
   await meetings.resume();
   onWakeup((wakeup) => meetings.wake(wakeup === 'network'));
   onLink((link) => store.dispatch(invitationChanged(readInvitation(link))));
-  return { store, library, meetings };
+  return { store, library, meetings, documents };
 }

@@ -4,19 +4,17 @@ import { openSocketChannel } from '../api/socketChannel';
 import { newId } from '../device/ids';
 import { keyValue } from '../device/keyValue';
 import { meetingFolders } from '../platform/storage/meetingFolders';
-import { preparePdf, releasePdfs, warmPdfEngine } from '../platform/pdf/pdfEngine';
 import { randomBytes } from '../device/random';
 import { secrets } from '../platform/storage/secrets';
 import { sha256Hex } from '../platform/crypto/sha256';
 import type { Ports } from './ports';
 
-export const devicePorts: Omit<Ports, 'store'> = {
+export const devicePorts: Omit<Ports, 'store' | 'viewers'> = {
   api: meetingsApi,
   openChannel: openSocketChannel,
   records: keyValue,
   secrets,
   folders: meetingFolders,
-  viewers: { warm: warmPdfEngine, prepare: preparePdf, release: releasePdfs },
   now: () => Date.now(),
   newId,
   randomHex: (bytes) => bytesToHex(randomBytes(bytes)),

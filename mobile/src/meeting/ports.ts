@@ -1,9 +1,9 @@
 import type { OpenChannel } from '../api/MeetingChannel';
 import type { MeetingsApi } from '../api/meetings';
 import type { KeyValue } from '../device/keyValue';
+import type { Documents } from '../documents/Documents';
 import type { MeetingFolders } from '../platform/storage/meetingFolders.types';
 import type { Secrets } from '../platform/storage/secrets';
-import type { Arrival } from '../platform/pdf/pdfEngine';
 import type { AppStore } from '../store';
 
 /** All that the meeting logic needs of a device, so that a test can run five in one process. */
@@ -14,7 +14,7 @@ export interface Ports {
   records: KeyValue;
   secrets: Secrets;
   folders: MeetingFolders;
-  viewers: { warm(): void; prepare(uri: string, arrival: Arrival): void; release(): Promise<void> };
+  viewers: Pick<Documents, 'warm' | 'prepare' | 'forget' | 'release'>;
   /** The wall clock, which the user can set. */
   now(): number;
   newId(): string;

@@ -2,7 +2,7 @@ import { turnedSize, visibleRegion } from '@paperless/shared';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PdfPage } from '../platform/pdf/PdfPage';
+import { PdfPage } from './PdfPage';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Frame } from './Frame';

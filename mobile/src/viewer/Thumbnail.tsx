@@ -2,7 +2,7 @@ import { fitted, type Stroke } from '@paperless/shared';
 import Film from 'lucide-react-native/icons/film';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PdfPage } from '../platform/pdf/PdfPage';
+import { PdfPage } from './PdfPage';
 import { ICON, RADIUS, useColors } from '../theme';
 import { Ink, inkHeight } from './Ink';
 import type { ViewerDocument } from './types';

@@ -32,6 +32,11 @@ export async function showViewer(name: string, bytes: Uint8Array, document, init
   file.create();
   file.write(bytes);
 
+  const { Documents } = tablet.require('src/documents/Documents');
+  const { DocumentsProvider } = tablet.require('src/viewer/DocumentsProvider');
+  const documents = new Documents(tablet.require('src/platform/pdf/pdfEngine').createPdfEngine());
+  documents.prepare(file.uri, {});
+
   const shown = { id: 'material', name, uri: file.uri, ...document };
   const viewer = { tablet, changes: [], reports: [], drawn: [], view: null, set: null };
   function Parent() {
@@ -56,7 +61,11 @@ export async function showViewer(name: string, bytes: Uint8Array, document, init
       </GestureHandlerRootView>
     );
   }
-  tablet.screen = render(<Parent />);
+  tablet.screen = render(
+    <DocumentsProvider documents={documents}>
+      <Parent />
+    </DocumentsProvider>,
+  );
   tablet.process.onKill(() => tablet.screen.unmount());
   await tablet.screen.findByTestId('pane-left-page');
   return viewer;

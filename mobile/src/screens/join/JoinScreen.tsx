@@ -12,9 +12,9 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { Text } from '../../components/Text';
+import { useDocuments } from '../../hooks/useDocuments';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
-import { warmPdfEngine } from '../../platform/pdf/pdfEngine';
 import { SPACE } from '../../theme';
 import { DeviceNameField } from '../home/DeviceNameField';
 import { FollowInvitation } from './FollowInvitation';
@@ -28,7 +28,8 @@ export function JoinScreen({ navigation }: ScreenProps<'Join'>): ReactElement {
   const serverUrl = useAppSelector(({ device }) => device.serverUrl);
   const { meetings, ownIds, failure, refreshing, refresh } = useMeetingList(serverUrl);
   const { join, joiningId, prompt, cancel } = useJoining();
-  useEffect(warmPdfEngine, []);
+  const documents = useDocuments();
+  useEffect(() => documents.warm(), [documents]);
   // Whoever has gone back must not be pulled into the meeting by a late answer.
   useEffect(() => navigation.addListener('beforeRemove', cancel));
   const titleOf = (meetingId: string): string =>

@@ -74,7 +74,12 @@ export class Device {
         const seatKey = headers.Authorization.replace('Bearer ', '');
         return api.download({ serverUrl, meetingId, seatKey }, materialId);
       }),
-      viewers: { warm: () => undefined, prepare: () => undefined, release: async () => undefined },
+      viewers: {
+        warm: () => undefined,
+        prepare: () => undefined,
+        forget: async () => undefined,
+        release: async () => undefined,
+      },
       now: () => Date.now() + this.clockOffsetMs,
       newId,
       randomHex,

@@ -9,6 +9,8 @@ export interface DeviceOptions {
   serverUrl?: string;
   bugsnag?: { apiKey: string; [setting: string]: unknown };
   locale?: string;
+  /** Web views load, so that the text of PDFs is read. That takes a second for each. */
+  webViews?: boolean;
   /** Further modules to replace, by the name that the app imports. */
   standIns?: Record<string, unknown>;
 }

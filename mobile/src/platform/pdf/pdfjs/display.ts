@@ -2,7 +2,7 @@ import { fitted, type Rect, type Size } from '@paperless/shared';
 import type { PdfPageProps } from '../pdfPageProps';
 import { ordersAhead, sharpOrder, sketchOrder, type Order } from './orders';
 import { wipe, type Picture } from './paint';
-import { hasFailed, pictureFor, wish, withdraw, type Wishes } from './pictures';
+import type { Pictures, Wishes } from './Pictures';
 
 type Request = Pick<PdfPageProps, 'page' | 'pageCount' | 'box' | 'focus'>;
 type Listeners = Pick<PdfPageProps, 'onShape' | 'onError'>;
@@ -41,6 +41,7 @@ export class PageDisplay {
 
   constructor(
     private readonly holder: HTMLElement,
+    private readonly pictures: Pictures,
     private readonly uri: string,
     private readonly listeners: Listeners,
   ) {
@@ -70,7 +71,7 @@ export class PageDisplay {
   close(): void {
     this.isClosed = true;
     clearTimeout(this.settling);
-    withdraw(this.wishes);
+    this.pictures.withdraw(this.wishes);
     for (const picture of this.mounted.keys()) this.unmount(picture);
   }
 
@@ -86,32 +87,33 @@ export class PageDisplay {
       );
     this.wishes.now = this.detail ? [this.detail, this.whole] : [this.whole];
     this.wishes.ahead = pageCount ? ordersAhead(this.uri, page, pageCount, box) : [];
-    wish(this.wishes);
+    this.pictures.wish(this.wishes);
     this.refresh();
   }
 
   private refresh(): void {
-    const { request, whole, detail } = this;
+    const { pictures, request, whole, detail } = this;
     if (!request || !whole) return;
     const shown = [...this.mounted.keys()].filter(({ order }) => order.page === request.page);
     const base =
-      pictureFor(whole) ??
+      pictures.pictureFor(whole) ??
       shown.find(({ order }) => !order.region) ??
-      pictureFor(sketchOrder(this.uri, request.page));
-    const closeUp = detail && (pictureFor(detail) ?? shown.find(({ order }) => order.region));
+      pictures.pictureFor(sketchOrder(this.uri, request.page));
+    const closeUp =
+      detail && (pictures.pictureFor(detail) ?? shown.find(({ order }) => order.region));
 
     // A neighbour waits out of sight, so that a turn has no pixels to hand to the compositor.
     // Were it hidden or transparent, the browser would put that off.
     const waiting = this.wishes.ahead
       .filter(({ quality }) => quality === 'sharp')
-      .map(pictureFor)
+      .map((order) => pictures.pictureFor(order))
       .filter((picture) => picture?.isBitmap);
 
     const wanted = [base, closeUp, ...waiting];
     for (const picture of this.mounted.keys()) if (!wanted.includes(picture)) this.unmount(picture);
     for (const picture of wanted) if (picture) this.mount(picture, request);
     if (base) this.listeners.onShape(base.pageSize);
-    else if (hasFailed(whole)) this.listeners.onError?.();
+    else if (pictures.hasFailed(whole)) this.listeners.onError?.();
   }
 
   private mount(picture: Picture, request: Request): void {

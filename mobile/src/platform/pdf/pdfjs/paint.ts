@@ -1,7 +1,7 @@
 import { fitted, type PageSize } from '@paperless/shared';
 import type { PDFPageProxy } from 'pdfjs-dist';
-import { openDocument } from './documents';
 import type { Order } from './orders';
+import type { Runtime } from './Runtime';
 
 export interface Picture {
   order: Order;
@@ -31,8 +31,8 @@ export async function asBitmap(picture: Picture): Promise<Picture> {
   return { ...picture, canvas, isBitmap: true };
 }
 
-export async function paint(order: Order, signal: AbortSignal): Promise<Picture> {
-  const source = await (await openDocument(order.uri)).getPage(order.page);
+export async function paint(runtime: Runtime, order: Order, signal: AbortSignal): Promise<Picture> {
+  const source = await (await runtime.open(order.uri)).getPage(order.page);
   signal.throwIfAborted();
   const natural = source.getViewport({ scale: 1 });
   const pageSize: PageSize = [natural.width, natural.height];

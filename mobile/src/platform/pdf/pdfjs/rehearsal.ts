@@ -1,6 +1,6 @@
-import { closeDocument } from './documents';
 import { sketchOrder } from './orders';
 import { paint, wipe } from './paint';
+import type { Runtime } from './Runtime';
 
 /** At the first image wider than 2,048 pixels, as any scan is, pdf.js probes the largest canvas. */
 const WIDE_IMAGE = `BI /W 2056 /H 1 /BPC 1 /CS /G /F /AHx ID ${'0F'.repeat(257)}> EI`;
@@ -18,12 +18,13 @@ endstream endobj
 trailer <</Root 1 0 R>>`;
 
 /** Paints a page that nobody sees, so that all three threads have compiled the code for it. */
-export async function rehearse(): Promise<void> {
+export async function rehearse(runtime: Runtime): Promise<void> {
   const uri = URL.createObjectURL(new Blob([SAMPLE]));
+  runtime.admit(uri);
   try {
-    wipe((await paint(sketchOrder(uri, 1), new AbortController().signal)).canvas);
+    wipe((await paint(runtime, sketchOrder(uri, 1), new AbortController().signal)).canvas);
   } finally {
     URL.revokeObjectURL(uri);
-    await closeDocument(uri);
+    await runtime.close(uri);
   }
 }

@@ -6,6 +6,7 @@ import { createPdf } from './pdf';
 import { createAsyncStorage, createSecureStore } from './storage';
 import * as system from './system';
 import { createVideo } from './video';
+import { cMaps, createDomWebView } from './webView';
 
 const FILE_SYSTEM_MODULE = join(dirname(require.resolve('expo-file-system')), 'ExpoFileSystem.ts');
 
@@ -18,8 +19,10 @@ export function installStandIns(app: AppProcess) {
   const netInfo = system.createNetInfo(app);
   const modules = {
     [FILE_SYSTEM_MODULE]: asDefault(createFileSystemModule(app)),
+    [require.resolve('../../../../src/platform/pdf/webview/cMaps')]: cMaps,
     '@react-native-async-storage/async-storage': asDefault(createAsyncStorage(app)),
     '@react-native-community/netinfo': { ...netInfo, ...asDefault(netInfo) },
+    'expo/dom/internal': { WebView: createDomWebView(app) },
     'expo-constants': asDefault({
       expoConfig: { version: '0.0.0', extra: { serverUrl, bugsnag } },
     }),

@@ -5,14 +5,15 @@ import {
   useRef,
   type ReactElement,
 } from 'react';
-import { PageDisplay } from './pdfjs/display';
-import type { PdfPageProps } from './pdfPageProps';
+import type { PdfPageProps } from '../pdfPageProps';
+import { PageDisplay } from './display';
+import type { Pictures } from './Pictures';
 
 const FILL = { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' } as const;
 
 /** The canvases are swapped outside React, so a finished picture costs no render. */
-export function PdfPage(props: PdfPageProps): ReactElement {
-  const { uri, page, pageCount, box, focus } = props;
+export function Canvases(props: PdfPageProps & { pictures: Pictures }): ReactElement {
+  const { pictures, uri, page, pageCount, box, focus } = props;
   const holder = useRef<HTMLDivElement>(null);
   const display = useRef<PageDisplay>(undefined);
   const onShape = useEffectEvent(props.onShape);
@@ -20,13 +21,13 @@ export function PdfPage(props: PdfPageProps): ReactElement {
 
   useLayoutEffect(() => {
     if (!holder.current) return;
-    const opened = new PageDisplay(holder.current, uri, {
+    const opened = new PageDisplay(holder.current, pictures, uri, {
       onShape: (size) => onShape(size),
       onError: () => onError(),
     });
     display.current = opened;
     return () => opened.close();
-  }, [uri]);
+  }, [pictures, uri]);
   useLayoutEffect(
     () => display.current?.show({ page, pageCount, box, focus }),
     [uri, page, pageCount, box, focus],

@@ -1,0 +1,17 @@
+import { createContext, use, useSyncExternalStore } from 'react';
+import type { Documents } from '../documents/Documents';
+import type { PdfDocument } from '../documents/PdfDocument';
+
+export const DocumentsContext = createContext<Documents | null>(null);
+
+export function useDocuments(): Documents {
+  const documents = use(DocumentsContext);
+  if (!documents) throw new Error('useDocuments needs a DocumentsProvider');
+  return documents;
+}
+
+/** The open PDF at this address, for as long as it is open. */
+export function usePdf(uri: string | undefined): PdfDocument | undefined {
+  const documents = useDocuments();
+  return useSyncExternalStore(documents.subscribe, () => documents.get(uri));
+}

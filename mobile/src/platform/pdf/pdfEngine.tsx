@@ -1,0 +1,21 @@
+import type { PdfEngine } from './pdfEngine.types';
+import { PdfPage } from './PdfPage';
+import { ExtractorViews } from './webview/ExtractorViews';
+import { RemoteExtractors } from './webview/RemoteExtractors';
+
+/** react-native-pdf paints, and holds a file only while it shows it. pdf.js extracts. */
+export function createPdfEngine(): PdfEngine {
+  const extractors = new RemoteExtractors();
+  return {
+    warm: () => undefined,
+    open: (uri) => ({
+      Picture: (props) => <PdfPage {...props} uri={uri} />,
+      structure: () => extractors.ask(uri, { type: 'structure' }),
+      pages: (pages) => extractors.ask(uri, { type: 'pages', pages }),
+      stopExtracting: () => extractors.stop(uri),
+      close: async () => extractors.stop(uri),
+    }),
+    stop: async () => undefined,
+    Backstage: () => <ExtractorViews extractors={extractors} />,
+  };
+}
