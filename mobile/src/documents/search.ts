@@ -32,13 +32,17 @@ export function patternFor(query: string): RegExp | null {
 /** One page's text, ready to be searched. */
 export class SearchableText {
   private readonly folded: string;
+  /** A search is repeated each time that more pages have been read. */
+  private last?: { pattern: RegExp; count: number };
 
   constructor(private readonly text: string) {
     this.folded = fold(text);
   }
 
   count(pattern: RegExp): number {
-    return this.folded.match(pattern)?.length ?? 0;
+    if (this.last?.pattern !== pattern)
+      this.last = { pattern, count: this.folded.match(pattern)?.length ?? 0 };
+    return this.last.count;
   }
 
   /** Slower than `count`, so it is for the pages whose hits are shown. */

@@ -24,6 +24,7 @@ function widthOf(text: string, { isMonospaced }: Run): number {
 }
 
 function partOf(text: string, run: Run, span: Span): Rect {
+  if (!run.flow) return run.rect;
   const whole = widthOf(text.slice(run.start, run.end), run) || 1;
   const shareBefore = (at: number): number =>
     Math.min(1, widthOf(text.slice(run.start, Math.min(at, run.end)), run) / whole);

@@ -21,12 +21,13 @@ export interface Structure {
   outline: Bookmark[];
 }
 
-/** The characters of a page's text from `start` to before `end`, which stand in one row. */
+/** The characters of a page's text from `start` to before `end`. */
 export interface Run {
   start: number;
   end: number;
   rect: Rect;
-  flow: 'right' | 'down' | 'left' | 'up';
+  /** Absent where it is not known how the characters fill the rectangle. */
+  flow?: 'right' | 'down' | 'left' | 'up';
   isMonospaced: boolean;
 }
 
@@ -41,9 +42,12 @@ export interface Comment {
   remarks: { author: string; text: string }[];
 }
 
-export interface PageContent {
+export interface PageText {
   text: string;
   runs: Run[];
+}
+
+export interface PageContent extends PageText {
   links: Link[];
   comments: Comment[];
   /** Some of the page could not be read. */

@@ -1,6 +1,6 @@
 import type { Rect } from '@paperless/shared';
 import type { PageViewport } from 'pdfjs-dist';
-import type { Comment, Link, Target } from '../content';
+import type { Comment, Link, PageText, Target } from '../content';
 import { rectAround, touchesPage } from './places';
 import type { Action } from './targets';
 
@@ -12,6 +12,11 @@ export interface Annotation extends Action {
   contentsObj?: { str: string };
   titleObj?: { str: string };
   inReplyTo?: string | null;
+  /** The lines that it shows. */
+  textContent?: string[];
+  fieldType?: string;
+  fieldValue?: unknown;
+  password?: boolean;
 }
 
 /** Their contents describe them, or repeat their parent's. */
@@ -35,6 +40,26 @@ export async function linksAmong(
       .map(async (link) => ({ rect: rectOf(link, viewport), target: await targetOf(link) })),
   );
   return links.flatMap(({ rect, target }) => (target && touchesPage(rect) ? { rect, target } : []));
+}
+
+/** Adds what was typed onto the page or into its form. Its place is known only as a box. */
+export function withTypedText(
+  page: PageText,
+  annotations: Annotation[],
+  viewport: PageViewport,
+): PageText {
+  let { text } = page;
+  const runs = [...page.runs];
+  for (const annotation of annotations) {
+    const { textContent, fieldType, fieldValue, password } = annotation;
+    const value = fieldType === 'Tx' && typeof fieldValue === 'string' ? fieldValue : '';
+    const typed = (textContent?.join('\n') ?? value).trim();
+    if (password || typed === '') continue;
+    const start = text.length + 1;
+    text += `\n${typed}`;
+    runs.push({ start, end: text.length, rect: rectOf(annotation, viewport), isMonospaced: false });
+  }
+  return { text, runs };
 }
 
 /** A reply joins the comment that it answers. */

@@ -1,6 +1,6 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 import type { Bookmark, Extractor, PageContent, Structure } from '../content';
-import { commentsAmong, linksAmong, type Annotation } from './annotations';
+import { commentsAmong, linksAmong, withTypedText, type Annotation } from './annotations';
 import { targetOf, type Action } from './targets';
 import { textOf } from './text';
 
@@ -38,7 +38,7 @@ async function readPage(pdf: PDFDocumentProxy, number: number): Promise<PageCont
       page.getAnnotations() as Promise<Annotation[]>,
     ]);
     return {
-      ...text,
+      ...withTypedText(text, annotations, viewport),
       links: await linksAmong(annotations, viewport, (link) => targetOf(pdf, link, number)),
       comments: commentsAmong(annotations, viewport),
       isDamaged: false,

@@ -1,7 +1,7 @@
 import type { Point } from '@paperless/shared';
 import type { PageViewport, PDFPageProxy } from 'pdfjs-dist';
 import type { TextContent, TextItem, TextStyle } from 'pdfjs-dist/types/src/display/api';
-import type { PageContent, Run } from '../content';
+import type { PageText, Run } from '../content';
 import { pointOnPage, rectAround } from './places';
 
 type Matrix = [a: number, b: number, c: number, d: number, x: number, y: number];
@@ -50,10 +50,7 @@ async function* chunksOf(page: PDFPageProxy): AsyncGenerator<TextContent> {
   for (let next = await reader.read(); !next.done; next = await reader.read()) yield next.value;
 }
 
-export async function textOf(
-  page: PDFPageProxy,
-  viewport: PageViewport,
-): Promise<Pick<PageContent, 'text' | 'runs'>> {
+export async function textOf(page: PDFPageProxy, viewport: PageViewport): Promise<PageText> {
   const styles: TextContent['styles'] = {};
   const runs: Run[] = [];
   let text = '';
