@@ -54,6 +54,9 @@ test('a keyboard alone hosts, joins, follows and votes, and changes are announce
   await activate(guest.getByRole('dialog').getByLabel('For', { exact: true }));
   await expect(host.getByTestId('tally-for')).toContainText('1');
   await activate(button(host, 'Close vote'));
+  await activate(
+    host.getByRole('dialog', { name: 'Close the vote now?' }).getByLabel('Close vote'),
+  );
   await announced(guest, 'Vote closed. For 1');
 
   proxy.inject({ kind: 'cut' });

@@ -75,6 +75,7 @@ test('Acceptance 12: the end erases a participant, and the host sees the receipt
   await button(guest, 'For').click();
   await expect(host.getByTestId('tally-for')).toContainText('1');
   await button(host, 'Close vote').click();
+  await button(host, 'Close vote').click();
   await expect(host.getByText('Vote result', { exact: true })).toBeVisible();
   await host.keyboard.press('Escape');
 

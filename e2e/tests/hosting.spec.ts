@@ -32,7 +32,7 @@ test('Back, a failed upload and Cancel all keep the meeting as it was entered', 
     password: 'open sesame',
     files: await sampleFiles(),
   });
-  await expect(page.getByRole('listitem')).toHaveText(['1.One', '2.Two']);
+  await expect(page.getByRole('listitem')).toHaveText(['1. One', '2. Two']);
   await confirm.back();
   await new RegisterPage(page).review();
   await expect(confirm.materials).toHaveText([/^Site.mp4/, /^Plan.pdf/]);

@@ -123,7 +123,7 @@ test('R3 R10 the host reclaims the role after 60 s, and the former presenter mov
   await expect(warning).toBeVisible();
   // The warning makes the pane lower, which is no action of the presenter's.
   await expect(page.getByText(/The meeting ends in 4:5[0-6]/)).toBeVisible();
-  await room.press('Keep open');
+  await room.press("We're still here");
   await expect(warning).toBeHidden();
 });
 

@@ -31,7 +31,7 @@ test('Acceptance 9: a five-device meeting uses every feature, and four attendees
     await Promise.all([chair.vote('For'), ben.vote('For'), cleo.vote('Against')]);
     await chair.expectTally([2, 1, 0, 1]);
     await dev.press('Close');
-    await chair.press('Close vote');
+    await chair.press('Close vote', 'Close vote');
     await each(everyone, (room) => room.expectTally([2, 1, 0, 1]));
     await each(everyone, (room) => room.press('Close'));
   });

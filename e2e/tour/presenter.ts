@@ -45,6 +45,8 @@ export async function leadMeeting(guide: Guide, server: TestServer, proxy: Fault
   await treasurer.perform({ type: 'ballot', voteId: vote.id, choice: 'for' });
   await guide.stop('tally', guide.button('tools.vote.close'));
   await guide.press('tools.vote.close');
+  await guide.stop('close-vote', guide.text('tools.vote.closeTitle'));
+  await guide.press('tools.vote.close');
   await guide.stop('vote-result', guide.text('tools.vote.result'));
   await guide.dismiss();
   await guide.sheet('agenda', 'tools.agenda.title');

@@ -4,6 +4,7 @@ import { useMeetings } from '../hooks/useMeetings';
 import { useAppSelector } from '../hooks/useStore';
 import { selectHasNotes, selectSeat } from '../store/selectors';
 import { Dialog } from './Dialog';
+import { OpenVoteWarning } from './OpenVoteWarning';
 
 /** Says what leaving erases, and leaves. */
 export function LeaveDialog({ onCancel }: { onCancel: () => void }): ReactElement {
@@ -22,6 +23,8 @@ export function LeaveDialog({ onCancel }: { onCancel: () => void }): ReactElemen
         onPress: () => void meetings.leave(),
       }}
       onCancel={onCancel}
-    />
+    >
+      {hosts && <OpenVoteWarning />}
+    </Dialog>
   );
 }

@@ -136,6 +136,8 @@ test('a tablet that accepts the role has every tool of the presenter', async () 
   await host.perform({ type: 'ballot', voteId: vote.id, choice: 'for' });
   await waitFor(() => expect(screen.getByTestId('tally-for').props.children).toBe(1));
   await tablet.press('Close vote');
+  await screen.findByText('1 attendee has not voted. A closed vote is final.');
+  await tablet.press('Close vote');
   await screen.findByText('Vote result');
   await tablet.press('Close');
 

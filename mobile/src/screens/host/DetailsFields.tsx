@@ -1,15 +1,12 @@
 import { LIMITS } from '@paperless/shared';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
+import { Choices } from '../../components/Choices';
 import { PasswordField } from '../../components/PasswordField';
-import { Text } from '../../components/Text';
 import { TextField, type TextFieldProps } from '../../components/TextField';
-import { SPACE, useColors } from '../../theme';
+import { SPACE } from '../../theme';
 import type { RegistrationForm } from './registration';
 
 interface Props {
@@ -38,9 +35,7 @@ function FormField({ control, name, ...rest }: FormFieldProps): ReactElement {
 
 export function DetailsFields({ control }: Props): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
   const { field: access } = useController({ control, name: 'accessMode' });
-  const chosen = { backgroundColor: colors.accentWash, borderColor: colors.accent };
   return (
     <View style={styles.fields}>
       <FormField control={control} name="title" label={t('host.title')} />
@@ -51,24 +46,13 @@ export function DetailsFields({ control }: Props): ReactElement {
         hint={t('host.agendaHint', { max: LIMITS.agendaItems })}
         multiline
       />
-      <View style={styles.access}>
-        <Text size="small" weight="medium">
-          {t('host.access')}
-        </Text>
-        <View role="radiogroup" aria-label={t('host.access')} style={styles.modes}>
-          {(['none', 'password'] as const).map((mode) => (
-            <Button
-              key={mode}
-              role="radio"
-              aria-checked={access.value === mode}
-              label={t(`host.accessModes.${mode}`)}
-              icon={access.value === mode ? CircleDot : Circle}
-              style={[styles.mode, access.value === mode && chosen]}
-              onPress={() => access.onChange(mode)}
-            />
-          ))}
-        </View>
-      </View>
+      <Choices
+        label={t('host.access')}
+        options={['none', 'password'] as const}
+        labelOf={(mode) => t(`host.accessModes.${mode}`)}
+        value={access.value}
+        onChange={access.onChange}
+      />
       {access.value === 'password' && (
         <FormField
           control={control}
@@ -86,7 +70,4 @@ export function DetailsFields({ control }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   fields: { gap: SPACE.lg, paddingBottom: SPACE.lg },
-  access: { gap: SPACE.xs },
-  modes: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  mode: { flexGrow: 1, justifyContent: 'flex-start' },
 });

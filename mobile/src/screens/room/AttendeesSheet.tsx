@@ -11,12 +11,20 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectHosts } from './roomSelectors';
 import type { SheetProps } from './sheets';
 import { useCommand } from './useCommand';
+import { VotingSwitch } from './VotingSwitch';
 
-export function AttendeeBadges({ role, online, downloading, synced }: Attendee): ReactElement {
+export function AttendeeBadges({
+  role,
+  online,
+  downloading,
+  synced,
+  voting,
+}: Attendee): ReactElement {
   const { t } = useTranslation();
   return (
     <>
       {role === 'presenter' && <Badge label={t('room.attendees.presenter')} tone="accent" />}
+      {!voting && <Badge label={t('room.attendees.notVoting')} />}
       {!synced && <Badge label={t('room.free')} tone="warning" />}
       {downloading && <Badge label={t('room.attendees.downloading')} />}
       {!online && <Badge label={t('room.attendees.offline')} tone="danger" />}
@@ -77,7 +85,9 @@ export function AttendeesSheet({ onClose }: SheetProps): ReactElement {
                 />
               )
             }
-          />
+          >
+            {hosts && !attendee.screen && <VotingSwitch {...attendee} />}
+          </Row>
         );
       })}
     </Sheet>

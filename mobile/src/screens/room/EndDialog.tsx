@@ -1,30 +1,52 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
-import { Notice } from '../../components/Notice';
+import { OpenVoteWarning } from '../../components/OpenVoteWarning';
+import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectOpenVote } from '../../store/selectors';
+import { selectHosts, selectNameOf } from './roomSelectors';
 import type { SheetProps } from './sheets';
 import { useCommand } from './useCommand';
+
+/** A guest who has finished presenting seldom means to end the meeting. */
+function HandBack(): ReactElement {
+  const { t } = useTranslation();
+  const { send, busy } = useCommand();
+  const name = useAppSelector((state) => selectNameOf(state, state.room.meeting?.hostDeviceId));
+  return (
+    <>
+      <Text>{t('room.end.handBackMessage', { name })}</Text>
+      <Button
+        look="primary"
+        label={t('room.end.handBack')}
+        busy={busy}
+        onPress={() => void send({ type: 'handBack' })}
+      />
+      <Text color="muted">{`${t('room.end.orEnd')} ${t('room.end.message')}`}</Text>
+    </>
+  );
+}
 
 export function EndDialog({ onClose }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { send, busy } = useCommand();
-  const openVote = useAppSelector(selectOpenVote);
+  const hosts = useAppSelector(selectHosts);
   return (
     <Dialog
-      title={t('room.end.title')}
-      message={t('room.end.message')}
+      title={t(hosts ? 'room.end.title' : 'room.end.guestTitle')}
+      message={hosts ? t('room.end.message') : undefined}
       onCancel={onClose}
       confirm={{
         testID: 'end-confirm',
-        look: 'danger',
+        look: hosts ? 'danger' : 'secondary',
         label: t('room.end.action'),
         busy,
         onPress: () => void send({ type: 'end' }),
       }}
     >
-      {openVote && <Notice text={t('room.end.openVote')} />}
+      {!hosts && <HandBack />}
+      <OpenVoteWarning />
     </Dialog>
   );
 }

@@ -1,4 +1,4 @@
-import type { Question } from '@paperless/shared';
+import { LIMITS, type Question } from '@paperless/shared';
 import Check from 'lucide-react-native/icons/check';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { memo, type ReactElement } from 'react';
@@ -15,7 +15,7 @@ import { formatTime } from '../../i18n/format';
 import { newId } from '../../device/ids';
 import { selectPresents } from '../../store/selectors';
 import { RowList } from './RowList';
-import type { DraftProps, SheetProps } from './sheets';
+import type { TypingProps, SheetProps } from './sheets';
 import { useSend } from './useCommand';
 import { useSubmission } from './useSubmission';
 
@@ -65,10 +65,11 @@ export function InboxSheet({ onClose }: SheetProps): ReactElement {
   );
 }
 
-export function AskSheet({ onClose, ...typed }: SheetProps & DraftProps): ReactElement {
+export function AskSheet({ onClose, ...typing }: SheetProps & TypingProps): ReactElement {
   const { t } = useTranslation();
   const asked = useAppSelector(({ room }) => room.questions);
-  const { submit, busy, error } = useSubmission(typed, t('tools.questions.needed'), (text) => ({
+  const rules = { whenEmpty: t('tools.questions.needed'), limit: LIMITS.questionChars };
+  const { submit, busy, error } = useSubmission(typing, rules, (text) => ({
     type: 'question',
     questionId: newId(),
     text,
@@ -78,9 +79,9 @@ export function AskSheet({ onClose, ...typed }: SheetProps & DraftProps): ReactE
       <TextField
         multiline
         label={t('tools.questions.field')}
-        value={typed.draft}
+        value={typing.typed}
         error={error}
-        onChangeText={typed.onDraftChange}
+        onChangeText={typing.onTyped}
       />
       <Actions>
         <Button look="primary" label={t('tools.questions.send')} busy={busy} onPress={submit} />

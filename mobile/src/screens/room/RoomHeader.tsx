@@ -16,6 +16,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { useTextScale } from '../../platform/access/textScale';
 import { selectPresents, selectSynced } from '../../store/selectors';
 import { RADIUS, SPACE, TARGET, useColors } from '../../theme';
+import { CurrentItem } from './CurrentItem';
 import { LeftTabs } from './MaterialTabs';
 import { selectDocuments, selectView } from './roomSelectors';
 import type { OpensSheets } from './sheets';
@@ -66,14 +67,12 @@ export const RoomHeader = memo(function RoomHeader({ onOpen }: OpensSheets): Rea
   return (
     <View style={[styles.header, { backgroundColor: colors.card, borderColor: colors.border }]}>
       <View style={styles.line}>
-        <Text
-          role="heading"
-          weight="semibold"
-          numberOfLines={1}
-          style={[styles.title, hasTabs && isWide ? styles.shortTitle : styles.longTitle]}
-        >
-          {title}
-        </Text>
+        <View style={[styles.title, hasTabs && isWide ? styles.shortTitle : styles.longTitle]}>
+          <Text role="heading" weight="semibold" numberOfLines={1}>
+            {title}
+          </Text>
+          <CurrentItem />
+        </View>
         <Later>
           {hasTabs && isWide && <LeftTabs />}
           <Button

@@ -50,10 +50,16 @@ export function RoomSheets({ sheet, onChange }: Props): ReactElement | null {
   useEffect(() => void (lostRole && onRoleLost()), [lostRole]);
   // Also for a vote that was open before this device came, which is no news.
   useEffect(() => void (openVoteId && onVoteFound()), [openVoteId]);
-  useRoomNews((news) => {
-    (isBusy ? notify : announce)(news);
-    showVote();
-  });
+  useRoomNews(
+    (news) => {
+      (isBusy ? notify : announce)(news);
+      showVote();
+    },
+    () => {
+      setVoteWaits(false);
+      if (sheet === 'vote' || sheet === 'voteNews') onChange(null);
+    },
+  );
 
   if (isOffered) return <OfferDialog />;
   if (sheet === null) return null;
@@ -63,10 +69,10 @@ export function RoomSheets({ sheet, onChange }: Props): ReactElement | null {
     textNote: <TextNoteSheet onClose={onClose} />,
     noteIndex: <NoteIndexSheet onClose={onClose} />,
     agenda: <AgendaSheet onClose={onClose} />,
-    startVote: <StartVoteSheet onClose={onClose} draft={subject} onDraftChange={setSubject} />,
+    startVote: <StartVoteSheet onClose={onClose} typed={subject} onTyped={setSubject} />,
     vote: <VoteSheet onClose={onClose} unbidden={false} />,
     voteNews: <VoteSheet onClose={onClose} unbidden />,
-    ask: <AskSheet onClose={onClose} draft={question} onDraftChange={setQuestion} />,
+    ask: <AskSheet onClose={onClose} typed={question} onTyped={setQuestion} />,
     inbox: <InboxSheet onClose={onClose} />,
     handOver: <HandOverSheet onClose={onClose} />,
     end: <EndDialog onClose={onClose} />,

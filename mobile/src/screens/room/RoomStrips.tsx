@@ -9,8 +9,10 @@ import { useCountdown } from '../../hooks/useCountdown';
 import { useAttendance } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
 import { formatDuration } from '../../i18n/format';
+import { shortened } from '../../i18n/shortened';
 import { announce } from '../../platform/access/announce';
 import { selectOnline, selectOpenVote, selectPresents } from '../../store/selectors';
+import { BreakStrip } from './Break';
 import { selectDocument, selectNameOf, selectShows } from './roomSelectors';
 import type { OpensSheets } from './sheets';
 import { useSend } from './useCommand';
@@ -21,7 +23,6 @@ function EndingStrip(): ReactElement | null {
   const send = useSend();
   // Offline there is no knowing whether someone has kept the meeting open.
   const countdown = useAppSelector((state) => (selectOnline(state) ? state.room.countdown : null));
-  const presents = useAppSelector(selectPresents);
   const time = formatDuration(useCountdown(countdown?.until));
   const text = countdown ? t(`room.ending.${countdown.cause}`, { time }) : '';
   // Once, and not at every tick.
@@ -30,7 +31,7 @@ function EndingStrip(): ReactElement | null {
   if (!countdown) return null;
   return (
     <Notice strip icon={Timer} text={text}>
-      {presents && countdown.cause === 'presenterIdle' && (
+      {countdown.cause === 'presenterIdle' && (
         <Button label={t('room.ending.keepOpen')} onPress={() => void send({ type: 'keepOpen' })} />
       )}
     </Notice>
@@ -61,6 +62,7 @@ function PointingStrip(): ReactElement | null {
 
 export function RoomStrips({ onOpen }: OpensSheets): ReactElement {
   const { t } = useTranslation();
+  const send = useSend();
   const subject = useAppSelector((state) => selectOpenVote(state)?.subject);
   const unsaved = useAppSelector(({ notes }) => notes.unsaved);
   const offeredTo = useAppSelector((state) =>
@@ -70,12 +72,18 @@ export function RoomStrips({ onOpen }: OpensSheets): ReactElement {
     <>
       <ConnectionStrip />
       <EndingStrip />
+      <BreakStrip />
       {unsaved && <Notice strip tone="danger" text={t('room.notesUnsaved')} />}
       {offeredTo !== '' && (
-        <Notice strip tone="accent" text={t('tools.handOver.waiting', { name: offeredTo })} />
+        <Notice strip tone="accent" text={t('tools.handOver.waiting', { name: offeredTo })}>
+          <Button
+            label={t('tools.handOver.withdraw')}
+            onPress={() => void send({ type: 'handOverWithdraw' })}
+          />
+        </Notice>
       )}
       {subject !== undefined && (
-        <Notice strip tone="accent" text={t('tools.vote.isOpen', { subject })}>
+        <Notice strip tone="accent" text={t('tools.vote.isOpen', { subject: shortened(subject) })}>
           <Button label={t('tools.vote.show')} onPress={() => onOpen('vote')} />
         </Notice>
       )}

@@ -1,6 +1,7 @@
+import { LIMITS } from '@paperless/shared';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -11,20 +12,31 @@ import { TextField } from '../../components/TextField';
 import { useAppSelector } from '../../hooks/useStore';
 import { newId } from '../../device/ids';
 import { selectOnline } from '../../store/selectors';
-import type { DraftProps, SheetProps } from './sheets';
+import { selectAgenda } from './chairSelectors';
+import type { TypingProps, SheetProps } from './sheets';
 import { useSubmission } from './useSubmission';
 
-export function StartVoteSheet({ onClose, ...typed }: SheetProps & DraftProps): ReactElement {
+export function StartVoteSheet({ onClose, ...typing }: SheetProps & TypingProps): ReactElement {
   const { t } = useTranslation();
   const online = useAppSelector(selectOnline);
-  const agenda = useAppSelector(({ room }) => room.meeting?.agenda) ?? [];
+  const agenda = useAppSelector(selectAgenda);
+  const [agendaItem, setAgendaItem] = useState(
+    useAppSelector(({ room }) => room.agendaItem ?? undefined),
+  );
+  // A motion that was typed stays. One that was only picked gives way to the current item.
+  const startFromCurrentItem = useEffectEvent(() => {
+    const isUntouched = typing.typed === '' || agenda.includes(typing.typed);
+    if (isUntouched) typing.onTyped(agenda[agendaItem ?? -1] ?? '');
+  });
+  useEffect(() => startFromCurrentItem(), []);
   const { submit, busy, error } = useSubmission(
-    typed,
-    t('tools.vote.subjectNeeded'),
+    typing,
+    { whenEmpty: t('tools.vote.subjectNeeded'), limit: LIMITS.motionChars },
     (subject) => ({
       type: 'voteOpen',
       voteId: newId(),
       subject,
+      agendaItem,
     }),
   );
   return (
@@ -44,10 +56,10 @@ export function StartVoteSheet({ onClose, ...typed }: SheetProps & DraftProps): 
       {!online && <Notice text={t('tools.vote.offline')} />}
       <TextField
         label={t('tools.vote.subject')}
-        value={typed.draft}
+        value={typing.typed}
         error={error}
-        onChangeText={typed.onDraftChange}
-        onSubmitEditing={submit}
+        onChangeText={typing.onTyped}
+        multiline
       />
       {agenda.length > 0 && (
         <Text size="small" weight="medium">
@@ -58,9 +70,12 @@ export function StartVoteSheet({ onClose, ...typed }: SheetProps & DraftProps): 
         <Row
           key={index}
           title={item}
-          icon={item === typed.draft ? CircleCheck : Circle}
-          selected={item === typed.draft}
-          onPress={() => typed.onDraftChange(item)}
+          icon={index === agendaItem ? CircleCheck : Circle}
+          selected={index === agendaItem}
+          onPress={() => {
+            setAgendaItem(index);
+            if (typing.typed.trim() === '' || agenda.includes(typing.typed)) typing.onTyped(item);
+          }}
         />
       ))}
     </Sheet>

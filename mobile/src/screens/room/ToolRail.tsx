@@ -7,6 +7,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import NotebookTabs from 'lucide-react-native/icons/notebook-tabs';
 import PenLine from 'lucide-react-native/icons/pen-line';
+import Presentation from 'lucide-react-native/icons/presentation';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
@@ -118,6 +119,7 @@ function PresenterTools({ tool, onToolChange, onOpen }: Props): ReactElement {
 export const ToolRail = memo(function ToolRail(props: Props): ReactElement {
   const { tool, onToolChange, onInkChange, onOpen } = props;
   const { t } = useTranslation();
+  const send = useSend();
   const colors = useColors();
   const width = RAIL_WIDTH * Math.min(useTextScale(), MAX_RAIL_SCALE);
   const presents = useAppSelector(selectPresents);
@@ -165,6 +167,13 @@ export const ToolRail = memo(function ToolRail(props: Props): ReactElement {
           </View>
         </ScrollView>
         <View style={divided}>
+          {hosts && !presents && (
+            <RailButton
+              label={t('tools.handOver.takeBack')}
+              icon={Presentation}
+              onPress={() => void send({ type: 'takeBack' })}
+            />
+          )}
           {!(presents && hosts) && (
             <RailButton label={t('common.leave')} icon={LogOut} onPress={() => onOpen('leave')} />
           )}

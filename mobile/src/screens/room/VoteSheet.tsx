@@ -1,86 +1,71 @@
-import { choiceSchema, type Vote } from '@paperless/shared';
-import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import type { Vote } from '@paperless/shared';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Actions } from '../../components/Actions';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Notice } from '../../components/Notice';
+import { Dialog } from '../../components/Dialog';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectOnline, selectPresents } from '../../store/selectors';
-import { SPACE, TARGET } from '../../theme';
+import { selectPresents } from '../../store/selectors';
+import { Ballot } from './Ballot';
 import type { SheetProps } from './sheets';
 import { TallyBars } from './TallyBars';
-import { useCommand, useSend } from './useCommand';
+import { useCommand } from './useCommand';
 
-/** A choice shows as made only once the server has recorded it. */
-function Ballot({ vote: { id, ownChoice } }: { vote: Vote }): ReactElement {
-  const { t } = useTranslation();
-  const send = useSend();
-  const online = useAppSelector(selectOnline);
-  const sending = useAppSelector(({ room }) => room.outbox.some(({ type }) => type === 'ballot'));
-  const settled = ownChoice
-    ? t('tools.vote.recorded', { choice: t(`tools.vote.${ownChoice}`) })
-    : t('tools.vote.choose');
-  useAnnouncement(ownChoice && settled);
-  return (
-    <>
-      <Actions>
-        {choiceSchema.options.map((choice) => (
-          <Button
-            key={choice}
-            label={t(`tools.vote.${choice}`)}
-            look={choice === ownChoice ? 'primary' : 'secondary'}
-            icon={choice === ownChoice ? Check : undefined}
-            disabled={!online}
-            repeats
-            onPress={() => void send({ type: 'ballot', voteId: id, choice })}
-            style={styles.choice}
-          />
-        ))}
-      </Actions>
-      {online ? (
-        <Text size="small" color="muted">
-          {sending ? t('tools.vote.sending') : settled}
-        </Text>
-      ) : (
-        <Notice text={t('tools.vote.offline')} />
-      )}
-    </>
-  );
+interface Props extends SheetProps {
+  unbidden: boolean;
 }
 
-/** The latest vote: its ballot while it is open, then its result. */
-export function VoteSheet({
-  onClose,
-  unbidden,
-}: SheetProps & { unbidden: boolean }): ReactElement | null {
+function OpenVote({ vote, onClose, unbidden }: Props & { vote: Vote }): ReactElement {
   const { t } = useTranslation();
   const { send, busy } = useCommand();
-  const vote = useAppSelector(({ room }) => room.votes.at(-1));
   const presents = useAppSelector(selectPresents);
-  if (!vote) return null;
-  const isOpen = vote.state === 'open';
-  const close = (): void => void send({ type: 'voteClose', voteId: vote.id });
+  const [asking, setAsking] = useState<'voteClose' | 'voteWithdraw'>();
+  const missing = vote.tally?.notVoted ?? 0;
+  const finish = (type: 'voteClose' | 'voteWithdraw'): void => void send({ type, voteId: vote.id });
+  if (asking && presents) {
+    const closes = asking === 'voteClose';
+    return (
+      <Dialog
+        title={t(closes ? 'tools.vote.closeTitle' : 'tools.vote.withdrawTitle')}
+        message={
+          closes
+            ? t('tools.vote.closeMessage', { count: missing })
+            : t('tools.vote.withdrawMessage')
+        }
+        cancelLabel={t('tools.vote.keepOpen')}
+        onCancel={() => setAsking(undefined)}
+        confirm={{
+          label: t(closes ? 'tools.vote.close' : 'tools.vote.withdraw'),
+          look: closes ? 'primary' : 'danger',
+          busy,
+          onPress: () => finish(asking),
+        }}
+      />
+    );
+  }
   return (
     <Sheet
-      key={vote.id}
+      title={t('tools.vote.title')}
       unbidden={unbidden}
-      title={t(isOpen ? 'tools.vote.title' : 'tools.vote.result')}
       onClose={onClose}
       footer={
-        isOpen &&
         presents && (
-          <Button look="primary" label={t('tools.vote.close')} busy={busy} onPress={close} />
+          <>
+            <Button label={t('tools.vote.withdraw')} onPress={() => setAsking('voteWithdraw')} />
+            <Button
+              look="primary"
+              label={t('tools.vote.close')}
+              busy={busy}
+              onPress={() => (missing > 0 ? setAsking('voteClose') : finish('voteClose'))}
+            />
+          </>
         )
       }
     >
       <Text weight="medium">{vote.subject}</Text>
-      {isOpen && <Ballot vote={vote} />}
+      <Ballot vote={vote} />
       {vote.tally && (
         <Card>
           <TallyBars tally={vote.tally} />
@@ -90,6 +75,28 @@ export function VoteSheet({
   );
 }
 
-const styles = StyleSheet.create({
-  choice: { flexGrow: 1, minWidth: '30%', minHeight: TARGET + SPACE.md },
-});
+export function VoteResult({ subject, tally }: Vote): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <Text weight="medium">{subject}</Text>
+      {tally && tally.for === tally.against && (
+        <Text weight="semibold">{t('tools.vote.tied')}</Text>
+      )}
+      {tally && <TallyBars tally={tally} />}
+    </Card>
+  );
+}
+
+/** The latest vote: its ballot while it is open, then its result. */
+export function VoteSheet(props: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const vote = useAppSelector(({ room }) => room.votes.at(-1));
+  if (!vote) return null;
+  if (vote.state === 'open') return <OpenVote key={vote.id} vote={vote} {...props} />;
+  return (
+    <Sheet title={t('tools.vote.result')} {...props}>
+      <VoteResult {...vote} />
+    </Sheet>
+  );
+}

@@ -22,7 +22,7 @@ export interface SheetProps {
 }
 
 /** Typed text, kept outside its sheet so that closing the sheet does not lose it. */
-export interface DraftProps {
-  draft: string;
-  onDraftChange: (text: string) => void;
+export interface TypingProps {
+  typed: string;
+  onTyped: (text: string) => void;
 }

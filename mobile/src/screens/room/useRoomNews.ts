@@ -1,10 +1,14 @@
+import { addListener, type UnsubscribeListener } from '@reduxjs/toolkit';
 import { useEffect, useEffectEvent } from 'react';
 import { notify } from '../../components/notify';
 import { useAppStore } from '../../hooks/useStore';
 import { i18n } from '../../i18n';
+import { shortened } from '../../i18n/shortened';
 import { announce } from '../../platform/access/announce';
 import type { AppState } from '../../store';
-import { selectPresents, selectSynced } from '../../store/selectors';
+import { messageReceived } from '../../store/roomSlice';
+import { selectOpenVote, selectPresents, selectSynced } from '../../store/selectors';
+import { selectMayVote } from './chairSelectors';
 import { selectNameOf } from './roomSelectors';
 
 function tellOfRole(before: AppState, now: AppState): void {
@@ -21,10 +25,25 @@ function tellOfRole(before: AppState, now: AppState): void {
   notify(i18n.t(`tools.handOver.${outcome}`, { name: selectNameOf(now, toDeviceId) }));
 }
 
-function tellOfQuestion(before: AppState, now: AppState): void {
-  const { questions } = now.room;
-  const name = questions.length > before.room.questions.length && questions.at(-1)?.authorName;
-  if (name && selectPresents(before)) notify(i18n.t('tools.questions.arrived', { name }));
+function tellOfVoting(before: AppState, now: AppState): void {
+  const mayVote = selectMayVote(now);
+  if (mayVote === selectMayVote(before)) return;
+  notify(i18n.t(mayVote ? 'tools.vote.votingAgain' : 'tools.vote.notVoting'));
+}
+
+/** By its own message, since an inbox that comes with the role is no news. */
+const tellOfQuestions = addListener({
+  actionCreator: messageReceived,
+  effect: ({ payload: { message } }, task) => {
+    const isNew = message.type === 'question' && message.question.state === 'new';
+    if (isNew && selectPresents(task.getState() as AppState))
+      notify(i18n.t('tools.questions.arrived', { name: message.question.authorName }));
+  },
+});
+
+function isVoteWithdrawn(before: AppState, now: AppState): boolean {
+  const open = selectOpenVote(before);
+  return open !== undefined && !now.room.votes.some(({ id }) => id === open.id);
 }
 
 function voteNews(before: AppState, now: AppState): string | null {
@@ -32,13 +51,15 @@ function voteNews(before: AppState, now: AppState): string | null {
   if (!vote || (vote.id === was?.id && vote.state === was.state)) return null;
   return vote.state === 'closed' && vote.tally
     ? i18n.t('tools.vote.closed', vote.tally)
-    : i18n.t('tools.vote.isOpen', { subject: vote.subject });
+    : i18n.t('tools.vote.isOpen', { subject: shortened(vote.subject) });
 }
 
 /** Tells the user what happens in the room without their doing. */
-export function useRoomNews(onVote: (news: string) => void): void {
+export function useRoomNews(onVote: (news: string) => void, onVoteWithdrawn: () => void): void {
   const store = useAppStore();
   const tellOfVote = useEffectEvent(onVote);
+  const dropVote = useEffectEvent(onVoteWithdrawn);
+  useEffect(() => store.dispatch(tellOfQuestions) as unknown as UnsubscribeListener, [store]);
   useEffect(() => {
     let now = store.getState();
     return store.subscribe(() => {
@@ -50,7 +71,11 @@ export function useRoomNews(onVote: (news: string) => void): void {
       if (synced !== selectSynced(before))
         announce(i18n.t(synced ? 'room.nowSynced' : 'room.nowFree'));
       tellOfRole(before, now);
-      tellOfQuestion(before, now);
+      tellOfVoting(before, now);
+      if (isVoteWithdrawn(before, now)) {
+        notify(i18n.t('tools.vote.withdrawn'));
+        if (!selectOpenVote(now)) return dropVote();
+      }
       const news = voteNews(before, now);
       if (news !== null) tellOfVote(news);
     });

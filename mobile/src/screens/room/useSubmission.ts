@@ -1,7 +1,7 @@
-import { characterCount, LIMITS, tidyText, type RoomCommand } from '@paperless/shared';
+import { characterCount, tidyText, type RoomCommand } from '@paperless/shared';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { DraftProps } from './sheets';
+import type { TypingProps } from './sheets';
 import { useCommand } from './useCommand';
 
 interface Submission {
@@ -12,20 +12,19 @@ interface Submission {
 
 /** Sends a typed question, and clears it only once the server has it. */
 export function useSubmission(
-  { draft, onDraftChange }: DraftProps,
-  whenEmpty: string,
+  { typed, onTyped }: TypingProps,
+  { whenEmpty, limit }: { whenEmpty: string; limit: number },
   commandFor: (text: string) => RoomCommand,
 ): Submission {
   const { t } = useTranslation();
   const { send, busy } = useCommand();
   const [triedEmpty, setTriedEmpty] = useState(false);
-  const text = tidyText(draft);
+  const text = tidyText(typed);
   const length = characterCount(text);
-  const limit = LIMITS.questionChars;
   const submit = async (): Promise<void> => {
     setTriedEmpty(length === 0);
     if (busy || length === 0 || length > limit) return;
-    if (await send(commandFor(text))) onDraftChange('');
+    if (await send(commandFor(text))) onTyped('');
   };
   const missing = triedEmpty && length === 0 ? whenEmpty : undefined;
   const error = length > limit ? t('tools.tooLong', { limit, length }) : missing;
