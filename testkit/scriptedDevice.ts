@@ -5,13 +5,22 @@ import {
   type Admission,
   type DraftRequest,
   type Hello,
+  type Material,
   type RoomCommand,
   type ServerMessageOf,
   type Snapshot,
   type ViewState,
 } from '@paperless/shared';
 import { ScriptedSocket } from './scriptedSocket';
-import { ask, draftOf, PLAIN_FILE, type Answer, type MeetingPlan } from './serverRequests';
+import {
+  ask,
+  draftOf,
+  materialOf,
+  PLAIN_FILE,
+  type Answer,
+  type MeetingPlan,
+  type ScriptedFile,
+} from './serverRequests';
 
 export type { Answer, MeetingPlan, ScriptedFile } from './serverRequests';
 
@@ -102,6 +111,16 @@ export class ScriptedDevice {
   async perform(command: RoomCommand): Promise<void> {
     const outcome = await this.command(command);
     if (outcome.type === 'refused') throw new Error(`${command.type}: ${outcome.message}`);
+  }
+
+  /** Adds a paper to the open meeting, or the next version of `replaced`. */
+  async handOut(file: ScriptedFile, replaced?: Material): Promise<Material> {
+    const next = replaced && { id: replaced.id, version: replaced.version + 1 };
+    const material = { ...materialOf(file), ...next };
+    await this.perform({ type: 'materialDeclare', material });
+    const path = `/meetings/${this.meetingId}/materials/${material.id}`;
+    succeeded(await this.request('PUT', path, file.content));
+    return material;
   }
 
   /** Publishes the first material's opening view with these changes. */

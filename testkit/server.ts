@@ -2,6 +2,7 @@ import { fork, type ChildProcess } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import type { ClockJump } from './clockJump';
 import { repositoryRoot } from './repository';
 import { serverBundle } from './serverBundle';
 import type { ServerInsides, ServerOrder } from './serverEntry';
@@ -10,11 +11,6 @@ export interface TestServerOptions {
   /** Settings such as DATABASE_URL or HOSTING_KEY. The web build is served if there is one. */
   env?: Record<string, string>;
   args?: string[];
-}
-
-export interface ClockJump {
-  /** Connected devices stay heard across the jump, except these ids. */
-  silent?: string[] | 'all';
 }
 
 /** The real server in a child process, on a free loopback port and a temporary data folder. */
@@ -51,7 +47,7 @@ export class TestServer {
 
   /** The same for nodes that share a database. They then sweep at the same moment. */
   static async advanceClocks(nodes: TestServer[], ms: number, jump?: ClockJump): Promise<void> {
-    const shift: ServerOrder = { type: 'shift', ms, silent: jump?.silent ?? [] };
+    const shift: ServerOrder = { type: 'shift', ms, ...jump };
     for (const order of [{ type: 'hold' }, shift, { type: 'sweep' }] as const) {
       await Promise.all(nodes.map((node) => node.order(order)));
     }
@@ -64,6 +60,11 @@ export class TestServer {
       await this.order(order);
     }
     this.aheadMs += ms;
+  }
+
+  /** No deadline applies and nothing is erased in steps, until the clock moves or it restarts. */
+  async holdSweeps(): Promise<void> {
+    await this.order({ type: 'hold' });
   }
 
   /** With `collect`, garbage is collected first. */

@@ -7,6 +7,7 @@ import { repositoryRoot as root } from './repository';
 
 const SOURCES = ['server/src', 'shared/src'];
 const ENTRY = 'testkit/serverEntry.ts';
+const OTHER_INPUTS = ['testkit/clockJump.ts', 'testkit/serverUsage.ts', 'package-lock.json'];
 
 function fingerprint(): string {
   const sources = SOURCES.flatMap((folder) =>
@@ -15,7 +16,7 @@ function fingerprint(): string {
       .map((name) => join(folder, name)),
   );
   const hash = createHash('sha256');
-  for (const path of [...sources.sort(), ENTRY, 'testkit/serverUsage.ts', 'package-lock.json']) {
+  for (const path of [...sources.sort(), ENTRY, ...OTHER_INPUTS]) {
     hash.update(readFileSync(join(root, path)));
   }
   return hash.digest('hex').slice(0, 16);

@@ -1,11 +1,12 @@
 // The real server on a clock that its parent process can move.
 import { runCommand } from '../server/src/command';
 import type { RunningServer } from '../server/src/server';
+import { hearAcrossJump, type ClockJump } from './clockJump';
 import { usage, type ProcessUsage } from './serverUsage';
 
 export type ServerOrder =
   | { type: 'hold' }
-  | { type: 'shift'; ms: number; silent: string[] | 'all' }
+  | ({ type: 'shift'; ms: number } & ClockJump)
   | { type: 'sleep'; ms: number }
   | { type: 'sweep' }
   | { type: 'inspect'; collect: boolean };
@@ -25,12 +26,7 @@ async function obey(server: RunningServer, order: ServerOrder): Promise<ServerIn
       return sweeper.stop();
     case 'shift':
       aheadMs += order.ms;
-      for (const socket of gateway.sockets) {
-        if (order.silent !== 'all' && !order.silent.includes(socket.deviceId)) {
-          socket.heardAt = now();
-        }
-      }
-      for (const { replica } of rooms.all()) replica.pulseUnsaved = true;
+      hearAcrossJump(rooms, order);
       return sweeper.savePulses();
     case 'sleep': {
       const machineTime = Date.now;

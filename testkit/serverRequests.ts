@@ -69,9 +69,9 @@ function hashPassword(password: string): string {
   return formatPasswordHash({ rounds: PASSWORD_ROUNDS, saltHex, keyHex });
 }
 
-function materialOf(
+export function materialOf(
   { name, content, pageCount, pageSizes }: ScriptedFile,
-  order: number,
+  order = 0,
 ): Material {
   const kind = /\.mp4$/i.test(name) ? 'mp4' : 'pdf';
   return {

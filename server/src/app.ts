@@ -13,6 +13,7 @@ import { seatRoutes } from './handlers/seats';
 import { secure } from './handlers/security';
 import { socketRoute } from './handlers/socket';
 import { webRoutes } from './handlers/web';
+import type { Files } from './meetings/files';
 import type { MeetingService } from './meetings/service';
 import { isWithin } from './network';
 import type { Gateway } from './realtime/gateway';
@@ -28,7 +29,8 @@ export function createApi(config: Config, tls?: Tls): Api {
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: proxies.length > 0 && ((address) => isWithin(address, proxies)),
     bodyLimit: 16_384,
-    requestTimeout: 120_000,
+    // Two minutes, and enough for the largest file at under 2 Mbit/s.
+    requestTimeout: 120_000 + 5_000 * config.MAX_FILE_MB,
     forceCloseConnections: true,
     return503OnClosing: false,
     frameworkErrors: sendRefusal,
@@ -49,12 +51,13 @@ function acceptEmptyBodies(api: Api): void {
 export interface Backend {
   config: Config;
   service: MeetingService;
+  files: Files;
   gateway: Gateway;
   listener: () => Listener;
 }
 
 export async function addRoutes(api: Api, backend: Backend): Promise<void> {
-  const { config, service, gateway, listener } = backend;
+  const { config, service, files, gateway, listener } = backend;
   api.setValidatorCompiler(validatorCompiler);
   // The answers' schemas type the handlers and fill the OpenAPI document; they are not run.
   api.setSerializerCompiler(() => JSON.stringify);
@@ -76,7 +79,7 @@ export async function addRoutes(api: Api, backend: Backend): Promise<void> {
   seatRoutes(api, service);
   socketRoute(api, gateway);
   await api.register((scope: Api, _options, done) => {
-    materialRoutes(scope, service);
+    materialRoutes(scope, files);
     done();
   });
   await api.register(async (scope: Api) => config.WEB_DIR && webRoutes(scope, config.WEB_DIR));

@@ -1,11 +1,24 @@
 import { resolve } from 'node:path';
-import { hostingKeySchema } from '@paperless/shared';
+import {
+  CEILINGS,
+  hostingKeySchema,
+  LITE_LIMITS,
+  MEBIBYTE,
+  type MeetingLimits,
+} from '@paperless/shared';
 import * as z from 'zod';
 import { firstProblemOf, StartupError } from './errors';
 import { parseRanges } from './network';
 
 function count(fallback: number): z.ZodDefault<z.ZodCoercedNumber> {
   return z.coerce.number('must be a number').int().positive().default(fallback);
+}
+
+function limit(name: keyof MeetingLimits, unit = 1): z.ZodDefault<z.ZodCoercedNumber> {
+  const ceiling = CEILINGS[name] / unit;
+  const problem = `must be a whole number from 1 to ${ceiling}`;
+  const whole = z.coerce.number(problem).int(problem).min(1, problem).max(ceiling, problem);
+  return whole.default(LITE_LIMITS[name] / unit);
 }
 
 const originSchema = z
@@ -41,6 +54,9 @@ const settingsSchema = z
       .refine((ranges) => ranges !== null, 'must list addresses or ranges such as 10.0.0.0/8'),
     HOSTING_KEY: hostingKeySchema.optional(),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    MAX_FILES: limit('files'),
+    MAX_FILE_MB: limit('fileBytes', MEBIBYTE),
+    MAX_DEVICES: limit('devices'),
     MAX_STORAGE_MB: count(20_480),
     MAX_DRAFTS_PER_ADDRESS: count(2_000),
     MAX_SOCKETS_PER_ADDRESS: count(20_000),
@@ -60,6 +76,10 @@ export function readConfig(env: NodeJS.ProcessEnv): Config {
   const parsed = settingsSchema.safeParse(Object.fromEntries(given));
   if (!parsed.success) throw new StartupError(`Bad setting. ${firstProblemOf(parsed.error)}.`);
   return parsed.data;
+}
+
+export function limitsOf({ MAX_FILES, MAX_FILE_MB, MAX_DEVICES }: Config): MeetingLimits {
+  return { files: MAX_FILES, fileBytes: MAX_FILE_MB * MEBIBYTE, devices: MAX_DEVICES };
 }
 
 export function listenHostOf(config: Config): string {

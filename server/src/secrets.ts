@@ -1,6 +1,6 @@
 import { createHash, pbkdf2, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
-import { parsePasswordHash } from '@paperless/shared';
+import { parsePasswordHash, passwordForms } from '@paperless/shared';
 
 export function sha256Of(content: string | Buffer): string {
   return createHash('sha256').update(content).digest('hex');
@@ -18,6 +18,10 @@ export async function matchesPassword(password: string, passwordHash: string): P
   const stored = parsePasswordHash(passwordHash);
   if (!stored) return false;
   const salt = Buffer.from(stored.saltHex, 'hex');
-  const key = await promisify(pbkdf2)(password.normalize('NFC'), salt, stored.rounds, 32, 'sha256');
-  return timingSafeEqual(key, Buffer.from(stored.keyHex, 'hex'));
+  const keys = await Promise.all(
+    passwordForms(password).map((form) =>
+      promisify(pbkdf2)(form, salt, stored.rounds, 32, 'sha256'),
+    ),
+  );
+  return keys.some((key) => timingSafeEqual(key, Buffer.from(stored.keyHex, 'hex')));
 }

@@ -1,17 +1,15 @@
-import { randomBytes } from 'node:crypto';
 import type { AddressInfo } from 'node:net';
 import { addRoutes, createApi } from './app';
-import { listenHostOf, type Config } from './config';
-import { readServer } from './database/nodeQueries';
+import { limitsOf, listenHostOf, type Config } from './config';
+import { chunkStore } from './database/chunkStore';
+import { meetingStore } from './database/meetingStore';
 import { openPostgres } from './database/postgres';
 import { openSqlite } from './database/sqlite';
 import { codeOf, StartupError } from './errors';
 import type { Api } from './handlers/api';
-import type { NodeContext } from './meetings/context';
-import { Quotas } from './meetings/quotas';
-import { Rooms } from './meetings/rooms';
-import { MeetingService } from './meetings/service';
-import { Sweeper } from './meetings/sweeper';
+import { assembleNode } from './meetings/node';
+import type { Rooms } from './meetings/rooms';
+import type { Sweeper } from './meetings/sweeper';
 import { Gateway } from './realtime/gateway';
 import { readTls } from './startup/certificate';
 import type { Listener } from './startup/reachable';
@@ -50,16 +48,13 @@ export async function startServer(config: Config, now: () => number): Promise<Ru
   });
   const database = await (config.DATABASE_URL
     ? openPostgres(config.DATABASE_URL)
-    : openSqlite(config.DATA_DIR));
-  const { id: serverId } = await database.read(readServer);
-  const nodeId = randomBytes(6).toString('base64url');
-  const node: NodeContext = { database, serverId, nodeId, now, log: api.log };
-
-  const rooms = new Rooms(node);
-  const sweeper = new Sweeper(node, rooms);
-  const gateway = new Gateway(node, rooms, config.MAX_SOCKETS_PER_ADDRESS);
-  const service = new MeetingService(node, rooms, new Quotas(config, database, rooms));
-  await addRoutes(api, { config, service, gateway, listener });
+    : openSqlite(config.DATA_DIR, api.log));
+  const store = meetingStore(database);
+  const storage = { store, chunks: chunkStore(database), peers: database.peers };
+  const ports = { ...storage, serverId: await store.readServerId(), now, log: api.log };
+  const { rooms, sweeper, service, files } = assembleNode(ports, config, limitsOf(config));
+  const gateway = new Gateway(rooms, config.MAX_SOCKETS_PER_ADDRESS);
+  await addRoutes(api, { config, service, files, gateway, listener });
   await sweeper.recover();
   await listen(api, config);
   sweeper.start();

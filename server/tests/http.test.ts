@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { LIMITS } from '@paperless/shared';
+import { LITE_LIMITS } from '@paperless/shared';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { ScriptedDevice } from '../../testkit/scriptedDevice';
@@ -25,7 +25,7 @@ describe.each(DATABASES)('HTTP on %s', (database) => {
   afterAll(() => server.stop());
 
   test('lists an open meeting and hands its bytes to seated devices only', async () => {
-    const largest = file(LIMITS.fileBytes);
+    const largest = file(LITE_LIMITS.fileBytes);
     const { id, member } = await pair(server.url, { files: [largest], title: "a'\u0000<b>" });
     expect((await ask('GET', `${server.url}/meetings?state=open`)).json).toContainEqual({
       id,
@@ -45,7 +45,7 @@ describe.each(DATABASES)('HTTP on %s', (database) => {
     expect(codeOf(await member.request('GET', filePath(member)))).toBe('seatGone');
   });
 
-  test('S3 keeps nothing of an upload that is too large, a sixth, or not as declared', async () => {
+  test('keeps nothing of an upload that is too large, a sixth, or not as declared', async () => {
     const host = new ScriptedDevice(server.url);
     const files = Array.from({ length: 6 }, () => file(100));
     const create = async (draft: object) => codeOf(await host.request('POST', '/meetings', draft));
@@ -57,7 +57,7 @@ describe.each(DATABASES)('HTTP on %s', (database) => {
     const put = async (n: number, bytes: Buffer) =>
       codeOf(await host.request('PUT', path(n), bytes));
     host.headers = { 'transfer-encoding': 'chunked' };
-    expect(await put(0, randomBytes(LIMITS.fileBytes + 1))).toBe('fileTooLarge');
+    expect(await put(0, randomBytes(LITE_LIMITS.fileBytes + 1))).toBe('fileTooLarge');
     host.headers = {};
     expect(await put(0, randomBytes(100))).toBe('uploadMismatch');
     expect(await put(0, Buffer.alloc(0))).toBe('uploadMismatch');
@@ -69,10 +69,10 @@ describe.each(DATABASES)('HTTP on %s', (database) => {
     ]);
   });
 
-  test('S4 refuses new meetings past the quotas, until one ends', async () => {
+  test('refuses new meetings past the quotas, until one ends', async () => {
     const limits = { MAX_STORAGE_MB: '2', MAX_DRAFTS_PER_ADDRESS: '2' };
     const { url } = await serverForTest({ ...(await settingsFor(database)), ...limits });
-    const files = [file(LIMITS.fileBytes)];
+    const files = [file(LITE_LIMITS.fileBytes)];
     const { host } = await pair(url, { files });
     const draft = (plan = {}) => new ScriptedDevice(url).draft(plan);
     await expect(draft({ files })).rejects.toThrow(/^507.*storageFull/);
@@ -81,9 +81,9 @@ describe.each(DATABASES)('HTTP on %s', (database) => {
     await expect(draft()).rejects.toThrow(/^429.*tooManyDrafts/);
   });
 
-  test('J1 one of twenty devices gets the last seat', () => expectOneWinsLastSeat([server.url]));
+  test('one of twenty devices gets the last seat', () => expectOneWinsLastSeat([server.url]));
 
-  test('J3 three of ten guesses count, and the lock holds for 60 s', async () => {
+  test('three of ten guesses count, and the lock holds for 60 s', async () => {
     const device = await expectThreeGuessesEvaluated([server.url]);
     await server.advanceClock(45_000);
     expect(codeOf(await device.tryJoin(device.meetingId, 'café 1'))).toBe('joinLocked');
@@ -91,7 +91,7 @@ describe.each(DATABASES)('HTTP on %s', (database) => {
     expect(codeOf(await device.tryJoin(device.meetingId, 'café 1'.normalize('NFD')))).toBe(200);
   });
 
-  test('J4 guesses under new ids are capped, whatever address they claim', async () => {
+  test('guesses under new ids are capped, whatever address they claim', async () => {
     const { id, member } = await pair(server.url, { password: 'secret' });
     const codes = [];
     for (let n = 0; n < 31; n++) {
@@ -103,7 +103,7 @@ describe.each(DATABASES)('HTTP on %s', (database) => {
     expect(codeOf(await member.tryJoin(id))).toBe(200);
   });
 
-  test("J5 a seated device's id with another key gets nothing", async () => {
+  test("a seated device's id with another key gets nothing", async () => {
     const { id, member } = await pair(server.url);
     const other = Object.assign(new ScriptedDevice(server.url), { deviceId: member.deviceId });
     expect(codeOf(await other.tryJoin(id))).toBe('idTaken');

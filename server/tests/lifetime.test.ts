@@ -2,19 +2,22 @@ import { randomUUID } from 'node:crypto';
 import { TIMINGS } from '@paperless/shared';
 import { describe, expect, test } from 'vitest';
 import { hostMeeting, ScriptedDevice } from '../../testkit/scriptedDevice';
-import { allKeptBy, handOver, pair, question, statusOf, stroke } from './support/meetings';
+import {
+  allKeptBy,
+  handOver,
+  markedPlan,
+  pair,
+  question,
+  statusOf,
+  stroke,
+} from './support/meetings';
 import { DATABASES, serverForTest, useDatabases } from './support/servers';
 
 const { settingsFor } = useDatabases('the lifetime suite');
 const MINUTE = 60_000;
 
-function markedPlan(marker: string, length = 2_000) {
-  const files = [{ name: `${marker}.pdf`, content: Buffer.from(marker.repeat(length)) }];
-  return { name: marker, title: marker, agenda: [marker], files };
-}
-
 describe.each(DATABASES)("a meeting's life on %s", (database) => {
-  test('S1 all that was acknowledged outlives SIGKILL, and deadlines start afresh', async () => {
+  test('all that was acknowledged outlives SIGKILL, and deadlines start afresh', async () => {
     const server = await serverForTest(await settingsFor(database));
     const { host, member } = await pair(server.url);
     const voteId = randomUUID();
@@ -45,7 +48,7 @@ describe.each(DATABASES)("a meeting's life on %s", (database) => {
     expect(await member.socket.closed).toBe(4003);
   });
 
-  test('S6 a silent presenter loses the role after a minute; an idle one is warned', async () => {
+  test('a silent presenter loses the role after a minute; an idle one is warned', async () => {
     const server = await serverForTest(await settingsFor(database));
     const { host, member } = await pair(server.url);
     await handOver(host, member);
@@ -61,7 +64,7 @@ describe.each(DATABASES)("a meeting's life on %s", (database) => {
     expect(await statusOf(host)).toMatchObject({ state: 'open' });
   });
 
-  test('E1 E8 every kind of ending leaves no content, and receipts last 30 days', async () => {
+  test('every kind of ending leaves no content, and receipts last 30 days', async () => {
     const env = { ...(await settingsFor(database)), LOG_LEVEL: 'debug' } as Record<string, string>;
     const server = await serverForTest(env);
     const holds = async (text: string) =>
@@ -101,7 +104,7 @@ describe.each(DATABASES)("a meeting's life on %s", (database) => {
   });
 });
 
-test('E8 meetings that share SQLite pages leave nothing of each other behind', async () => {
+test('meetings that share SQLite pages leave nothing of each other behind', async () => {
   const server = await serverForTest();
   const hosts = await Promise.all(
     Array.from({ length: 120 }, (_, n) =>

@@ -34,7 +34,7 @@ test('says so when the database cannot be reached', async () => {
 });
 
 describe.each(DATABASES.slice(1))('two nodes on %s', () => {
-  test('J1 J3 share seats and password tries, and pass on views and long strokes', async () => {
+  test('share seats and password tries, and pass on views and long strokes', async () => {
     const { a, b, host, member } = await twoNodes();
     await expectOneWinsLastSeat([a.url, b.url]);
     await expectThreeGuessesEvaluated([a.url, b.url]);
@@ -46,7 +46,7 @@ describe.each(DATABASES.slice(1))('two nodes on %s', () => {
     expect((await host.next('viewstate')).view.page).toBe(5);
   });
 
-  test('S2 a commit that was never broadcast arrives, and applies once', async () => {
+  test('a commit that was never broadcast arrives, and applies once', async () => {
     const { a, b, cutListeners, host, member } = await twoNodes();
     const drawn = { ...stroke(), commandId: 'once' };
     await cutListeners();
@@ -59,7 +59,7 @@ describe.each(DATABASES.slice(1))('two nodes on %s', () => {
     expect((await member.connect()).whiteboard[0].strokes).toHaveLength(1);
   });
 
-  test('S2 devices converge after PostgreSQL restarts and LISTEN drops during End', async () => {
+  test('devices converge after PostgreSQL restarts and LISTEN drops during End', async () => {
     const { a, b, cutListeners, host, member } = await twoNodes();
     const health = async ({ url }: TestServer) => (await ask('GET', `${url}/health`)).status;
     await postgres().crash();
@@ -77,7 +77,7 @@ describe.each(DATABASES.slice(1))('two nodes on %s', () => {
     expect(await member.next('ended')).toMatchObject({ cause: 'presenterEnded' });
   });
 
-  test('S6 both sweep one deadline and the meeting ends once', async () => {
+  test('both sweep one deadline and the meeting ends once', async () => {
     const { a, b, host, member } = await twoNodes();
     await TestServer.advanceClocks([a, b], TIMINGS.presenterIdle);
     expect(await host.next('ended')).toEqual(await member.next('ended'));

@@ -9,7 +9,7 @@ const [NORMAL, FULL] = [1, 2];
 
 test('SQLite waits for the disk unless every write in the transaction is expendable', async () => {
   const folder = mkdtempSync(join(tmpdir(), 'paperless-'));
-  const database = await openSqlite(folder);
+  const database = await openSqlite(folder, console);
   onTestFinished(() => database.close().then(() => rmSync(folder, { recursive: true })));
   const levels = [];
   const run = async (sql) =>

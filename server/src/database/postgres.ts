@@ -1,30 +1,39 @@
 import { Kysely, PostgresDialect, sql as raw } from 'kysely';
 import pg from 'pg';
 import { codeOf, Refused, StartupError } from '../errors';
-import type { Database, Sql, Tables, Write } from './database';
+import type { Access, Database, Sql, Tables, Write } from './database';
 import { migrate } from './migrate';
-import { CHANNEL, PostgresPeers } from './postgresPeers';
+import { channelOf, Notices } from './postgresNotices';
+import { postgresPeers } from './postgresPeers';
 
 const DISK_FULL = '53100';
 const NOTICE_BYTES = 8_000;
 const PATIENCE_MS = 10_000;
 
 /** A lost connection has no one code, and after any failure the right move is to try again. */
-async function refusingFailure<Result>(query: Promise<Result>): Promise<Result> {
-  try {
-    return await query;
-  } catch (error) {
-    if (error instanceof Refused) throw error;
-    throw new Refused(codeOf(error) === DISK_FULL ? 'storageFull' : 'unavailable', {
-      cause: error,
-    });
-  }
+function refusalFor(error: unknown): Refused {
+  return new Refused(codeOf(error) === DISK_FULL ? 'storageFull' : 'unavailable', { cause: error });
 }
 
-async function runAndNotify(sql: Sql, { run, notices }: Write): Promise<void> {
+async function runAndNotify(sql: Sql, { run, notice }: Write): Promise<void> {
   await run(sql);
-  const notice = notices?.().find((text) => Buffer.byteLength(text) < NOTICE_BYTES);
-  if (notice) await raw`select pg_notify(${CHANNEL}, ${notice})`.execute(sql);
+  if (!notice) return;
+  const whole = JSON.stringify(notice);
+  const fits = Buffer.byteLength(whole) < NOTICE_BYTES;
+  const text = fits ? whole : JSON.stringify({ ...notice, entry: undefined });
+  await raw`select pg_notify(${channelOf(notice.meetingId)}, ${text})`.execute(sql);
+}
+
+function accessTo(sql: Sql): Access {
+  const read: Access['read'] = (query) =>
+    query(sql).catch((error) => Promise.reject(refusalFor(error)));
+  const write: Access['write'] = (writing) =>
+    read(() =>
+      sql.isTransaction
+        ? runAndNotify(sql, writing)
+        : sql.transaction().execute((held) => runAndNotify(held, writing)),
+    );
+  return { read, write };
 }
 
 export async function openPostgres(connectionString: string): Promise<Database> {
@@ -36,8 +45,8 @@ export async function openPostgres(connectionString: string): Promise<Database> 
     // A node that hangs while it holds a meeting's lock must not hold up the others for long.
     idle_in_transaction_session_timeout: PATIENCE_MS,
   };
-  const peers = new PostgresPeers(settings);
-  await peers.start().catch((error: Error) => {
+  const notices = new Notices(settings);
+  const foundRunning = await notices.start().catch((error: Error) => {
     throw new StartupError(`Cannot reach DATABASE_URL: ${error.message || codeOf(error)}.`);
   });
   const pool = new pg.Pool(settings);
@@ -45,23 +54,51 @@ export async function openPostgres(connectionString: string): Promise<Database> 
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
   const sql = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
-  await migrate(sql, 'postgres');
+  const access = accessTo(sql);
+  try {
+    await migrate(sql, 'postgres');
+    await sql
+      .updateTable('server')
+      .set((row) => ({ id: row.ref('id') }))
+      .execute();
+  } catch (error) {
+    throw startupErrorFor(error);
+  }
 
-  const transact = <Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> =>
-    refusingFailure(sql.transaction().execute(work));
   return {
-    peers,
-    read: (query) => refusingFailure(query(sql)),
-    write: (write) => transact((held) => runAndNotify(held, write)),
-    withLock: (meetingId, work) =>
-      transact(async (held) => {
-        // Unlike a row lock, this also covers a meeting whose row is yet to be made.
-        await raw`select pg_advisory_xact_lock(hashtextextended(${meetingId}, 0))`.execute(held);
-        return work({ sql: held, write: (write) => runAndNotify(held, write) });
-      }),
+    ...access,
+    peers: postgresPeers(access, notices, foundRunning),
+    withLock: async (meetingId, work) => {
+      let ownFault: Error | undefined;
+      try {
+        return await sql.transaction().execute(async (held) => {
+          // Unlike a row lock, this also covers a meeting whose row is yet to be made.
+          await raw`select pg_advisory_xact_lock(hashtextextended(${meetingId}, 0))`.execute(held);
+          return work(accessTo(held)).catch((error: Error) => Promise.reject((ownFault = error)));
+        });
+      } catch (error) {
+        throw ownFault ?? refusalFor(error);
+      }
+    },
     hasRoomFor: () => true,
     close: async () => {
-      await Promise.all([peers.close(), sql.destroy()]);
+      await Promise.all([notices.close(), sql.destroy()]);
     },
   };
+}
+
+function startupErrorFor(error: unknown): unknown {
+  const code = codeOf(error) ?? '';
+  // Read-only, or without the privilege.
+  if (['25006', '42501'].includes(code)) {
+    return new StartupError(
+      'Cannot write to the database at DATABASE_URL. Name the primary server, and a user who owns the database.',
+    );
+  }
+  if (code.startsWith('XX')) {
+    return new StartupError(
+      'The database at DATABASE_URL is damaged. Restore it from a backup, or name an empty one.',
+    );
+  }
+  return error;
 }

@@ -1,10 +1,15 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Kysely, sql as raw, SqliteDialect } from 'kysely';
 import { codeOf, Refused } from '../errors';
-import type { Database, Lock, Sql, Tables, Write } from './database';
+import type { Log } from '../meetings/ports';
+import type { Access, Database, Sql, Tables, Write } from './database';
 import { DiskReserve } from './diskReserve';
 import { migrate } from './migrate';
-import { openSqliteFile, type SqliteFile } from './sqliteFile';
+import { isDamage, openSqliteFile, startupErrorFor, type SqliteFile } from './sqliteFile';
+
+const LOG_BYTES = 8 * 2 ** 20;
+/** Salvaging holds up the process, and helps no more the second time. */
+const SALVAGE_PAUSE_MS = 60_000;
 
 interface Waiting {
   write: Write;
@@ -24,36 +29,39 @@ class Sqlite implements Database {
   private committing: Promise<void> | null = null;
   /** True at first, since the last run may have died between an erasure and its scrub. */
   private scrubOwed = true;
+  private salvageAllowedAt = 0;
 
   constructor(
     private readonly sql: Sql,
     private readonly file: SqliteFile,
     private readonly reserve: DiskReserve,
+    private readonly log: Log,
   ) {}
 
-  async read<Result>(query: (sql: Sql) => Promise<Result>): Promise<Result> {
+  readonly read: Access['read'] = async (query) => {
     try {
-      return await query(this.sql);
+      return await query(this.sql).catch(async (error) => {
+        await this.sql.connection().execute(async () => this.mend(error));
+        return query(this.sql);
+      });
     } catch (error) {
       throw refusalFor(error);
     }
-  }
+  };
 
-  write(write: Write): Promise<void> {
-    return new Promise((resolve, reject) => {
+  readonly write = (write: Write): Promise<void> =>
+    new Promise((resolve, reject) => {
       this.waiting.push({ write, resolve, reject });
       this.committing ??= this.commitWaiting();
     });
+
+  withLock<Result>(_meetingId: string, work: (held: Access) => Promise<Result>): Promise<Result> {
+    return work(this);
   }
 
-  withLock<Result>(_meetingId: string, work: (lock: Lock) => Promise<Result>): Promise<Result> {
-    return this.read((sql) => work({ sql, write: (write) => this.write(write) }));
-  }
-
-  hasRoomFor(bytes: number): boolean {
-    // Each byte passes through the log before it reaches the database.
-    return this.reserve.holdBeside(2 * bytes);
-  }
+  /** Each byte passes through the log, which is folded in every few megabytes. */
+  readonly hasRoomFor = (bytes: number): boolean =>
+    this.reserve.holdBeside(bytes + Math.min(bytes, LOG_BYTES));
 
   async close(): Promise<void> {
     await this.committing;
@@ -85,12 +93,21 @@ class Sqlite implements Database {
       try {
         await transact(sql, writes);
       } catch (error) {
-        if (codeOf(error) !== 'SQLITE_FULL') throw error;
-        this.reserve.release(erases ? 'all' : 'half');
+        if (codeOf(error) === 'SQLITE_FULL') this.reserve.release(erases ? 'all' : 'half');
+        else this.mend(error);
         await transact(sql, writes);
       }
       if (erases || this.scrubOwed) this.scrub();
     });
+  }
+
+  /** Throws the error again unless it is damage, which is worth one more try afterwards. */
+  private mend(error: unknown): void {
+    if (!isDamage(error) || performance.now() < this.salvageAllowedAt) throw error;
+    this.salvageAllowedAt = performance.now() + SALVAGE_PAUSE_MS;
+    this.log.error({}, 'the database file is damaged; dropping the rows that cannot be read');
+    this.file.salvage();
+    this.scrub();
   }
 
   /** A backup that is reading, or a full disk, puts it off until the next write. */
@@ -119,9 +136,15 @@ async function transact(sql: Sql, writes: Write[]): Promise<void> {
   }
 }
 
-export async function openSqlite(folder: string): Promise<Database> {
-  const file = openSqliteFile(folder);
-  const sql = new Kysely<Tables>({ dialect: new SqliteDialect({ database: file }) });
-  await migrate(sql, 'sqlite');
-  return new Sqlite(sql, file, new DiskReserve(folder));
+export async function openSqlite(folder: string, log: Log): Promise<Database> {
+  try {
+    const file = openSqliteFile(folder);
+    const sql = new Kysely<Tables>({ dialect: new SqliteDialect({ database: file }) });
+    const database = new Sqlite(sql, file, new DiskReserve(folder), log);
+    // As one write, so that a migration that is cut short has not happened.
+    await database.write({ run: (held) => migrate(held, 'sqlite') });
+    return database;
+  } catch (error) {
+    throw startupErrorFor(error instanceof Refused ? error.cause : error, folder);
+  }
 }

@@ -1,10 +1,4 @@
-import {
-  healthSchema,
-  LITE_LIMITS,
-  PRODUCT_ID,
-  PROTOCOL_VERSION,
-  type Health,
-} from '@paperless/shared';
+import { healthSchema, PRODUCT_ID, PROTOCOL_VERSION, type Health } from '@paperless/shared';
 import type { FastifyRequest } from 'fastify';
 import type { Config } from '../config';
 import type { MeetingService } from '../meetings/service';
@@ -31,7 +25,7 @@ export function healthRoute(
       protocol: PROTOCOL_VERSION,
       serverId: await service.readServerId(),
       hostingKeyNeeded: config.HOSTING_KEY !== undefined,
-      limits: LITE_LIMITS,
+      limits: service.limits,
       inviteUrl: inviteUrlFor(arrivalOf(request), listener(), await readNetwork()),
     }),
   );

@@ -19,8 +19,8 @@ import {
   type Api,
 } from './api';
 
-/** Five files of 5,000 pages, each with its own size. */
-const DRAFT_BYTES = 1_200_000;
+/** 5,000 pages, each with its own size. */
+const DRAFT_BYTES_PER_FILE = 200_000;
 
 export function meetingRoutes(api: Api, service: MeetingService, hostingKey?: string): void {
   function requireHostingKey(request: FastifyRequest, _reply: unknown, done: () => void): void {
@@ -33,7 +33,7 @@ export function meetingRoutes(api: Api, service: MeetingService, hostingKey?: st
     '/meetings',
     {
       onRequest: [requireSeatKey, requireHostingKey],
-      bodyLimit: DRAFT_BYTES,
+      bodyLimit: (service.limits.files + 1) * DRAFT_BYTES_PER_FILE,
       schema: {
         summary: "Create a draft. The bearer's key becomes the host's",
         security: [...seatKeySecurity, { seatKey: [], hostingKey: [] }],

@@ -1,6 +1,7 @@
 import {
   admissionSchema,
   joinRequestSchema,
+  missedRecordSchema,
   receiptRequestSchema,
   receiptSchema,
 } from '@paperless/shared';
@@ -78,5 +79,34 @@ export function seatRoutes(api: Api, service: MeetingService): void {
       },
     },
     (request) => service.receipts(request.params.id, callerOf(request)),
+  );
+
+  api.get(
+    '/meetings/:id/missed',
+    {
+      onRequest: requireSeatKey,
+      schema: {
+        ...seated,
+        summary: 'Read what the host missed before the end, for 12 hours after it',
+        response: { 200: missedRecordSchema, ...refusals },
+      },
+    },
+    (request) => service.missed(request.params.id, callerOf(request)),
+  );
+
+  api.delete(
+    '/meetings/:id/missed',
+    {
+      onRequest: requireSeatKey,
+      schema: {
+        ...seated,
+        summary: 'Erase that, once the host has it',
+        response: { 204: noContent, ...refusals },
+      },
+    },
+    async (request, reply) => {
+      await service.forgetMissed(request.params.id, callerOf(request));
+      return reply.code(204).send();
+    },
   );
 }

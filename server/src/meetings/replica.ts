@@ -1,31 +1,43 @@
-import type { Refusal, RoomCommand } from '@paperless/shared';
 import {
-  decide,
   pulseOf,
+  replay,
   withPulse,
+  type Decision,
   type Meeting,
-  type MeetingEvent,
+  type Outcome,
   type Pulse,
 } from '@paperless/shared/rules';
-import type { Sql } from '../database/database';
-import {
-  readCheckpoint,
-  readJournal,
-  readVersion,
-  type Versioned,
-} from '../database/meetingQueries';
-import { readPulsesOf } from '../database/nodeQueries';
 import { Audience } from './audience';
-import type { NodeContext, Notice } from './context';
-import { advance, ledgerFrom, replay, type Entry, type Ledger } from './ledger';
+import { Damaged, readChecked, readIntact } from './checked';
+import {
+  afterEntry,
+  atCheckpoint,
+  readCheckpoint,
+  UNSAVED,
+  type Entry,
+  type Position,
+} from './journal';
+import type { Head, Lock, NodeContext, Versioned } from './ports';
 
-/** This node's copy of one meeting. Whatever changes it also reaches the meeting's sockets. */
+export type Effect = Pick<Decision, 'meeting' | 'events'>;
+
+/** A pulse without the heartbeats, so that its size does not grow with the seats. */
+export function viewPulseOf(meeting: Meeting): Pulse | null {
+  if (meeting.state === 'ended') return null;
+  const { view, viewAt, activeAt } = meeting;
+  return { view, viewAt, activeAt, heardAt: {} };
+}
+
+function isConnecting(outcome: Outcome): boolean {
+  return outcome.type === 'seatChanged' && Boolean(outcome.change.connection);
+}
+
+/** This node's copy of one meeting. Whatever changes it also reaches the meeting's devices. */
 export class Replica {
   readonly audience = new Audience();
-  /** What is committed. */
-  ledger: Ledger | undefined;
-  /** The same, with the views and heartbeats since. */
+  /** What is committed, with the views and heartbeats since. */
   meeting: Meeting | undefined;
+  position = UNSAVED;
   pulseUnsaved = false;
 
   constructor(
@@ -33,32 +45,29 @@ export class Replica {
     private readonly node: NodeContext,
   ) {}
 
-  get version(): number {
-    return this.ledger?.version ?? 0;
-  }
-
   pulse(): Pulse | null {
     if (!this.meeting || this.meeting.state === 'ended') return null;
     const pulse = pulseOf(this.meeting);
-    for (const { deviceId, heardAt } of this.audience.members) {
+    for (const { deviceId, heardAt } of this.audience.members.values()) {
       pulse.heardAt[deviceId] = Math.max(heardAt, pulse.heardAt[deviceId] ?? 0);
     }
     return pulse;
   }
 
-  /** Passes a view on from memory, unless it changes more than a pulse can carry. */
-  relay(command: RoomCommand, actor: string, now: number): Refusal | 'relayed' | 'needsCommit' {
-    if (!this.meeting) return 'needsCommit';
-    const { meeting, events, refusal } = decide(this.meeting, command, actor, now);
-    if (refusal) return refusal;
-    if (events.length > 1) return 'needsCommit';
+  /** Heartbeats wait in the members until something could depend on them. */
+  takeInHeartbeats(): void {
+    if (this.meeting) this.meeting = withPulse(this.meeting, this.pulse());
+  }
+
+  /** Passes a view on from memory. */
+  show({ meeting, events }: Effect): void {
     this.meeting = meeting;
     this.pulseUnsaved = true;
     this.audience.publish(events);
     this.tellPeers();
-    return 'relayed';
   }
 
+  /** Takes in another node's pulse, which must not be of a later version than this copy. */
   absorb(pulse: Pulse | null): void {
     const before = this.meeting;
     if (!before || before.state === 'ended') return;
@@ -71,49 +80,75 @@ export class Replica {
     this.audience.publish([{ message, except: [after.presenterDeviceId] }]);
   }
 
-  adopt(ledger: Ledger, events: MeetingEvent[]): void {
-    this.meeting = withPulse(ledger.meeting, this.pulse());
-    this.ledger = ledger;
-    this.audience.dismissStrangers(this.meeting, this.node.serverId);
-    this.audience.publish(events);
+  /** Moves on to what was committed, and keeps the pulses that came meanwhile. */
+  adopt(effects: Effect[], position: Position): void {
+    const pulse = this.pulse();
+    for (const { meeting, events } of effects) {
+      this.audience.dismissStrangers(this.meeting, meeting, this.node.serverId);
+      this.meeting = meeting;
+      this.audience.publish(events);
+    }
+    if (this.meeting) this.meeting = withPulse(this.meeting, pulse);
+    this.position = position;
   }
 
   /** Replays a journal entry, if it is the next one. */
   follow({ version, body }: Versioned): void {
-    if (!this.ledger || version !== this.version + 1) return;
-    const entry = JSON.parse(body) as Entry;
-    const { meeting, events } = replay(this.ledger, entry);
-    this.absorb(entry.pulse);
-    this.adopt(advance(this.ledger, meeting, body), events);
-    // The other node may have made its snapshot from a view that this one has moved past.
-    if (entry.command.type === 'connect') this.tellPeers();
+    if (!this.meeting || version !== this.position.version + 1) return;
+    const { pulse, steps } = readChecked<Entry>(body);
+    this.absorb(pulse);
+    let { meeting } = this;
+    const effects = steps.map(({ outcomes, at }) => {
+      const effect = replay(meeting, outcomes, at);
+      meeting = effect.meeting;
+      return effect;
+    });
+    this.adopt(effects, afterEntry(this.position, body));
+    // The other node may have made a snapshot from a view that this one has moved past.
+    if (steps.some(({ outcomes }) => outcomes.some(isConnecting))) this.tellPeers();
   }
 
-  async catchUp(sql: Sql): Promise<void> {
-    const latest = await readVersion(sql, this.id);
-    if (latest <= this.version) return;
-    if (this.ledger) await this.followJournal(sql);
-    if (latest <= this.version) return;
+  /** Throws `Damaged`, and then holds no meeting. */
+  async catchUp(lock: Lock, { version }: Head): Promise<void> {
+    const isBehind = (): boolean => this.position.version < version;
+    try {
+      if (this.meeting && isBehind()) await this.followJournal(lock);
+      if (isBehind()) await this.load(lock);
+      if (isBehind()) throw new Damaged();
+    } catch (error) {
+      if (!(error instanceof Damaged)) throw error;
+      this.audience.dropAll();
+      this.meeting = undefined;
+      this.position = UNSAVED;
+      throw error;
+    }
+  }
 
-    const checkpoint = await readCheckpoint(sql, this.id);
-    if (!checkpoint) return;
-    const pulses = await readPulsesOf(sql, this.id);
-    this.adopt(ledgerFrom(checkpoint), []);
+  private async load(lock: Lock): Promise<void> {
+    const checkpoint = await lock.readCheckpoint();
+    if (!checkpoint) throw new Damaged();
+    const { version, body } = checkpoint;
+    const { meeting, outdated } = readCheckpoint(body);
+    const entries = await lock.readJournal(version);
+    const pulses = readIntact<Pulse>(await lock.readPulses());
+    this.adopt([{ meeting, events: [] }], {
+      ...atCheckpoint(version, body),
+      checkpointOwed: outdated,
+    });
     this.audience.dropAll();
-    await this.followJournal(sql);
-    for (const { body } of pulses) this.absorb(JSON.parse(body) as Pulse);
+    for (const entry of entries) this.follow(entry);
+    for (const pulse of pulses) this.absorb(pulse);
   }
 
-  private async followJournal(sql: Sql): Promise<void> {
-    for (const entry of await readJournal(sql, this.id, this.version)) this.follow(entry);
+  private async followJournal(lock: Lock): Promise<void> {
+    for (const entry of await lock.readJournal(this.position.version)) this.follow(entry);
   }
 
   private tellPeers(): void {
-    const { peers } = this.node.database;
-    if (!peers || this.meeting?.state !== 'open' || this.audience.isWhole(this.meeting)) return;
-    const { view, viewAt, activeAt } = this.meeting;
-    const pulse = { view, viewAt, activeAt, heardAt: {} };
-    const notice: Notice = { from: this.node.nodeId, meetingId: this.id, pulse };
-    peers.tell(this.id, JSON.stringify(notice));
+    const { meeting, audience, position, node } = this;
+    if (!node.peers || meeting?.state !== 'open') return;
+    if (audience.members.size === 0 || audience.isWhole(meeting)) return;
+    const pulse = viewPulseOf(meeting) ?? undefined;
+    node.peers.tell({ from: node.nodeId, meetingId: this.id, version: position.version, pulse });
   }
 }

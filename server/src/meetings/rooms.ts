@@ -1,32 +1,27 @@
 import { idSchema } from '@paperless/shared';
-import type { LiveMeeting } from '@paperless/shared/rules';
-import { readLiveVersions } from '../database/meetingQueries';
-import { Refused, traceOf } from '../errors';
-import type { NodeContext, Notice } from './context';
-import { Room } from './room';
+import { Refused } from '../errors';
+import type { NodeContext } from './ports';
+import type { Quotas } from './quotas';
+import { Room, type RoomHost } from './room';
 
-export function liveMeetingOf({ replica: { meeting } }: Room): LiveMeeting | undefined {
-  return meeting?.state === 'ended' ? undefined : meeting;
-}
+/** Long enough that a run of requests reads its meeting once. */
+const LINGER_MS = 2_000;
 
-/** Every live meeting, in memory on every node. An ended one stays only while it is in use. */
-export class Rooms {
+/** The meetings that this node holds: those with a device on it, and those just asked about. */
+export class Rooms implements RoomHost {
   private readonly byId = new Map<string, Room>();
-  private refreshing: Promise<void> = Promise.resolve();
-  private nextRefresh: Promise<void> | null = null;
 
-  constructor(private readonly node: NodeContext) {
-    node.database.peers?.onNotice((text) => {
-      this.hear(text).catch((error) => node.log.warn(traceOf(error), 'a notice was missed'));
-    });
-  }
+  constructor(
+    readonly node: NodeContext,
+    readonly quotas: Quotas,
+  ) {}
 
-  /** Use the room at once: one without a live meeting is forgotten when its work is done. */
+  /** Use the room at once, and ask again after waiting: an idle one is let go. */
   get(id: string): Room {
     const known = this.byId.get(id);
     if (known) return known;
     if (!idSchema.safeParse(id).success) throw new Refused('unknownMeeting');
-    const room = new Room(id, this.node, this.forgetIfOver);
+    const room = new Room(id, this);
     this.byId.set(id, room);
     return room;
   }
@@ -39,35 +34,22 @@ export class Rooms {
     return [...this.byId.values()];
   }
 
-  /** Reads every meeting that is ahead in the database. */
-  async load(): Promise<void> {
-    const heads = await this.node.database.read(readLiveVersions);
-    const versions = new Map(heads.map(({ id, version }) => [id, version]));
-    const ended = this.all().filter((room) => liveMeetingOf(room) && !versions.has(room.id));
-    const ahead = heads.filter(
-      ({ id, version }) => version > (this.find(id)?.replica.version ?? 0),
-    );
-    await Promise.all([...ended, ...ahead].map(({ id }) => this.get(id).read()));
+  onIdle(room: Room): void {
+    if (!room.replica.meeting) this.release(room);
   }
 
-  /** Catches up with the other nodes. Callers that arrive during one read share the next. */
-  refresh(): Promise<void> {
-    if (!this.node.database.peers) return this.refreshing;
-    const start = (): Promise<void> => {
-      this.nextRefresh = null;
-      this.refreshing = this.load();
-      return this.refreshing;
-    };
-    this.nextRefresh ??= this.refreshing.then(start, start);
-    return this.nextRefresh;
+  releaseUnused(): void {
+    const lingeredSince = this.node.now() - LINGER_MS;
+    for (const room of this.byId.values()) {
+      const { audience, pulseUnsaved } = room.replica;
+      const isUsed = audience.members.size > 0 || pulseUnsaved || room.idleSince > lingeredSince;
+      if (!isUsed) this.release(room);
+    }
   }
 
-  private async hear(text: string): Promise<void> {
-    const notice = JSON.parse(text) as Notice;
-    if (notice.from !== this.node.nodeId) await this.find(notice.meetingId)?.hear(notice);
+  private release(room: Room): void {
+    if (this.byId.get(room.id) !== room) return;
+    this.byId.delete(room.id);
+    room.release();
   }
-
-  private readonly forgetIfOver = (room: Room): void => {
-    if (!liveMeetingOf(room) && this.find(room.id) === room) this.byId.delete(room.id);
-  };
 }

@@ -1,75 +1,61 @@
 import { randomBytes } from 'node:crypto';
-import {
-  LITE_LIMITS,
-  type Admission,
-  type DraftRequest,
-  type JoinRequest,
-  type ListedMeeting,
-  type MeetingStatus,
-  type Receipt,
+import type {
+  Admission,
+  DraftRequest,
+  JoinRequest,
+  MeetingLimits,
+  MissedRecord,
+  ListedMeeting,
+  MeetingStatus,
+  Receipt,
 } from '@paperless/shared';
 import {
   admissionOf,
   createDraft,
   decide,
   hostKeyHashOf,
-  listingOf,
   receiptsOf,
-  seatOfKey,
   statusOf,
-  whyNoSeat,
   type Command,
   type Meeting,
 } from '@paperless/shared/rules';
-import { readMaterial, writeMaterial } from '../database/meetingQueries';
-import { readServer } from '../database/nodeQueries';
 import { Refused } from '../errors';
 import { matchesPassword, sha256Of } from '../secrets';
-import type { NodeContext } from './context';
-import type { Quotas } from './quotas';
-import { liveMeetingOf, type Rooms } from './rooms';
+import { readIntact } from './checked';
+import type { Listing } from './commit';
+import type { NodeContext } from './ports';
+import type { Rooms } from './rooms';
 
 export interface Caller {
   keyHash: string;
   address: string;
 }
 
-/** What the HTTP routes do. Each method throws `Refused` for a "no". */
+/** What the HTTP routes for meetings and seats do. Each method throws `Refused` for a "no". */
 export class MeetingService {
+  private readonly node: NodeContext;
+
   constructor(
-    private readonly node: NodeContext,
     private readonly rooms: Rooms,
-    private readonly quotas: Quotas,
-  ) {}
+    /** For new meetings. A running one keeps its own. */
+    readonly limits: MeetingLimits,
+  ) {
+    this.node = rooms.node;
+  }
 
   /** Asks the database, so that it fails while the database does. */
-  async readServerId(): Promise<string> {
-    return (await this.node.database.read(readServer)).id;
+  readServerId(): Promise<string> {
+    return this.node.store.readServerId();
   }
 
   async create(request: DraftRequest, caller: Caller): Promise<MeetingStatus> {
-    const room = this.rooms.get(request.id);
-    const meeting = await room.create((existing) => {
-      const draft = createDraft(
-        existing,
-        request,
-        caller.keyHash,
-        { limits: LITE_LIMITS, storageKey: randomBytes(32).toString('hex') },
-        this.node.now(),
-      );
+    const terms = { limits: this.limits, storageKey: randomBytes(32).toString('hex') };
+    const meeting = await this.rooms.get(request.id).create((existing) => {
+      const draft = createDraft(existing, request, caller.keyHash, terms, this.node.now());
       if ('code' in draft) throw new Refused(draft);
-      if (!existing) this.quotas.claim(room, draft, caller.address);
       return draft;
-    });
+    }, caller.address);
     return statusOf(meeting, this.node.serverId);
-  }
-
-  async upload(id: string, materialId: string, content: Buffer, caller: Caller): Promise<void> {
-    await this.rooms.get(id).submit({
-      actor: caller.keyHash,
-      command: { type: 'upload', materialId, bytes: content.length, sha256: sha256Of(content) },
-      alongside: (sql) => writeMaterial(sql, { meeting_id: id, id: materialId, content }),
-    });
   }
 
   async open(id: string, caller: Caller): Promise<Admission> {
@@ -77,13 +63,9 @@ export class MeetingService {
   }
 
   async listOpen(): Promise<ListedMeeting[]> {
-    await this.rooms.refresh();
-    return this.rooms
-      .all()
-      .flatMap((room) => liveMeetingOf(room) ?? [])
-      .filter(({ state }) => state === 'open')
-      .sort((a, b) => (b.openedAt ?? 0) - (a.openedAt ?? 0))
-      .map(listingOf);
+    return readIntact<Listing>(await this.node.store.readListings())
+      .sort((a, b) => b.openedAt - a.openedAt)
+      .map(({ listed }) => listed);
   }
 
   async status(id: string): Promise<MeetingStatus> {
@@ -91,10 +73,10 @@ export class MeetingService {
   }
 
   async join(id: string, request: JoinRequest, caller: Caller): Promise<Admission> {
-    const { deviceId, displayName, password } = request;
+    const { password, ...device } = request;
     // The rules only compare addresses, so the database need not hold them.
     const address = sha256Of(id + caller.address).slice(0, 16);
-    const attempt = { type: 'join', deviceId, displayName, address } as const;
+    const attempt = { type: 'join', ...device, address } as const;
     const command = async (meeting: Meeting): Promise<Command> => {
       if (!password || meeting.state === 'ended' || !meeting.passwordHash) return attempt;
       const { refusal } = decide(meeting, attempt, caller.keyHash, this.node.now());
@@ -102,16 +84,6 @@ export class MeetingService {
       return { ...attempt, passwordCorrect: await matchesPassword(password, meeting.passwordHash) };
     };
     return this.admit(await this.rooms.get(id).submit({ actor: caller.keyHash, command }), caller);
-  }
-
-  async download(id: string, materialId: string, caller: Caller): Promise<Buffer> {
-    const meeting = await this.rooms.get(id).read();
-    if (meeting.state === 'ended') throw new Refused('meetingEnded');
-    if (!seatOfKey(meeting, caller.keyHash)) throw new Refused(whyNoSeat(meeting, caller.keyHash));
-    if (!meeting.uploadedMaterialIds.includes(materialId)) throw new Refused('unknownMaterial');
-    const content = await this.node.database.read((sql) => readMaterial(sql, id, materialId));
-    if (!content) throw new Refused('meetingEnded');
-    return content;
   }
 
   async leave(id: string, caller: Caller): Promise<void> {
@@ -123,9 +95,23 @@ export class MeetingService {
   }
 
   async receipts(id: string, caller: Caller): Promise<Receipt[]> {
+    return receiptsOf(await this.readAsHost(id, caller));
+  }
+
+  async missed(id: string, caller: Caller): Promise<MissedRecord> {
+    const meeting = await this.readAsHost(id, caller);
+    if (meeting.state !== 'ended') throw new Refused('stillSeated');
+    return meeting.missed ?? { votes: [], attendees: [], formerAttendees: [] };
+  }
+
+  async forgetMissed(id: string, caller: Caller): Promise<void> {
+    await this.submit(id, { type: 'missedCollected' }, caller);
+  }
+
+  private async readAsHost(id: string, caller: Caller): Promise<Meeting> {
     const meeting = await this.rooms.get(id).read();
     if (hostKeyHashOf(meeting) !== caller.keyHash) throw new Refused('hostOnly');
-    return receiptsOf(meeting);
+    return meeting;
   }
 
   private submit(id: string, command: Command, caller: Caller): Promise<Meeting> {

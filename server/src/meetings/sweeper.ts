@@ -1,30 +1,29 @@
 import { nextDeadline, SERVER_ACTOR, type Command, type Pulse } from '@paperless/shared/rules';
-import { readExpired } from '../database/meetingQueries';
-import {
-  deleteStrayPulses,
-  markAlive,
-  readOthersPulses,
-  readServer,
-  writePulses,
-} from '../database/nodeQueries';
+import { chunk } from 'es-toolkit';
 import { Refused, traceOf } from '../errors';
-import type { NodeContext } from './context';
+import { readIntact, writeChecked } from './checked';
+import type { NodeContext, Peers } from './ports';
 import type { Room } from './room';
-import { liveMeetingOf, type Rooms } from './rooms';
+import type { Rooms } from './rooms';
 
 const SWEEP_MS = 1_000;
 /** No sweep for this long means that no server ran. Shorter than any deadline. */
 const OUTAGE_MS = 10_000;
+/** No pulse for two heartbeats means that no node holds a meeting, so any may sweep it. */
+const UNHELD_MS = 10_000;
 /** How far back the other nodes' pulses are read again, for slow commits and unequal clocks. */
 const PULSE_OVERLAP_MS = 3_000;
 /** Few enough that states hardly wait behind a write, and that every size can stay prepared. */
 const PULSES_PER_WRITE = 40;
+const MEETINGS_AT_ONCE = 50;
 const SWEEPS_PER_TIDYING = 60;
 
-/** Once a second: saves views and heartbeats, reads what was missed, and applies deadlines. */
+/** Once a second: saves views and heartbeats, reads what was missed, applies deadlines, erases. */
 export class Sweeper {
   private timer: NodeJS.Timeout | undefined;
   private sweeping: Promise<void> | null = null;
+  private erasing: Promise<void> | null = null;
+  private stopped = false;
   private sweeps = 0;
   private sweptAt = 0;
   private pulsesReadAt = 0;
@@ -37,21 +36,23 @@ export class Sweeper {
 
   /** Takes up the meetings that were live when the last server stopped. */
   async recover(): Promise<void> {
-    await this.rooms.load();
     // Nodes that start together each find the other, so a sweep settles whether any really ran.
-    if (this.node.database.peers?.foundRunning) return this.sweep();
+    if (this.node.peers?.foundRunning) return this.sweep();
     await this.resumeAll(false);
     this.sweptAt = Date.now();
-    await this.tellAlive();
+    await this.node.peers?.markAlive(this.sweptAt);
   }
 
   start(): void {
+    this.stopped = false;
     this.timer = setInterval(() => void this.sweep(), SWEEP_MS);
   }
 
   async stop(): Promise<void> {
+    this.stopped = true;
     clearInterval(this.timer);
     await this.sweeping;
+    await this.erasing;
   }
 
   sweep(): Promise<void> {
@@ -65,59 +66,71 @@ export class Sweeper {
   }
 
   async savePulses(): Promise<void> {
-    const rooms = this.rooms.all();
-    for (let start = 0; start < rooms.length; start += PULSES_PER_WRITE) {
-      await this.savePulsesOf(rooms.slice(start, start + PULSES_PER_WRITE));
-    }
+    const changed = this.rooms.all().filter(({ replica }) => replica.pulseUnsaved);
+    for (const rooms of chunk(changed, PULSES_PER_WRITE)) await this.savePulsesOf(rooms);
   }
 
   private async savePulsesOf(rooms: Room[]): Promise<void> {
-    const changed = rooms.filter((room) => room.replica.pulseUnsaved && liveMeetingOf(room));
-    if (changed.length === 0) return;
-    const stamp = { node_id: this.node.nodeId, saved_at: Date.now() };
-    const rows = changed.map(({ id, replica }) => {
+    const { store, nodeId, now } = this.node;
+    const pulses = rooms.flatMap(({ id, replica }) => {
       replica.pulseUnsaved = false;
-      return { ...stamp, meeting_id: id, body: JSON.stringify(replica.pulse()) };
+      const pulse = replica.pulse();
+      return pulse ? [{ meetingId: id, body: writeChecked(pulse) }] : [];
     });
     try {
-      await this.node.database.write({ run: (sql) => writePulses(sql, rows), expendable: true });
+      if (pulses.length > 0) await store.savePulses(nodeId, now(), pulses);
     } catch (error) {
-      for (const { replica } of changed) replica.pulseUnsaved = true;
+      for (const { replica } of rooms) replica.pulseUnsaved = true;
       throw error;
     }
   }
 
   private async sweepOnce(): Promise<void> {
-    const { database } = this.node;
+    const { store, peers, now } = this.node;
     // Both are read first, so that a sleep in the middle of a sweep is met by the next one.
-    const at = this.node.now();
+    const at = now();
     const machineTime = Date.now();
-    const othersSweptAt = database.peers ? (await database.read(readServer)).alive_at : 0;
-    await this.catchUp();
+    const othersSweptAt = (await peers?.readAliveAt()) ?? 0;
+    if (peers) await this.catchUp(peers);
     if (machineTime - Math.max(this.sweptAt, othersSweptAt) > OUTAGE_MS) await this.resumeAll(true);
     this.sweptAt = machineTime;
     const tidies = this.sweeps++ % SWEEPS_PER_TIDYING === 0;
     await allOf([
       this.savePulses(),
-      this.tellAlive(),
-      tidies && database.write({ run: deleteStrayPulses }),
+      peers?.markAlive(machineTime),
+      tidies && store.deleteStrayPulses(),
       this.tickDue(at),
     ]);
+    this.rooms.releaseUnused();
+    this.erasing ??= this.erase().finally(() => (this.erasing = null));
   }
 
-  private async tellAlive(): Promise<void> {
-    const { database } = this.node;
-    if (database.peers) await database.write({ run: (sql) => markAlive(sql, this.sweptAt) });
+  /** Outlasts its sweep, since a large pack takes many steps. */
+  private async erase(): Promise<void> {
+    const { chunks, store, now } = this.node;
+    try {
+      while (!this.stopped && (await chunks.eraseStep()));
+      await this.submitToEach(await store.readErasedIds(), { type: 'filesDeleted' }, now());
+    } catch (error) {
+      this.report(true, error);
+    }
   }
 
-  private async catchUp(): Promise<void> {
-    const { database, nodeId } = this.node;
-    if (!database.peers) return;
-    await this.rooms.refresh();
-    const readAt = Date.now();
-    const since = this.pulsesReadAt - PULSE_OVERLAP_MS;
-    for (const row of await database.read((sql) => readOthersPulses(sql, nodeId, since))) {
-      this.rooms.find(row.meeting_id)?.replica.absorb(JSON.parse(row.body) as Pulse);
+  private async catchUp(peers: Peers): Promise<void> {
+    const { nodeId, now } = this.node;
+    const ids = this.rooms.all().map(({ id }) => id);
+    const readAt = now();
+    // Pulses first, so that none is of a later version than its meeting is brought to.
+    const pulses = await peers.readPulses(ids, this.pulsesReadAt - PULSE_OVERLAP_MS, nodeId);
+    const heads = await peers.readVersions(ids);
+    await allOf(
+      heads.map(({ id, version }) => {
+        const room = this.rooms.find(id);
+        return room && room.replica.position.version < version && room.hear({ version });
+      }),
+    );
+    for (const { meetingId, body } of pulses) {
+      this.rooms.find(meetingId)?.replica.absorb(readIntact<Pulse>([body])[0] ?? null);
     }
     this.pulsesReadAt = readAt;
   }
@@ -125,31 +138,32 @@ export class Sweeper {
   private async tickDue(at: number): Promise<void> {
     const isDue = ({ replica: { meeting } }: Room): boolean =>
       meeting !== undefined && (nextDeadline(meeting) ?? Infinity) <= at;
-    const due = this.rooms.all().filter((room) => {
-      // Heartbeats are folded in only when they could matter.
-      if (isDue(room)) room.replica.absorb(room.replica.pulse());
+    const held = this.rooms.all().filter((room) => {
+      if (isDue(room)) room.replica.takeInHeartbeats();
       return isDue(room);
     });
-    const expired = await this.node.database.read((sql) => readExpired(sql, at));
-    await this.submitToEach([...due, ...expired], { type: 'tick' }, at);
+    const stored = await this.node.store.readDueIds(at, at - UNHELD_MS);
+    const unheld = stored.filter((id) => !this.rooms.find(id)?.replica.meeting);
+    await this.submitToEach([...held.map(({ id }) => id), ...unheld], { type: 'tick' }, at);
   }
 
-  private resumeAll(socketsSurvived: boolean): Promise<void> {
-    const live = this.rooms.all().filter(liveMeetingOf);
-    return this.submitToEach(live, { type: 'resume', socketsSurvived }, this.node.now());
+  private async resumeAll(socketsSurvived: boolean): Promise<void> {
+    const ids = await this.node.store.readLiveIds();
+    await this.submitToEach(ids, { type: 'resume', socketsSurvived }, this.node.now());
   }
 
-  private submitToEach(meetings: { id: string }[], command: Command, at: number): Promise<void> {
-    return allOf(
-      meetings.map(({ id }) =>
-        this.rooms
-          .get(id)
-          .submit({ actor: SERVER_ACTOR, command, at })
-          .catch((error) => {
-            if (!(error instanceof Refused && error.refusal.code === 'meetingEnded')) throw error;
-          }),
-      ),
-    );
+  /** Only a failing database is thrown. Any other trouble is one meeting's, and stops no other. */
+  private async submitToEach(ids: string[], command: Command, at: number): Promise<void> {
+    const submitTo = async (meetingId: string): Promise<void> => {
+      try {
+        await this.rooms.get(meetingId).submit({ actor: SERVER_ACTOR, command, at });
+      } catch (error) {
+        if (error instanceof Refused && error.cause) throw error;
+        if (error instanceof Refused) return;
+        this.node.log.error({ meetingId, ...traceOf(error) }, 'a meeting failed');
+      }
+    };
+    for (const some of chunk(ids, MEETINGS_AT_ONCE)) await allOf(some.map(submitTo));
   }
 
   /** One line when sweeps begin to fail and one when they work again. */
@@ -157,7 +171,7 @@ export class Sweeper {
     if (failing === this.failing) return;
     this.failing = failing;
     if (failing) this.node.log.error(traceOf(error), 'the database fails');
-    else this.node.log.info('the database works again');
+    else this.node.log.info({}, 'the database works again');
   }
 }
 

@@ -17,6 +17,11 @@ export async function pair(url: string, plan?: MeetingPlan, memberUrl = url) {
   return { id, host, member: await joinMeeting(memberUrl, id, { password: plan?.password }) };
 }
 
+export function markedPlan(marker: string, length = 2_000) {
+  const files = [{ name: `${marker}.pdf`, content: Buffer.from(marker.repeat(length)) }];
+  return { name: marker, title: marker, agenda: [marker], files };
+}
+
 export { question, stroke } from '../../../testkit/scriptedCommands';
 
 export const codeOf = ({ json, status }: Answer) => (json as { code?: string })?.code ?? status;
@@ -25,6 +30,18 @@ export const statusOf = async (device: ScriptedDevice) =>
 export const filePath = ({ meetingId, snapshot }: ScriptedDevice) =>
   `/meetings/${meetingId}/materials/${snapshot.meeting.materials[0].id}`;
 
+/** Connects, and fetches the whiteboard's first page batch by batch. */
+export async function strokesSeenBy(device: ScriptedDevice) {
+  let [page] = (await device.connect()).whiteboard;
+  const strokes = [...page.strokes];
+  while (page.moreAfter !== undefined) {
+    device.socket.send({ type: 'strokes', pageId: page.id, after: page.moreAfter });
+    ({ page } = await device.next('strokes'));
+    strokes.push(...page.strokes);
+  }
+  return strokes;
+}
+
 export async function handOver(from: ScriptedDevice, to: ScriptedDevice) {
   await from.perform({ type: 'handOver', toDeviceId: to.deviceId });
   await to.perform({ type: 'handOverAnswer', accept: true });
@@ -32,10 +49,10 @@ export async function handOver(from: ScriptedDevice, to: ScriptedDevice) {
 
 /** The logs with the data folder's bytes, or with PostgreSQL's rows. */
 export async function allKeptBy(server: TestServer, databaseUrl?: string) {
-  const tables = ['meetings', 'checkpoints', 'journal', 'pulses'].map(
+  const tables = ['meetings', 'checkpoints', 'journal', 'pulses', 'listings'].map(
     (table) => `select row::text from ${table} row`,
   );
-  const query = [...tables, `select encode(content, 'escape') from materials`].join(' union all ');
+  const query = [...tables, `select encode(content, 'escape') from chunks`].join(' union all ');
   const stored = databaseUrl
     ? JSON.stringify(await queryPostgres(databaseUrl, query))
     : readdirSync(server.dataDir).map((name) => readFileSync(join(server.dataDir, name), 'latin1'));
@@ -52,6 +69,7 @@ export async function expectOneWinsLastSeat(urls: string[]) {
   expect(answers.find(({ status }) => status === 403)?.json).toEqual({
     code: 'meetingFull',
     message: 'Meeting is full (5 devices).',
+    limit: 5,
   });
 }
 

@@ -1,118 +1,114 @@
-import { TIMINGS, type ServerMessage } from '@paperless/shared';
-import {
-  decide,
-  farewellFor,
-  pulseOf,
-  reaches,
-  withPulse,
-  SERVER_ACTOR,
-  type Command,
-  type Connection,
-  type Decision,
-  type Farewell,
-  type Meeting,
-} from '@paperless/shared/rules';
+import { LITE_LIMITS, type MeetingLimits } from '@paperless/shared';
+import type { Command, Decision, Meeting } from '@paperless/shared/rules';
+import { assembleNode, type MeetingNode } from '../../../../server/src/meetings/node';
+import { hearAcrossJump, type ClockJump } from '../../../../testkit/clockJump';
 import { Failure } from '../../../src/api/failure';
+import type { HubLine } from './hubChannel';
+import { MemoryStorage } from './MemoryStorage';
 
-/** A connected device. */
-export interface Member {
-  meetingId: string;
-  deviceId: string;
-  seatKey: string;
-  connection: Connection;
-  say(message: ServerMessage): void;
-  dismiss(farewell: Farewell | null): void;
+const QUOTAS = { MAX_STORAGE_MB: 1_000, MAX_DRAFTS_PER_ADDRESS: 1_000 };
+const TEND_MS = 1_000;
+
+interface Run {
+  alive: boolean;
+  node: MeetingNode;
+  /** Rejects when the run is killed. */
+  death: Promise<never>;
+  die(): void;
 }
 
-/**
- * The server's rules without a server. A seat key stands for its own hash, and time is whatever
- * `Date.now` says plus the jumps made here.
- */
+/** The real server's rooms on memory. Time is whatever `Date.now` says plus the jumps made here. */
 export class Hub {
   readonly serverId = '5e5e5e5e-0000-4000-8000-000000000000';
+  readonly storage = new MemoryStorage(this.serverId);
+  /** Each meeting after the latest decision about it. */
   readonly meetings = new Map<string, Meeting>();
-  /** By meeting, then material. */
-  readonly files = new Map<string, Map<string, Uint8Array>>();
-  readonly members = new Set<Member>();
-  running = true;
+  readonly lines = new Set<HubLine>();
+  /** What the server logged as an error. */
+  readonly errors: unknown[] = [];
   onDecision?: (decision: Decision, command: Command, actor: string) => void;
-  /** What a crash leaves: as on the server, view states are saved behind. */
-  private readonly saved = new Map<string, Meeting>();
-  private readonly upkeep = setInterval(() => this.beat(), TIMINGS.heartbeat);
+  /** Whether it accepts requests, which it does only once it has taken up its meetings. */
+  running = true;
+  private run: Run;
   private aheadMs = 0;
+  private readonly tending = setInterval(() => {
+    for (const { conversation } of this.lines) conversation.tend(performance.now());
+  }, TEND_MS);
 
-  now(): number {
-    return Date.now() + this.aheadMs;
+  constructor(private readonly limits: MeetingLimits = LITE_LIMITS) {
+    this.run = this.newRun();
+    this.run.node.sweeper.start();
   }
 
-  read(meetingId: string): Meeting {
-    const meeting = this.meetings.get(meetingId);
-    if (!meeting) throw new Failure('unknownMeeting');
-    return meeting;
+  get node(): MeetingNode {
+    return this.run.node;
   }
 
-  save(meeting: Meeting): void {
-    this.meetings.set(meeting.id, meeting);
-    this.saved.set(meeting.id, meeting);
-    if (meeting.state === 'ended') this.files.delete(meeting.id);
+  readonly now = (): number => Date.now() + this.aheadMs;
+
+  /** A request, which a kill leaves unanswered. */
+  serve<Answer>(handle: (node: MeetingNode) => Promise<Answer>): Promise<Answer> {
+    if (!this.running) return Promise.reject(new Failure('unreachable'));
+    return Promise.race([handle(this.node), this.run.death]);
   }
 
-  /** Decides, saves and publishes. */
-  submit(meetingId: string, command: Command, actor: string): Decision {
-    const decision = decide(this.read(meetingId), command, actor, this.now());
-    const { meeting, events } = decision;
-    if (command.type === 'viewstate') this.meetings.set(meetingId, meeting);
-    else this.save(meeting);
-    for (const member of this.members) {
-      if (member.meetingId !== meetingId) continue;
-      const farewell = farewellFor(meeting, member.seatKey, member.connection, this.serverId);
-      if (farewell) member.dismiss(farewell);
-      else
-        for (const event of events) if (reaches(event, member.deviceId)) member.say(event.message);
-    }
-    this.onDecision?.(decision, command, actor);
-    return decision;
-  }
-
-  hear({ meetingId, deviceId }: Member): void {
-    const meeting = this.read(meetingId);
-    if (meeting.state === 'ended') return;
-    const pulse = { ...pulseOf(meeting), heardAt: { [deviceId]: this.now() } };
-    this.meetings.set(meetingId, withPulse(meeting, pulse));
-  }
-
-  /** Connected devices stay heard across the jump, except the `silent` ids. */
-  advanceClock(ms: number, { silent = [] }: { silent?: string[] } = {}): void {
+  /** Resolves after a sweep. */
+  async advanceClock(ms: number, jump: ClockJump = {}): Promise<void> {
+    const { rooms, sweeper } = this.node;
     this.aheadMs += ms;
-    for (const member of this.members) if (!silent.includes(member.deviceId)) this.hear(member);
-    this.toAll({ type: 'tick' });
+    if (!this.running) return;
+    hearAcrossJump(rooms, jump);
+    // One that is under way still goes by the old time.
+    await sweeper.sweep();
+    await sweeper.sweep();
   }
 
   kill(): void {
     this.running = false;
-    for (const member of this.members) member.dismiss(null);
-    for (const meeting of this.saved.values()) this.meetings.set(meeting.id, meeting);
+    this.run.die();
+    for (const line of this.lines) line.cut();
   }
 
-  restart({ downForMs = 0 } = {}): void {
+  async restart({ downForMs = 0 } = {}): Promise<void> {
     this.kill();
     this.aheadMs += downForMs;
+    const run = (this.run = this.newRun());
+    await run.node.sweeper.recover();
+    if (!run.alive) return;
+    run.node.sweeper.start();
     this.running = true;
-    this.toAll({ type: 'resume' });
   }
 
   stop(): void {
     this.kill();
-    clearInterval(this.upkeep);
+    clearInterval(this.tending);
   }
 
-  private beat(): void {
-    for (const member of this.members) member.say({ type: 'heartbeat' });
-    this.toAll({ type: 'tick' });
-  }
-
-  private toAll(command: Command): void {
-    if (!this.running) return;
-    for (const meetingId of this.meetings.keys()) this.submit(meetingId, command, SERVER_ACTOR);
+  private newRun(): Run {
+    const run = { alive: true } as Run;
+    const ignore = () => undefined;
+    run.node = assembleNode(
+      {
+        ...this.storage.portsFor(run),
+        serverId: this.serverId,
+        now: this.now,
+        log: { info: ignore, warn: ignore, error: (...line) => this.errors.push(line) },
+        observe: (decision, command, actor) => {
+          this.meetings.set(decision.meeting.id, decision.meeting);
+          this.onDecision?.(decision, command, actor);
+        },
+      },
+      QUOTAS,
+      this.limits,
+    );
+    run.death = new Promise((_resolve, reject) => {
+      run.die = () => {
+        run.alive = false;
+        void run.node.sweeper.stop();
+        reject(new Failure('unreachable'));
+      };
+    });
+    run.death.catch(ignore);
+    return run;
   }
 }

@@ -1,22 +1,8 @@
-import {
-  draftRequestSchema,
-  joinRequestSchema,
-  LITE_LIMITS,
-  type Admission,
-} from '@paperless/shared';
-import {
-  admissionOf,
-  createDraft,
-  hostKeyHashOf,
-  listingOf,
-  receiptsOf,
-  seatOfKey,
-  statusOf,
-  whyNoSeat,
-  type Command,
-  type Meeting,
-} from '@paperless/shared/rules';
-import { matchesPassword, sha256Of } from '../../../../server/src/secrets';
+import { draftRequestSchema, joinRequestSchema } from '@paperless/shared';
+import type { ZodType } from 'zod';
+import { Refused } from '../../../../server/src/errors';
+import type { MeetingNode } from '../../../../server/src/meetings/node';
+import { hashSeatKey } from '../../../../server/src/secrets';
 import { Failure } from '../../../src/api/failure';
 import type { MeetingsApi, SeatAddress } from '../../../src/api/meetings';
 import type { Hub } from './Hub';
@@ -26,87 +12,56 @@ export interface HubApi extends MeetingsApi {
   download(seat: SeatAddress, materialId: string): Promise<Uint8Array>;
 }
 
+const callerOf = ({ seatKey }: SeatAddress) => ({ keyHash: hashSeatKey(seatKey), address: 'hub' });
+
+const fileOf = (seat: SeatAddress, materialId: string, version?: number) => ({
+  ...callerOf(seat),
+  meetingId: seat.meetingId,
+  materialId,
+  version,
+});
+
+const bodyOf = (content: Uint8Array) => ({
+  announcedBytes: content.length,
+  pieces: (async function* () {
+    yield content;
+  })(),
+});
+
+function valid<Value>(schema: ZodType<Value>, request: unknown): Value {
+  const { data } = schema.safeParse(request);
+  if (!data) throw new Refused('invalid');
+  return data;
+}
+
+/** What the HTTP handlers and the app's client do between them, without HTTP. */
 export function hubApi(hub: Hub): HubApi {
-  function reach(): Hub {
-    if (!hub.running) throw new Failure('unreachable');
-    return hub;
-  }
-
-  function submit({ meetingId, seatKey }: SeatAddress, command: Command): Meeting {
-    const { meeting, refusal } = reach().submit(meetingId, command, seatKey);
-    if (refusal) throw new Failure(refusal.code, refusal);
-    return meeting;
-  }
-
-  function admit({ seatKey }: SeatAddress, meeting: Meeting): Admission {
-    if (meeting.state === 'ended') throw new Failure('meetingEnded');
-    return structuredClone(admissionOf(meeting, seatKey, hub.serverId));
+  async function ask<Answer>(handle: (node: MeetingNode) => Promise<Answer>): Promise<Answer> {
+    try {
+      return structuredClone(await hub.serve(handle));
+    } catch (error) {
+      throw error instanceof Refused ? new Failure(error.refusal.code, error.refusal) : error;
+    }
   }
 
   return {
-    list: async () =>
-      [...reach().meetings.values()].flatMap((meeting) =>
-        meeting.state === 'open' ? [listingOf(meeting)] : [],
-      ),
-
-    status: async ({ meetingId }) => statusOf(reach().read(meetingId), hub.serverId),
-
-    async create({ seatKey }, request) {
-      const { data } = draftRequestSchema.safeParse(request);
-      if (!data) throw new Failure('invalid');
-      const draft = createDraft(
-        reach().meetings.get(data.id),
-        data,
-        seatKey,
-        { limits: LITE_LIMITS, storageKey: '0'.repeat(64) },
-        hub.now(),
-      );
-      if ('code' in draft) throw new Failure(draft.code);
-      hub.save(draft);
-      return statusOf(draft, hub.serverId);
-    },
-
+    list: () => ask(({ service }) => service.listOpen()),
+    status: ({ meetingId }) => ask(({ service }) => service.status(meetingId)),
+    create: (seat, request) =>
+      ask(({ service }) => service.create(valid(draftRequestSchema, request), callerOf(seat))),
     async upload(seat, materialId, content, { onProgress }) {
-      const sha256 = sha256Of(Buffer.from(content));
-      submit(seat, { type: 'upload', materialId, bytes: content.length, sha256 });
-      const files = hub.files.get(seat.meetingId) ?? new Map();
-      hub.files.set(seat.meetingId, files.set(materialId, content));
+      await ask(({ files }) => files.putWhole(fileOf(seat, materialId), bodyOf(content)));
       onProgress(content.length);
     },
-
-    open: async (seat) => admit(seat, submit(seat, { type: 'open' })),
-
-    async join(seat, request) {
-      const { data } = joinRequestSchema.safeParse(request);
-      if (!data) throw new Failure('invalid');
-      const { password, ...device } = data;
-      const meeting = reach().read(seat.meetingId);
-      const hash = meeting.state === 'ended' ? null : meeting.passwordHash;
-      const passwordCorrect = password && hash ? await matchesPassword(password, hash) : undefined;
-      return admit(
-        seat,
-        submit(seat, { type: 'join', ...device, address: 'hub', passwordCorrect }),
-      );
-    },
-
-    async download({ meetingId, seatKey }, materialId) {
-      const meeting = reach().read(meetingId);
-      if (meeting.state === 'ended') throw new Failure('meetingEnded');
-      if (!seatOfKey(meeting, seatKey)) throw new Failure(whyNoSeat(meeting, seatKey));
-      const content = hub.files.get(meetingId)?.get(materialId);
-      if (!content) throw new Failure('unknownMaterial');
-      return content;
-    },
-
-    leave: async (seat) => void submit(seat, { type: 'leave' }),
-
-    confirmErasure: async (seat, erasedAgoMs) =>
-      void submit(seat, { type: 'receipt', erasedAgoMs }),
-
-    async receipts({ meetingId, seatKey }) {
-      const meeting = reach().read(meetingId);
-      if (hostKeyHashOf(meeting) !== seatKey) throw new Failure('hostOnly');
-      return receiptsOf(meeting);
-    },
+    download: (seat, materialId) => ask(({ files }) => files.getChunk(fileOf(seat, materialId), 0)),
+    open: (seat) => ask(({ service }) => service.open(seat.meetingId, callerOf(seat))),
+    join: (seat, request) =>
+      ask(({ service }) =>
+        service.join(seat.meetingId, valid(joinRequestSchema, request), callerOf(seat)),
+      ),
+    leave: (seat) => ask(({ service }) => service.leave(seat.meetingId, callerOf(seat))),
+    confirmErasure: (seat, erasedAgoMs) =>
+      ask(({ service }) => service.confirmErasure(seat.meetingId, erasedAgoMs, callerOf(seat))),
+    receipts: (seat) => ask(({ service }) => service.receipts(seat.meetingId, callerOf(seat))),
   };
 }

@@ -15,9 +15,9 @@ const NOTE_SAVED_MS = 100;
 export class World {
   readonly hub = new Hub();
   readonly witness = new Witness();
-  readonly faults: unknown[] = [];
+  readonly faults = this.hub.errors;
   readonly everOpen = new Set<string>();
-  readonly usedKeys = new Set<string>();
+  readonly usedKeyHashes = new Set<string>();
   readonly devices = DEVICE_NAMES.map(
     (name) => new Device(name, this.hub, (fault) => this.faults.push(fault)),
   );
@@ -25,7 +25,7 @@ export class World {
 
   constructor() {
     this.hub.onDecision = (decision, command, actor) => {
-      this.usedKeys.add(actor);
+      this.usedKeyHashes.add(actor);
       if (decision.meeting.state === 'open') this.everOpen.add(decision.meeting.id);
       // Thrown from here, it would reach the app as a failed request.
       try {
@@ -43,8 +43,8 @@ export class World {
   send(device: Device, command: RoomCommand): void {
     const { room } = device;
     if (!room) return;
-    const { meetingId, seatKey } = room.seat;
-    const sent = { meetingId, seatKey, deviceId: device.id, command, acknowledged: false };
+    const { meetingId } = room.seat;
+    const sent = { meetingId, deviceId: device.id, command, acknowledged: false };
     this.witness.sent.push(sent);
     void device.attempt(room.send(command).then(() => (sent.acknowledged = true)));
   }

@@ -204,6 +204,7 @@ export const ACTIONS = {
   relaunch: [8, (world, device) => (world.kill(device), device.launch())],
   killServer: [1, ({ hub }) => hub.kill()],
   restartServer: [3, ({ hub }, _device, n) => hub.restart({ downForMs: pick([0, 2_400_000], n) })],
+  slowStorage: [3, ({ hub }, _device, n) => (hub.storage.latencyMs = pick([0, 2, 20], n))],
   setClock: [
     2,
     (_world, device, n) =>

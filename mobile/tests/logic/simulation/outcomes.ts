@@ -1,6 +1,7 @@
-import type { ViewState } from '@paperless/shared';
+import type { Snapshot, ViewState } from '@paperless/shared';
 import { receiptsOf, snapshotFor, type LiveMeeting } from '@paperless/shared/rules';
 import { assert, expect } from 'vitest';
+import { hashSeatKey } from '../../../../server/src/secrets';
 import { emptyRoom } from '../../../src/store/roomState';
 import {
   selectPresents,
@@ -19,7 +20,8 @@ function picture({ seq, meetingId, ...shown }: ViewState) {
 function assertAgrees(world: World, device: Device, meeting: LiveMeeting): void {
   const { state, name, id } = device;
   const { room } = state;
-  const truth = snapshotFor(meeting, id, world.hub.serverId, world.hub.now());
+  const sent = JSON.stringify(snapshotFor(meeting, id, world.hub.serverId, world.hub.now()));
+  const truth: Snapshot = JSON.parse(sent);
   const roster = (attendees: typeof room.attendees) => attendees.map(({ lastSeen, ...a }) => a);
   assert.equal(device.phase, 'room', `${name}'s screen`);
   assert.equal(state.connection.status, 'online', `${name}'s connection`);
@@ -58,7 +60,7 @@ export function assertNothingLeft(world: World): void {
   for (const { name, disk, state, meetings } of world.devices) {
     expect([...disk.files.keys()], `${name}'s files`).toEqual([]);
     // A kill can come between making a key and recording its seat. That key opens nothing.
-    const used = [...disk.secrets].filter(([, key]) => world.usedKeys.has(key));
+    const used = [...disk.secrets].filter(([, key]) => world.usedKeyHashes.has(hashSeatKey(key)));
     const keys = [...disk.records.keys(), ...used.map(([name]) => name)];
     expect(keys, `${name}'s records`).toEqual(keys.filter(spared));
     assert.notInclude(JSON.stringify([state, ...disk.records.values()]), SECRET, name);
@@ -69,11 +71,11 @@ export function assertNothingLeft(world: World): void {
     for (const { end } of Object.values(state.summaries))
       assert.isNotNull(end, `${name}'s summary`);
   }
-  assert.notInclude(JSON.stringify([...hub.meetings.values()]), SECRET, 'the server');
+  assert.notInclude(JSON.stringify([...hub.storage.meetings.values()]), SECRET, 'the server');
   for (const meeting of hub.meetings.values()) {
     if (!world.everOpen.has(meeting.id)) continue;
     assert.equal(meeting.state, 'ended');
-    assert.isFalse(hub.files.has(meeting.id), "the server's files");
+    assert.isEmpty(hub.storage.meetings.get(meeting.id).files, "the server's files");
     const owed = receiptsOf(meeting).filter(({ erasedAt }) => erasedAt === null);
     const names = owed.map(({ deviceId }) => world.devices.find(({ id }) => id === deviceId)?.name);
     expect(names, 'devices that sent no receipt').toEqual([]);

@@ -52,7 +52,8 @@ async function playIn(world: World, script: Step[]): Promise<void> {
     await wait(thenWaitMs);
   }
 
-  if (!world.hub.running) world.hub.restart();
+  world.hub.storage.latencyMs = 0;
+  if (!world.hub.running) await world.hub.restart();
   for (const device of world.devices) {
     device.network.heal();
     if (device.phase === 'closed') device.launch();

@@ -1,23 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { sql as raw, type CreateTableBuilder } from 'kysely';
+import type { CreateTableBuilder } from 'kysely';
 import type { Dialect, Sql } from '../database';
-
-const TIME = 'double precision';
+import { partOfMeeting, TIME, withSpacer } from './tables';
 
 export async function createMeetingTables(sql: Sql, dialect: Dialect): Promise<void> {
   const table = (name: string): CreateTableBuilder<string> =>
     sql.schema.createTable(name).ifNotExists();
-  const partOfMeeting = (name: string): CreateTableBuilder<string, string> =>
-    table(name).addColumn('meeting_id', 'text', (column) => column.notNull());
-  // When SQLite rebalances a table it leaves copies of the start of rows behind, which even
-  // secure_delete misses. A page of zeros comes first, so that the content lies wholly in overflow
-  // pages: those never move, and are overwritten when the row goes.
   const contentOfMeeting = (name: string): CreateTableBuilder<string, string> =>
-    dialect === 'sqlite'
-      ? partOfMeeting(name).addColumn('spacer', 'blob', (column) =>
-          column.defaultTo(raw`(zeroblob(4096))`),
-        )
-      : partOfMeeting(name);
+    withSpacer(partOfMeeting(sql, name), dialect);
 
   await table('server')
     .addColumn('id', 'text', (column) => column.primaryKey())
@@ -45,7 +35,7 @@ export async function createMeetingTables(sql: Sql, dialect: Dialect): Promise<v
     .addColumn('body', 'text', (column) => column.notNull())
     .addPrimaryKeyConstraint('journal_key', ['meeting_id', 'version'])
     .execute();
-  await partOfMeeting('pulses')
+  await partOfMeeting(sql, 'pulses')
     .addColumn('node_id', 'text', (column) => column.notNull())
     .addColumn('saved_at', TIME, (column) => column.notNull())
     .addColumn('body', 'text', (column) => column.notNull())
@@ -57,7 +47,7 @@ export async function createMeetingTables(sql: Sql, dialect: Dialect): Promise<v
     .addPrimaryKeyConstraint('materials_key', ['meeting_id', 'id'])
     .execute();
 
-  // SQLite runs this again if a first start was cut short.
+  // A first start of 0.2.0 that was cut short may have left one.
   await sql.deleteFrom('server').execute();
   await sql.insertInto('server').values({ id: randomUUID(), alive_at: 0 }).execute();
 }

@@ -2,22 +2,19 @@ import {
   clientMessageSchema,
   refusal,
   type ClientMessage,
-  type ServerMessage,
   type ServerMessageOf,
 } from '@paperless/shared';
-import { Sender } from 'ws';
 import * as z from 'zod';
 import { firstProblemOf } from '../errors';
 
-const TEXT_FRAME = { fin: true, opcode: 1, mask: false, readOnly: false, rsv1: false };
 const compiledSchema = z.compile(clientMessageSchema);
 const identifiedSchema = z.object({ commandId: z.string().min(1).max(64) });
 
 /** A valid message, or the refusal to send back, which names the command if it can be told. */
-export function readFrame(frame: Buffer): ClientMessage | ServerMessageOf<'refused'> {
+export function readFrame(frame: string): ClientMessage | ServerMessageOf<'refused'> {
   let json: unknown;
   try {
-    json = JSON.parse(frame.toString());
+    json = JSON.parse(frame);
   } catch {
     return { type: 'refused', ...refusal('invalid', { message: 'A frame must be JSON text.' }) };
   }
@@ -28,9 +25,4 @@ export function readFrame(frame: Buffer): ClientMessage | ServerMessageOf<'refus
     ...identifiedSchema.safeParse(json).data,
     ...refusal('invalid', { message: firstProblemOf(parsed.error) }),
   };
-}
-
-/** A whole WebSocket frame, so that sending it to each of a meeting's devices is one write. */
-export function encode(message: ServerMessage): Buffer {
-  return Buffer.concat(Sender.frame(Buffer.from(JSON.stringify(message)), TEXT_FRAME));
 }
