@@ -42,9 +42,19 @@
       [data-testid='toast'] button {
         pointer-events: auto;
       }
+      .notice {
+        max-width: 32em;
+        margin: auto;
+        padding: 24px;
+        font: 1rem/1.5 sans-serif;
+        color: #111827;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #111827;
+        }
+        .notice {
+          color: #f9fafb;
         }
       }
     </style>
@@ -52,5 +62,6 @@
   <body>
     <noscript>Paperless Meeting needs JavaScript. Turn it on and reload this page.</noscript>
     <div id="root"></div>
+    <script src="/browserCheck.js"></script>
   </body>
 </html>
