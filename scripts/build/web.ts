@@ -15,12 +15,12 @@ const PDFJS_FILES = [
   'iccs',
 ];
 
-async function copyPdfJs(): Promise<void> {
+export async function copyPdfJs(folder: string): Promise<void> {
   const source = fromRoot('node_modules/pdfjs-dist');
   const manifest = await readFile(join(source, 'package.json'), 'utf8');
   const { version } = JSON.parse(manifest) as { version: string };
   for (const path of PDFJS_FILES) {
-    const target = fromRoot(OUTPUT, 'pdfjs', version, basename(path));
+    const target = join(folder, 'pdfjs', version, basename(path));
     await cp(join(source, path), target, { recursive: true });
   }
 }
@@ -53,7 +53,7 @@ export function webStep({ quick }: { quick: boolean }): BuildStep {
       await cp(exported, fromRoot(OUTPUT), { recursive: true });
       await rm(exported, { recursive: true });
       await rm(fromRoot(OUTPUT, 'metadata.json'));
-      await copyPdfJs();
+      await copyPdfJs(fromRoot(OUTPUT));
       if (!quick) await compressFolder(fromRoot(OUTPUT));
     },
   };

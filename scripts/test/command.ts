@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { EXPO_SETTINGS } from '../expo';
 import { root } from '../paths';
 
 /** Runs a shell command in the repository with its output shown, and says whether it succeeded. */
@@ -7,7 +8,7 @@ export function succeeds(command: string, env: NodeJS.ProcessEnv = {}): Promise<
     cwd: root,
     shell: true,
     stdio: 'inherit',
-    env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', ...env },
+    env: { ...process.env, ...EXPO_SETTINGS, ...env },
   });
   return new Promise((resolve) => child.on('close', (status) => resolve(status === 0)));
 }
