@@ -1,16 +1,12 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
 import type { LaunchOptions } from '@playwright/test';
+import { findProgram } from './programs';
 
 /** Browsers treat localhost as secure. Under this name they behave as on a plain-HTTP LAN. */
-const LAN_HOST = 'meeting-room.test';
+export const LAN_HOST = 'meeting-room.test';
 const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
 export function findChromium(): string | undefined {
-  const folders = (process.env.PATH ?? '').split(delimiter);
-  return BROWSER_NAMES.flatMap((name) => folders.map((folder) => join(folder, name))).find((path) =>
-    existsSync(path),
-  );
+  return findProgram(...BROWSER_NAMES);
 }
 
 /** For chromium.launch(): the browser on PATH, else Playwright's own, able to reach loopback only. */

@@ -26,5 +26,7 @@ export function sendRefusal(
     request.log.error({ route: request.routeOptions.url, ...traceOf(error) }, 'a request failed');
   }
   if (answer.retryAfterMs) reply.header('retry-after', Math.ceil(answer.retryAfterMs / 1_000));
+  // Fastify would hang up on an unread body, and a proxy that is still sending it would answer 502.
+  reply.removeHeader('connection');
   void reply.code(status).header('cache-control', 'no-store').type('application/json').send(answer);
 }
