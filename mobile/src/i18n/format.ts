@@ -16,7 +16,8 @@ function formatNumber(value: number, maximumFractionDigits: number): string {
 export function formatBytes(bytes: number): string {
   let value = bytes;
   let unit = 0;
-  for (; value >= KIB && unit < BYTE_UNITS.length - 1; unit += 1) value /= KIB;
+  // By the rounded figure, or one byte less than 1 MB would read as "1,024 KB".
+  for (; Math.ceil(value) >= KIB && unit < BYTE_UNITS.length - 1; unit += 1) value /= KIB;
   const digits = unit < 2 ? 0 : 1;
   const rounded = Math.ceil(value * 10 ** digits) / 10 ** digits;
   return `${formatNumber(rounded, digits)} ${BYTE_UNITS[unit]}`;

@@ -1,6 +1,10 @@
+import { throttle } from 'es-toolkit/function';
 import type { LibraryStorage } from '../device/files/libraryPorts';
 import { libraryFileSchema, type LibraryFile } from './libraryFile';
 import type { Changes } from './reconcile';
+
+/** Verdicts reach the list in batches, since each update costs a pass over all rows. */
+const BATCH_MS = 250;
 
 const collator = new Intl.Collator(undefined, { numeric: true });
 
@@ -20,6 +24,7 @@ function inListOrder(one: LibraryFile, other: LibraryFile): number {
 /** Every file's record: in memory, in storage, and published in the order of the list. */
 export class Catalog {
   private files = new Map<string, LibraryFile>();
+  private readonly publishSoon = throttle(() => this.publish(this.listed()), BATCH_MS);
 
   constructor(
     private readonly storage: LibraryStorage,
@@ -30,7 +35,7 @@ export class Catalog {
   async load(): Promise<number> {
     const records = await this.storage.loadRecords();
     const changed = records.flatMap((record) => libraryFileSchema.safeParse(record).data ?? []);
-    this.show({ changed, removedIds: [] });
+    this.show({ changed, removedIds: [...this.files.keys()] });
     return records.length - changed.length;
   }
 
@@ -38,8 +43,13 @@ export class Catalog {
     return this.files.get(id);
   }
 
-  all(): LibraryFile[] {
-    return [...this.files.values()];
+  listed(): LibraryFile[] {
+    return [...this.files.values()].filter(({ discardAt }) => discardAt === null);
+  }
+
+  /** The unlisted copies whose time is up. */
+  dueForDiscard(now: number): LibraryFile[] {
+    return [...this.files.values()].filter(({ discardAt }) => (discardAt ?? Infinity) <= now);
   }
 
   /** For what the user did: shown only once it is stored. */
@@ -54,6 +64,18 @@ export class Catalog {
     await this.save(changes).catch(() => undefined);
   }
 
+  /** The same for one verdict among many. */
+  async noteVerdict(file: LibraryFile): Promise<void> {
+    this.files.set(file.id, file);
+    this.publishSoon();
+    await this.leaveForNextLaunch(file);
+  }
+
+  /** Stores a record that is not shown. */
+  async leaveForNextLaunch(file: LibraryFile): Promise<void> {
+    await this.storage.saveRecords([file]).catch(() => undefined);
+  }
+
   private async save({ changed, removedIds }: Changes): Promise<void> {
     if (changed.length > 0) await this.storage.saveRecords(changed);
     if (removedIds.length > 0) await this.storage.removeRecords(removedIds);
@@ -61,16 +83,17 @@ export class Catalog {
 
   private show({ changed, removedIds }: Changes): void {
     if (changed.length + removedIds.length === 0) return;
+    for (const id of removedIds) this.files.delete(id);
     const reordered = changed.some(({ id, folder, name }) => {
       const before = this.files.get(id);
       return before?.name !== name || before.folder !== folder;
     });
-    for (const id of removedIds) this.files.delete(id);
     for (const file of changed) this.files.set(file.id, file);
     if (reordered) {
-      const sorted = this.all().sort(inListOrder);
+      const sorted = [...this.files.values()].sort(inListOrder);
       this.files = new Map(sorted.map((file) => [file.id, file]));
     }
-    this.publish(this.all());
+    this.publishSoon.cancel();
+    this.publish(this.listed());
   }
 }

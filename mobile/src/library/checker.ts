@@ -1,77 +1,62 @@
+import { createPacer } from '../device/pacing';
+import { inspect } from '../platform/files/inspector';
 import type { Catalog } from './catalog';
-import type { Contents } from './contents';
-import { findingsOf, inspect } from './inspect';
-import { sameStamp, type Findings, type LibraryFile } from './libraryFile';
-import { createPacer } from './pacing';
+import { StaleFilesError, type Contents } from './contents';
+import { findingsOf, sameStamp, type Findings, type LibraryFile } from './libraryFile';
 
-/** Results reach the list in batches, since each one costs a pass over all rows. */
-const BATCH_MS = 250;
-/** After this long the backlog is looked at afresh, so that a new arrival need not wait for it. */
-const ROUND_MS = 1_000;
-
-type Result = [LibraryFile, Partial<Findings>];
+interface Parts {
+  catalog: Catalog;
+  contents: Contents;
+}
 
 /** Reads the files that have no verdict yet, one at a time, while `wanted()` holds. */
 export class Checker {
   private running: Promise<void> | null = null;
+  private backlog: LibraryFile[] = [];
 
   constructor(
-    private readonly catalog: Catalog,
-    private readonly contents: Contents,
+    private readonly parts: Parts,
     private readonly wanted: () => boolean,
   ) {}
 
-  /** Rejects if a parser cannot be loaded; the files then stay unchecked. */
+  /** Rejects if the inspector cannot be loaded; the files then stay unchecked. */
   run(): Promise<void> {
+    // Taken from the end, so that a new or small file need not wait for the others.
+    this.backlog = this.parts.catalog
+      .listed()
+      .filter(({ verdict }) => verdict === 'unchecked')
+      .sort((one, other) => one.addedAt - other.addedAt || other.bytes - one.bytes);
     this.running ??= this.checkBacklog().finally(() => (this.running = null));
     return this.running;
   }
 
   private async checkBacklog(): Promise<void> {
-    const tried = new WeakSet<LibraryFile>();
-    while (this.wanted()) {
-      const backlog = this.catalog
-        .all()
-        .filter((file) => file.verdict === 'unchecked' && !tried.has(file))
-        .sort((one, other) => other.addedAt - one.addedAt);
-      if (backlog.length === 0) return;
-      await this.checkRound(backlog, tried);
-    }
-  }
-
-  private async checkRound(backlog: LibraryFile[], tried: WeakSet<LibraryFile>): Promise<void> {
     const pace = createPacer();
-    const results: Result[] = [];
-    const roundStart = performance.now();
-    let batchStart = roundStart;
-    try {
-      for (const file of backlog) {
-        tried.add(file);
-        results.push(...(await this.check(file)));
-        await pace();
-        if (performance.now() - batchStart < BATCH_MS) continue;
-        if (performance.now() - roundStart > ROUND_MS || !this.wanted()) return;
-        await this.record(results.splice(0));
-        batchStart = performance.now();
-      }
-    } finally {
-      await this.record(results);
+    while (this.wanted()) {
+      const next = this.backlog.pop();
+      if (!next) return;
+      const file = this.parts.catalog.get(next.id);
+      if (file?.verdict === 'unchecked') await this.check(file);
+      await pace();
     }
   }
 
-  private async check(file: LibraryFile): Promise<Result[]> {
-    const content = await this.contents.read(file);
-    if (content === 'unreadable') return [[file, { verdict: 'unreadable' }]];
-    // The next scan takes care of a file that has changed or gone.
-    if (typeof content === 'string') return [];
-    return [[file, findingsOf(await inspect(file.name, content))]];
-  }
-
-  private record(results: Result[]): Promise<void> {
-    const changed = results.flatMap(([checked, findings]) => {
-      const current = this.catalog.get(checked.id);
-      return current && sameStamp(current, checked) ? { ...current, ...findings } : [];
-    });
-    return this.catalog.note({ changed, removedIds: [] });
+  private async check(file: LibraryFile): Promise<void> {
+    const { catalog, contents } = this.parts;
+    // If this check brings the app down, the next launch does not begin it again.
+    await catalog.leaveForNextLaunch({ ...file, verdict: 'unfinished' });
+    let findings: Partial<Findings> = {};
+    try {
+      findings = findingsOf(file.name, await inspect(contents.sourceOf(file)));
+    } catch (error) {
+      if (!(error instanceof StaleFilesError)) throw error;
+      // The next scan takes care of a file that has changed or gone.
+      if (error.files[0]?.cause === 'unreadable') findings = { verdict: 'unreadable' };
+    } finally {
+      const current = catalog.get(file.id);
+      if (current && sameStamp(current, file)) {
+        await catalog.noteVerdict({ ...current, verdict: 'unchecked', ...findings });
+      }
+    }
   }
 }

@@ -1,3 +1,4 @@
+import { LITE_LIMITS, type MeetingLimits } from '@paperless/shared';
 import { pathOf, type LibraryFile } from './libraryFile';
 import { searchForm } from './names';
 import { noGaps, type Gaps } from './walk';
@@ -13,7 +14,9 @@ export interface Listing {
   /** Records that only a newer version of the app can read. */
   newerRecords: number;
   /** A browser could not fetch the code that checks files. */
-  parserMissing: boolean;
+  inspectorMissing: boolean;
+  /** The server's, as last heard. */
+  limits: MeetingLimits;
 }
 
 export const initialListing: Listing = {
@@ -23,7 +26,8 @@ export const initialListing: Listing = {
   folderName: '',
   gaps: noGaps(),
   newerRecords: 0,
-  parserMissing: false,
+  inspectorMissing: false,
+  limits: LITE_LIMITS,
 };
 
 /** The files whose folder and name hold every word of the query. */

@@ -1,12 +1,20 @@
 import { characterCount, LIMITS, tidyText, type MaterialKind } from '@paperless/shared';
 
-/** Hidden files, Office's locks, downloads in progress, and what systems leave in every folder. */
-const CLUTTER =
-  /^(\.|~\$)|\.(crdownload|crswap|part|tmp)$|^(thumbs\.db|desktop\.ini|icon\r|__macosx|\$recycle\.bin|lost\.dir|system volume information)$/i;
+/** Hidden files, and downloads in progress. */
+const UNSEEN = /^\.|\.(crdownload|crswap|part|tmp)$/i;
+/** Office's locks, and what systems leave in every folder. */
+const SYSTEM_FILE =
+  /^(\._|~\$)|^(\.ds_store|thumbs\.db|desktop\.ini|icon\r|__macosx|\$recycle\.bin|lost\.dir|system volume information)$/i;
 const EXTENSION = /\.[a-z\d]*[a-z][a-z\d]*$/i;
 
+/** Nobody means such a file, even if it was picked along with others. */
+export function isSystemFile(name: string): boolean {
+  return SYSTEM_FILE.test(name);
+}
+
+/** What is passed over in a folder. */
 export function isClutter(name: string): boolean {
-  return CLUTTER.test(name);
+  return UNSEEN.test(name) || isSystemFile(name);
 }
 
 export function kindByName(name: string): MaterialKind | null {
@@ -16,7 +24,7 @@ export function kindByName(name: string): MaterialKind | null {
 
 /** A name such as "Agenda" or "Budget v1.2" claims no type, so its bytes are worth a look. */
 export function mayHideDocument(name: string): boolean {
-  return !EXTENSION.test(name);
+  return !EXTENSION.test(name.slice(1));
 }
 
 /** The name that a meeting carries. One that is too long loses its middle. */

@@ -35,6 +35,8 @@ function recordOf(
     id: before.id,
     addedAt: before.addedAt,
     origin: 'shared',
+    copyId: null,
+    discardAt: null,
     folder,
     name,
     bytes,
@@ -77,7 +79,7 @@ export function reconcile(
   known: LibraryFile[],
   { sightings, gaps }: Walk<Sighting['entry']>,
   now: number,
-  newId: () => string,
+  idFor: (path: string) => string,
 ): Changes {
   const byPath = new Map(known.map((file) => [pathOf(file), file]));
   const unseen = new Set(known);
@@ -105,7 +107,8 @@ export function reconcile(
       gone.delete(moved);
       changed.push({ ...moved, folder: sighting.folder, name: sighting.name });
     } else {
-      changed.push(recordOf(sighting, { id: newId(), addedAt: now, copyingUntil: null }, now));
+      const id = idFor(pathOf(sighting));
+      changed.push(recordOf(sighting, { id, addedAt: now, copyingUntil: null }, now));
     }
   }
   return { changed, removedIds: [...gone].map(({ id }) => id) };

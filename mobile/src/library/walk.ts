@@ -1,7 +1,7 @@
 import type { FolderEntry, ReadableEntry, Stamp } from '../device/files/libraryPorts';
+import { createPacer } from '../device/pacing';
 import { pathOf } from './libraryFile';
-import { isClutter } from './names';
-import { createPacer } from './pacing';
+import { isClutter, isSystemFile } from './names';
 
 export const MAX_DEPTH = 5;
 export const MAX_FILES = 10_000;
@@ -49,7 +49,9 @@ export async function walk<Entry extends ReadableEntry>(
   }
 
   async function visit(parent: FolderEntry<Entry>, folder: string, depth: number): Promise<void> {
-    const children = (await parent.list()).filter(({ name }) => !isClutter(name));
+    // What was dropped by hand is meant, even if it is hidden.
+    const isIgnored = parent.isHandPicked ? isSystemFile : isClutter;
+    const children = (await parent.list()).filter(({ name }) => !isIgnored(name));
     const files = children.filter((child): child is Entry => !('list' in child));
     const room = MAX_FILES - sightings.length;
     gaps.tooMany = files.splice(room).length > 0;

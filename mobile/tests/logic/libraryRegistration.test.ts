@@ -23,7 +23,7 @@ test.each([
   [{ materials: [{ id: 'b', name: '${path}.pdf' }] }, expect.stringContaining('“${path}.pdf”')],
 ])('the form judges entry %#', async (entries, message) => {
   const problem = await registrationSchema
-    .validate({ ...valid, ...entries }, { context: fitFiles })
+    .validate({ ...valid, ...entries }, { context: { fitFiles, maxFiles: 5 } })
     .then(
       () => undefined,
       (error) => error.message,

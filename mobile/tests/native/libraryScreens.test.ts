@@ -25,7 +25,7 @@ async function reviewPlan(tablet: Tablet) {
   return path;
 }
 
-test('L8 Start meeting names a file that was removed after Review', async () => {
+test('Start meeting names a file that was removed after Review', async () => {
   const tablet = await launchTablet({ serverUrl: server.url });
   const path = await reviewPlan(tablet);
   rmSync(path);
@@ -33,7 +33,20 @@ test('L8 Start meeting names a file that was removed after Review', async () => 
   await tablet.screen.findByText(/“Plan.pdf” was removed or renamed. Nothing was sent./);
 });
 
-test('L3 L4 the screen hides clutter, names other types, and asks before a swipe deletes', async () => {
+test('a file that changes while Ready is open is named, and goes out as it is now', async () => {
+  const tablet = await launchTablet({ serverUrl: server.url });
+  await reviewPlan(tablet);
+  await tablet.press('Start meeting');
+  await tablet.screen.findByText('Begin');
+  share(tablet, 'Plan.pdf', await samplePdf({ pages: 7 }));
+  await tablet.press('Begin');
+  await tablet.screen.findByText(/“Plan.pdf” has changed./);
+  await tablet.press('Start meeting');
+  await tablet.press('Begin');
+  await tablet.screen.findByText('1 / 7');
+});
+
+test('the screen hides clutter, names other types, and asks before a swipe deletes', async () => {
   const tablet = await launchTablet({ serverUrl: server.url });
   const others = ['.DS_Store', '._a.pdf', '.Trash/b.pdf', 'Thumbs.db', '~$a.docx'];
   others.push('clip.mov', 'minutes.docx');

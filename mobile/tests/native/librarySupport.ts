@@ -1,8 +1,10 @@
 import { utimesSync } from 'node:fs';
 import { waitFor } from '@testing-library/react-native/pure';
+import type { NamesakeChoice } from '../../src/library/importer';
 import type { Library } from '../../src/library/Library';
 import type { Listing } from '../../src/library/listing';
-import { Tablet } from './support';
+import type { OutgoingFile } from '../../src/library/outgoing';
+import { isAndroid, Tablet } from './support';
 
 let lastWrite = 1_700_000_000;
 
@@ -12,6 +14,10 @@ export function share(tablet: Tablet, name: string, bytes: Uint8Array | string) 
   lastWrite += 1;
   utimesSync(path, lastWrite, lastWrite);
   return path;
+}
+
+export async function bytesOf({ source }: OutgoingFile) {
+  return Buffer.from(await source.read(0, source.bytes));
 }
 
 /** The Library over this platform's twins, without the screens. */
@@ -25,23 +31,35 @@ export async function openLibrary(tablet = new Tablet({})) {
     newId: tablet.require('src/device/ids').newId,
     publish,
   });
-  await library.chooseFolder();
+  if (tablet.disk.grants.size === 0 && isAndroid) await library.chooseFolder();
+  await library.scan();
   library.watch();
 
   const states = () =>
     Object.fromEntries(
       listing.files
         .filter(({ kind }) => kind !== null)
-        .map((file) => [pathOf(file), stateOf(file, listing.folder === 'lost')]),
+        .map((file) => [
+          pathOf(file),
+          stateOf(file, {
+            folderLost: listing.folder === 'lost',
+            maxBytes: listing.limits.fileBytes,
+          }),
+        ]),
     );
   const expectStates = (expected: Record<string, string>) =>
     waitFor(() => expect(states()).toEqual(expected), { interval: 5 });
-  const pick = async (files: { name: string; bytes: Uint8Array | string }[]) => {
+  const pick = async (
+    files: { name: string; bytes: Uint8Array | string }[],
+    choice: NamesakeChoice = 'keepBoth',
+  ) => {
     tablet.willPick(files);
-    return library.import(
-      await tablet.require('src/platform/files/filePicker').pickFiles(),
-      () => {},
-    );
+    const picked = await tablet.require('src/platform/files/filePicker').pickFiles();
+    const results = await library.import(picked, {
+      onProgress() {},
+      chooseFor: async () => choice,
+    });
+    return results.map(({ outcome }) => outcome);
   };
   const reads = () => tablet.disk.operations.filter(({ kind }) => kind === 'read');
   return { tablet, library, listing, publish, expectStates, pick, reads };

@@ -15,6 +15,14 @@ export function sourceOf(content: Uint8Array): ByteSource {
   };
 }
 
+export function sourceOfBlob(blob: Blob): ByteSource {
+  return {
+    bytes: blob.size,
+    read: async (offset, length) =>
+      new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+  };
+}
+
 /** The bytes from `start` to `end`, in order. */
 export async function* piecesOf(
   source: ByteSource,

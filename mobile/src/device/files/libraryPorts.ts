@@ -1,4 +1,5 @@
 import type { MaterialKind } from '@paperless/shared';
+import type { ByteSource } from './byteSource';
 
 /** What tells one version of a file from the next without reading it. */
 export interface Stamp {
@@ -10,7 +11,7 @@ export interface ReadableEntry {
   name: string;
   /** Null once the file is gone. */
   stamp(): Promise<Stamp | null>;
-  read(): Promise<Uint8Array>;
+  read: ByteSource['read'];
 }
 
 export interface FileEntry extends ReadableEntry {
@@ -19,6 +20,8 @@ export interface FileEntry extends ReadableEntry {
 
 export interface FolderEntry<File extends ReadableEntry = FileEntry> {
   name: string;
+  /** Not a real folder, but the files and folders that the user dropped. */
+  isHandPicked?: boolean;
   list(): Promise<(File | FolderEntry<File>)[]>;
 }
 
@@ -32,6 +35,8 @@ export interface SharedFolder {
   open(): Promise<FolderAccess>;
   /** `unsuitable`: a cloud or virtual folder, which a computer cannot reach by cable. */
   choose(): Promise<'chosen' | 'cancelled' | 'unsuitable'>;
+  /** Gives up the chosen folder, and leaves its files as they are. */
+  forget(): Promise<void>;
 }
 
 /** A file that was picked or dropped. */
@@ -40,7 +45,7 @@ export interface OfferedFile {
   /** Its place inside a dropped folder, or ''. */
   folder: string;
   bytes: number;
-  read(): Promise<Uint8Array>;
+  open(): Promise<ByteSource>;
   /** Frees what the picker made for it. */
   release?(): void;
 }
@@ -61,10 +66,15 @@ export interface LibraryStorage {
   loadRecords(): Promise<unknown[]>;
   saveRecords(records: { id: string }[]): Promise<void>;
   removeRecords(ids: string[]): Promise<void>;
-  writeContent(id: string, content: Uint8Array): Promise<void>;
-  readContent(id: string): Promise<Uint8Array>;
-  removeContent(id: string): Promise<void>;
-  copyForPreview(content: Uint8Array, kind: MaterialKind): PreviewCopy;
+  /** Calls back whenever another tab has changed the records. */
+  onChangeElsewhere(listener: () => void): void;
+  /** In pieces of PIECE_BYTES. */
+  writeCopy(id: string, pieces: AsyncIterable<Uint8Array>): Promise<void>;
+  readCopy(id: string, offset: number, length: number): Promise<Uint8Array>;
+  removeCopy(id: string): Promise<void>;
+  copyForPreview(pieces: AsyncIterable<Uint8Array>, kind: MaterialKind): Promise<PreviewCopy>;
+  /** Removes the previews and picked files that were open when the app was killed. */
+  clearScratch(): Promise<void>;
 }
 
 export const PICKER_TYPES = ['application/pdf', 'video/mp4'];

@@ -1,3 +1,4 @@
+import { sourceOfBlob } from '../../device/files/byteSource';
 import type { DropListener, FolderEntry, ReadableEntry } from '../../device/files/libraryPorts';
 
 type Dropped = ReadableEntry | FolderEntry<ReadableEntry>;
@@ -9,7 +10,7 @@ function fileEntry(name: string, open: () => Promise<File>): ReadableEntry {
       const { size, lastModified } = await open();
       return { bytes: size, modifiedAt: lastModified };
     },
-    read: async () => new Uint8Array(await (await open()).arrayBuffer()),
+    read: async (offset, length) => sourceOfBlob(await open()).read(offset, length),
   };
 }
 
@@ -62,7 +63,7 @@ export function listenForDrops(listener: DropListener): () => void {
   onFiles('drop', ({ items }) => {
     // The items are emptied as soon as this event is over.
     const dropped = Array.from(items).flatMap(fromItem);
-    listener.onDrop({ name: '', list: async () => dropped });
+    listener.onDrop({ name: '', isHandPicked: true, list: async () => dropped });
   });
   return () => listening.abort();
 }

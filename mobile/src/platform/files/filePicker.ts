@@ -3,6 +3,7 @@ import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { PICKER_TYPES, type OfferedFile } from '../../device/files/libraryPorts';
 import { removeIfThere } from '../../device/files/removeIfThere';
+import { newScratchFile, readRange } from '../../device/files/tabletFiles';
 
 export async function pickFiles(): Promise<OfferedFile[]> {
   const { assets } = await getDocumentAsync({
@@ -11,16 +12,22 @@ export async function pickFiles(): Promise<OfferedFile[]> {
     copyToCacheDirectory: false,
   });
   return (assets ?? []).map(({ name, size, uri }) => {
-    const file = new File(uri);
+    const picked = new File(uri);
+    // iOS hands over a temporary copy. Android hands over the user's own file, which a cloud
+    // provider may serve only from start to end.
+    const copy = Platform.OS === 'ios' ? picked : newScratchFile();
     return {
       name,
       folder: '',
-      bytes: size ?? file.size,
-      read: () => file.bytes(),
-      // iOS hands over a temporary copy; Android hands over the user's own file.
-      release: () => {
-        if (Platform.OS === 'ios') removeIfThere(file);
+      bytes: size ?? picked.size,
+      open: async () => {
+        if (copy !== picked) await picked.copy(copy);
+        return {
+          bytes: copy.size,
+          read: async (offset, length) => readRange(copy, offset, length),
+        };
       },
+      release: () => removeIfThere(copy),
     };
   });
 }

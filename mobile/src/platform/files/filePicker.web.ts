@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { sourceOfBlob } from '../../device/files/byteSource';
 import { PICKER_TYPES, type OfferedFile } from '../../device/files/libraryPorts';
 
 export async function pickFiles(): Promise<OfferedFile[]> {
@@ -12,6 +13,6 @@ export async function pickFiles(): Promise<OfferedFile[]> {
     name: file.name,
     folder: '',
     bytes: file.size,
-    read: async () => new Uint8Array(await file.arrayBuffer()),
+    open: async () => sourceOfBlob(file),
   }));
 }

@@ -1,25 +1,23 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { newId } from '../../device/ids';
 import type { LibraryStorage } from '../../device/files/libraryPorts';
 import { removeIfThere } from '../../device/files/removeIfThere';
+import {
+  newScratchFile,
+  readRange,
+  scratchFolder,
+  writePieces,
+} from '../../device/files/tabletFiles';
 
 /** One key per file, since Android refuses a value of more than 2 MB. */
 const RECORD_PREFIX = 'library:';
 
 /** On an iPad all of Documents is visible from a computer, so the app's own files go elsewhere. */
-function importsFolder(): Directory {
+function importedCopy(id: string): File {
   return Platform.OS === 'ios'
-    ? new Directory(Paths.document.parentDirectory, 'Library', 'Application Support', 'imports')
-    : new Directory(Paths.document, 'imports');
-}
-
-function write(folder: Directory, name: string, content: Uint8Array): File {
-  folder.create({ intermediates: true, idempotent: true });
-  const file = new File(folder, name);
-  file.write(content);
-  return file;
+    ? new File(Paths.document.parentDirectory, 'Library', 'Application Support', 'imports', id)
+    : new File(Paths.document, 'imports', id);
 }
 
 export const libraryStorage: LibraryStorage = {
@@ -33,14 +31,14 @@ export const libraryStorage: LibraryStorage = {
       records.map((record) => [RECORD_PREFIX + record.id, JSON.stringify(record)]),
     ),
   removeRecords: (ids) => AsyncStorage.multiRemove(ids.map((id) => RECORD_PREFIX + id)),
-  writeContent: async (id, content) => void write(importsFolder(), id, content),
-  readContent: (id) => new File(importsFolder(), id).bytes(),
-  removeContent: async (id) => removeIfThere(new File(importsFolder(), id)),
-  copyForPreview: (content, kind) => {
-    const folder = new Directory(Paths.cache, 'preview');
-    // Also clears a copy that was open when the app was last killed.
-    removeIfThere(folder);
-    const copy = write(folder, `${newId()}.${kind}`, content);
+  onChangeElsewhere: () => undefined,
+  writeCopy: (id, pieces) => writePieces(importedCopy(id), pieces),
+  readCopy: async (id, offset, length) => readRange(importedCopy(id), offset, length),
+  removeCopy: async (id) => removeIfThere(importedCopy(id)),
+  copyForPreview: async (pieces, kind) => {
+    const copy = newScratchFile(`.${kind}`);
+    await writePieces(copy, pieces);
     return { uri: copy.uri, release: () => removeIfThere(copy) };
   },
+  clearScratch: async () => removeIfThere(scratchFolder()),
 };

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, Paths, type File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import type { FileEntry, FolderEntry, SharedFolder } from '../../device/files/libraryPorts';
+import { readRange } from '../../device/files/tabletFiles';
 
 const GRANT_KEY = 'sharedFolderUri';
 /** Only this provider is visible over USB, and only its addresses carry the files' names. */
@@ -14,7 +15,7 @@ function fileEntry(file: File): FileEntry {
       const { exists, size, modificationTime } = file.info();
       return exists ? { bytes: size ?? 0, modifiedAt: modificationTime ?? 0 } : null;
     },
-    read: () => file.bytes(),
+    read: async (offset, length) => readRange(file, offset, length),
     remove: async () => file.delete(),
   };
 }
@@ -33,6 +34,7 @@ const appDocuments: SharedFolder = {
   offer: 'builtIn',
   open: async () => folderEntry(Paths.document),
   choose: async () => 'chosen',
+  forget: async () => undefined,
 };
 
 const grantedFolder: SharedFolder = {
@@ -52,6 +54,7 @@ const grantedFolder: SharedFolder = {
     await AsyncStorage.setItem(GRANT_KEY, directory.uri);
     return 'chosen';
   },
+  forget: () => AsyncStorage.removeItem(GRANT_KEY),
 };
 
 export const sharedFolder = Platform.OS === 'ios' ? appDocuments : grantedFolder;

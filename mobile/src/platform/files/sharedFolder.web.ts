@@ -1,4 +1,5 @@
-import { createStore, get, set } from 'idb-keyval';
+import { createStore, del, get, set } from 'idb-keyval';
+import { sourceOfBlob } from '../../device/files/byteSource';
 import type { FileEntry, FolderEntry, SharedFolder } from '../../device/files/libraryPorts';
 
 // The parts of the File System Access API that only Chromium has, and only on a secure origin.
@@ -27,7 +28,7 @@ function fileEntry(handle: FileSystemFileHandle, parent: FileSystemDirectoryHand
       const file = await handle.getFile().catch(nullIfGone);
       return file && { bytes: file.size, modifiedAt: file.lastModified };
     },
-    read: async () => new Uint8Array(await (await handle.getFile()).arrayBuffer()),
+    read: async (offset, length) => sourceOfBlob(await handle.getFile()).read(offset, length),
     remove: async () => {
       await parent.requestPermission({ mode: 'readwrite' });
       await parent.removeEntry(handle.name);
@@ -62,4 +63,5 @@ export const sharedFolder: SharedFolder = {
     await set(GRANT_KEY, handle, grants);
     return 'chosen';
   },
+  forget: () => del(GRANT_KEY, grants),
 };

@@ -1,4 +1,3 @@
-import { LIMITS } from '@paperless/shared';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
@@ -10,7 +9,7 @@ import { notify } from '../../components/notify';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useStore';
 import { isFit, stateOf, type LibraryFile } from '../../library/libraryFile';
-import { selectFolderLost } from '../../store/librarySlice';
+import { selectCircumstances, selectLimits } from '../../store/librarySlice';
 import { SPACE } from '../../theme';
 import { FileRow } from '../library/FileRow';
 import { ImportStatus } from '../library/ImportStatus';
@@ -34,10 +33,10 @@ interface Props {
 export function MaterialPicker({ control, importing, above }: Props): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'materials' });
-  const folderLost = useAppSelector(selectFolderLost);
+  const circumstances = useAppSelector(selectCircumstances);
   const search = useFileSearch(SEARCHABLE_FROM);
   const chosen = field.value;
-  const max = LIMITS.filesPerMeeting;
+  const max = useAppSelector(selectLimits).files;
 
   const toggle = ({ id, name }: LibraryFile): void => {
     const others = chosen.filter((file) => file.id !== id);
@@ -47,7 +46,7 @@ export function MaterialPicker({ control, importing, above }: Props): ReactEleme
   };
 
   const renderOption = ({ item }: { item: LibraryFile }): ReactElement => {
-    const state = stateOf(item, folderLost);
+    const state = stateOf(item, circumstances);
     const place = 1 + chosen.findIndex(({ id }) => id === item.id);
     const disabled = place === 0 && !isFit(state);
     return (

@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,9 +12,9 @@ import { useWatchedLibrary } from '../../hooks/useLibrary';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { useTextScale } from '../../platform/access/textScale';
-import { selectFitFiles } from '../../store/librarySlice';
+import { selectFitFiles, selectLimits } from '../../store/librarySlice';
 import { SPACE } from '../../theme';
-import { DropTarget } from '../library/ImportStatus';
+import { ImportOverlays } from '../library/ImportStatus';
 import { useImport } from '../library/useImport';
 import { DetailsFields } from './DetailsFields';
 import { EMPTY_FORM, keepForm, keptForm } from './keptForm';
@@ -26,13 +27,14 @@ const TWO_COLUMNS_FROM = 900;
 export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactElement {
   const { t } = useTranslation();
   useWatchedLibrary();
-  const importing = useImport();
+  const importing = useImport(useIsFocused());
   const fitFiles = useAppSelector(selectFitFiles);
+  const maxFiles = useAppSelector(selectLimits).files;
   const [opening] = useState(keptForm);
   const { control, handleSubmit, formState, subscribe, getValues, reset } = useForm({
     defaultValues: opening,
     resolver: yupResolver(registrationSchema),
-    context: fitFiles,
+    context: { fitFiles, maxFiles },
   });
   useEffect(
     () => subscribe({ formState: { values: true }, callback: ({ values }) => keepForm(values) }),
@@ -69,7 +71,7 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactEl
           <Button label={t('host.review')} look="primary" onPress={() => void review()} />
         </>
       }
-      overlays={importing.hovering && <DropTarget />}
+      overlays={<ImportOverlays importing={importing} />}
     >
       <View style={styles.columns}>
         {twoColumns && (

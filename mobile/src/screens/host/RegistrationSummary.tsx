@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AgendaList } from '../../components/AgendaList';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectFitFiles } from '../../store/librarySlice';
 import { SPACE } from '../../theme';
 import { FileRow } from '../library/FileRow';
 import type { Registration } from './registration';
@@ -26,6 +28,8 @@ export function RegistrationSummary({
   files,
 }: Registration): ReactElement {
   const { t } = useTranslation();
+  const fitFiles = useAppSelector(selectFitFiles);
+  const currentFiles = files.map((file) => fitFiles.get(file.id) ?? file);
   return (
     <>
       <Card style={styles.details}>
@@ -41,7 +45,7 @@ export function RegistrationSummary({
       </Card>
       <Fact label={t('host.materials')}>
         <View style={styles.files}>
-          {files.map((file) => (
+          {currentFiles.map((file) => (
             <FileRow key={file.id} testID="confirm-material" file={file} state={file.verdict} />
           ))}
         </View>

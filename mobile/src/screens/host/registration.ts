@@ -25,6 +25,11 @@ export interface Registration {
 /** The Library's files that may go into a meeting right now, by id. */
 export type FitFiles = ReadonlyMap<string, LibraryFile>;
 
+interface Allowance {
+  fitFiles: FitFiles;
+  maxFiles: number;
+}
+
 /** Word pastes a soft line break as a vertical tab, and Pages as a line separator. */
 function agendaItems(text: string): string[] {
   return text
@@ -56,26 +61,29 @@ function passwordProblem(password: string): string | undefined {
   if (length < min || length > max) return i18n.t('host.problems.passwordLength', { min, max });
 }
 
-function materialsProblem(materials: ChosenFile[], fitFiles: FitFiles): string | undefined {
+function materialsProblem(
+  materials: ChosenFile[],
+  { fitFiles, maxFiles }: Allowance,
+): string | undefined {
   if (materials.length === 0) return i18n.t('host.problems.materialsMissing');
-  if (materials.length > LIMITS.filesPerMeeting) {
-    return i18n.t('host.problems.materialsMany', { max: LIMITS.filesPerMeeting });
+  if (materials.length > maxFiles) {
+    return i18n.t('host.problems.materialsMany', { max: maxFiles });
   }
   const unfit = materials.find(({ id }) => !fitFiles.has(id));
   return unfit && i18n.t('host.problems.materialUnfit', { name: unfit.name.normalize() });
 }
 
 function rule<Value>(
-  problemOf: (value: Value, fitFiles: FitFiles) => string | undefined,
+  problemOf: (value: Value, allowance: Allowance) => string | undefined,
 ): (value: Value, test: yup.TestContext) => true | yup.ValidationError {
   return (value, test) => {
-    const problem = problemOf(value, test.options.context as FitFiles);
+    const problem = problemOf(value, test.options.context as Allowance);
     // As a function, or yup would fill in a "${…}" that is part of a file's name.
     return problem === undefined || test.createError({ message: () => problem });
   };
 }
 
-/** Its context is the `FitFiles`. */
+/** Its context is the `Allowance`. */
 export const registrationSchema: yup.ObjectSchema<RegistrationForm> = yup.object({
   title: yup.string().defined().test(rule(titleProblem)),
   agenda: yup.string().defined().test(rule(agendaProblem)),

@@ -4,8 +4,8 @@ import { useLibrary } from '../../hooks/useLibrary';
 import { useMeetings } from '../../hooks/useMeetings';
 import { i18n } from '../../i18n';
 import { describeFailure } from '../../i18n/failures';
-import { StaleFilesError } from '../../library/snapshot';
-import { describeStale } from '../library/fileText';
+import { StaleFilesError } from '../../library/contents';
+import { describeFileError } from '../library/fileText';
 import { forgetForm } from './keptForm';
 import type { Registration } from './registration';
 
@@ -27,12 +27,8 @@ export interface Hosting {
 const DRAFT_GONE: (FailureCode | null)[] = ['meetingEnded', 'unknownMeeting'];
 
 function afterFailure(error: unknown, triedKey: boolean): Step {
-  if (error instanceof StaleFilesError) {
-    return {
-      name: 'review',
-      failure: `${describeStale(error.files)} ${i18n.t('host.reviewAgain')}`,
-    };
-  }
+  const fileError = describeFileError(error);
+  if (fileError) return { name: 'review', failure: `${fileError} ${i18n.t('host.reviewAgain')}` };
   if (failureCode(error) === 'hostingKeyNeeded') return { name: 'needsKey', refused: triedKey };
   return { name: 'review', failure: describeFailure(error) };
 }
@@ -43,11 +39,18 @@ export function useHosting({ files, ...details }: Registration): Hosting {
   const meetings = useMeetings();
   const [step, setStep] = useState<Step>({ name: 'review' });
   const undo = useRef<() => void>(null);
+  const reviewed = useRef(files);
   useEffect(() => () => undo.current?.(), []);
 
   // A draft that cannot be deleted now expires on the server.
   const deleteDraft = (): void => void meetings.leave().catch(() => undefined);
   const showReady = (): void => setStep({ name: 'ready' });
+
+  const fail = async (error: unknown, triedKey = false): Promise<void> => {
+    // The host is told of a change once, and the next start takes the files as they are then.
+    if (error instanceof StaleFilesError) reviewed.current = await library.current(files);
+    setStep(afterFailure(error, triedKey));
+  };
 
   const start = async (hostingKey?: string, onUploaded = showReady): Promise<void> => {
     const upload = new AbortController();
@@ -59,14 +62,19 @@ export function useHosting({ files, ...details }: Registration): Hosting {
     onProgress(0);
     try {
       if (hostingKey !== undefined) await meetings.setHostingKey(hostingKey);
-      const snapshots = await library.snapshots(files);
+      const outgoing = await Promise.all(
+        (await library.outgoing(reviewed.current)).map(async (file) => ({
+          ...file,
+          content: await file.source.read(0, file.source.bytes),
+        })),
+      );
       if (signal.aborted) return;
-      await meetings.prepare({ ...details, files: snapshots }, { onProgress, signal });
+      await meetings.prepare({ ...details, files: outgoing }, { onProgress, signal });
       if (signal.aborted) return deleteDraft();
       undo.current = deleteDraft;
       onUploaded();
     } catch (error) {
-      if (!signal.aborted) setStep(afterFailure(error, hostingKey !== undefined));
+      if (!signal.aborted) await fail(error, hostingKey !== undefined);
     } finally {
       // After one file fails, the progress of the others would cover the error.
       upload.abort();
@@ -78,9 +86,14 @@ export function useHosting({ files, ...details }: Registration): Hosting {
     undo.current = null;
     setStep({ name: 'ready', beginning: true });
     try {
+      await library.demandUnchanged(reviewed.current);
       await meetings.begin();
       forgetForm();
     } catch (error) {
+      if (error instanceof StaleFilesError) {
+        deleteDraft();
+        return fail(error);
+      }
       if (!isFresh && DRAFT_GONE.includes(failureCode(error))) {
         return start(undefined, () => void begin(true));
       }

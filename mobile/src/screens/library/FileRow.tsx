@@ -13,9 +13,12 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useAppSelector } from '../../hooks/useStore';
+import { formatBytes } from '../../i18n/format';
 import type { FileState, LibraryFile } from '../../library/libraryFile';
+import { selectLimits } from '../../store/librarySlice';
 import { ICON, SPACE, useColors, type Tone } from '../../theme';
-import { adviceFor, describeFile } from './fileText';
+import { adviceFor, describeDate, describeFile } from './fileText';
 
 const CANNOT_OPEN = { label: 'cannotOpen', tone: 'danger', icon: CircleAlert } as const;
 
@@ -25,6 +28,8 @@ const BADGES = {
   ready: { label: 'ready', tone: 'success', icon: CircleCheck },
   uncommonVideo: { label: 'uncommonVideo', tone: 'warning', icon: TriangleAlert },
   overLimit: { label: 'overLimit', tone: 'warning', icon: TriangleAlert },
+  notKept: { label: 'notKept', tone: 'warning', icon: TriangleAlert },
+  unfinished: { label: 'unfinished', tone: 'warning', icon: TriangleAlert },
   tooManyPages: { label: 'tooManyPages', tone: 'warning', icon: TriangleAlert },
   needsPassword: { label: 'needsPassword', tone: 'warning', icon: Lock },
   folderLost: { label: 'folderLost', tone: 'neutral', icon: Folder },
@@ -46,17 +51,18 @@ interface Props extends Omit<ComponentProps<typeof Row>, 'title'> {
 export function FileRow({ file, state, marksReady, ...row }: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const maxBytes = useAppSelector((app) => selectLimits(app).fileBytes);
   const { label, ...badge } = BADGES[state];
   const advice = adviceFor(file, state);
   const kindIcon = file.kind === 'mp4' ? Film : FileText;
   return (
     <Row
       title={file.name.normalize()}
-      subtitle={describeFile(file)}
+      subtitle={`${describeFile(file)} · ${describeDate(file)}`}
       icon={row.leading ? undefined : kindIcon}
       trailing={
         marksReady || state !== 'ready' ? (
-          <Badge label={t(`library.states.${label}`)} {...badge} />
+          <Badge label={t(`library.states.${label}`, { max: formatBytes(maxBytes) })} {...badge} />
         ) : undefined
       }
       {...row}

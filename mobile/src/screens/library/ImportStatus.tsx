@@ -9,9 +9,11 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
+import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { RADIUS, SPACE, useColors } from '../../theme';
+import { describeDate, describeFile } from './fileText';
 import type { Importing } from './useImport';
 
 export function ImportStatus({ importing }: { importing: Importing }): ReactElement | null {
@@ -20,7 +22,10 @@ export function ImportStatus({ importing }: { importing: Importing }): ReactElem
   useAnnouncement(shortfall);
 
   if (progress) {
-    const label = t('library.importing', { number: progress.done + 1, total: progress.total });
+    const label = t('library.importing', {
+      number: Math.min(Math.floor(progress.done) + 1, progress.total),
+      total: progress.total,
+    });
     return (
       <Card>
         <Text size="small">{label}</Text>
@@ -37,7 +42,7 @@ export function ImportStatus({ importing }: { importing: Importing }): ReactElem
 }
 
 /** Covers the screen while files are dragged over it. */
-export function DropTarget(): ReactElement {
+function DropTarget(): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   return (
@@ -46,6 +51,46 @@ export function DropTarget(): ReactElement {
     >
       <EmptyState icon={FileDown} tone="accent" title={t('library.dropHere')} />
     </View>
+  );
+}
+
+function NamesakeQuestion({ namesake, answer }: NonNullable<Importing['question']>): ReactElement {
+  const { t } = useTranslation();
+  const cancel = (): void => answer('cancel');
+  return (
+    <Sheet
+      kind="dialog"
+      title={t('library.namesake.title', { name: namesake.name.normalize() })}
+      onClose={cancel}
+      footer={
+        <>
+          <Button label={t('common.cancel')} onPress={cancel} />
+          <Button label={t('library.namesake.keepBoth')} onPress={() => answer('keepBoth')} />
+          <Button
+            label={t('library.namesake.replace')}
+            look={namesake.origin === 'shared' ? 'danger' : 'primary'}
+            onPress={() => answer('replace')}
+          />
+        </>
+      }
+    >
+      <Text color="muted">
+        {t(`library.namesake.${namesake.origin}`, {
+          facts: `${describeFile(namesake)} · ${describeDate(namesake)}`,
+        })}
+      </Text>
+    </Sheet>
+  );
+}
+
+/** Belongs in the `overlays` of the screen that imports. */
+export function ImportOverlays({ importing }: { importing: Importing }): ReactElement {
+  const { hovering, question } = importing;
+  return (
+    <>
+      {question && <NamesakeQuestion key={question.namesake.id} {...question} />}
+      {hovering && <DropTarget />}
+    </>
   );
 }
 

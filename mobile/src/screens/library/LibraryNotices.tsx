@@ -2,8 +2,10 @@ import FolderX from 'lucide-react-native/icons/folder-x';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Actions } from '../../components/Actions';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { notify } from '../../components/notify';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectFolderLost } from '../../store/librarySlice';
@@ -15,16 +17,24 @@ export function LibraryNotices(): ReactElement {
   const library = useLibrary();
   const chooseFolder = useChooseFolder();
   const folderLost = useAppSelector(selectFolderLost);
-  const parserMissing = useAppSelector((state) => state.library.parserMissing);
+  const inspectorMissing = useAppSelector((state) => state.library.inspectorMissing);
+  const forgetFolder = (): void => {
+    library.forgetFolder().catch(() => notify(t('library.failedHint'), 'danger'));
+  };
   return (
     <>
       {folderLost && (
         <Notice text={t('library.folder.lost')} icon={FolderX}>
-          <Button label={t('library.folder.chooseAgain')} onPress={chooseFolder} />
+          <Actions>
+            {library.folderOffer === 'choosable' && (
+              <Button label={t('library.folder.forget')} look="plain" onPress={forgetFolder} />
+            )}
+            <Button label={t('library.folder.chooseAgain')} onPress={chooseFolder} />
+          </Actions>
         </Notice>
       )}
-      {parserMissing && (
-        <Notice text={t('library.parserMissing')} icon={Info}>
+      {inspectorMissing && (
+        <Notice text={t('library.inspectorMissing')} icon={Info}>
           <Button label={t('common.retry')} onPress={() => void library.refresh()} />
         </Notice>
       )}

@@ -11,7 +11,8 @@ import { SkeletonRows } from '../../components/SkeletonRows';
 import { Text } from '../../components/Text';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectListedFiles } from '../../store/librarySlice';
+import { formatBytes } from '../../i18n/format';
+import { selectLimits, selectListedFiles } from '../../store/librarySlice';
 import { AddingSteps } from './AddingSteps';
 
 /** Stands in for a list of files that has no rows. */
@@ -20,6 +21,7 @@ export function LibraryPlaceholder({ withSteps }: { withSteps?: boolean }): Reac
   const library = useLibrary();
   const phase = useAppSelector((state) => state.library.phase);
   const hasFiles = useAppSelector((state) => selectListedFiles(state).length > 0);
+  const { files, fileBytes } = useAppSelector(selectLimits);
 
   if (hasFiles) {
     return (
@@ -47,7 +49,7 @@ export function LibraryPlaceholder({ withSteps }: { withSteps?: boolean }): Reac
           icon={FolderOpen}
           tone="accent"
           title={t('library.empty')}
-          hint={t('library.emptyHint')}
+          hint={t('library.emptyHint', { files, max: formatBytes(fileBytes) })}
         />
       </View>
       <Card>

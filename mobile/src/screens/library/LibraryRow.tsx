@@ -29,8 +29,9 @@ function SwipeableRow({ file, state, onPreview, onDelete }: Props): ReactElement
   const deletable = state !== 'folderLost';
   const preview = (): void => {
     if (swiping.current) return;
-    if (state === 'copying' || state === 'folderLost') notify(whyNoPreview(file, state));
-    else onPreview(file);
+    const refusal = whyNoPreview(file, state);
+    if (refusal === undefined) onPreview(file);
+    else notify(refusal);
   };
   return (
     <Swipeable

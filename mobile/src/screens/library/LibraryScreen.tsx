@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -9,14 +10,14 @@ import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { useWatchedLibrary } from '../../hooks/useLibrary';
+import { useLimitsUpdate, useWatchedLibrary } from '../../hooks/useLibrary';
 import { useAppSelector } from '../../hooks/useStore';
 import { stateOf } from '../../library/libraryFile';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectFitFiles, selectFolderLost, selectListedFiles } from '../../store/librarySlice';
+import { selectFitFiles, selectCircumstances, selectListedFiles } from '../../store/librarySlice';
 import { SPACE } from '../../theme';
 import { AddingSteps } from './AddingSteps';
-import { DropTarget, ImportStatus } from './ImportStatus';
+import { ImportOverlays, ImportStatus } from './ImportStatus';
 import { LibraryNotices } from './LibraryNotices';
 import { LibraryPlaceholder } from './LibraryPlaceholder';
 import { LibraryRow } from './LibraryRow';
@@ -29,11 +30,12 @@ import { usePreview } from './usePreview';
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElement {
   const { t } = useTranslation();
   const library = useWatchedLibrary();
-  const folderLost = useAppSelector(selectFolderLost);
+  const circumstances = useAppSelector(selectCircumstances);
   const total = useAppSelector((state) => selectListedFiles(state).length);
   const fit = useAppSelector((state) => selectFitFiles(state).size);
+  const updateLimits = useLimitsUpdate();
   const search = useFileSearch(1);
-  const importing = useImport();
+  const importing = useImport(useIsFocused());
   const deletion = useDeletion();
   const preview = usePreview();
   const [refreshing, setRefreshing] = useState(false);
@@ -41,6 +43,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
 
   const refresh = (): void => {
     setRefreshing(true);
+    updateLimits();
     void library.refresh().finally(() => setRefreshing(false));
   };
 
@@ -87,18 +90,18 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
               <AddingSteps />
             </Sheet>
           )}
-          {importing.hovering && <DropTarget />}
+          <ImportOverlays importing={importing} />
         </>
       }
     >
       <ImportStatus importing={importing} />
       <List
         data={search.files}
-        extraData={folderLost}
+        extraData={circumstances}
         renderItem={({ item }) => (
           <LibraryRow
             file={item}
-            state={stateOf(item, folderLost)}
+            state={stateOf(item, circumstances)}
             onPreview={preview}
             onDelete={deletion.request}
           />

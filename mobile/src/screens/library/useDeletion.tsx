@@ -10,7 +10,7 @@ interface Deletion {
   dialog: ReactElement | null;
 }
 
-/** An import is only a copy and goes at once. A file in the shared folder is the user's own. */
+/** An import is a copy: it goes at once, with Undo. A file in the shared folder is the user's own. */
 export function useDeletion(): Deletion {
   const { t } = useTranslation();
   const library = useLibrary();
@@ -20,8 +20,17 @@ export function useDeletion(): Deletion {
     (file: LibraryFile) => {
       const name = file.name.normalize();
       setAsked(null);
+      const restore = (): void => {
+        library.restore(file).catch(() => notify(t('library.notRestored', { name }), 'danger'));
+      };
+      const undo = { label: t('common.undo'), onPress: restore };
       library.remove(file).then(
-        () => notify(t('library.deleted'), 'success'),
+        () =>
+          notify(
+            t('library.deleted', { name }),
+            'success',
+            file.origin === 'imported' ? undo : undefined,
+          ),
         () => notify(t('library.notDeleted', { name }), 'danger'),
       );
     },

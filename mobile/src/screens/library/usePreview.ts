@@ -1,39 +1,36 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { notify } from '../../components/notify';
+import type { PreviewCopy } from '../../device/files/libraryPorts';
 import { useLibrary } from '../../hooks/useLibrary';
 import { i18n } from '../../i18n';
 import type { LibraryFile } from '../../library/libraryFile';
-import { StaleFilesError } from '../../library/snapshot';
 import type { ScreenProps } from '../../navigation/routes';
-import type { PreviewCopy } from '../../device/files/libraryPorts';
-import { describeStale, whyNoPreview } from './fileText';
+import { describeFileError } from './fileText';
 
-/** Opens a copy of a file in the viewer, so that a change in the folder cannot disturb it. */
+/** Opens a copy of a file in the viewer, and removes the copy on the way back. */
 export function usePreview(): (file: LibraryFile) => void {
   const library = useLibrary();
   const navigation = useNavigation<ScreenProps<'Library'>['navigation']>();
-  const copy = useRef<PreviewCopy>(null);
-  const release = useCallback(() => {
-    copy.current?.release();
-    copy.current = null;
+  const shown = useRef<PreviewCopy['release']>(null);
+  const releaseShown = useCallback(() => {
+    shown.current?.();
+    shown.current = null;
   }, []);
-  useFocusEffect(release);
-  useEffect(() => release, [release]);
+  useFocusEffect(releaseShown);
+  useEffect(() => releaseShown, [releaseShown]);
 
   return useCallback(
     (file) => {
       const open = async (): Promise<void> => {
-        const snapshot = await library.preview(file);
-        if (!navigation.isFocused()) return;
-        if (typeof snapshot === 'string') return notify(whyNoPreview(file, snapshot), 'danger');
-        const { content, ...document } = snapshot;
-        copy.current = library.copyForPreview(snapshot);
-        navigation.navigate('Preview', { ...document, uri: copy.current.uri });
+        const { release, ...document } = await library.preview(file);
+        if (shown.current || !navigation.isFocused()) return release();
+        shown.current = release;
+        navigation.navigate('Preview', document);
       };
       open().catch((error: unknown) => {
-        const stale = error instanceof StaleFilesError;
-        notify(stale ? describeStale(error.files) : i18n.t('library.states.cannotOpen'), 'danger');
+        const noRoom = i18n.t('library.noRoomForPreview', { name: file.name.normalize() });
+        notify(describeFileError(error) ?? noRoom, 'danger');
       });
     },
     [library, navigation],

@@ -42,6 +42,17 @@ export function createFileClass(app: AppProcess, Entry) {
       this.change('write', this.realPath, () => disk.fill(bytes, write), bytes.length);
     }
 
+    copy(destination) {
+      return app.later(() => {
+        if (!fs.existsSync(dirname(destination.realPath)))
+          throw new Error('Destination does not exist');
+        if (destination.exists) throw new Error('Destination already exists');
+        const bytes = fs.readFileSync(this.realPath);
+        const write = (part) => fs.writeFileSync(destination.realPath, part);
+        this.change('create', destination.realPath, () => disk.fill(bytes, write));
+      });
+    }
+
     open(mode) {
       return openHandle(app, this, mode);
     }
