@@ -3,7 +3,6 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
@@ -13,6 +12,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { keepAwake } from '../../platform/system/keepAwake';
 import { SPACE } from '../../theme';
 import { HostingKeyDialog } from './HostingKeyDialog';
+import { ReadyDialog } from './ReadyDialog';
 import { RegistrationSummary } from './RegistrationSummary';
 import { useHosting } from './useHosting';
 
@@ -61,16 +61,13 @@ export function ConfirmScreen({ navigation, route }: ScreenProps<'Confirm'>): Re
             <HostingKeyDialog refused={step.refused} onSubmit={start} onCancel={cancel} />
           )}
           {step.name === 'ready' && (
-            <Dialog
-              title={t('host.ready.title')}
-              message={t('host.ready.message')}
-              confirm={{ label: t('host.ready.begin'), busy: step.beginning, onPress: begin }}
+            <ReadyDialog
+              beginning={step.beginning}
+              failure={step.failure}
+              hasPassword={route.params.password !== null}
+              onBegin={begin}
               onCancel={cancel}
-            >
-              {step.failure !== undefined && (
-                <Notice tone="danger" icon={CircleAlert} text={step.failure} />
-              )}
-            </Dialog>
+            />
           )}
         </>
       }
