@@ -9,3 +9,4 @@ export * from './protocol';
 export * from './refusals';
 export * from './text';
 export * from './views';
+export * from './sealing/chunks';

@@ -22,3 +22,16 @@ export class Failure extends Error {
 export function failureCode(error: unknown): FailureCode | null {
   return error instanceof Failure ? error.code : null;
 }
+
+const PASSING: (FailureCode | null)[] = [
+  'unreachable',
+  'strangeAnswer',
+  'unavailable',
+  'serverFault',
+  'tooFast',
+];
+
+/** Whether the same request may succeed later, or may even have succeeded now. */
+export function isPassing(error: unknown): boolean {
+  return PASSING.includes(failureCode(error));
+}

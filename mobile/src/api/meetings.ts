@@ -14,8 +14,6 @@ import {
 import type { AxiosRequestConfig } from 'axios';
 import { bearer, request, requestNoContent } from './http';
 
-const UPLOAD_TIMEOUT_MS = 120_000;
-
 export interface MeetingAddress {
   serverUrl: string;
   meetingId: string;
@@ -23,11 +21,6 @@ export interface MeetingAddress {
 
 export interface SeatAddress extends MeetingAddress {
   seatKey: string;
-}
-
-export interface Transfer {
-  signal: AbortSignal;
-  onProgress: (bytes: number) => void;
 }
 
 export function meetingUrl({ serverUrl, meetingId }: MeetingAddress): string {
@@ -61,23 +54,6 @@ export const meetingsApi = {
       url: `${seat.serverUrl}/meetings`,
       headers: { ...bearer(seat.seatKey), [HOSTING_KEY_HEADER]: hostingKey },
       data: draft,
-    });
-  },
-
-  upload(
-    seat: SeatAddress,
-    materialId: string,
-    content: Uint8Array,
-    transfer: Transfer,
-  ): Promise<void> {
-    return requestNoContent({
-      ...seatRoute('PUT', seat, `/materials/${materialId}`),
-      headers: { ...bearer(seat.seatKey), 'Content-Type': 'application/octet-stream' },
-      // A copy, because axios sends the whole buffer behind a view.
-      data: new Uint8Array(content).buffer,
-      timeout: UPLOAD_TIMEOUT_MS,
-      signal: transfer.signal,
-      onUploadProgress: ({ loaded }) => transfer.onProgress(loaded),
     });
   },
 

@@ -21,10 +21,14 @@ import {
 } from '../store/roomSlice';
 import { selectPhase, selectPresents, selectSynced } from '../store/selectors';
 import { seated, type Seat } from '../store/seatSlice';
-import { Downloads } from './downloads';
+import { whenState } from '../store/whenState';
 import { Link, type LinkListener } from './link';
 import { Notebook } from './notebook';
 import { Outbox } from './outbox';
+import { keyOf, whenFitToShow } from './papers/access';
+import type { PaperContext } from './papers/context';
+import { Downloads } from './papers/Downloads';
+import { Uploads } from './papers/Uploads';
 import type { Ports } from './ports';
 import { keepRoomCached } from './roomCache';
 
@@ -34,22 +38,22 @@ const STALE_MS = 1.5 * TIMINGS.heartbeat;
 export interface AttendanceListener extends Pick<LinkListener, 'onOver' | 'onReplaced'> {
   /** After every message but a view state. */
   onHeard(message: ServerMessage): void;
-  /** Whether the folder has gone for good, or is going. */
-  isErased(): boolean;
 }
 
 /** A seat at work: what the room's screen calls, and all that must stop before erasing. */
 export class Attendance {
   readonly notes: Notebook;
+  readonly downloads: Downloads;
+  readonly uploads: Uploads;
   private readonly link: Link;
   private readonly outbox: Outbox;
-  private readonly downloads: Downloads;
+  private readonly papers: PaperContext;
+  private readonly running = new AbortController();
   private readonly publishing = throttle(() => this.publishView(), TIMINGS.viewInterval);
   private readonly upkeep = setInterval(() => this.repair(), TIMINGS.heartbeat);
   private stopCaching?: () => void;
   private publishedSeq = 0;
   private heardAt = 0;
-  private stopped = false;
 
   constructor(
     private readonly ports: Ports,
@@ -58,8 +62,10 @@ export class Attendance {
   ) {
     const folder = ports.folders.open(seat.id);
     const runId = ports.newId();
-    this.notes = new Notebook(ports, seat.meetingId, folder);
-    this.downloads = new Downloads(ports, seat, folder, () => listener.isErased());
+    this.papers = { ports, seat, folder, key: keyOf(ports, this.running.signal) };
+    this.notes = new Notebook(this.papers);
+    this.uploads = new Uploads(this.papers, (command) => this.send(command));
+    this.downloads = new Downloads(this.papers, (name) => this.uploads.holds(name));
     this.link = new Link(ports.openChannel, seat, {
       ...listener,
       hello: () => ({
@@ -76,29 +82,36 @@ export class Attendance {
     this.outbox = new Outbox(ports, this.link);
   }
 
+  private get stopped(): boolean {
+    return this.running.signal.aborted;
+  }
+
   get online(): boolean {
     return this.link.online;
   }
 
   async start(admission?: Admission): Promise<void> {
-    const { store, folders } = this.ports;
+    const { store } = this.ports;
+    const { signal } = this.running;
     await this.notes.load();
     if (this.stopped) return;
     store.dispatch(seated({ deviceId: store.getState().device.id }));
-    this.stopCaching = keepRoomCached(store, folders.open(this.seat.id));
+    this.stopCaching = keepRoomCached(store, this.papers.folder);
     if (admission) store.dispatch(admitted(admission));
-    this.retryDownloads();
+    this.downloads.start(whenFitToShow(this.papers, admission !== undefined, signal));
+    void whenState(store, () => !this.downloading(), signal).then(() => this.reportSeat());
     this.link.connect();
   }
 
   /** Resolves once nothing more will be written. */
   stop(): Promise<void> {
-    this.stopped = true;
+    this.running.abort();
     clearInterval(this.upkeep);
     this.publishing.cancel();
     this.stopCaching?.();
     this.link.stop();
     this.downloads.stop();
+    this.uploads.stop();
     return this.notes.close();
   }
 
@@ -142,10 +155,6 @@ export class Attendance {
     this.reportSeat();
   }
 
-  retryDownloads(): void {
-    void this.downloads.fetchMissing().then(() => this.reportSeat());
-  }
-
   private downloading(): boolean {
     return selectPhase(this.ports.store.getState()) === 'downloading';
   }
@@ -153,7 +162,7 @@ export class Attendance {
   /** The system may purge the cache at any time. */
   private repair(): void {
     void this.notes.repair();
-    if (!this.downloading()) this.retryDownloads();
+    if (!this.downloading()) this.downloads.retry();
   }
 
   /** Repeating a view that the server has would count as presenting, and put off the idle end. */
@@ -196,8 +205,9 @@ export class Attendance {
     if (message.type === 'snapshot') {
       store.dispatch(connected());
       if (this.isAheadOf(message.view)) this.publishing();
-      this.retryDownloads();
+      this.downloads.retry();
     }
+    if (message.type === 'snapshot' || message.type === 'materials') this.uploads.reconcile();
     if (message.type !== 'refused') this.reportSeat();
     this.listener.onHeard(message);
   }

@@ -1,6 +1,5 @@
 import type { Admission } from '@paperless/shared';
-import { Failure, failureCode, type FailureCode } from '../api/failure';
-import type { Transfer } from '../api/meetings';
+import { Failure, failureCode, isPassing } from '../api/failure';
 import { seatEvent, type Seat, type SeatEvent, type SeatState } from '../store/seatSlice';
 import { selectIsCurrent } from '../store/selectors';
 import type { Attendance } from './Attendance';
@@ -8,19 +7,11 @@ import { sweepOrphans } from './erasure';
 import { FormerSeats } from './FormerSeats';
 import { uploadDraft, type MeetingPlan } from './hosting';
 import { storeHostingKey } from './hostingKey';
+import type { UploadWatcher } from './papers/outgoing';
 import type { Ports } from './ports';
 import { LAUNCH_PATIENCE_MS, SeatEffects, woke } from './seatEffects';
 import { SeatRecords, type SeatRecord } from './seatRecords';
 import { Summaries } from './summaries';
-
-/** After these the server may have seated the device all the same, so it asks again with that key. */
-const UNCERTAIN: (FailureCode | null)[] = [
-  'unreachable',
-  'strangeAnswer',
-  'unavailable',
-  'serverFault',
-  'tooFast',
-];
 
 /** What the user can ask of the device's one seat. `store/seatSlice.ts` says what follows. */
 export class Meetings {
@@ -88,16 +79,17 @@ export class Meetings {
     });
   }
 
-  /** Creates and fills a draft. `onProgress` is given a fraction. */
-  async prepare(plan: MeetingPlan, transfer: Transfer): Promise<void> {
+  /** Creates and fills a draft. Resolves with the materials' ids, in the order of the files. */
+  async prepare(plan: MeetingPlan, transfer: UploadWatcher): Promise<string[]> {
     const meetingId = this.ports.newId();
     await this.seatOfOtherTab(meetingId);
     if (transfer.signal.aborted) throw new Failure('cancelled');
     const seat = this.claim(meetingId, true);
     try {
       const record = await this.records.add(seat, { stage: 'requested' });
-      await uploadDraft(this.ports, record, plan, transfer);
+      const materialIds = await uploadDraft(this.ports, record, plan, transfer);
       if (!this.isAsking(seat)) throw new Failure('cancelled');
+      return materialIds;
     } catch (error) {
       this.withdraw(seat);
       throw error;
@@ -214,7 +206,8 @@ export class Meetings {
 
   private async refused(seat: Seat, error: unknown): Promise<void> {
     const code = failureCode(error);
-    if (!this.isAsking(seat) || UNCERTAIN.includes(code)) return;
+    // The server may have seated the device all the same, so it asks again with that key.
+    if (!this.isAsking(seat) || isPassing(error)) return;
     // An earlier, unanswered request may have taken a seat, which then owes its receipt.
     if (seat.hosts || code === 'meetingEnded' || code === 'seatGone') return this.withdraw(seat);
     this.tell({ type: 'refused' });

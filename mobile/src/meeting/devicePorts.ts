@@ -1,4 +1,5 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
+import { chunksApi } from '../api/chunks';
 import { meetingsApi } from '../api/meetings';
 import { openSocketChannel } from '../api/socketChannel';
 import { newId } from '../device/ids';
@@ -6,17 +7,18 @@ import { keyValue } from '../device/keyValue';
 import { meetingFolders } from '../platform/storage/meetingFolders';
 import { randomBytes } from '../device/random';
 import { secrets } from '../platform/storage/secrets';
-import { sha256Hex } from '../platform/crypto/sha256';
+import { cipher } from '../platform/crypto/cipher';
 import type { Ports } from './ports';
 
 export const devicePorts: Omit<Ports, 'store' | 'viewers'> = {
   api: meetingsApi,
+  chunks: chunksApi,
   openChannel: openSocketChannel,
   records: keyValue,
   secrets,
+  cipher,
   folders: meetingFolders,
   now: () => Date.now(),
   newId,
   randomHex: (bytes) => bytesToHex(randomBytes(bytes)),
-  sha256Hex,
 };

@@ -1,23 +1,29 @@
 import { pbkdf2Async } from '@noble/hashes/pbkdf2.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
-import { formatPasswordHash, PASSWORD_ROUNDS, type Material } from '@paperless/shared';
+import { formatPasswordHash, PASSWORD_ROUNDS } from '@paperless/shared';
+import { sum } from 'es-toolkit/math/sum';
 import { Failure } from '../api/failure';
-import type { Transfer } from '../api/meetings';
-import { handoutName } from './downloads';
 import { readHostingKey } from './hostingKey';
+import {
+  COPYING_SHARE,
+  copyIntoFolder,
+  share,
+  type OutgoingPaper,
+  type PlannedFile,
+  type UploadWatcher,
+} from './papers/outgoing';
+import { PaperUpload } from './papers/PaperUpload';
 import type { SeatRecord } from './seatRecords';
 import type { Ports } from './ports';
 
 const SALT_BYTES = 16;
 
-export interface PlannedFile extends Pick<Material, 'name' | 'kind' | 'pageCount' | 'pageSizes'> {
-  content: Uint8Array;
-}
-
 export interface MeetingPlan {
   title: string;
   agenda: string[];
+  /** By agenda item: the page that it names, with the file's index in `files`. */
+  agendaLinks?: ({ file: number; page: number } | null)[];
   password: string | null;
   files: PlannedFile[];
 }
@@ -30,75 +36,55 @@ async function hashPassword(password: string, saltHex: string): Promise<string> 
   return formatPasswordHash({ rounds: PASSWORD_ROUNDS, saltHex, keyHex: bytesToHex(key) });
 }
 
-/** Creates the draft and uploads its files. `onProgress` is given a fraction. */
+/** One step for each file, with a share of the bar as large as the file's. */
+function stepsOf(whole: UploadWatcher, sizes: number[]): (index: number) => UploadWatcher {
+  const before = (index: number): number => sum(sizes.slice(0, index)) / sum(sizes);
+  return (index) => share(whole, before(index), before(index + 1));
+}
+
+/** Creates the draft and uploads its files. Resolves with their ids. */
 export async function uploadDraft(
   ports: Ports,
   seat: SeatRecord,
-  { title, agenda, password, files }: MeetingPlan,
-  { signal, onProgress }: Transfer,
-): Promise<void> {
-  const stopIfCancelled = (): void => {
-    if (signal.aborted) throw new Failure('cancelled');
-  };
-  const uploads = await Promise.all(
-    files.map(async ({ content: given, name, kind, pageCount, pageSizes }, order) => {
-      const content = new Uint8Array(given);
-      const facts = { bytes: content.length, sha256: await ports.sha256Hex(content) };
-      return {
-        content,
-        sent: 0,
-        material: {
-          id: ports.newId(),
-          version: 1,
-          name,
-          kind,
-          pageCount,
-          pageSizes,
-          order,
-          ...facts,
-        },
-      };
-    }),
-  );
+  { title, agenda, agendaLinks, password, files }: MeetingPlan,
+  watcher: UploadWatcher,
+): Promise<string[]> {
+  const key = Promise.resolve(hexToBytes(ports.randomHex(32)));
+  const context = { ports, seat, folder: ports.folders.open(seat.id), key };
+  const sizes = files.map(({ source }) => source.bytes);
+  const copying = stepsOf(share(watcher, 0, COPYING_SHARE), sizes);
+  const sending = stepsOf(share(watcher, COPYING_SHARE, 1), sizes);
+
+  const papers: OutgoingPaper[] = [];
+  for (const [order, file] of files.entries()) {
+    const place = { id: ports.newId(), version: 1, order };
+    papers.push(await copyIntoFolder(context, file, place, false, copying(order)));
+  }
   const passwordHash =
     password === null ? null : await hashPassword(password, ports.randomHex(SALT_BYTES));
   const { device } = ports.store.getState();
   const hostingKey = await readHostingKey(ports, seat.serverUrl);
-  stopIfCancelled();
+  if (watcher.signal.aborted) throw new Failure('cancelled');
   await ports.api.create(
     seat,
     {
       id: seat.meetingId,
       title,
       agenda,
+      agendaLinks: agendaLinks?.map((link) => {
+        const materialId = link && papers[link.file]?.material.id;
+        return materialId ? { materialId, page: link.page } : null;
+      }),
       accessMode: password === null ? 'none' : 'password',
       passwordHash,
       hostDeviceId: device.id,
       hostName: device.name,
-      materials: uploads.map(({ material }) => material),
+      materials: papers.map(({ material }) => material),
     },
     hostingKey,
   );
-
-  const total = uploads.reduce((sum, { content }) => sum + content.length, 0);
-  await Promise.all(
-    uploads.map((upload) =>
-      ports.api.upload(seat, upload.material.id, upload.content, {
-        signal,
-        onProgress: (bytes) => {
-          upload.sent = bytes;
-          onProgress(uploads.reduce((sum, { sent }) => sum + sent, 0) / total);
-        },
-      }),
-    ),
-  );
-
-  stopIfCancelled();
-  // The host reads what was sent, whatever happens to its Library meanwhile.
-  try {
-    const folder = ports.folders.open(seat.id);
-    for (const { material, content } of uploads) folder.putHandout(handoutName(material), content);
-  } catch {
-    throw new Failure('deviceFull');
+  for (const [order, paper] of papers.entries()) {
+    await new PaperUpload(context, paper, sending(order)).run();
   }
+  return papers.map(({ material }) => material.id);
 }

@@ -1,32 +1,43 @@
 import type { Stroke } from '@paperless/shared';
-import type { MeetingFolder } from '../platform/storage/meetingFolders.types';
 import {
   noteChanged,
+  notesLockedChanged,
   notesUnsavedChanged,
   pageKey,
   type Note,
   type PageRef,
 } from '../store/notesSlice';
+import { NoteFiles } from './noteFiles';
+import type { PaperContext } from './papers/context';
 import type { Ports } from './ports';
-import { decode, encode } from './storedFormat';
 
 /** Private notes: changed in the store, and written to the meeting's folder as they are made. */
 export class Notebook {
+  private readonly ports: Ports;
+  private readonly files: NoteFiles;
   private readonly unwritten = new Set<string>();
   private writing: Promise<void> = Promise.resolve();
   private closed = false;
 
-  constructor(
-    private readonly ports: Ports,
-    private readonly meetingId: string,
-    private readonly folder: MeetingFolder,
-  ) {}
+  constructor(private readonly context: PaperContext) {
+    this.ports = context.ports;
+    this.files = new NoteFiles(context);
+  }
 
+  /** Resolves without waiting for the key. Readable notes are sealed as soon as it comes. */
   async load(): Promise<void> {
-    for (const text of await this.folder.readNotes()) {
-      const note = decode<Note>(text);
-      if (note && !this.closed) this.ports.store.dispatch(noteChanged(note));
-    }
+    const show = (notes: Note[], locked: boolean): void => {
+      if (this.closed) return;
+      for (const note of notes) this.ports.store.dispatch(noteChanged(note));
+      this.ports.store.dispatch(notesLockedChanged(locked));
+    };
+    const { plain, sealedCount, opened } = await this.files.read();
+    show(plain, sealedCount > 0);
+    void Promise.all([opened, this.context.key]).then(([notes]) => {
+      show(notes, false);
+      for (const note of plain) this.unwritten.add(pageKey(note));
+      this.write();
+    });
   }
 
   addStroke(at: PageRef, stroke: Pick<Stroke, 'color' | 'width' | 'points'>): void {
@@ -53,7 +64,7 @@ export class Notebook {
   /** Writes again what failed to be written, or what the system has purged. */
   async repair(): Promise<void> {
     const keys = Object.keys(this.notes());
-    const purged = keys.length > 0 && !(await this.folder.hasNotes().catch(() => false));
+    const purged = keys.length > 0 && !(await this.context.folder.hasNotes().catch(() => false));
     if (purged) keys.forEach((key) => this.unwritten.add(key));
     this.write();
   }
@@ -72,9 +83,13 @@ export class Notebook {
     if (this.closed) return;
     const key = pageKey({ materialId, page });
     const updatedAt = this.ports.now();
+    const { meeting } = this.ports.store.getState().room;
+    const paper = meeting?.materials.find(({ id }) => id === materialId);
     const note = this.notes()[key] ?? {
       id: this.ports.newId(),
-      meetingId: this.meetingId,
+      meetingId: this.context.seat.meetingId,
+      version: paper?.version ?? 1,
+      paperName: paper?.name,
       materialId,
       page,
       strokes: [],
@@ -96,10 +111,7 @@ export class Notebook {
     this.unwritten.clear();
     this.writing = this.writing.then(async () => {
       try {
-        for (const key of keys) {
-          const note = notes[key];
-          await this.folder.writeNote(`${key}.json`, note ? encode(note) : null);
-        }
+        for (const key of keys) await this.files.write(key, notes[key]);
         if (!this.closed) this.ports.store.dispatch(notesUnsavedChanged(false));
       } catch {
         keys.forEach((key) => this.unwritten.add(key));

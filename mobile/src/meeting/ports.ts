@@ -1,8 +1,10 @@
+import type { ChunksApi } from '../api/chunks';
 import type { OpenChannel } from '../api/MeetingChannel';
 import type { MeetingsApi } from '../api/meetings';
+import type { Cipher } from '../device/cipher';
 import type { KeyValue } from '../device/keyValue';
 import type { Documents } from '../documents/Documents';
-import type { MeetingFolders } from '../platform/storage/meetingFolders.types';
+import type { MeetingFolders } from '../device/storage/meetingFolder';
 import type { Secrets } from '../platform/storage/secrets';
 import type { AppStore } from '../store';
 
@@ -10,14 +12,15 @@ import type { AppStore } from '../store';
 export interface Ports {
   store: AppStore;
   api: MeetingsApi;
+  chunks: ChunksApi;
   openChannel: OpenChannel;
   records: KeyValue;
   secrets: Secrets;
+  cipher: Cipher;
   folders: MeetingFolders;
   viewers: Pick<Documents, 'warm' | 'prepare' | 'forget' | 'release'>;
   /** The wall clock, which the user can set. */
   now(): number;
   newId(): string;
   randomHex(bytes: number): string;
-  sha256Hex(content: Uint8Array<ArrayBuffer>): Promise<string>;
 }

@@ -1,5 +1,6 @@
+import { LITE_LIMITS } from '@paperless/shared';
 import { throttle } from 'es-toolkit/function';
-import type { MeetingFolder } from '../platform/storage/meetingFolders.types';
+import type { MeetingFolder } from '../device/storage/meetingFolder';
 import type { AppStore } from '../store';
 import { roomRestored } from '../store/roomSlice';
 import type { RoomState } from '../store/roomState';
@@ -9,10 +10,32 @@ import { decode, encode } from './storedFormat';
 
 const WRITE_INTERVAL_MS = 2_000;
 
+/** Release 0.2.0 cached a meeting with fixed papers, no keys, and nothing but plain attendees. */
+function upgraded(room: Partial<RoomState>): Partial<RoomState> {
+  const { meeting, attendees = [] } = room;
+  if (!meeting || meeting.limits) return room;
+  return {
+    ...room,
+    meeting: {
+      ...meeting,
+      materials: meeting.materials.map((material) => ({ ...material, version: 1 })),
+      agendaLinks: [],
+      limits: LITE_LIMITS,
+      keyCheck: null,
+      storageKey: null,
+      withheldMaterialIds: [],
+      withholdings: {},
+      incoming: [],
+      lastVersions: {},
+    },
+    attendees: attendees.map((attendee) => ({ ...attendee, screen: false, voting: true })),
+  };
+}
+
 /** Keeps the room in the meeting's folder, so that a tablet restarted offline can go on reading. */
 export function keepRoomCached(store: AppStore, folder: MeetingFolder): () => void {
   const cached = decode<Partial<RoomState>>(folder.cachedRoom());
-  if (cached) store.dispatch(roomRestored(cached));
+  if (cached) store.dispatch(roomRestored(upgraded(cached)));
 
   function serialise(): string {
     const state = store.getState();

@@ -1,7 +1,6 @@
 import type { Admission, ServerMessage } from '@paperless/shared';
 import { addListener, createAction, type ListenerEffectAPI } from '@reduxjs/toolkit';
 import type { AppState, AppStore } from '../store';
-import { selectMayEnter } from '../store/downloadsSlice';
 import {
   seatEvent,
   vacated,
@@ -10,7 +9,8 @@ import {
   type SeatEvent,
   type SeatState,
 } from '../store/seatSlice';
-import { selectIsCurrent, selectSeat } from '../store/selectors';
+import { selectSeat } from '../store/selectors';
+import { selectMayEnter } from '../store/transfersSlice';
 import { Attendance } from './Attendance';
 import { erase } from './erasure';
 import { ContactClock } from './expiry';
@@ -167,10 +167,6 @@ export class SeatEffects {
         tell(task, { type: 'ended', ending });
       },
       onReplaced: () => tell(task, { type: 'replaced' }),
-      isErased: () => {
-        const state = ports.store.getState();
-        return !selectIsCurrent(state, seat) || 'ending' in state.seat;
-      },
     });
     this.attendance = attendance;
     this.started = attendance.start(admission).then(() => admission && summarise());
@@ -198,10 +194,10 @@ export class SeatEffects {
     await this.ports.viewers.release();
   }
 
-  /** A replaced tab keeps no handouts. The notes are shared with the tab that has the seat. */
+  /** A replaced tab keeps nothing in memory. What is stored is shared with the tab that has the seat. */
   private async standBy(seat: Seat, task: Task): Promise<void> {
     await this.release();
-    await this.ports.folders.open(seat.id).remove('handouts');
+    this.ports.folders.open(seat.id).release();
     for (;;) {
       await task.delay(REPLACED_CHECK_MS);
       const record = (await this.records.all()).find(({ id }) => id === seat.id);

@@ -8,7 +8,6 @@ import type { Storage } from 'redux-persist';
 import type { Listing } from '../library/listing';
 import { connectionSlice, type ConnectionState } from './connectionSlice';
 import { deviceSlice, type DeviceState } from './deviceSlice';
-import { downloadsSlice, type DownloadsState } from './downloadsSlice';
 import { invitationSlice, type Invitation } from './invitationSlice';
 import { libraryReducer } from './librarySlice';
 import { notesSlice, type NotesState } from './notesSlice';
@@ -17,6 +16,7 @@ import { roomSlice } from './roomSlice';
 import type { RoomState } from './roomState';
 import { seatReducer, type SeatState } from './seatSlice';
 import { summariesSlice, type Summary } from './summariesSlice';
+import { transfersSlice, type TransfersState } from './transfersSlice';
 
 export interface AppState {
   device: DeviceState;
@@ -24,7 +24,7 @@ export interface AppState {
   invitation: Invitation;
   seat: SeatState;
   connection: ConnectionState;
-  downloads: DownloadsState;
+  transfers: TransfersState;
   room: RoomState;
   notes: NotesState;
   summaries: Record<string, Summary>;
@@ -47,7 +47,7 @@ export function createAppStore(storage: Storage): AppStore {
       invitation: invitationSlice.reducer,
       seat: seatReducer,
       connection: connectionSlice.reducer,
-      downloads: downloadsSlice.reducer,
+      transfers: transfersSlice.reducer,
       room: roomSlice.reducer,
       notes: notesSlice.reducer,
       summaries: summariesSlice.reducer,

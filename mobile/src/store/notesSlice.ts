@@ -10,6 +10,10 @@ export interface PageRef {
 export interface Note extends PageRef {
   id: string;
   meetingId: string;
+  /** Of the paper, when the note was begun. */
+  version: number;
+  /** Still known once the paper is withdrawn. */
+  paperName?: string;
   strokes: Stroke[];
   text: string | null;
   updatedAt: number;
@@ -20,13 +24,15 @@ export interface NotesState {
   byPage: Record<string, Note>;
   /** The last write failed; it is tried again, and the notes are still in memory. */
   unsaved: boolean;
+  /** Stored notes wait for the meeting's key. */
+  locked: boolean;
 }
 
 export function pageKey({ materialId, page }: PageRef): string {
   return `${materialId}.${page}`;
 }
 
-const initialState: NotesState = { byPage: {}, unsaved: false };
+const initialState: NotesState = { byPage: {}, unsaved: false, locked: false };
 
 export const notesSlice = createSlice({
   name: 'notes',
@@ -35,6 +41,9 @@ export const notesSlice = createSlice({
     noteChanged: (notes, { payload: note }: PayloadAction<Note>) => {
       if (note.strokes.length > 0 || note.text !== null) notes.byPage[pageKey(note)] = note;
       else delete notes.byPage[pageKey(note)];
+    },
+    notesLockedChanged: (notes, { payload }: PayloadAction<boolean>) => {
+      notes.locked = payload;
     },
     notesUnsavedChanged: (notes, { payload }: PayloadAction<boolean>) => {
       notes.unsaved = payload;
@@ -45,4 +54,4 @@ export const notesSlice = createSlice({
   },
 });
 
-export const { noteChanged, notesUnsavedChanged } = notesSlice.actions;
+export const { noteChanged, notesLockedChanged, notesUnsavedChanged } = notesSlice.actions;

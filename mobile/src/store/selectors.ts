@@ -56,7 +56,7 @@ export const selectSynced = (state: AppState): boolean => selectPresents(state) 
 export const selectShownView = ({ room }: AppState): TimedView => room.own ?? room.shared;
 
 export const selectHasNotes = ({ notes }: AppState): boolean =>
-  Object.keys(notes.byPage).length > 0;
+  notes.locked || Object.keys(notes.byPage).length > 0;
 
 export function selectOpenVote({ room }: AppState): Vote | undefined {
   const last = room.votes.at(-1);

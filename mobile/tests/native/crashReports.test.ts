@@ -36,8 +36,8 @@ test('a crash report holds no title, name, path or note', async () => {
   ErrorUtils.setGlobalHandler(() => {});
   try {
     const host = await hostMarkedMeeting(room.server);
-    const { store, page } = await seatWithContent(host, tablet);
-    const { uri } = store.getState().downloads.handouts[page.materialId];
+    const { store } = await seatWithContent(host, tablet);
+    const [uri] = Object.values(store.getState().transfers.uris);
     const telling = `${MARKER} title, ${store.getState().device.name}, ${uri}, ${NOTE}`;
 
     reportCrash(new TypeError(telling, { cause: { telling } }));

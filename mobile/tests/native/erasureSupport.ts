@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { hostMeeting, type ScriptedDevice } from '../../../testkit/scriptedDevice';
 import { type TestServer } from '../../../testkit/server';
+import { sourceOf } from '../../src/device/files/byteSource';
 import type { Launched } from '../../src/launch';
 import { runApp, until, type Tablet } from './support';
 
@@ -19,6 +20,10 @@ export function hostMarkedMeeting(server: TestServer) {
     agenda: [`${MARKER} item`],
     files: [{ ...FILE, pageCount: 3 }],
   });
+}
+
+export function noteFiles({ disk }: Tablet) {
+  return disk.filesIn(disk.cache).filter((file) => /notes\/.*\.json$/.test(file));
 }
 
 /** Seats a tablet that holds the file, a note, a whiteboard stroke, a ballot and a question. */
@@ -44,14 +49,17 @@ export async function seatWithContent(host: ScriptedDevice, tablet: Tablet) {
     tablet.skipTime(100);
     expect(tablet.search(`${MARKER} question`)).toHaveLength(1);
     expect(tablet.search(`%PDF ${MARKER}`)).toHaveLength(1);
-    expect(tablet.search(NOTE)).toHaveLength(1);
+    expect(noteFiles(tablet)).toHaveLength(1);
   });
+  expect(tablet.search(NOTE)).toEqual([]);
   return { ...app, tablet, attendance, page, deviceId: app.store.getState().device.id };
 }
 
 /** Uploads the marked file as a draft. */
 export function prepareDraft({ meetings }: Launched, title: string, pageCount = 1) {
-  const files = [{ ...FILE, kind: 'pdf' as const, pageCount }];
+  const files = [
+    { name: FILE.name, kind: 'pdf' as const, pageCount, source: sourceOf(FILE.content) },
+  ];
   const transfer = { signal: new AbortController().signal, onProgress() {} };
   return meetings.prepare({ title, agenda: [], password: null, files }, transfer);
 }

@@ -1,10 +1,10 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { newId } from '../../device/ids';
-import type { MeetingFolder, MeetingFolders, Scope } from './meetingFolders.types';
+import type { MeetingFolder, MeetingFolders, Scope } from '../../device/storage/meetingFolder';
+import { paperFile, PART } from '../../device/storage/tabletPaper';
 import { removeIfThere } from '../../device/files/removeIfThere';
 
 const ROOM_FILE = 'room.json';
-const PART = '.part';
 
 /** The cache is outside backups, and outside the folder that a computer sees. */
 function root(): Directory {
@@ -22,27 +22,17 @@ function wholeFilesOf(directory: Directory): File[] {
     .filter(({ name }) => !name.endsWith(PART));
 }
 
-/** The system may have purged the folder at any time. */
-function newPartFile(directory: Directory): File {
+function writeWhole(directory: Directory, name: string, text: string): void {
+  // The system may have purged the folder at any time.
   directory.create({ intermediates: true, idempotent: true });
-  return new File(directory, newId() + PART);
-}
-
-function moveInto(directory: Directory, name: string, part: File): string {
-  const target = new File(directory, name);
-  part.moveSync(target, { overwrite: true });
-  return target.uri;
-}
-
-function writeWhole(directory: Directory, name: string, content: string | Uint8Array): string {
-  const part = newPartFile(directory);
+  const part = new File(directory, newId() + PART);
   try {
-    part.write(content);
+    part.write(text);
   } catch (error) {
     removeIfThere(part);
     throw error;
   }
-  return moveInto(directory, name, part);
+  part.moveSync(new File(directory, name), { overwrite: true });
 }
 
 function open(id: string): MeetingFolder {
@@ -51,34 +41,20 @@ function open(id: string): MeetingFolder {
   const notes = new Directory(everything, 'notes');
   const scopes: Record<Scope, Directory> = { everything, handouts };
   return {
-    async download({ url, headers, signal, onProgress }) {
-      const part = newPartFile(handouts);
-      const discard = (): void => removeIfThere(part);
-      const task = File.createDownloadTask(url, part, {
-        headers,
-        signal,
-        // A background session would wait for a network for ever.
-        sessionType: 'foreground',
-        onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
-      });
-      try {
-        await task.downloadAsync();
-        return {
-          content: await part.bytes(),
-          keepAs: (name) => moveInto(handouts, name, part),
-          discard,
-        };
-      } catch (error) {
-        discard();
-        throw error;
-      }
-    },
-    putHandout: (name, content) => writeWhole(handouts, name, content),
-    handoutUri(name) {
+    paper: (layout, signal) => paperFile(handouts, layout, signal),
+    paperUri(name) {
       const file = new File(handouts, name);
       return file.exists ? file.uri : null;
     },
-    cacheRoom: (serialise) => void writeWhole(handouts, ROOM_FILE, serialise()),
+    paperNames: async () =>
+      entriesOf(handouts)
+        .map(({ name }) => name.replace(PART, ''))
+        .filter((name) => name !== ROOM_FILE),
+    async removePaper(name) {
+      removeIfThere(new File(handouts, name));
+      removeIfThere(new File(handouts, name + PART));
+    },
+    cacheRoom: (serialise) => writeWhole(handouts, ROOM_FILE, serialise()),
     cachedRoom() {
       const file = new File(handouts, ROOM_FILE);
       return file.exists ? file.textSync() : null;
@@ -89,6 +65,7 @@ function open(id: string): MeetingFolder {
     },
     readNotes: () => Promise.all(wholeFilesOf(notes).map((file) => file.text())),
     hasNotes: async () => wholeFilesOf(notes).length > 0,
+    release: () => undefined,
     remove: async (scope) => removeIfThere(scopes[scope]),
     holds: async (scope) => scopes[scope].exists,
   };

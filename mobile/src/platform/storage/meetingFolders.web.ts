@@ -1,10 +1,9 @@
-import axios from 'axios';
 import { createStore, del, delMany, getMany, keys, set } from 'idb-keyval';
-import type { MeetingFolder, MeetingFolders } from './meetingFolders.types';
+import { removeStoredChunks, storedChunkKeys } from '../../device/storage/browserChunks';
+import { forget, paperFile, papersOf } from '../../device/storage/browserPapers';
+import type { MeetingFolder, MeetingFolders } from '../../device/storage/meetingFolder';
 
 const notesStore = createStore('meetings', 'notes');
-/** Blob URLs by folder and name. They live in memory, so a closed tab holds none. */
-const handouts = new Map<string, Map<string, string>>();
 
 type NoteKey = [folderId: string, name: string];
 
@@ -14,28 +13,21 @@ async function noteKeysOf(id: string): Promise<NoteKey[]> {
 
 function open(id: string): MeetingFolder {
   const hasNotes = async (): Promise<boolean> => (await noteKeysOf(id)).length > 0;
+  const release = (): void => papersOf(id).forEach(forget);
 
-  function putHandout(name: string, content: Uint8Array<ArrayBuffer>): string {
-    // Safari plays a blob only if it has a type; no other type is given, so none can run as a page.
-    const type = name.endsWith('.mp4') ? 'video/mp4' : 'application/octet-stream';
-    const uri = URL.createObjectURL(new Blob([content], { type }));
-    handouts.set(id, (handouts.get(id) ?? new Map<string, string>()).set(name, uri));
-    return uri;
+  async function paperNames(): Promise<string[]> {
+    const stored = (await storedChunkKeys(id)).map(([, name]) => name);
+    return [...new Set([...stored, ...papersOf(id).map(({ layout }) => layout.name)])];
   }
 
   return {
-    async download({ url, headers, signal, onProgress }) {
-      const { data } = await axios.get<ArrayBuffer>(url, {
-        headers,
-        signal,
-        responseType: 'arraybuffer',
-        onDownloadProgress: ({ loaded }) => onProgress(loaded),
-      });
-      const content = new Uint8Array(data);
-      return { content, keepAs: (name) => putHandout(name, content), discard: () => undefined };
+    paper: (layout, signal) => paperFile(id, layout, signal),
+    paperUri: (name) => papersOf(id, name)[0]?.uri ?? null,
+    paperNames,
+    removePaper(name) {
+      papersOf(id, name).forEach(forget);
+      return removeStoredChunks(id, name);
     },
-    putHandout,
-    handoutUri: (name) => handouts.get(id)?.get(name) ?? null,
     // A reload needs the server anyway.
     cacheRoom: () => undefined,
     cachedRoom: () => null,
@@ -46,17 +38,22 @@ function open(id: string): MeetingFolder {
         (text) => text !== undefined,
       ),
     hasNotes,
+    release,
     async remove(scope) {
-      handouts.get(id)?.forEach((uri) => URL.revokeObjectURL(uri));
-      handouts.delete(id);
+      release();
+      await removeStoredChunks(id);
       if (scope === 'everything') await delMany(await noteKeysOf(id), notesStore);
     },
-    holds: async (scope) => handouts.has(id) || (scope === 'everything' && (await hasNotes())),
+    holds: async (scope) =>
+      (await paperNames()).length > 0 || (scope === 'everything' && (await hasNotes())),
   };
 }
 
 export const meetingFolders: MeetingFolders = {
   open,
-  ids: async () => [...new Set((await keys<NoteKey>(notesStore)).map(([folderId]) => folderId))],
+  async ids() {
+    const stored = await Promise.all([keys<NoteKey>(notesStore), storedChunkKeys()]);
+    return [...new Set(stored.flat().map(([folderId]) => folderId))];
+  },
   freeBytes: () => Infinity,
 };

@@ -62,12 +62,7 @@ export function useHosting({ files, ...details }: Registration): Hosting {
     onProgress(0);
     try {
       if (hostingKey !== undefined) await meetings.setHostingKey(hostingKey);
-      const outgoing = await Promise.all(
-        (await library.outgoing(reviewed.current)).map(async (file) => ({
-          ...file,
-          content: await file.source.read(0, file.source.bytes),
-        })),
-      );
+      const outgoing = await library.outgoing(reviewed.current);
       if (signal.aborted) return;
       await meetings.prepare({ ...details, files: outgoing }, { onProgress, signal });
       if (signal.aborted) return deleteDraft();

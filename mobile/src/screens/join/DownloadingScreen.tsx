@@ -1,4 +1,5 @@
 import type { Material } from '@paperless/shared';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -7,6 +8,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -20,12 +22,14 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { Text } from '../../components/Text';
+import { useBack } from '../../hooks/useBack';
 import { useMeetings } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
 import { i18n } from '../../i18n';
 import { formatBytes } from '../../i18n/format';
 import type { AppState } from '../../store';
 import { selectHasNotes, selectSeat } from '../../store/selectors';
+import { selectPaper, type TransferFailure } from '../../store/transfersSlice';
 import { SPACE } from '../../theme';
 
 function amountText(received: number, total: number): string {
@@ -35,42 +39,43 @@ function amountText(received: number, total: number): string {
   });
 }
 
+const BADGES = {
+  ready: { label: 'join.downloading.done', tone: 'success', icon: Check },
+  failed: { label: 'join.downloading.failed', tone: 'danger', icon: CircleAlert },
+} as const;
+
 function FileProgress({ id, name, kind, bytes }: Material): ReactElement {
   const { t } = useTranslation();
-  const { receivedBytes = 0, uri } =
-    useAppSelector(({ downloads }) => downloads.handouts[id]) ?? {};
-  const failed = useAppSelector(({ downloads }) => downloads.failure !== null) && !uri;
-  const done = uri ? (
-    <Badge label={t('join.downloading.done')} tone="success" icon={Check} />
-  ) : undefined;
+  const paper = useAppSelector((state) => selectPaper(state, id), shallowEqual);
+  const badge = paper.status === 'ready' || paper.status === 'failed' ? BADGES[paper.status] : null;
   return (
     <Row
       testID="download-row"
       icon={kind === 'pdf' ? FileText : Film}
       title={name}
-      subtitle={amountText(receivedBytes, bytes)}
-      trailing={
-        failed ? (
-          <Badge label={t('join.downloading.failed')} tone="danger" icon={CircleAlert} />
-        ) : (
-          done
-        )
-      }
+      subtitle={paper.stalled ? t('transfers.stalled') : amountText(paper.receivedBytes, bytes)}
+      trailing={badge ? <Badge {...badge} label={t(badge.label)} /> : undefined}
     >
-      <ProgressBar label={name} fraction={receivedBytes / bytes} />
+      <ProgressBar label={name} fraction={paper.fraction} />
     </Row>
   );
 }
 
-function selectTotal({ room }: AppState): number {
-  return room.meeting?.materials.reduce((sum, { bytes }) => sum + bytes, 0) ?? 0;
+function selectTotal(state: AppState): number {
+  return sumBy(state.room.meeting?.materials ?? [], ({ bytes }) => bytes);
 }
 
-function selectReceived({ downloads }: AppState): number {
-  return Object.values(downloads.handouts).reduce(
-    (sum, { receivedBytes }) => sum + receivedBytes,
-    0,
+function selectReceived(state: AppState): number {
+  return sumBy(
+    state.room.meeting?.materials ?? [],
+    ({ id }) => selectPaper(state, id).receivedBytes,
   );
+}
+
+/** Too little space is named first, since no retry helps until it is mended. */
+function selectFailure({ transfers }: AppState): TransferFailure | undefined {
+  const failures = Object.values(transfers.downloads).map(({ failure }) => failure);
+  return (['space', 'network'] as const).find((failure) => failures.includes(failure));
 }
 
 function TotalProgress(): ReactElement {
@@ -90,13 +95,15 @@ export const DownloadingScreen = memo(function DownloadingScreen(): ReactElement
   const meetings = useMeetings();
   const meeting = useAppSelector(({ room }) => room.meeting);
   const seat = useAppSelector(selectSeat);
-  const failure = useAppSelector(({ downloads }) => downloads.failure);
+  const failure = useAppSelector(selectFailure);
+  const mayEnter = useAppSelector(({ transfers }) => transfers.entry === 'offered');
   const needed = useAppSelector((state) =>
     failure ? selectTotal(state) - selectReceived(state) : 0,
   );
   const leavingCosts = useAppSelector(selectHasNotes) || seat?.hosts;
   const [asking, setAsking] = useState(false);
   const leave = (): void => (leavingCosts ? setAsking(true) : void meetings.leave());
+  useBack(leave);
   const waiting = seat?.expired ? (
     <EmptyState
       icon={ShieldCheck}
@@ -121,7 +128,14 @@ export const DownloadingScreen = memo(function DownloadingScreen(): ReactElement
             <Button
               look="primary"
               label={t('common.retry')}
-              onPress={() => meetings.attendance?.retryDownloads()}
+              onPress={() => meetings.attendance?.downloads.retry()}
+            />
+          )}
+          {mayEnter && (
+            <Button
+              look={failure ? undefined : 'primary'}
+              label={t('transfers.enter')}
+              onPress={() => meetings.attendance?.downloads.enter()}
             />
           )}
         </>
@@ -139,7 +153,9 @@ export const DownloadingScreen = memo(function DownloadingScreen(): ReactElement
         {meeting ? (
           <Card>
             <Text size="heading">{meeting.title}</Text>
-            <Text color="muted">{t('join.downloading.hint')}</Text>
+            <Text color="muted">
+              {t(mayEnter ? 'transfers.enterHint' : 'join.downloading.hint')}
+            </Text>
             <TotalProgress />
           </Card>
         ) : (

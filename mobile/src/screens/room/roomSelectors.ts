@@ -5,6 +5,7 @@ import { i18n } from '../../i18n';
 import type { AppState } from '../../store';
 import { pageKey, type PageRef } from '../../store/notesSlice';
 import { selectShownView, selectWhiteboardStrokes } from '../../store/selectors';
+import { paperName } from '../../store/transfersSlice';
 
 const NO_STROKES: Stroke[] = [];
 
@@ -22,13 +23,13 @@ export function selectNameOf({ room }: AppState, deviceId: string | null | undef
 export const selectDocuments = createSelector(
   [
     ({ room }: AppState) => room.meeting?.materials,
-    ({ downloads }: AppState) => downloads.handouts,
+    ({ transfers }: AppState) => transfers.uris,
     ({ room }: AppState) => room.whiteboard.length,
   ],
-  (materials = [], handouts, whiteboardPages): ViewerDocument[] => [
+  (materials = [], uris, whiteboardPages): ViewerDocument[] => [
     ...[...materials]
       .sort((one, other) => one.order - other.order)
-      .map((material) => ({ ...material, uri: handouts[material.id]?.uri ?? undefined })),
+      .map((material) => ({ ...material, uri: uris[paperName(material)] })),
     {
       id: WHITEBOARD_ID,
       name: i18n.t('room.whiteboard'),

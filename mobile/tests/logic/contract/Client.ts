@@ -117,7 +117,8 @@ export class Client {
 
   upload(content = CONTENT) {
     const transfer = { signal: new AbortController().signal, onProgress: () => undefined };
-    return this.backend.api.upload(this.seat, MATERIAL_ID, content, transfer);
+    const paper = { id: MATERIAL_ID, version: 1 };
+    return this.backend.api.upload(this.seat, paper, { index: 0, content }, transfer);
   }
 
   async host(change?: Partial<DraftRequest>) {

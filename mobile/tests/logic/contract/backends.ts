@@ -1,16 +1,17 @@
 import { vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { startTestServer } from '../../../../testkit/server';
+import { chunksApi } from '../../../src/api/chunks';
 import type { OpenChannel } from '../../../src/api/MeetingChannel';
-import { meetingsApi, type MeetingsApi } from '../../../src/api/meetings';
+import { meetingsApi } from '../../../src/api/meetings';
 import { openSocketChannel } from '../../../src/api/socketChannel';
 import { Hub } from '../hub/Hub';
-import { hubApi } from '../hub/hubApi';
+import { hubApi, type HubApi } from '../hub/hubApi';
 import { hubChannel } from '../hub/hubChannel';
 
 export interface Backend {
   serverUrl: string;
-  api: MeetingsApi;
+  api: HubApi;
   openChannel: OpenChannel;
   server: {
     advanceClock(ms: number, jump?: { silent: string[] }): Promise<void> | void;
@@ -28,6 +29,7 @@ export const BACKENDS: Record<string, () => Promise<Backend>> = {
   async 'the real server'() {
     vi.stubGlobal('WebSocket', WebSocket);
     const server = await startTestServer();
-    return { serverUrl: server.url, api: meetingsApi, openChannel: openSocketChannel, server };
+    const api = { ...meetingsApi, ...chunksApi };
+    return { serverUrl: server.url, api, openChannel: openSocketChannel, server };
   },
 };

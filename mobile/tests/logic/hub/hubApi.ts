@@ -3,21 +3,19 @@ import type { ZodType } from 'zod';
 import { Refused } from '../../../../server/src/errors';
 import type { MeetingNode } from '../../../../server/src/meetings/node';
 import { hashSeatKey } from '../../../../server/src/secrets';
+import type { ChunksApi, VersionAddress } from '../../../src/api/chunks';
 import { Failure } from '../../../src/api/failure';
 import type { MeetingsApi, SeatAddress } from '../../../src/api/meetings';
 import type { Hub } from './Hub';
 
-export interface HubApi extends MeetingsApi {
-  /** The app fetches files through its folder, so `MeetingsApi` lacks this route. */
-  download(seat: SeatAddress, materialId: string): Promise<Uint8Array>;
-}
+export type HubApi = MeetingsApi & ChunksApi;
 
 const callerOf = ({ seatKey }: SeatAddress) => ({ keyHash: hashSeatKey(seatKey), address: 'hub' });
 
-const fileOf = (seat: SeatAddress, materialId: string, version?: number) => ({
+const fileOf = (seat: SeatAddress, { id, version }: VersionAddress) => ({
   ...callerOf(seat),
   meetingId: seat.meetingId,
-  materialId,
+  materialId: id,
   version,
 });
 
@@ -49,11 +47,11 @@ export function hubApi(hub: Hub): HubApi {
     status: ({ meetingId }) => ask(({ service }) => service.status(meetingId)),
     create: (seat, request) =>
       ask(({ service }) => service.create(valid(draftRequestSchema, request), callerOf(seat))),
-    async upload(seat, materialId, content, { onProgress }) {
-      await ask(({ files }) => files.putWhole(fileOf(seat, materialId), bodyOf(content)));
-      onProgress(content.length);
-    },
-    download: (seat, materialId) => ask(({ files }) => files.getChunk(fileOf(seat, materialId), 0)),
+    stored: (seat, paper) => ask(({ files }) => files.storedChunks(fileOf(seat, paper))),
+    upload: (seat, paper, { index, content }) =>
+      ask(({ files }) => files.putChunk(fileOf(seat, paper), index, bodyOf(content))),
+    download: async (seat, paper, { index }) =>
+      new Uint8Array(await ask(({ files }) => files.getChunk(fileOf(seat, paper), index))),
     open: (seat) => ask(({ service }) => service.open(seat.meetingId, callerOf(seat))),
     join: (seat, request) =>
       ask(({ service }) =>

@@ -1,7 +1,7 @@
-import { sha256Of } from '../../../../server/src/secrets';
 import { Failure } from '../../../src/api/failure';
 import { Meetings } from '../../../src/meeting/Meetings';
 import type { Attendance } from '../../../src/meeting/Attendance';
+import { cipher } from '../../../src/platform/crypto/cipher.web';
 import { createAppStore, type AppState, type AppStore } from '../../../src/store';
 import { deviceDefaulted } from '../../../src/store/deviceSlice';
 import { selectPhase, type Phase } from '../../../src/store/selectors';
@@ -66,14 +66,12 @@ export class Device {
     this.meetings = new Meetings({
       store: this.store,
       api,
+      chunks: api,
       openChannel: network.channel(run),
       records,
       secrets: disk.keyValue(run, disk.secrets),
-      folders: disk.folders(run, ({ url, headers }) => {
-        const [meetingId, , materialId] = url.split('/').slice(-3);
-        const seatKey = headers.Authorization.replace('Bearer ', '');
-        return api.download({ serverUrl, meetingId, seatKey }, materialId);
-      }),
+      cipher,
+      folders: disk.folders(run),
       viewers: {
         warm: () => undefined,
         prepare: () => undefined,
@@ -83,7 +81,6 @@ export class Device {
       now: () => Date.now() + this.clockOffsetMs,
       newId,
       randomHex,
-      sha256Hex: async (content) => sha256Of(Buffer.from(content)),
     });
     this.waitFor(this.meetings.resume());
   }

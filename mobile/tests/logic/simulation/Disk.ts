@@ -1,11 +1,11 @@
+import { createHash } from 'node:crypto';
 import { pause } from '../../../src/meeting/timing';
 import type { KeyValue } from '../../../src/device/keyValue';
 import type {
-  DownloadRequest,
   MeetingFolder,
   MeetingFolders,
   Scope,
-} from '../../../src/platform/storage/meetingFolders.types';
+} from '../../../src/device/storage/meetingFolder';
 
 const DISK_MS = 2;
 
@@ -15,8 +15,6 @@ export interface Run {
 }
 
 export const never = <Result>() => new Promise<Result>(() => undefined);
-
-type Fetch = (request: DownloadRequest) => Promise<Uint8Array>;
 
 /** What outlives a run of the app. Slow operations finish in the order in which they began. */
 export class Disk {
@@ -35,9 +33,9 @@ export class Disk {
     };
   }
 
-  folders(run: Run, fetch: Fetch): MeetingFolders {
+  folders(run: Run): MeetingFolders {
     return {
-      open: (id) => this.folder(run, id, fetch),
+      open: (id) => this.folder(run, id),
       ids: () => slowly(run, () => [...new Set(this.under('').map((path) => path.split('/')[0]))]),
       freeBytes: () => Infinity,
     };
@@ -47,7 +45,7 @@ export class Disk {
     return [...this.files.keys()].filter((path) => path.startsWith(prefix));
   }
 
-  private folder(run: Run, id: string, fetch: Fetch): MeetingFolder {
+  private folder(run: Run, id: string): MeetingFolder {
     const { files } = this;
     const handouts = `${id}/handouts/`;
     const notes = `${id}/notes/`;
@@ -57,15 +55,35 @@ export class Disk {
       return handouts + name;
     };
     return {
-      async download(request) {
-        const content = new Uint8Array(await fetch(request));
-        // As on a tablet, a transfer that was cancelled too late still lands.
-        const part = put(`${Math.random()}.part`, content);
-        const discard = () => void (run.alive && files.delete(part));
-        return { content, discard, keepAs: (name) => (discard(), put(name, content)) };
+      paper: ({ name, fromPlain }, signal) => {
+        const part = `${name}.part`;
+        const content = (file: string) => {
+          if (!files.has(handouts + file)) throw new Error('The file is gone');
+          return files.get(handouts + file) as Uint8Array<ArrayBuffer>;
+        };
+        // Every paper here is one chunk long.
+        return {
+          chunksHeld: async () => 0,
+          async append(_index, chunk) {
+            const plain = await chunk.plain();
+            if (!signal.aborted) put(part, plain);
+          },
+          sha256: () => slowly(run, () => createHash('sha256').update(content(part)).digest('hex')),
+          async finish() {
+            const uri = put(name, content(part));
+            if (run.alive) files.delete(handouts + part);
+            return uri;
+          },
+          read: (index) => slowly(run, () => fromPlain(index, content(name))),
+        };
       },
-      putHandout: put,
-      handoutUri: (name) => (files.has(handouts + name) ? handouts + name : null),
+      paperUri: (name) => (files.has(handouts + name) ? handouts + name : null),
+      paperNames: async () =>
+        this.under(handouts).flatMap((path) => path.match(/[^/]+\.pdf/)?.[0] ?? []),
+      async removePaper(name) {
+        if (run.alive) for (const path of this.under(handouts + name)) files.delete(path);
+      },
+      release: () => undefined,
       cacheRoom: (serialise) => void put('room.json', serialise()),
       cachedRoom: () => (files.get(`${handouts}room.json`) as string | undefined) ?? null,
       writeNote: (name, text) =>

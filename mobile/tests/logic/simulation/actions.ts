@@ -1,4 +1,5 @@
 import { TIMINGS, WHITEBOARD_ID, type RoomCommand } from '@paperless/shared';
+import { sourceOf } from '../../../src/device/files/byteSource';
 import type { MeetingPlan } from '../../../src/meeting/hosting';
 import { pause } from '../../../src/meeting/timing';
 import type { RoomState } from '../../../src/store/roomState';
@@ -18,7 +19,7 @@ const PLAN: MeetingPlan = {
     name: `${SECRET} ${letter}.pdf`,
     kind: 'pdf',
     pageCount: PAGES,
-    content: new TextEncoder().encode(SECRET + letter),
+    source: sourceOf(new TextEncoder().encode(SECRET + letter)),
   })),
 };
 

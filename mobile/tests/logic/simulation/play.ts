@@ -60,7 +60,7 @@ async function playIn(world: World, script: Step[]): Promise<void> {
   }
   await wait(SETTLE_MS);
   for (const device of world.devices) {
-    if (device.state.downloads.failure) device.meetings.attendance?.retryDownloads();
+    device.meetings.attendance?.downloads.retry();
     // The user tries again after a failed join, on the row that the list marks as theirs.
     for (const { id, seats } of world.openMeetings()) {
       const seated = seats.some(({ deviceId }) => deviceId === device.id);

@@ -1,6 +1,7 @@
 import { request as httpRequest, type IncomingMessage } from 'node:http';
 import NodeWebSocket from 'ws';
 import type { AppProcess } from './appProcess';
+import { createFetch } from './fetch';
 import { createXmlHttpRequest } from './xmlHttpRequest';
 
 export interface Exchange {
@@ -104,7 +105,7 @@ export function createNetwork(app: AppProcess) {
 
   return {
     exchange,
-    globals: { WebSocket, XMLHttpRequest: createXmlHttpRequest(app) },
+    globals: { WebSocket, fetch: createFetch(app), XMLHttpRequest: createXmlHttpRequest(app) },
     disconnect: () => hangUps.forEach((hangUp) => hangUp()),
   };
 }

@@ -7,6 +7,19 @@ import join from './join.json';
 import library from './library.json';
 import room from './room.json';
 import tools from './tools.json';
+import transfers from './transfers.json';
 import viewer from './viewer.json';
 
-export const en = { common, failures, home, library, host, join, viewer, room, tools, ending };
+export const en = {
+  common,
+  failures,
+  home,
+  library,
+  host,
+  join,
+  viewer,
+  room,
+  tools,
+  transfers,
+  ending,
+};

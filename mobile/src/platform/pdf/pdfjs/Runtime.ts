@@ -1,4 +1,6 @@
 import type * as PdfJs from 'pdfjs-dist';
+import { largePaperAt } from '../../../device/storage/browserPapers';
+import { largePaperSource } from './largePaperSource';
 
 interface Workers {
   pdfjs: typeof PdfJs;
@@ -75,12 +77,13 @@ export class Runtime {
       this.workers = undefined;
       throw error;
     });
+    const large = largePaperAt(uri);
     const [{ pdfjs, worker, assets }, data] = await Promise.all([
       this.workers,
-      content ?? fetch(uri).then((response) => response.arrayBuffer()),
+      large ? undefined : (content ?? fetch(uri).then((response) => response.arrayBuffer())),
     ]);
     return pdfjs.getDocument({
-      data,
+      ...(large ? largePaperSource(pdfjs, large) : { data }),
       worker,
       verbosity: pdfjs.VerbosityLevel.ERRORS,
       cMapUrl: `${assets}cmaps/`,

@@ -2,7 +2,6 @@ import type { AppProcess } from '../appProcess';
 import { createDirectoryClass } from './directory';
 import { createEntryClass } from './entry';
 import { createFileClass } from './file';
-import { createDownloadTaskClass } from './downloadTask';
 import { fileUri, treeUri } from './uris';
 
 /** What the app uses of expo-file-system's native module, after its Swift and Kotlin source. */
@@ -13,7 +12,6 @@ export function createFileSystemModule(app: AppProcess) {
   return {
     FileSystemFile: createFileClass(app, Entry),
     FileSystemDirectory: createDirectoryClass(app, Entry),
-    FileSystemDownloadTask: createDownloadTaskClass(app),
     documentDirectory: `${fileUri(disk.documents)}/`,
     cacheDirectory: `${fileUri(disk.cache)}/`,
     get availableDiskSpace() {

@@ -15,7 +15,7 @@ const PER_LAUNCH_PACKAGES = [
 const LAUNCH_GLOBALS = [
   ...['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'Date', 'performance'],
   ...['requestAnimationFrame', 'cancelAnimationFrame', 'requestIdleCallback', 'cancelIdleCallback'],
-  ...['XMLHttpRequest', 'WebSocket', 'AbortController', 'AbortSignal', 'ErrorUtils'],
+  ...['fetch', 'XMLHttpRequest', 'WebSocket', 'AbortController', 'AbortSignal', 'ErrorUtils'],
   ...['URL', 'URLSearchParams', 'TextDecoder', 'crypto', 'Buffer'],
 ];
 

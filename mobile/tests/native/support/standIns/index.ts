@@ -1,6 +1,7 @@
 import { dirname, join } from 'node:path';
 import type { AppProcess } from '../appProcess';
 import { createFileSystemModule } from '../files/nativeModule';
+import { createBlobUtil, createCrypto } from './crypto';
 import { createDocumentPicker } from './documentPicker';
 import { createPdf } from './pdf';
 import { createAsyncStorage, createSecureStore } from './storage';
@@ -17,6 +18,7 @@ const nothing = async () => {};
 export function installStandIns(app: AppProcess) {
   const { serverUrl, bugsnag, standIns } = app.device.options;
   const netInfo = system.createNetInfo(app);
+  const later = (work) => app.later(work);
   const modules = {
     [FILE_SYSTEM_MODULE]: asDefault(createFileSystemModule(app)),
     [require.resolve('../../../../src/platform/pdf/webview/cMaps')]: cMaps,
@@ -26,7 +28,7 @@ export function installStandIns(app: AppProcess) {
     'expo-constants': asDefault({
       expoConfig: { version: '0.0.0', extra: { serverUrl, bugsnag } },
     }),
-    'expo-crypto': system.createCrypto(app),
+    'expo-crypto': createCrypto(later),
     'expo-document-picker': createDocumentPicker(app),
     'expo-font': { loadAsync: nothing },
     'expo-keep-awake': system.createKeepAwake(app),
@@ -35,6 +37,7 @@ export function installStandIns(app: AppProcess) {
     'expo-secure-store': createSecureStore(app),
     'expo-video': createVideo(app),
     'react-native': system.createReactNative(app),
+    'react-native-blob-util': asDefault(createBlobUtil(later)),
     'react-native-pdf': asDefault(createPdf(app)),
     ...standIns,
   };

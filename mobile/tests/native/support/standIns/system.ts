@@ -1,4 +1,3 @@
-import { createHash, randomFillSync } from 'node:crypto';
 import type { AppProcess } from '../appProcess';
 import { subscribe } from '../emitter';
 
@@ -75,13 +74,4 @@ export function createLocalization({ device }: AppProcess) {
   const [languageCode, regionCode = null] = languageTag.split('-');
   const locales = [{ languageTag, languageCode, regionCode }];
   return { getLocales: () => locales };
-}
-
-export function createCrypto(app: AppProcess) {
-  return {
-    CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
-    getRandomValues: randomFillSync,
-    digest: (algorithm, bytes) =>
-      app.later(() => new Uint8Array(createHash(algorithm).update(bytes).digest()).buffer),
-  };
 }
