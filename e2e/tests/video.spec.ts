@@ -65,7 +65,7 @@ test('play, pause, seek and the end of a video are mirrored', async ({ openDevic
   expect(await presenter.playback()).toMatchObject({ paused: true });
 });
 
-test('R7 a device whose clock is off joins a video within a second, and seeks only beyond one', async ({
+test('a device whose clock is off joins a video within a second, and seeks only beyond one', async ({
   openDevice,
   server,
 }) => {
@@ -91,7 +91,7 @@ test('R7 a device whose clock is off joins a video within a second, and seeks on
   }
 });
 
-test('R7 refused autoplay asks for a tap, and a highlight lasts 10 s on a wrong clock', async ({
+test('refused autoplay asks for a tap, and a highlight lasts 10 s on a wrong clock', async ({
   openDevice,
   server,
 }) => {

@@ -23,7 +23,7 @@ function regionOf(pane: Box, sheet: Box) {
   };
 }
 
-test('R1 followers of every shape show all of the corner that the presenter zooms into', async ({
+test('followers of every shape show all of the corner that the presenter zooms into', async ({
   openDevice,
 }) => {
   const presenter = await presentFile(await openDevice({ hasTouch: true }), await agenda());
@@ -81,7 +81,7 @@ test('a latecomer opens on the page shown, and a turn that is taken back leaves 
   await expect(follower.picture(8)).toHaveCount(0);
 });
 
-test('R2 a burst of zoom updates and then a page turn end on the last state', async ({
+test('a burst of zoom updates and then a page turn end on the last state', async ({
   openDevice,
   server,
 }) => {

@@ -12,7 +12,7 @@ async function circle(viewer: ViewerPage, { x, y, width, height }: Box) {
   await viewer.drag([left, top], [right, top], [right, bottom], [left, bottom], [left, top]);
 }
 
-test('R5 a mark circled on a cropped, rotated page stays circled in every view', async ({
+test('a mark circled on a cropped, rotated page stays circled in every view', async ({
   openDevice,
   server,
 }) => {
@@ -61,7 +61,7 @@ test('R5 a mark circled on a cropped, rotated page stays circled in every view',
   await expectCircled(page.getByTestId('thumbnail'));
 });
 
-test('R9 pinching with the pen on zooms and leaves no stroke', async ({ openDevice, server }) => {
+test('pinching with the pen on zooms and leaves no stroke', async ({ openDevice, server }) => {
   await hostPlan(server);
   const page = await openDevice({ hasTouch: true });
   const viewer = await enterMeeting(page);
@@ -75,7 +75,7 @@ test('R9 pinching with the pen on zooms and leaves no stroke', async ({ openDevi
 
   // The next stroke is the only one, and it starts where the finger came down.
   await viewer.drag([x, y], [x + 90, y + 60]);
-  await expect(viewer.pane.getByTestId('draft')).toBeHidden();
+  await expect(viewer.pane.getByTestId('wet-ink')).toBeHidden();
   const [middleX, middleY] = centreOf((await strokes.boundingBox())!);
   expect(Math.hypot(middleX - (x + 45), middleY - (y + 30))).toBeLessThan(1);
 });

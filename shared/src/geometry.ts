@@ -13,6 +13,8 @@ export interface Layout {
   pane: Size;
   sheet: Size;
   rotation: Rotation;
+  /** Given, the camera zooms out no further than this. */
+  leastZoom?: number;
 }
 
 /** What one pane shows: the page point at its centre, and the zoom relative to its own fit. */
@@ -58,10 +60,15 @@ function span({ pane, sheet, rotation }: Layout, zoom: number): Size {
   return { width: width / (sheet.width * zoom), height: height / (sheet.height * zoom) };
 }
 
+function zoomWithin(layout: Layout, zoom: number): number {
+  'worklet';
+  return clamp(zoom, layout.leastZoom ?? LIMITS.minZoom, LIMITS.maxZoom);
+}
+
 /** The nearest camera within the zoom limits that shows no avoidable space beside the page. */
 export function confined(layout: Layout, camera: Camera): Camera {
   'worklet';
-  const zoom = clamp(camera.zoom, LIMITS.minZoom, LIMITS.maxZoom);
+  const zoom = zoomWithin(layout, camera.zoom);
   const { width, height } = span(layout, zoom);
   const marginX = Math.min(0.5, width / 2);
   const marginY = Math.min(0.5, height / 2);
@@ -126,7 +133,7 @@ export function dragged(
   factor: number,
 ): Camera {
   'worklet';
-  const zoom = clamp(camera.zoom * factor, LIMITS.minZoom, LIMITS.maxZoom);
+  const zoom = zoomWithin(layout, camera.zoom * factor);
   const [heldX, heldY] = pagePointAt(layout, camera, from);
   const [awayX, awayY] = pagePointAt(layout, { zoom, offsetX: 0, offsetY: 0 }, to);
   return confined(layout, { zoom, offsetX: heldX - awayX, offsetY: heldY - awayY });
@@ -137,9 +144,10 @@ export function scrolled(layout: Layout, camera: Camera, distance: Point): Camer
   return dragged(layout, camera, distance, [0, 0], 1);
 }
 
-/** The same zoom at the top of the page as it is shown, where reading goes on after a turn. */
-export function atTop(layout: Layout, camera: Camera): Camera {
-  return scrolled(layout, camera, [0, -layout.pane.height * camera.zoom]);
+/** The same zoom at the page's edge in this direction on the screen. */
+export function atEdge(layout: Layout, camera: Camera, [across, down]: Point): Camera {
+  const { width, height } = layout.pane;
+  return scrolled(layout, camera, [across * width * camera.zoom, down * height * camera.zoom]);
 }
 
 const ZOOM_STEPS = [LIMITS.minZoom, 1.5, 2, 3, 4, LIMITS.maxZoom];

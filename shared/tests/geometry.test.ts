@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
-  atTop,
+  atEdge,
   cameraFor,
   confined,
   dragged,
@@ -85,7 +85,7 @@ test.each([
   const whole = { zoom: 1, offsetX: 0.5, offsetY: 0.5 };
   expect(ontoPage(pagePointAt(layout, whole, [0, 0]))).toEqual(corner);
 
-  const top = atTop(layout, { ...whole, zoom: 4 });
+  const top = atEdge(layout, { ...whole, zoom: 4 }, [0, -1]);
   const [x, y] = ontoPage(pagePointAt(layout, top, [250, 0]));
   expect(rotation % 180 === 0 ? [x, y] : [y, x]).toEqual([0.5, corner[rotation % 180 ? 0 : 1]]);
 });

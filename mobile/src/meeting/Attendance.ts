@@ -1,25 +1,14 @@
 import {
-  openingView,
   PROTOCOL_VERSION,
   TIMINGS,
   type Admission,
   type RoomCommand,
   type ServerMessage,
-  type ViewState,
 } from '@paperless/shared';
-import { throttle } from 'es-toolkit/function';
 import { Failure } from '../api/failure';
 import { connected, disconnected } from '../store/connectionSlice';
-import type { PageRef } from '../store/notesSlice';
-import {
-  admitted,
-  messageReceived,
-  syncResumed,
-  viewAt,
-  viewChanged,
-  type ViewChange,
-} from '../store/roomSlice';
-import { selectPhase, selectPresents, selectSynced } from '../store/selectors';
+import { admitted, messageReceived } from '../store/roomSlice';
+import { selectPhase, selectSynced } from '../store/selectors';
 import { seated, type Seat } from '../store/seatSlice';
 import { whenState } from '../store/whenState';
 import { Link, type LinkListener } from './link';
@@ -31,6 +20,7 @@ import { Downloads } from './papers/Downloads';
 import { Uploads } from './papers/Uploads';
 import type { Ports } from './ports';
 import { keepRoomCached } from './roomCache';
+import { Views } from './Views';
 
 /** A heartbeat is this late only if the socket died while the device slept. */
 const STALE_MS = 1.5 * TIMINGS.heartbeat;
@@ -43,16 +33,15 @@ export interface AttendanceListener extends Pick<LinkListener, 'onOver' | 'onRep
 /** A seat at work: what the room's screen calls, and all that must stop before erasing. */
 export class Attendance {
   readonly notes: Notebook;
+  readonly views: Views;
   readonly downloads: Downloads;
   readonly uploads: Uploads;
   private readonly link: Link;
   private readonly outbox: Outbox;
   private readonly papers: PaperContext;
   private readonly running = new AbortController();
-  private readonly publishing = throttle(() => this.publishView(), TIMINGS.viewInterval);
   private readonly upkeep = setInterval(() => this.repair(), TIMINGS.heartbeat);
   private stopCaching?: () => void;
-  private publishedSeq = 0;
   private heardAt = 0;
 
   constructor(
@@ -78,6 +67,10 @@ export class Attendance {
       }),
       onMessage: (message) => this.receive(message),
       onDown: (turnedAway) => ports.store.dispatch(disconnected(turnedAway)),
+    });
+    this.views = new Views(ports.store, {
+      publish: (view) => this.link.send({ type: 'viewstate', view }),
+      onMoved: () => this.reportSeat(),
     });
     this.outbox = new Outbox(ports, this.link);
   }
@@ -107,7 +100,7 @@ export class Attendance {
   stop(): Promise<void> {
     this.running.abort();
     clearInterval(this.upkeep);
-    this.publishing.cancel();
+    this.views.stop();
     this.stopCaching?.();
     this.link.stop();
     this.downloads.stop();
@@ -128,33 +121,6 @@ export class Attendance {
     return this.stopped ? Promise.reject(new Failure('cancelled')) : this.outbox.send(command);
   }
 
-  /** A user's action. The presenter's is published; a participant's makes the device Free. */
-  changeView(change: ViewChange): void {
-    if (this.stopped) return;
-    this.ports.store.dispatch(viewChanged({ change, now: performance.now() }));
-    if (selectPresents(this.ports.store.getState())) this.publishing();
-    else this.reportSeat();
-  }
-
-  /** A change that no user made, such as a video moving on. It never makes a device Free. */
-  reportView(change: ViewChange): void {
-    const state = this.ports.store.getState();
-    if (selectPresents(state) || !selectSynced(state)) this.changeView(change);
-  }
-
-  /** Jumps to a whole page, so that whatever is marked on it is in view. */
-  showPage({ materialId, page }: PageRef): void {
-    const { zoom, offsetX, offsetY } = openingView(materialId);
-    this.changeView({ materialId, page, zoom, offsetX, offsetY });
-  }
-
-  setSynced(synced: boolean): void {
-    if (this.stopped) return;
-    if (!synced) return this.changeView({});
-    this.ports.store.dispatch(syncResumed());
-    this.reportSeat();
-  }
-
   private downloading(): boolean {
     return selectPhase(this.ports.store.getState()) === 'downloading';
   }
@@ -163,21 +129,6 @@ export class Attendance {
   private repair(): void {
     void this.notes.repair();
     if (!this.downloading()) this.downloads.retry();
-  }
-
-  /** Repeating a view that the server has would count as presenting, and put off the idle end. */
-  private isAheadOf(known: ViewState): boolean {
-    const { own } = this.ports.store.getState().room;
-    const changes = Object.entries(own?.view ?? {}).filter(([key]) => key !== 'seq');
-    return changes.some(([key, value]) => known[key as keyof ViewState] !== value);
-  }
-
-  private publishView(): void {
-    const state = this.ports.store.getState();
-    if (!state.room.own || !selectPresents(state)) return;
-    this.publishedSeq += 1;
-    const view = { ...viewAt(state.room.own, performance.now()), seq: this.publishedSeq };
-    this.link.send({ type: 'viewstate', view });
   }
 
   /** Tells the server wherever its picture of this seat differs from the truth. */
@@ -204,7 +155,7 @@ export class Attendance {
     this.outbox.observe(message);
     if (message.type === 'snapshot') {
       store.dispatch(connected());
-      if (this.isAheadOf(message.view)) this.publishing();
+      this.views.catchUp(message.view);
       this.downloads.retry();
     }
     if (message.type === 'snapshot' || message.type === 'materials') this.uploads.reconcile();

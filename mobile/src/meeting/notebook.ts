@@ -16,6 +16,7 @@ export class Notebook {
   private readonly ports: Ports;
   private readonly files: NoteFiles;
   private readonly unwritten = new Set<string>();
+  private readonly erasures: { key: string; before: Stroke[]; countLeft: number }[] = [];
   private writing: Promise<void> = Promise.resolve();
   private closed = false;
 
@@ -52,8 +53,26 @@ export class Notebook {
     this.change(at, ({ strokes }) => ({ strokes: [...strokes, added] }));
   }
 
-  undoStroke(at: PageRef): void {
-    this.change(at, ({ strokes }) => ({ strokes: strokes.slice(0, -1) }));
+  eraseStrokes(at: PageRef, ids: string[]): void {
+    this.change(at, ({ strokes }) => {
+      const left = strokes.filter(({ id }) => !ids.includes(id));
+      this.erasures.push({ key: pageKey(at), before: strokes, countLeft: left.length });
+      return { strokes: left };
+    });
+  }
+
+  hasErased(at: PageRef): boolean {
+    return this.erasures.some(({ key }) => key === pageKey(at));
+  }
+
+  /** Takes back the page's last stroke, or its last erasing if nothing was drawn since. */
+  undo(at: PageRef): void {
+    this.change(at, ({ strokes }) => {
+      const last = this.erasures.filter(({ key }) => key === pageKey(at)).at(-1);
+      if (last?.countLeft !== strokes.length) return { strokes: strokes.slice(0, -1) };
+      this.erasures.splice(this.erasures.indexOf(last), 1);
+      return { strokes: last.before };
+    });
   }
 
   /** Blank text counts as none, so a field must keep what is being typed itself. */
@@ -72,6 +91,7 @@ export class Notebook {
   /** Resolves once no write is under way or can start. */
   close(): Promise<void> {
     this.closed = true;
+    this.erasures.length = 0;
     return this.writing;
   }
 

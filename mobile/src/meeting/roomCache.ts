@@ -4,7 +4,8 @@ import type { MeetingFolder } from '../device/storage/meetingFolder';
 import type { AppStore } from '../store';
 import { roomRestored } from '../store/roomSlice';
 import type { RoomState } from '../store/roomState';
-import { selectPresents, selectShownView } from '../store/selectors';
+import { paused } from '../store/roomView';
+import { selectPresents } from '../store/selectors';
 import { QUEUED_OFFLINE } from './outbox';
 import { decode, encode } from './storedFormat';
 
@@ -40,15 +41,17 @@ export function keepRoomCached(store: AppStore, folder: MeetingFolder): () => vo
   function serialise(): string {
     const state = store.getState();
     const { room } = state;
-    const { view } = selectPresents(state) ? selectShownView(state) : room.shared;
+    const { view } = (selectPresents(state) && room.own) || room.shared;
     // What is timed means nothing after a restart, and any snapshot's view is newer.
-    const shared = { view: { ...view, videoPlaying: false, seq: -1 }, at: 0 };
+    const shared = { view: { ...paused(view), seq: -1 }, at: 0 };
     return encode({
       ...room,
       shared,
       // The cache lags, so it can hold a ballot that was since changed. Only drawing repeats safely.
       outbox: room.outbox.filter(({ type }) => QUEUED_OFFLINE.includes(type)),
       own: null,
+      lookAhead: null,
+      held: null,
       highlight: null,
       offer: null,
       offerAnswer: null,

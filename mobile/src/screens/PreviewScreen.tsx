@@ -1,6 +1,7 @@
 import { openingView } from '@paperless/shared';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Screen } from '../components/Screen';
+import { usePageWidths } from '../hooks/usePageWidths';
 import { Documents } from '../documents/Documents';
 import { DocumentsProvider } from '../viewer/DocumentsProvider';
 import type { ViewChange } from '../viewer/types';
@@ -12,6 +13,7 @@ import { createPdfEngine } from '../platform/pdf/pdfEngine';
 export function PreviewScreen({ navigation, route }: ScreenProps<'Preview'>): ReactElement {
   const { name, kind, uri } = route.params;
   const [view, setView] = useState(() => openingView(uri));
+  const pageWidths = usePageWidths();
   const apply = (change: ViewChange): void => setView((before) => ({ ...before, ...change }));
   const [documents] = useState(() => new Documents(createPdfEngine()));
   useEffect(() => {
@@ -23,6 +25,7 @@ export function PreviewScreen({ navigation, route }: ScreenProps<'Preview'>): Re
       <DocumentsProvider documents={documents}>
         <Viewer
           document={{ id: uri, ...route.params }}
+          {...pageWidths}
           view={view}
           control="presenter"
           onChange={apply}

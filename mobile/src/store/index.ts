@@ -12,6 +12,7 @@ import { invitationSlice, type Invitation } from './invitationSlice';
 import { libraryReducer } from './librarySlice';
 import { notesSlice, type NotesState } from './notesSlice';
 import { persisted } from './persistence';
+import { readingSlice, type ReadingState } from './readingSlice';
 import { roomSlice } from './roomSlice';
 import type { RoomState } from './roomState';
 import { seatReducer, type SeatState } from './seatSlice';
@@ -20,6 +21,7 @@ import { transfersSlice, type TransfersState } from './transfersSlice';
 
 export interface AppState {
   device: DeviceState;
+  reading: ReadingState;
   library: Listing;
   invitation: Invitation;
   seat: SeatState;
@@ -43,6 +45,7 @@ export function createAppStore(storage: Storage): AppStore {
   return configureStore({
     reducer: combineReducers({
       device: persisted('device', deviceSlice.reducer, storage),
+      reading: persisted('reading', readingSlice.reducer, storage),
       library: libraryReducer,
       invitation: invitationSlice.reducer,
       seat: seatReducer,

@@ -4,11 +4,11 @@ import {
   type ServerMessage,
   type ServerMessageOf,
   type Snapshot,
-  type ViewState,
   type WhiteboardPage,
 } from '@paperless/shared';
 import { current } from '@reduxjs/toolkit';
 import type { RoomState } from './roomState';
+import { dropOwnView, refitViews, takeView } from './roomView';
 
 function runningUntil<Timed extends { remainingMs: number }>(
   timed: Timed | null,
@@ -24,20 +24,18 @@ function upsert<Item extends { id: string }>(items: Item[], item: Item): void {
   items[index < 0 ? items.length : index] = item;
 }
 
-function takeView(room: RoomState, view: ViewState, at: number): void {
-  if (view.seq <= room.shared.view.seq) return;
-  room.shared = { view, at };
-  if (!room.own) room.lastPages[view.materialId] = view.page;
-}
-
-function takePresenter(room: RoomState, presenterDeviceId: string): void {
+function takePresenter(room: RoomState, presenterDeviceId: string, now: number): void {
   const presented = room.presenterDeviceId === room.deviceId;
-  if (presented !== (presenterDeviceId === room.deviceId)) room.own = null;
+  if (presented !== (presenterDeviceId === room.deviceId)) dropOwnView(room, now);
   room.presenterDeviceId = presenterDeviceId;
 }
 
-function takePresenceChanges(room: RoomState, changes: ServerMessageOf<'presence'>): void {
-  takePresenter(room, changes.presenterDeviceId);
+function takePresenceChanges(
+  room: RoomState,
+  changes: ServerMessageOf<'presence'>,
+  now: number,
+): void {
+  takePresenter(room, changes.presenterDeviceId, now);
   // Not through the draft, which would wrap each of a thousand attendees.
   const all = new Map(
     [...current(room.attendees), ...changes.attendees].map((one) => [one.deviceId, one]),
@@ -48,10 +46,12 @@ function takePresenceChanges(room: RoomState, changes: ServerMessageOf<'presence
 }
 
 /** A device's own view stays on a file that is withheld from it, where the pane says so. */
-function fitOwnView({ own, meeting, whiteboard }: RoomState): void {
-  if (!own || !meeting) return;
+export function fitViews(room: RoomState): void {
+  const { meeting, whiteboard } = room;
+  if (!meeting) return;
   const withheld = meeting.withheldMaterialIds.map((id) => ({ id, pageCount: null }));
-  own.view = fitView(own.view, { materials: [...meeting.materials, ...withheld], whiteboard });
+  const shelf = { materials: [...meeting.materials, ...withheld], whiteboard };
+  refitViews(room, (view) => fitView(view, shelf));
 }
 
 /** A batch is the whole truth about its range of serials. Strokes outside it stay as they are. */
@@ -78,7 +78,7 @@ function takeContent(room: RoomState, content: Omit<ServerMessageOf<'key'>, 'typ
   room.whiteboard = content.whiteboard.map((page) => withBatch(known.get(page.id), page, 0));
   room.votes = content.votes;
   room.questions = content.questions;
-  fitOwnView(room);
+  fitViews(room);
 }
 
 function removeWhiteboardPage(room: RoomState, pageId: string): void {
@@ -86,19 +86,21 @@ function removeWhiteboardPage(room: RoomState, pageId: string): void {
   if (removed < 0) return;
   room.whiteboard.splice(removed, 1);
   for (const [index, page] of room.whiteboard.entries()) page.index = index;
-  if (room.own) room.own.view = withoutWhiteboardPage(room.own.view, removed + 1);
+  refitViews(room, (view) => withoutWhiteboardPage(view, removed + 1));
 }
 
 /** A count and not a bare signal, so that it reaches a device that was offline. */
-function takeForceSync(room: RoomState, count: number): void {
-  if (count > room.forceSyncCount && room.presenterDeviceId !== room.deviceId) room.own = null;
+function takeForceSync(room: RoomState, count: number, now: number): void {
+  if (count > room.forceSyncCount && room.presenterDeviceId !== room.deviceId) {
+    dropOwnView(room, now);
+  }
   room.forceSyncCount = count;
 }
 
 function takeSnapshot(room: RoomState, snapshot: Snapshot, now: number): void {
   takeContent(room, snapshot);
-  takePresenter(room, snapshot.presenterDeviceId);
-  takeForceSync(room, snapshot.forceSyncCount);
+  takePresenter(room, snapshot.presenterDeviceId, now);
+  takeForceSync(room, snapshot.forceSyncCount, now);
   takeView(room, snapshot.view, now - snapshot.viewAgeMs);
   room.attendees = snapshot.attendees;
   room.formerAttendees = snapshot.formerAttendees;
@@ -116,13 +118,13 @@ export function applyMessage(room: RoomState, message: ServerMessage, now: numbe
     case 'snapshot':
       return takeSnapshot(room, message, now);
     case 'presence':
-      return takePresenceChanges(room, message);
+      return takePresenceChanges(room, message, now);
     case 'key':
       return takeContent(room, message);
     case 'materials': {
       const { type: _, ...manifest } = message;
       if (room.meeting) Object.assign(room.meeting, manifest);
-      return fitOwnView(room);
+      return fitViews(room);
     }
     case 'whiteboardPageRemove':
       return removeWhiteboardPage(room, message.pageId);
@@ -146,7 +148,7 @@ export function applyMessage(room: RoomState, message: ServerMessage, now: numbe
     case 'viewstate':
       return takeView(room, message.view, now - (message.ageMs ?? 0));
     case 'forceSync':
-      return takeForceSync(room, message.forceSyncCount);
+      return takeForceSync(room, message.forceSyncCount, now);
     case 'voteOpen':
     case 'voteClose':
       return upsert(room.votes, message.vote);

@@ -1,34 +1,17 @@
-import { openingView, type Admission, type ServerMessage, type ViewState } from '@paperless/shared';
+import type { Admission, ServerMessage, ViewState } from '@paperless/shared';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { applyMessage } from './roomEvents';
-import { emptyRoom, type QueuedCommand, type RoomState, type TimedView } from './roomState';
+import { applyMessage, fitViews } from './roomEvents';
+import { emptyRoom, type QueuedCommand, type RoomState } from './roomState';
+import {
+  changeView,
+  dropOwnView,
+  paused,
+  showOwnView,
+  shownView,
+  viewAt,
+  type ViewChange,
+} from './roomView';
 import { seated, vacated } from './seatSlice';
-
-export type ViewChange = Partial<Omit<ViewState, 'seq' | 'meetingId'>>;
-
-/** The view as it stands now: a playing video has moved on. */
-export function viewAt({ view, at }: TimedView, now: number): ViewState {
-  return view.videoPlaying
-    ? { ...view, videoPosMs: view.videoPosMs + Math.max(0, now - at) }
-    : view;
-}
-
-function changedView(room: RoomState, change: ViewChange, now: number): ViewState {
-  const shown = viewAt(room.own ?? room.shared, now);
-  const { materialId = shown.materialId } = change;
-  if (materialId === shown.materialId) return { ...shown, ...change };
-  const { split, rightMaterialId, rightPage, paneAspect } = shown;
-  const page = room.lastPages[materialId] ?? 1;
-  return {
-    ...openingView(materialId),
-    page,
-    split,
-    rightMaterialId,
-    rightPage,
-    paneAspect,
-    ...change,
-  };
-}
 
 export const roomSlice = createSlice({
   name: 'room',
@@ -49,12 +32,30 @@ export const roomSlice = createSlice({
       applyMessage(room, payload.message, payload.now);
     },
     viewChanged: (room, { payload }: PayloadAction<{ change: ViewChange; now: number }>) => {
-      const view = changedView(room, payload.change, payload.now);
-      room.own = { view, at: payload.now };
-      room.lastPages[view.materialId] = view.page;
+      changeView(room, payload.change, payload.now);
+      fitViews(room);
     },
-    syncResumed: (room) => {
-      if (room.presenterDeviceId !== room.deviceId) room.own = null;
+    viewRestored: (room, { payload }: PayloadAction<{ view: ViewState; now: number }>) => {
+      showOwnView(room, payload.view, payload.now);
+      fitViews(room);
+    },
+    syncResumed: (room, { payload: now }: PayloadAction<number>) => {
+      if (room.presenterDeviceId !== room.deviceId) dropOwnView(room, now);
+      room.lookAhead = room.held = null;
+    },
+    lookAheadBegan: (room, { payload: now }: PayloadAction<number>) => {
+      room.lookAhead ??= { view: viewAt(shownView(room), now), at: now };
+    },
+    lookAheadShared: (room) => {
+      room.own = room.lookAhead ?? room.own;
+      room.lookAhead = null;
+    },
+    writingBegan: (room, { payload: now }: PayloadAction<number>) => {
+      const followed = { view: paused(viewAt(room.shared, now)), at: now };
+      room.held ??= room.lookAhead ?? room.own ?? followed;
+    },
+    writingPaused: (room) => {
+      room.held = null;
     },
     commandQueued: (room, { payload }: PayloadAction<QueuedCommand>) => {
       room.outbox.push(payload);
@@ -66,5 +67,16 @@ export const roomSlice = createSlice({
   },
 });
 
-export const { admitted, roomRestored, messageReceived, viewChanged, syncResumed, commandQueued } =
-  roomSlice.actions;
+export const {
+  admitted,
+  roomRestored,
+  messageReceived,
+  viewChanged,
+  viewRestored,
+  syncResumed,
+  lookAheadBegan,
+  lookAheadShared,
+  writingBegan,
+  writingPaused,
+  commandQueued,
+} = roomSlice.actions;

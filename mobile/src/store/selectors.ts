@@ -1,7 +1,7 @@
 import type { Stroke, Vote } from '@paperless/shared';
 import { createSelector } from '@reduxjs/toolkit';
 import type { AppState } from './index';
-import type { TimedView } from './roomState';
+import { shownView, type TimedView } from './roomView';
 import type { ExitCause, Seat, SeatState } from './seatSlice';
 
 export type Phase = 'outside' | 'downloading' | 'room' | 'replaced' | 'exit';
@@ -53,7 +53,7 @@ export const selectPresents = ({ room }: AppState): boolean =>
 
 export const selectSynced = (state: AppState): boolean => selectPresents(state) || !state.room.own;
 
-export const selectShownView = ({ room }: AppState): TimedView => room.own ?? room.shared;
+export const selectShownView = ({ room }: AppState): TimedView => shownView(room);
 
 export const selectHasNotes = ({ notes }: AppState): boolean =>
   notes.locked || Object.keys(notes.byPage).length > 0;
@@ -64,6 +64,13 @@ export function selectOpenVote({ room }: AppState): Vote | undefined {
 }
 
 const NO_STROKES: Stroke[] = [];
+
+/** Takes out a stroke and the parts that it continues. */
+function removeLine(strokes: Map<string, Stroke>, lastId: string): void {
+  const continued = strokes.get(lastId)?.continues;
+  strokes.delete(lastId);
+  if (continued) removeLine(strokes, continued);
+}
 
 /** A whiteboard page as it will be once the server has this device's queued strokes and undos. */
 export const selectWhiteboardStrokes = createSelector(
@@ -77,7 +84,7 @@ export const selectWhiteboardStrokes = createSelector(
     if (outbox.length === 0) return confirmed;
     const strokes = new Map(confirmed.map((stroke) => [stroke.id, stroke]));
     for (const command of outbox) {
-      if (command.type === 'undo') strokes.delete(command.strokeId);
+      if (command.type === 'undo') removeLine(strokes, command.strokeId);
       if (command.type === 'stroke' && command.page === page && !strokes.has(command.stroke.id)) {
         strokes.set(command.stroke.id, { ...command.stroke, authorDeviceId });
       }

@@ -10,26 +10,30 @@ import { PageControls } from './PageControls';
 import type { ViewerDocument, ViewerProps } from './types';
 import type { PageLayout } from './usePageLayout';
 
-/** Below this the whole page's picture is sharp enough. */
-const DETAIL_ZOOM = 1.05;
+/** In page widths. A taller page is painted in parts under Fit width, which bounds the memory. */
+const TALLEST_PAGE = 1.5;
 
 interface PdfProps {
   handle: ViewerProps['pageHandle'];
   uri: string;
   document: ViewerDocument;
   shown: PageLayout;
+  onWaiting: (isWaiting: boolean) => void;
   onError: () => void;
 }
 
-function FittedPdf({ handle, uri, document, shown, onError }: PdfProps): ReactElement {
+function FittedPdf({ handle, uri, document, shown, ...listeners }: PdfProps): ReactElement {
   const { layout, camera } = shown;
-  const { pane, rotation } = layout;
+  const { pane, rotation, leastZoom } = layout;
   const box = useMemo(() => turnedSize(pane, rotation), [pane, rotation]);
-  const focus = useMemo(
+  const fitsWidth = leastZoom !== undefined;
+  const readingBox = useMemo(
     () =>
-      camera.zoom < DETAIL_ZOOM
-        ? undefined
-        : { zoom: camera.zoom, region: visibleRegion(layout, camera) },
+      fitsWidth ? turnedSize({ ...pane, height: TALLEST_PAGE * pane.width }, rotation) : undefined,
+    [fitsWidth, pane, rotation],
+  );
+  const focus = useMemo(
+    () => ({ zoom: camera.zoom, region: visibleRegion(layout, camera) }),
     [layout, camera],
   );
   return (
@@ -40,10 +44,11 @@ function FittedPdf({ handle, uri, document, shown, onError }: PdfProps): ReactEl
       pageCount={shown.pageCount}
       pageSizes={document.pageSizes}
       box={box}
+      readingBox={readingBox}
       sheet={layout.sheet}
       focus={focus}
       onShape={shown.onShape}
-      onError={onError}
+      {...listeners}
     />
   );
 }
@@ -53,12 +58,14 @@ export function PagedViewer(props: ViewerProps): ReactElement {
   const { document, view, side = 'left' } = props;
   const { t } = useTranslation();
   const [failedAt, setFailedAt] = useState<string>();
+  const [isWaiting, setWaiting] = useState(false);
   const uri = document.kind === 'pdf' ? document.uri : undefined;
   const place = `${uri} ${view.page}`;
   const hasFailed = failedAt === place;
   return (
     <Frame
       {...props}
+      isWaiting={isWaiting && uri !== undefined}
       renderPage={(shown) =>
         uri &&
         !hasFailed && (
@@ -67,6 +74,7 @@ export function PagedViewer(props: ViewerProps): ReactElement {
             uri={uri}
             document={document}
             shown={shown}
+            onWaiting={setWaiting}
             onError={() => setFailedAt(place)}
           />
         )

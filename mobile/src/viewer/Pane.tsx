@@ -1,22 +1,21 @@
-import { sheetShift } from '@paperless/shared';
+import { sheetShift, type Point } from '@paperless/shared';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { Magnified } from '../platform/viewing/Magnified';
 import { useColors } from '../theme';
-import { Draft, type DraftHandle } from './Draft';
 import { HighlightBox, Ink, inkHeight, InkLayer } from './Ink';
-import type { MarkProps, Tool, ViewerDocument } from './types';
+import type { MarkProps, Tool, ViewerProps } from './types';
 import { useCamera } from './useCamera';
 import type { PageLayout } from './usePageLayout';
 import { usePaneInput } from './usePaneInput';
 import { useTouchGesture } from './useTouchGesture';
 import type { ViewActions } from './useViewActions';
+import { WetInk, type WetInkHandle } from './WetInk';
 
-interface Props extends MarkProps {
+interface Props extends MarkProps, Pick<ViewerProps, 'document' | 'renderOverlay'> {
   testID: string;
-  document: ViewerDocument;
   shown: PageLayout;
   actions: ViewActions;
   /** The page's content. */
@@ -32,20 +31,21 @@ export function Pane(props: Props): ReactElement {
   const { pane, sheet, rotation } = layout;
   const colors = useColors();
   const surface = useRef<View>(null);
-  const draft = useRef<DraftHandle>(null);
+  const wetInk = useRef<WetInkHandle>(null);
 
   const rig = useCamera(shown.camera, `${document.id} ${page} ${rotation}`, actions);
   const { camera } = rig;
-  const pull = useSharedValue(0);
-  const signal = usePaneInput({ pane: surface, layout, rig, draft, actions });
+  const pull = useSharedValue<Point>([0, 0]);
+  const { hasStylus = false, onStylus } = props;
+  const signal = usePaneInput({ pane: surface, layout, rig, wetInk, actions, onStylus });
   const draws = tool.kind !== 'move';
-  const gesture = useTouchGesture({ layout, camera, pull, draws, signal, testID });
+  const gesture = useTouchGesture({ layout, camera, pull, draws, hasStylus, signal, testID });
   const transform = useAnimatedStyle(() => {
     const [x, y] = sheetShift(layout, camera.value);
     return {
       transform: [
-        { translateX: x + pull.value },
-        { translateY: y },
+        { translateX: x + pull.value[0] },
+        { translateY: y + pull.value[1] },
         { rotate: `${layout.rotation}deg` },
         { scale: camera.value.zoom },
       ],
@@ -65,7 +65,10 @@ export function Pane(props: Props): ReactElement {
     <GestureDetector gesture={gesture}>
       <View ref={surface} collapsable={false} style={styles.surface}>
         <Animated.View testID={`${testID}-page`} style={[styles.sheet, frame, transform]}>
-          {children}
+          <View style={styles.picture}>{children}</View>
+          <View style={[styles.overlay, draws && styles.untouchable]}>
+            {props.renderOverlay?.({ page, sheet, zoom, rotation })}
+          </View>
           {!!strokes?.length && (
             <Magnified size={sheet} zoom={zoom}>
               <Ink strokes={strokes} height={height} />
@@ -81,14 +84,15 @@ export function Pane(props: Props): ReactElement {
               />
             </InkLayer>
           )}
-          <Draft
-            ref={draft}
+          <WetInk
+            ref={wetInk}
             tool={tool}
-            place={{ materialId: document.id, page }}
+            place={`${document.id} ${page}`}
             height={height}
             shownWidth={shownWidth}
-            onStroke={props.onStroke}
-            onHighlight={props.onHighlight}
+            strokes={strokes}
+            onMark={props.onMark}
+            onMarking={props.onMarking}
           />
         </Animated.View>
       </View>
@@ -98,5 +102,8 @@ export function Pane(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   surface: { flex: 1, overflow: 'hidden' },
-  sheet: { position: 'absolute', pointerEvents: 'none' },
+  sheet: { position: 'absolute', pointerEvents: 'box-none' },
+  picture: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  untouchable: { pointerEvents: 'none' },
 });

@@ -9,14 +9,14 @@ import { formatDuration } from '../i18n/format';
 import { Text } from '../components/Text';
 import { BarButton, sideTestID, type Side } from './BarParts';
 import { SeekBar } from './SeekBar';
-import type { PaneView } from './types';
+import type { PageView } from './types';
 import type { Playback } from './usePlayback';
 
 const CLOCK_MS = 250;
 
 interface Props {
   side: Side;
-  view: PaneView;
+  view: PageView;
   playback: Playback;
 }
 

@@ -33,9 +33,16 @@ export function VideoViewer(props: ViewerProps): ReactElement {
   return (
     <Frame
       {...props}
+      isWaiting={!props.document.uri}
       onChange={(change) => props.onChange(withPosition(change))}
       onReport={(change) => props.onReport(withPosition(change))}
-      onStep={(direction) => playback.seekTo(positionMs() + direction * SEEK_STEP_MS)}
+      keys={{
+        ArrowLeft: () => playback.seekTo(positionMs() - SEEK_STEP_MS),
+        ArrowRight: () => playback.seekTo(positionMs() + SEEK_STEP_MS),
+        Home: () => playback.seekTo(0),
+        End: () => playback.seekTo(playback.durationMs),
+        ' ': playback.togglePlaying,
+      }}
       renderPage={() => (
         <VideoView
           ref={playback.surface}

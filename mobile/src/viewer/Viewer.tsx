@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
+import { usePlayableUri } from '../platform/storage/usePlayableUri';
 import { PagedViewer } from './PagedViewer';
 import type { ViewerProps } from './types';
 import { VideoViewer } from './VideoViewer';
 
 /** A document and its bar. It shows `view`, and changes nothing except through its callbacks. */
 export function Viewer(props: ViewerProps): ReactElement {
-  const { kind, uri } = props.document;
-  return kind === 'mp4' ? <VideoViewer key={uri} {...props} /> : <PagedViewer {...props} />;
+  const { document } = props;
+  const uri = usePlayableUri(document.kind === 'mp4' ? document.uri : undefined);
+  if (document.kind !== 'mp4') return <PagedViewer {...props} />;
+  return <VideoViewer key={uri} {...props} document={{ ...document, uri }} />;
 }

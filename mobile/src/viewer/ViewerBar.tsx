@@ -4,6 +4,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Minus from 'lucide-react-native/icons/minus';
+import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Shrink from 'lucide-react-native/icons/shrink';
@@ -11,6 +12,7 @@ import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACE, TARGET, useColors } from '../theme';
+import { Button } from '../components/Button';
 import { Later } from '../components/Later';
 import { BarButton, BarGroup, Readout, sideTestID, type Side } from './BarParts';
 import type { ViewActions } from './useViewActions';
@@ -18,6 +20,8 @@ import type { ViewActions } from './useViewActions';
 interface ZoomProps {
   side: Side;
   zoom: number;
+  /** Absent where there is no text to fit. */
+  fitsWidth?: boolean;
   actions: ViewActions;
 }
 
@@ -29,8 +33,10 @@ const NUDGES = [
 ] as const;
 
 /** The percentage opens buttons that move the view, for those who cannot drag. */
-const ZoomControls = memo(function ZoomControls({ side, zoom, actions }: ZoomProps): ReactElement {
+const ZoomControls = memo(function ZoomControls(props: ZoomProps): ReactElement {
+  const { side, zoom, fitsWidth, actions } = props;
   const { t } = useTranslation();
+  const colors = useColors();
   const [showsNudges, setShowsNudges] = useState(false);
   const percent = `${Math.round(zoom * 100)}%`;
   const isFitted = zoom <= LIMITS.minZoom;
@@ -64,6 +70,22 @@ const ZoomControls = memo(function ZoomControls({ side, zoom, actions }: ZoomPro
           onPress={actions.rotate}
         />
       </BarGroup>
+      {fitsWidth !== undefined && (
+        <Button
+          testID={sideTestID(side, 'fit-width')}
+          look={fitsWidth ? 'quiet' : 'plain'}
+          label={t('viewer.fitWidth')}
+          icon={MoveHorizontal}
+          // Browsers read the first, tablets the second.
+          aria-pressed={fitsWidth}
+          accessibilityState={{ selected: fitsWidth }}
+          onPress={actions.toggleFitWidth}
+          style={[
+            styles.compact,
+            fitsWidth && { backgroundColor: colors.accentWash, borderColor: colors.accent },
+          ]}
+        />
+      )}
       {showsNudges && (
         <BarGroup>
           {NUDGES.map(({ name, icon, direction }) => (
@@ -90,24 +112,34 @@ const ZoomControls = memo(function ZoomControls({ side, zoom, actions }: ZoomPro
 interface Props extends ZoomProps {
   children: ReactNode;
   extras: ReactNode;
+  height?: number;
+  onHeight?: (needed: number) => void;
 }
 
-export function ViewerBar({ children, extras, ...zoomProps }: Props): ReactElement {
-  const colors = useColors();
+export function ViewerBar({ children, extras, height, onHeight, ...zoom }: Props): ReactElement {
+  const { card, border } = useColors();
   return (
-    <View style={[styles.bar, { backgroundColor: colors.card, borderColor: colors.border }]}>
-      <Later>
-        {children}
-        <ZoomControls {...zoomProps} />
-        <BarGroup>{extras}</BarGroup>
-      </Later>
+    <View style={[styles.bar, { backgroundColor: card, borderColor: border }]}>
+      <View style={{ minHeight: height }}>
+        <View
+          onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height)}
+          style={styles.controls}
+        >
+          <Later>
+            {children}
+            <ZoomControls {...zoom} />
+            {extras}
+          </Later>
+        </View>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    minHeight: TARGET + 2 * SPACE.xs + 1,
+  bar: { borderTopWidth: 1 },
+  controls: {
+    minHeight: TARGET + 2 * SPACE.xs,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -115,6 +147,6 @@ const styles = StyleSheet.create({
     columnGap: SPACE.xs,
     paddingHorizontal: SPACE.sm,
     paddingVertical: SPACE.xs,
-    borderTopWidth: 1,
   },
+  compact: { paddingHorizontal: SPACE.sm },
 });

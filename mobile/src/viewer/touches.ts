@@ -21,13 +21,26 @@ export interface Touch {
   fingers: Finger[];
   /** The fingers and the camera as they were when a finger last came or went. */
   anchor: { fingers: Finger[]; camera: Camera };
+  firstCamera: Camera;
   /** A stylus goes on drawing when the palm comes down. */
   isStylus: boolean;
+  /** Fingers beside a stylus move nothing until they have clearly moved themselves. */
+  mayBePalm: boolean;
 }
 
 /** A press that moves less than this is a tap. */
 const TAP_SLOP = 8;
+const PALM_SLOP = 32;
 const SWIPE_DISTANCE = 60;
+
+export function touchOf(
+  kind: Touch['kind'],
+  camera: Camera,
+  by: Pick<Touch, 'isStylus' | 'mayBePalm'>,
+): Touch {
+  'worklet';
+  return { kind, fingers: [], anchor: { fingers: [], camera }, firstCamera: camera, ...by };
+}
 
 export function centreOf(fingers: Finger[]): Point {
   'worklet';
@@ -49,16 +62,21 @@ function travelOf({ fingers, anchor }: Touch): Point {
 
 export function withFingers(touch: Touch, fingers: Finger[], camera: Camera): Touch {
   'worklet';
-  const kind = fingers.length > 1 ? 'pinch' : touch.kind;
+  const isResting = touch.mayBePalm && touch.kind === 'press';
+  const kind = fingers.length > 1 && !isResting ? 'pinch' : touch.kind;
   return { ...touch, kind, fingers, anchor: { fingers, camera } };
 }
 
 export function withMoves(touch: Touch, moved: Finger[]): Touch {
   'worklet';
   const fingers = touch.fingers.map((held) => moved.find(({ id }) => id === held.id) ?? held);
-  const [across, down] = travelOf({ ...touch, fingers });
-  const startsDrag = touch.kind === 'press' && Math.hypot(across, down) > TAP_SLOP;
-  return { ...touch, fingers, kind: startsDrag ? 'drag' : touch.kind };
+  const slop = touch.mayBePalm ? PALM_SLOP : TAP_SLOP;
+  const hasMoved = fingers.some(({ x, y }, index) => {
+    const from = touch.anchor.fingers[index];
+    return from && Math.hypot(x - from.x, y - from.y) > slop;
+  });
+  if (touch.kind !== 'press' || !hasMoved) return { ...touch, fingers };
+  return { ...touch, fingers, kind: fingers.length > 1 ? 'pinch' : 'drag' };
 }
 
 /** Measured from the anchor, so that no movement is lost while the touch is being recognised. */
@@ -73,21 +91,26 @@ export function pagePointUnder(layout: Layout, camera: Camera, { fingers }: Touc
   return pagePointAt(layout, camera, centreOf(fingers));
 }
 
-/** How far a sideways drag has pulled a page that could not follow it. */
-export function pullOf(layout: Layout, touch: Touch): number {
+/** How far a drag has pulled a page that could not follow it: sideways or, under Fit width, up. */
+export function pullOf(layout: Layout, touch: Touch): Point {
   'worklet';
+  if (touch.kind !== 'drag') return [0, 0];
   const [across, down] = travelOf(touch);
-  if (touch.kind !== 'drag' || Math.abs(across) < 2 * Math.abs(down)) return 0;
-  const [before] = sheetShift(layout, dragged(layout, touch.anchor.camera, [0, 0], [0, 0], 1));
-  const [after] = sheetShift(layout, cameraUnder(layout, touch));
-  return Math.abs(after - before) < 1 ? across : 0;
+  const before = sheetShift(layout, dragged(layout, touch.anchor.camera, [0, 0], [0, 0], 1));
+  const after = sheetShift(layout, cameraUnder(layout, touch));
+  if (Math.abs(across) >= 2 * Math.abs(down)) {
+    return [Math.abs(after[0] - before[0]) < 1 ? across : 0, 0];
+  }
+  const readsOn = layout.leastZoom !== undefined && Math.abs(down) >= 2 * Math.abs(across);
+  return [0, readsOn && Math.abs(after[1] - before[1]) < 1 ? down : 0];
 }
 
-/** The number of pages by which letting go now turns. */
-export function turnOf(layout: Layout, touch: Touch): number {
+/** Where the next page lies, if letting go now turns to it. */
+export function swipeOf(layout: Layout, touch: Touch): Point | undefined {
   'worklet';
-  const pull = pullOf(layout, touch);
-  return Math.abs(pull) < SWIPE_DISTANCE ? 0 : -Math.sign(pull);
+  const [across, down] = pullOf(layout, touch);
+  if (Math.hypot(across, down) < SWIPE_DISTANCE) return undefined;
+  return [-Math.sign(across), -Math.sign(down)];
 }
 
 export function isSameCamera(a: Camera, b: Camera): boolean {

@@ -1,4 +1,12 @@
-import type { MaterialKind, PageSize, Rect, Stroke, ViewState } from '@paperless/shared';
+import type {
+  MaterialKind,
+  PageSize,
+  PaneView,
+  Rect,
+  Rotation,
+  Size,
+  Stroke,
+} from '@paperless/shared';
 import type { ReactNode, Ref } from 'react';
 import type { PdfPageHandle } from '../platform/pdf/pdfPageProps';
 
@@ -12,42 +20,50 @@ export interface ViewerDocument {
   pageSizes?: PageSize[];
 }
 
-export type PaneView = Pick<
-  ViewState,
-  | 'page'
-  | 'zoom'
-  | 'offsetX'
-  | 'offsetY'
-  | 'rotation'
-  | 'paneAspect'
-  | 'videoPosMs'
-  | 'videoPlaying'
->;
+export type PageView = PaneView & { page: number };
 
-export type ViewChange = Partial<PaneView>;
+export type ViewChange = Partial<PageView>;
 
-/** What one finger does. Two always zoom and move. */
-export type Tool = { kind: 'move' } | { kind: 'pen'; color: string } | { kind: 'highlight' };
+/** What one finger, or a stylus, does. Two fingers always zoom and move. */
+export type Tool =
+  | { kind: 'move' }
+  | { kind: 'pen'; color: string }
+  | { kind: 'marker' }
+  | { kind: 'eraser' }
+  | { kind: 'highlight' };
 
-export interface PagePlace {
-  materialId: string;
-  page: number;
-}
-
-export type DrawnStroke = PagePlace & Pick<Stroke, 'color' | 'width' | 'points'>;
-export type DrawnHighlight = PagePlace & { rect: Rect };
+/** What a pen, an eraser or the Highlight tool left on a page, in the page's coordinates. */
+export type Mark =
+  | ({ kind: 'stroke' } & Pick<Stroke, 'color' | 'width' | 'points'>)
+  | { kind: 'erasure'; strokeIds: string[] }
+  | { kind: 'highlight'; rect: Rect };
 
 export interface MarkProps {
   strokes?: readonly Stroke[];
   highlight?: Rect;
   tool?: Tool;
-  onStroke?: (stroke: DrawnStroke) => void;
-  onHighlight?: (highlight: DrawnHighlight) => void;
+  /** A mark goes to the `onMark` that was passed when it began. */
+  onMark?: (mark: Mark) => void;
+  /** From a mark's first point to its last. */
+  onMarking?: (isMarking: boolean) => void;
+  /** Someone is writing, so nothing may move the page. */
+  holdsStill?: boolean;
+  /** Only a stylus or a mouse draws, and fingers move the page. */
+  hasStylus?: boolean;
+  onStylus?: () => void;
+}
+
+export interface OverlaidPage {
+  page: number;
+  /** The page's size at zoom 1, before the user's rotation. */
+  sheet: Size;
+  zoom: number;
+  rotation: Rotation;
 }
 
 export interface ViewerProps extends MarkProps {
   document: ViewerDocument;
-  view: PaneView;
+  view: PageView;
   /** The `performance.now()` at which `view.videoPosMs` held. By default, when it was passed. */
   videoAt?: number;
   /** Whose view this is. Only the presenter's video starts with its sound on. */
@@ -57,7 +73,19 @@ export interface ViewerProps extends MarkProps {
   onChange: (change: ViewChange) => void;
   /** The view changed by itself: a video went on or ended, or the pane changed shape. */
   onReport: (change: ViewChange) => void;
+  /** Under Fit width, how many panes wide a PDF's page is at least: 1, or more for larger text. */
+  pageWidths: number | null;
+  onPageWidths: (widths: number | null) => void;
   /** Turns the picture ahead of `view`. */
   pageHandle?: Ref<PdfPageHandle>;
+  /** Fills the page and moves with it. It takes taps unless a tool is drawing. */
+  renderOverlay?: (shown: OverlaidPage) => ReactNode;
+  /** Lies over the foot of the pane. */
+  floating?: ReactNode;
   barExtras?: ReactNode;
+  hidesBar?: boolean;
+  /** The bar is at least this high, so that panes side by side are equal. */
+  barHeight?: number;
+  /** The height that the bar needs. */
+  onBarHeight?: (height: number) => void;
 }

@@ -1,6 +1,7 @@
 import {
   cameraFor,
   clamp,
+  confined,
   layOut,
   rounded,
   sizeOfPage,
@@ -10,7 +11,8 @@ import {
   type Size,
 } from '@paperless/shared';
 import { useMemo, useState } from 'react';
-import type { PaneView, ViewerDocument } from './types';
+import { fittingWidth, followingCamera, ownCamera, widthsAt, zoomFor } from './fitWidth';
+import type { ViewerDocument, ViewerProps } from './types';
 
 /** Until a PDF's own shape is known, and for a video whose material states none. */
 const USUAL_SHAPES: Record<ViewerDocument['kind'], PageSize> = {
@@ -19,17 +21,24 @@ const USUAL_SHAPES: Record<ViewerDocument['kind'], PageSize> = {
   whiteboard: [4, 3],
 };
 
+export function shapeOfPage(
+  { kind, pageSizes }: Pick<ViewerDocument, 'kind' | 'pageSizes'>,
+  page: number,
+): PageSize {
+  return sizeOfPage(pageSizes, page) ?? USUAL_SHAPES[kind];
+}
+
 /** A page's shape, and where to report the painter's, which counts if the document gives none. */
 export function usePageShape(
-  { kind, pageSizes }: ViewerDocument,
+  document: ViewerDocument,
   page: number,
 ): [PageSize, (size: PageSize) => void] {
   const [painted, setPainted] = useState<PageSize>();
-  const stated = sizeOfPage(pageSizes, page) ?? (kind === 'pdf' ? painted : undefined);
+  const asksPainter = document.kind === 'pdf' && !document.pageSizes;
   const learn = (size: PageSize): void => {
-    if (!pageSizes && String(size) !== String(painted)) setPainted(size);
+    if (asksPainter && String(size) !== String(painted)) setPainted(size);
   };
-  return [stated ?? USUAL_SHAPES[kind], learn];
+  return [(asksPainter && painted) || shapeOfPage(document, page), learn];
 }
 
 export interface PageLayout {
@@ -38,29 +47,57 @@ export interface PageLayout {
   layout: Layout;
   /** The view as this pane shows it. */
   camera: Camera;
+  /** What the bar says. On a follower that shows the whole view, it is the presenter's. */
+  zoom: number;
+  /** Null unless this pane fits the page's width. */
+  pageWidths: number | null;
   ownAspect: number;
   onShape: (size: PageSize) => void;
+  /** Under Fit width, looks elsewhere on the page until the view next changes. */
+  wander: (camera: Camera | undefined) => void;
 }
 
-export function usePageLayout(
-  document: ViewerDocument,
-  view: PaneView,
-  pane: Size,
-  follows: boolean,
-): PageLayout {
-  const { zoom, offsetX, offsetY, rotation } = view;
+interface Wandering extends Omit<Camera, 'zoom'> {
+  from: string;
+  widths: number;
+}
+
+export function usePageLayout(props: ViewerProps, pane: Size): PageLayout {
+  const { document, view } = props;
+  const { zoom, offsetX, offsetY, rotation, paneAspect } = view;
+  const follows = props.control === 'synced';
+  const pageWidths = document.kind === 'pdf' ? props.pageWidths : null;
+  const fitsWidth = pageWidths !== null;
   const pageCount = document.pageCount ?? 1;
   const page = clamp(view.page, 1, pageCount);
   const [[width, height], onShape] = usePageShape(document, page);
-  const paneAspect = follows ? view.paneAspect : undefined;
 
-  const layout = useMemo(
-    () => layOut([width, height], pane, rotation),
-    [width, height, pane, rotation],
-  );
-  const camera = useMemo(
-    () => cameraFor(layout, { zoom, offsetX, offsetY }, paneAspect),
-    [layout, zoom, offsetX, offsetY, paneAspect],
-  );
-  return { page, pageCount, layout, camera, onShape, ownAspect: rounded(pane.width / pane.height) };
+  const from = [document.id, page, rotation, zoom, offsetX, offsetY, fitsWidth].join();
+  const [wandering, setWandering] = useState<Wandering>();
+  if (wandering && wandering.from !== from) setWandering(undefined);
+
+  const layout = useMemo(() => {
+    const whole = layOut([width, height], pane, rotation);
+    return fitsWidth ? fittingWidth(whole) : whole;
+  }, [width, height, pane, rotation, fitsWidth]);
+  const camera = useMemo(() => {
+    const asked = { zoom, offsetX, offsetY, paneAspect };
+    if (pageWidths === null) return cameraFor(layout, asked, follows ? paneAspect : undefined);
+    if (wandering) {
+      return confined(layout, { ...wandering, zoom: zoomFor(layout, wandering.widths) });
+    }
+    return (follows ? followingCamera : ownCamera)(layout, asked, pageWidths);
+  }, [layout, zoom, offsetX, offsetY, paneAspect, follows, pageWidths, wandering]);
+
+  return {
+    page,
+    pageCount,
+    layout,
+    camera,
+    zoom: fitsWidth ? camera.zoom : zoom,
+    pageWidths,
+    ownAspect: rounded(pane.width / pane.height),
+    onShape,
+    wander: (to) => setWandering(to && { ...to, from, widths: widthsAt(layout, to.zoom) }),
+  };
 }

@@ -23,6 +23,8 @@ const TICK_MS = 250;
 const REPORT_MS = 1_000;
 /** Playing from this close to the end would start the video again. */
 const END_MARGIN_MS = 100;
+/** Rounding only: a paused video is talked about, so everyone needs the same frame. */
+const PAUSED_DRIFT_MS = 1;
 
 /** Keeps a player where the view says and, unless it follows, the view where the player is. */
 export function usePlayback(props: ViewerProps): Playback {
@@ -57,9 +59,13 @@ export function usePlayback(props: ViewerProps): Playback {
     const elapsed = videoPlaying ? performance.now() - heldAt.current : 0;
     const endMs = durationMs || Infinity;
     const dueMs = Math.min(videoPosMs + elapsed, endMs);
-    if (Math.abs(positionMs() - dueMs) > TIMINGS.videoDrift) player.currentTime = dueMs / 1000;
     if (!videoPlaying) player.pause();
-    else if (!player.playing && Math.max(dueMs, positionMs()) < endMs - END_MARGIN_MS) void play();
+    const drift = Math.abs(positionMs() - dueMs);
+    if (drift > (videoPlaying ? TIMINGS.videoDrift : PAUSED_DRIFT_MS)) {
+      player.currentTime = dueMs / 1000;
+    }
+    if (!videoPlaying) return;
+    if (!player.playing && Math.max(dueMs, positionMs()) < endMs - END_MARGIN_MS) void play();
     else if (!follows && dueMs === endMs) onReport({ videoPlaying: false, videoPosMs: endMs });
   };
   const onViewChanged = useEffectEvent(catchUp);

@@ -48,6 +48,7 @@ test('a participant follows, takes notes, draws, asks and votes, and hears of ea
   await drag();
   await screen.findByRole('button', { name: 'Undo', disabled: false });
   host.show({ page: 5 });
+  tablet.skipTime(2_000);
   await screen.findByText('5 / 9');
   await tablet.press('Text note');
   await tablet.type('Plan.pdf, page 5', 'Check the total');
@@ -62,9 +63,12 @@ test('a participant follows, takes notes, draws, asks and votes, and hears of ea
   host.show({ materialId: WHITEBOARD_ID });
   await host.perform({ type: 'forceSync' });
   await screen.findByText('1 / 1');
+  await tablet.press('Pen');
+  await screen.findByRole('button', { name: 'Pen', selected: true });
   await drag();
   const { stroke } = await host.next('stroke');
   await tablet.press('Undo');
+  tablet.skipTime(2_000);
   expect(await host.next('undo')).toMatchObject({ strokeId: stroke.id });
 
   const voteId = randomUUID();
@@ -101,8 +105,8 @@ test('a participant follows, takes notes, draws, asks and votes, and hears of ea
 
 test('a tablet that accepts the role has every tool of the presenter', async () => {
   const { host, tablet, screen, openTab } = await enterRoom();
-  const { attendees } = await host.next('presence', (frame) => frame.attendees.length === 2);
-  await host.perform({ type: 'handOver', toDeviceId: attendees[1].deviceId });
+  const { attendees } = await host.next('presence');
+  await host.perform({ type: 'handOver', toDeviceId: attendees.at(-1).deviceId });
   await tablet.press('Accept');
 
   await tablet.press('Highlight');
@@ -162,14 +166,14 @@ test('a note that cannot be saved says so, and is saved once there is room', asy
   expect(tablet.search('Check the total')).toHaveLength(1);
 });
 
-test('R2 the presenter sends the first state of a burst at once, and then only the last', async () => {
+test('the presenter sends the first state of a burst at once, and then only the last', async () => {
   const app = await runApp(new Tablet({ serverUrl: room.server.url }));
   await prepareDraft(app, 'Budget', 50);
   await app.meetings.begin();
   const attendance = app.meetings.attendance!;
   const follower = await joinMeeting(room.server.url, attendance.seat.meetingId);
   await until(() => expect(attendance.online).toBe(true));
-  for (let page = 2; page <= 50; page++) attendance.changeView({ page });
+  for (let page = 2; page <= 50; page++) attendance.views.change({ page });
   await follower.next('viewstate', ({ view }) => view.page === 50);
   const states = follower.socket.frames.filter((frame) => frame.type === 'viewstate');
   expect(states.map(({ view }) => view.page)).toEqual([2, 50]);

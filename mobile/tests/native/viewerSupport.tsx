@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Tablet } from './support';
 
-const MANAGER = { activate() {}, end() {} };
+const MANAGER = { activate() {}, end() {}, fail() {} };
 
 /** Sends the pane the touch events that the system would. A finger is `[id, x, y]`. */
 function send(callback: string, pointerType = 0) {
@@ -18,6 +18,7 @@ function send(callback: string, pointerType = 0) {
 export const touch = {
   down: send('onTouchesDown'),
   stylusDown: send('onTouchesDown', 1),
+  cancel: send('onTouchesCancelled'),
   move: send('onTouchesMove'),
   up: send('onTouchesUp'),
 };
@@ -40,7 +41,12 @@ export async function showViewer(name: string, bytes: Uint8Array, document, init
   const shown = { id: 'material', name, uri: file.uri, ...document };
   const viewer = { tablet, changes: [], reports: [], drawn: [], view: null, set: null };
   function Parent() {
-    const [props, setProps] = useState({ control: 'presenter', view: openingView(''), ...initial });
+    const [props, setProps] = useState({
+      control: 'presenter',
+      view: openingView(''),
+      pageWidths: null,
+      ...initial,
+    });
     viewer.view = props.view;
     viewer.set = ({ view, ...rest }) =>
       setProps((old) => ({ ...old, ...rest, view: { ...old.view, ...view } }));
@@ -55,8 +61,9 @@ export async function showViewer(name: string, bytes: Uint8Array, document, init
           document={shown}
           onChange={apply(viewer.changes)}
           onReport={apply(viewer.reports)}
-          onStroke={(stroke) => viewer.drawn.push(stroke)}
-          onHighlight={(highlight) => viewer.drawn.push(highlight)}
+          onPageWidths={(pageWidths) => viewer.set({ pageWidths })}
+          onStylus={() => viewer.set({ hasStylus: true })}
+          onMark={(mark) => viewer.drawn.push({ ...mark, page: props.view.page })}
         />
       </GestureHandlerRootView>
     );

@@ -95,6 +95,7 @@ function PageViews(props: PdfPageProps): ReactElement {
 
   const result = views.find((view) => view.page === page)?.result;
   const tell = useEffectEvent(() => {
+    props.onWaiting?.(!result);
     if (result === 'failed') props.onError?.();
     else if (result) props.onShape(result);
   });

@@ -1,28 +1,28 @@
 import type { Extractor } from './content';
 import type { Arrival, PdfEngine, PdfFile } from './pdfEngine.types';
 import { Canvases } from './pdfjs/Canvases';
-import { sharpOrder, sketchOrder } from './pdfjs/orders';
-import { Pictures } from './pdfjs/Pictures';
+import { orderFor } from './pdfjs/orders';
 import { rehearse } from './pdfjs/rehearsal';
-import { Runtime } from './pdfjs/Runtime';
+import { Studio } from './pdfjs/Studio';
 
-/** pdf.js paints and extracts from one parsed copy of each file. */
+/** pdf.js paints and extracts in workers. */
 export function createPdfEngine(): PdfEngine {
-  const runtime = new Runtime();
-  const pictures = new Pictures(runtime);
+  const studio = new Studio();
+  const { runtime } = studio.front;
   let isWarm = false;
 
   function paintFirstPicture(uri: string, { content, shownPage }: Arrival): void {
-    if (!shownPage) return pictures.paintAhead(sketchOrder(uri, 1), 'last');
-    runtime.open(uri, content).catch(() => undefined);
     // The pane has no size until the room is laid out, but it is no larger than the window.
-    const order = sharpOrder(uri, shownPage, { width: innerWidth, height: innerHeight });
-    pictures.paintAhead(order, 'first');
+    const box = { width: innerWidth, height: innerHeight };
+    studio.open({ uri, page: 1, pageCount: 1, box });
+    if (!shownPage) return;
+    runtime.open(uri, content).catch(() => undefined);
+    studio.paintFirst(orderFor(uri, shownPage, box));
   }
 
   /** Its work shares a worker with the painting, so it waits for any page that is wanted now. */
   async function extractorOf(uri: string): Promise<Extractor> {
-    await pictures.whenNoneIsUrgent();
+    await studio.whenNoneIsUrgent();
     const { createExtractor } = await import('./extractor');
     return createExtractor(await runtime.open(uri));
   }
@@ -35,22 +35,18 @@ export function createPdfEngine(): PdfEngine {
       rehearse(runtime).catch(() => undefined);
     },
     open(uri, arrival): PdfFile {
-      runtime.admit(uri);
       paintFirstPicture(uri, arrival);
       return {
-        Picture: (props) => <Canvases {...props} uri={uri} pictures={pictures} />,
+        Picture: (props) => <Canvases {...props} uri={uri} studio={studio} />,
         structure: async () => (await extractorOf(uri)).structure(),
         pages: async (pages) => (await extractorOf(uri)).pages(pages),
         stopExtracting: () => undefined,
-        close() {
-          pictures.forget(uri);
-          return runtime.close(uri);
-        },
+        close: () => studio.close(uri),
       };
     },
-    stop() {
+    async stop() {
       isWarm = false;
-      return runtime.stop();
+      studio.stop();
     },
     Backstage: () => null,
   };

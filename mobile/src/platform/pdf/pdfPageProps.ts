@@ -16,10 +16,14 @@ export interface PdfPageProps {
   pageSizes?: PageSize[];
   /** The room in which each page is fitted. */
   box: Size;
+  /** Given, whole pages are painted to fit this larger room, as they are read at that size. */
+  readingBox?: Size;
   /** The parent's size. */
   sheet: Size;
-  /** What is in view while the parent is magnified. */
+  /** What is in view, and how far the parent is magnified. */
   focus?: { zoom: number; region: Rect };
   onShape: (size: PageSize) => void;
+  /** Whether the page is still without a picture. */
+  onWaiting?: (isWaiting: boolean) => void;
   onError?: () => void;
 }

@@ -26,7 +26,7 @@ export function Magnified({ size, zoom, hidden, children }: MagnifiedProps): Rea
   }, [zoom, hidden]);
 
   const affordable = Math.sqrt(PIXEL_BUDGET / (size.width * size.height)) / PixelRatio.get();
-  const factor = clamp(Math.ceil(settledZoom), 1, Math.max(1, affordable));
+  const factor = clamp(Math.ceil(settledZoom - 0.05), 1, Math.max(1, affordable));
   return (
     <View
       collapsable={false}
@@ -37,6 +37,7 @@ export function Magnified({ size, zoom, hidden, children }: MagnifiedProps): Rea
         top: 0,
         width: size.width * factor,
         height: size.height * factor,
+        pointerEvents: 'none',
         opacity: hidden ? 0 : 1,
         transformOrigin: 'left top',
         transform: [{ scale: 1 / factor }],

@@ -12,7 +12,7 @@ export interface Wheel {
   zooms: boolean;
 }
 
-/** Actions by the `key` of a keyboard event, with "Shift+" before a shifted arrow. */
+/** Actions by the `key` of a keyboard event, with "Shift+" before a shifted arrow or space. */
 export type KeyActions = Record<string, (() => void) | undefined>;
 
 /** A size to start from. On a tablet it is a guess, which the view's first layout corrects. */
@@ -28,3 +28,6 @@ export function useWheel(_view: ViewRef, _onWheel: (wheel: Wheel) => void): void
  * has no key events outside text fields.
  */
 export function useKeys(_view: ViewRef, _actions: KeyActions, _anywhere?: boolean): void {}
+
+/** Keeps a palm from a stylus, and a drag from pressing what it began on. A tablet's system does. */
+export function usePointerOrder(_view: ViewRef): void {}

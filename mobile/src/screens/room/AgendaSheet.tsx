@@ -38,7 +38,7 @@ function AgendaItem({ index, title, onClose }: ItemProps): ReactElement {
   const page = Math.min(link?.page ?? 1, paper?.pageCount ?? 1);
   const go = (): void => {
     if (presents) void send({ type: 'agendaItem', agendaItem: index });
-    if (paper) attendance.showPage({ materialId: paper.id, page });
+    if (paper) attendance.views.jump({ materialId: paper.id, page });
     onClose();
   };
   return (

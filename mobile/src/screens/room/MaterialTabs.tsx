@@ -9,6 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import { useAttendance } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTextScale } from '../../platform/access/textScale';
+import { paneOf, type Side } from '../../store/panes';
 import { ICON, RADIUS, SPACE, TARGET, useColors } from '../../theme';
 import { selectDocuments, selectView } from './roomSelectors';
 
@@ -22,7 +23,7 @@ interface Props {
 }
 
 /** Long names shrink first. If the tabs still overflow, the strip scrolls to the selected one. */
-export function MaterialTabs({ label, selectedId, onSelect }: Props): ReactElement {
+function MaterialTabs({ label, selectedId, onSelect }: Props): ReactElement {
   const colors = useColors();
   const documents = useAppSelector(selectDocuments);
   const strip = useRef<ScrollView>(null);
@@ -79,14 +80,14 @@ export function MaterialTabs({ label, selectedId, onSelect }: Props): ReactEleme
   );
 }
 
-export function LeftTabs(): ReactElement {
+export function PaneTabs({ side }: { side: Side }): ReactElement {
   const { t } = useTranslation();
-  const attendance = useAttendance();
+  const { views } = useAttendance();
   return (
     <MaterialTabs
-      label={t('room.materials')}
-      selectedId={useAppSelector((state) => selectView(state).materialId)}
-      onSelect={(materialId) => attendance.changeView({ materialId })}
+      label={t(side === 'left' ? 'room.materials' : 'room.rightMaterials')}
+      selectedId={useAppSelector((state) => paneOf(selectView(state), side).materialId)}
+      onSelect={(materialId) => views.change({ materialId }, side)}
     />
   );
 }

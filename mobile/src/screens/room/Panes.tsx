@@ -1,123 +1,64 @@
-import type { ReactElement, ReactNode } from 'react';
+import Maximize from 'lucide-react-native/icons/maximize';
+import Minimize from 'lucide-react-native/icons/minimize';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SideViewer } from '../../viewer/SideViewer';
-import type { Tool, ViewerProps } from '../../viewer/types';
-import { Viewer } from '../../viewer/Viewer';
-import { useAttendance } from '../../hooks/useMeetings';
+import { Button } from '../../components/Button';
 import { useAppSelector } from '../../hooks/useStore';
-import type { AppState } from '../../store';
-import { selectPresents, selectSynced } from '../../store/selectors';
+import type { Side } from '../../store/panes';
 import { SPACE, useColors } from '../../theme';
-import { AddPageButton, UndoButton } from './DrawingControls';
-import { LeftTabs, MaterialTabs } from './MaterialTabs';
-import { selectDocument, selectView } from './roomSelectors';
-import { useMarks } from './useMarks';
-import { usePictureFirst } from './usePictureFirst';
+import { PaneTabs } from './MaterialTabs';
+import { PaperPane } from './PaperPane';
+import { PenPalette } from './PenPalette';
+import { selectView } from './roomSelectors';
+import type { Tools } from './useTools';
 
 interface Props {
-  tool: Tool;
+  tools: Tools;
+  /** Nothing but the pages is shown. */
+  isBare: boolean;
+  onBareChange: (isBare: boolean) => void;
 }
 
-function selectControl(state: AppState): ViewerProps['control'] {
-  if (selectPresents(state)) return 'presenter';
-  return selectSynced(state) ? 'synced' : 'free';
-}
-
-function TabLine({ children }: { children: ReactNode }): ReactElement {
+export function Panes({ tools, isBare, onBareChange }: Props): ReactElement {
+  const { t } = useTranslation();
   const { card, border } = useColors();
-  return (
-    <View style={[styles.tabs, { backgroundColor: card, borderColor: border }]}>{children}</View>
-  );
-}
-
-function LeftPane({ tool }: Props): ReactElement | null {
-  const attendance = useAttendance();
-  const [{ view, at }, pageHandle] = usePictureFirst();
-  const { materialId, page } = view;
-  const document = useAppSelector((state) => selectDocument(state, materialId));
-  const control = useAppSelector(selectControl);
-  const marks = useMarks({ materialId, page }, tool);
-  if (!document) return null;
-  return (
-    <Viewer
-      {...marks}
-      document={document}
-      view={view}
-      pageHandle={pageHandle}
-      videoAt={at}
-      control={control}
-      onChange={(change) => attendance.changeView(change)}
-      onReport={(change) => attendance.reportView(change)}
-      barExtras={
-        <>
-          {tool.kind === 'pen' && <UndoButton materialId={materialId} page={page} />}
-          {document.kind === 'whiteboard' && (
-            <AddPageButton
-              onAdded={(added) => attendance.changeView({ materialId, page: added })}
-            />
-          )}
-        </>
-      }
+  const isSplit = useAppSelector((state) => selectView(state).split);
+  const [barHeights, setBarHeights] = useState({ left: 0, right: 0 });
+  const sides: Side[] = isSplit ? ['left', 'right'] : ['left'];
+  const bareButton = (
+    <Button
+      look={isBare ? 'secondary' : 'plain'}
+      iconOnly={!isBare}
+      icon={isBare ? Minimize : Maximize}
+      label={t(isBare ? 'viewer.showTools' : 'viewer.hideTools')}
+      onPress={() => onBareChange(!isBare)}
     />
   );
-}
-
-function RightPane({ tool }: Props): ReactElement | null {
-  const { t } = useTranslation();
-  const colors = useColors();
-  const attendance = useAttendance();
-  const materialId = useAppSelector((state) => {
-    const view = selectView(state);
-    return view.rightMaterialId ?? view.materialId;
-  });
-  const page = useAppSelector((state) => selectView(state).rightPage ?? 1);
-  const document = useAppSelector((state) => selectDocument(state, materialId));
-  const marks = useMarks({ materialId, page }, tool);
-  const show = (rightMaterialId: string, rightPage: number): void =>
-    attendance.changeView({ rightMaterialId, rightPage });
-  if (!document) return null;
-  return (
-    <View style={[styles.pane, styles.right, { borderColor: colors.border }]}>
-      <TabLine>
-        <MaterialTabs
-          label={t('room.rightMaterials')}
-          selectedId={materialId}
-          onSelect={(id) => show(id, 1)}
-        />
-      </TabLine>
-      <SideViewer
-        {...marks}
-        document={document}
-        page={page}
-        onPageChange={(turnedTo) => show(materialId, turnedTo)}
-        barExtras={
-          <>
-            {tool.kind === 'pen' && <UndoButton materialId={materialId} page={page} />}
-            {document.kind === 'whiteboard' && (
-              <AddPageButton onAdded={(added) => show(materialId, added)} />
-            )}
-          </>
-        }
-      />
-    </View>
-  );
-}
-
-/** Each pane reads the view for itself, so that a page turn renders little else. */
-export function Panes(props: Props): ReactElement {
-  const isSplit = useAppSelector((state) => selectView(state).split);
   return (
     <View style={styles.panes}>
-      <View style={styles.pane}>
-        {isSplit && (
-          <TabLine>
-            <LeftTabs />
-          </TabLine>
-        )}
-        <LeftPane {...props} />
-      </View>
-      {isSplit && <RightPane tool={props.tool} />}
+      {sides.map((side) => (
+        <View
+          key={side}
+          style={[styles.pane, side === 'right' && styles.right, { borderColor: border }]}
+        >
+          {isSplit && !isBare && (
+            <View style={[styles.tabs, { backgroundColor: card, borderColor: border }]}>
+              <PaneTabs side={side} />
+            </View>
+          )}
+          <PaperPane
+            side={side}
+            tools={tools}
+            hidesBar={isBare}
+            barHeight={isSplit ? Math.max(barHeights.left, barHeights.right) : undefined}
+            onBarHeight={(needed) => setBarHeights((old) => ({ ...old, [side]: needed }))}
+            barExtras={side === sides.at(-1) && bareButton}
+            floating={side === sides.at(-1) && isBare && bareButton}
+          />
+        </View>
+      ))}
+      {tools.hasPen && <PenPalette tools={tools} />}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { Text } from '../../components/Text';
 import { Touchable, type TouchableProps } from '../../components/Touchable';
 import { useTextScale } from '../../platform/access/textScale';
 import { ICON, RADIUS, SPACE, useColors } from '../../theme';
+import { useRailButtonWidth } from './Rail';
 
 interface Props extends Omit<TouchableProps, 'children' | 'style'> {
   label: string;
@@ -14,12 +15,15 @@ interface Props extends Omit<TouchableProps, 'children' | 'style'> {
   /** How many things wait behind the button. */
   count?: number;
   danger?: boolean;
+  /** Outside the rail, it is only as wide as its label. */
+  narrow?: boolean;
 }
 
 export function RailButton(props: Props): ReactElement {
-  const { label, icon: Icon, on, count = 0, danger, ...rest } = props;
+  const { label, icon: Icon, on, count = 0, danger, narrow, ...rest } = props;
   const colors = useColors();
   const scale = useTextScale();
+  const width = useRailButtonWidth();
   const resting = danger ? 'danger' : 'text';
   const ink = on ? 'accentText' : resting;
   return (
@@ -31,6 +35,7 @@ export function RailButton(props: Props): ReactElement {
       {...rest}
       style={[
         styles.button,
+        !narrow && { width, flexGrow: 1 },
         on && { backgroundColor: colors.accentWash, borderColor: colors.accent },
       ]}
     >

@@ -1,58 +1,24 @@
 import { LIMITS } from '@paperless/shared';
-import Link from 'lucide-react-native/icons/link-2';
-import LinkOff from 'lucide-react-native/icons/link-2-off';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Later } from '../../components/Later';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { useAttendance } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTextScale } from '../../platform/access/textScale';
-import { selectPresents, selectSynced } from '../../store/selectors';
-import { RADIUS, SPACE, TARGET, useColors } from '../../theme';
+import { SPACE, TARGET, useColors } from '../../theme';
 import { CurrentItem } from './CurrentItem';
-import { LeftTabs } from './MaterialTabs';
+import { PaneTabs } from './MaterialTabs';
 import { selectDocuments, selectView } from './roomSelectors';
 import type { OpensSheets } from './sheets';
+import { SyncBadge } from './SyncBadge';
 
 /** The title and the buttons, and a usual tab. Tabs that would not fit get a line of their own. */
 const FIXED_WIDTH = 460;
 const TAB_WIDTH = 135;
-
-function SyncBadge(): ReactElement {
-  const { t } = useTranslation();
-  const attendance = useAttendance();
-  const synced = useAppSelector(selectSynced);
-  const presents = useAppSelector(selectPresents);
-  const badge = synced ? (
-    <Badge label={t('room.synced')} tone="success" icon={Link} />
-  ) : (
-    <Badge label={t('room.free')} tone="warning" icon={LinkOff} />
-  );
-  if (presents) {
-    return (
-      <View testID="sync-badge" style={styles.badge}>
-        {badge}
-      </View>
-    );
-  }
-  return (
-    <Touchable
-      testID="sync-badge"
-      accessibilityHint={t(synced ? 'room.syncedHint' : 'room.freeHint')}
-      onPress={() => attendance.setSynced(!synced)}
-      style={styles.badge}
-    >
-      {badge}
-    </Touchable>
-  );
-}
 
 export const RoomHeader = memo(function RoomHeader({ onOpen }: OpensSheets): ReactElement {
   const { t } = useTranslation();
@@ -74,7 +40,7 @@ export const RoomHeader = memo(function RoomHeader({ onOpen }: OpensSheets): Rea
           <CurrentItem />
         </View>
         <Later>
-          {hasTabs && isWide && <LeftTabs />}
+          {hasTabs && isWide && <PaneTabs side="left" />}
           <Button
             look="plain"
             icon={UserPlus}
@@ -97,7 +63,7 @@ export const RoomHeader = memo(function RoomHeader({ onOpen }: OpensSheets): Rea
       {hasTabs && !isWide && (
         <View style={styles.line}>
           <Later>
-            <LeftTabs />
+            <PaneTabs side="left" />
           </Later>
         </View>
       )}
@@ -118,5 +84,4 @@ const styles = StyleSheet.create({
   shortTitle: { maxWidth: '20%' },
   longTitle: { flex: 1 },
   compact: { paddingHorizontal: SPACE.sm },
-  badge: { minWidth: 100, justifyContent: 'center', borderRadius: RADIUS.control },
 });

@@ -1,33 +1,32 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Stage } from '../../components/Stage';
-import type { Tool } from '../../viewer/types';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectPresents } from '../../store/selectors';
-import { INKS } from './DrawingControls';
 import { Panes } from './Panes';
 import { RoomHeader } from './RoomHeader';
 import { RoomSheets } from './RoomSheets';
 import { RoomStrips } from './RoomStrips';
 import type { SheetName } from './sheets';
+import { StillWhileWriting } from './StillWhileWriting';
+import { TextNotePanel } from './TextNotePanel';
 import { ToolRail } from './ToolRail';
+import { useTools } from './useTools';
 
 export function RoomScreen(): ReactElement {
   const [sheet, setSheet] = useState<SheetName | null>(null);
-  const [kind, setKind] = useState<Tool['kind']>('move');
-  const [color, setColor] = useState(INKS.red);
-  const presents = useAppSelector(selectPresents);
-  if (kind === 'highlight' && !presents) setKind('move');
-  const tool = useMemo<Tool>(() => (kind === 'pen' ? { kind, color } : { kind }), [kind, color]);
+  const [isBare, setBare] = useState(false);
+  const tools = useTools();
   return (
     <Stage overlays={<RoomSheets sheet={sheet} onChange={setSheet} />}>
-      <RoomHeader onOpen={setSheet} />
+      <StillWhileWriting>{!isBare && <RoomHeader onOpen={setSheet} />}</StillWhileWriting>
       <View style={styles.body}>
-        <ToolRail tool={tool} onToolChange={setKind} onInkChange={setColor} onOpen={setSheet} />
+        {!isBare && <ToolRail tools={tools} onOpen={setSheet} />}
         <View style={styles.documents}>
-          <RoomStrips onOpen={setSheet} />
-          <Panes tool={tool} />
+          <StillWhileWriting>
+            <RoomStrips onOpen={setSheet} />
+          </StillWhileWriting>
+          <Panes tools={tools} isBare={isBare} onBareChange={setBare} />
         </View>
+        {sheet === 'textNote' && <TextNotePanel onClose={() => setSheet(null)} />}
       </View>
     </Stage>
   );

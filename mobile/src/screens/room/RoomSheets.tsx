@@ -9,7 +9,8 @@ import { AgendaSheet } from './AgendaSheet';
 import { AttendeesSheet } from './AttendeesSheet';
 import { EndDialog } from './EndDialog';
 import { HandOverSheet, OfferDialog } from './HandOverSheets';
-import { NoteIndexSheet, TextNoteSheet } from './NoteSheets';
+import { NoteIndexSheet } from './NoteIndexSheet';
+import { selectWriting } from './paneSelectors';
 import { AskSheet, InboxSheet } from './QuestionSheets';
 import type { SheetName } from './sheets';
 import { StartVoteSheet } from './StartVoteSheet';
@@ -31,25 +32,23 @@ export function RoomSheets({ sheet, onChange }: Props): ReactElement | null {
   const [subject, setSubject] = useState('');
   const [question, setQuestion] = useState('');
   const [voteWaits, setVoteWaits] = useState(false);
-  const isBusy = UNINTERRUPTED.includes(sheet);
+  const isBusy = useAppSelector(selectWriting) || UNINTERRUPTED.includes(sheet);
   const isOffered = useAppSelector(({ room }) => room.offer?.toDeviceId === room.deviceId);
   const presents = useAppSelector(selectPresents);
   const lostRole = !presents && PRESENTER_SHEETS.includes(sheet);
   const openVoteId = useAppSelector((state) => selectOpenVote(state)?.id);
 
-  const onClose = (): void => {
-    onChange(voteWaits ? 'voteNews' : null);
-    setVoteWaits(false);
-  };
+  const onClose = (): void => onChange(null);
   const showVote = (): void => {
-    if (isBusy) setVoteWaits(true);
-    else onChange(presents && VOTE_SHEETS.includes(sheet) ? 'vote' : 'voteNews');
+    setVoteWaits(isBusy);
+    if (!isBusy) onChange(presents && VOTE_SHEETS.includes(sheet) ? 'vote' : 'voteNews');
   };
   const onRoleLost = useEffectEvent(onClose);
   const onVoteFound = useEffectEvent(showVote);
   useEffect(() => void (lostRole && onRoleLost()), [lostRole]);
   // Also for a vote that was open before this device came, which is no news.
   useEffect(() => void (openVoteId && onVoteFound()), [openVoteId]);
+  useEffect(() => void (voteWaits && !isBusy && onVoteFound()), [voteWaits, isBusy]);
   useRoomNews(
     (news) => {
       (isBusy ? notify : announce)(news);
@@ -62,11 +61,11 @@ export function RoomSheets({ sheet, onChange }: Props): ReactElement | null {
   );
 
   if (isOffered) return <OfferDialog />;
-  if (sheet === null) return null;
-  const sheets: Record<SheetName, ReactElement> = {
+  // The text note lies beside the page, and not over it.
+  if (sheet === null || sheet === 'textNote') return null;
+  const sheets: Record<typeof sheet, ReactElement> = {
     attendees: <AttendeesSheet onClose={onClose} />,
     invite: <InviteSheet onClose={onClose} />,
-    textNote: <TextNoteSheet onClose={onClose} />,
     noteIndex: <NoteIndexSheet onClose={onClose} />,
     agenda: <AgendaSheet onClose={onClose} />,
     startVote: <StartVoteSheet onClose={onClose} typed={subject} onTyped={setSubject} />,

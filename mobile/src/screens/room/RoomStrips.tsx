@@ -4,19 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConnectionStrip } from '../../components/ConnectionStrip';
 import { Notice } from '../../components/Notice';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCountdown } from '../../hooks/useCountdown';
-import { useAttendance } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
 import { formatDuration } from '../../i18n/format';
 import { shortened } from '../../i18n/shortened';
 import { announce } from '../../platform/access/announce';
 import { selectOnline, selectOpenVote, selectPresents } from '../../store/selectors';
 import { BreakStrip } from './Break';
-import { selectDocument, selectNameOf, selectShows } from './roomSelectors';
+import { selectNameOf } from './roomSelectors';
 import type { OpensSheets } from './sheets';
 import { useSend } from './useCommand';
-import { useHighlight } from './useHighlight';
+import { LookAheadStrip, PointingStrip } from './ViewStrips';
 
 function EndingStrip(): ReactElement | null {
   const { t } = useTranslation();
@@ -34,28 +32,6 @@ function EndingStrip(): ReactElement | null {
       {countdown.cause === 'presenterIdle' && (
         <Button label={t('room.ending.keepOpen')} onPress={() => void send({ type: 'keepOpen' })} />
       )}
-    </Notice>
-  );
-}
-
-function PointingStrip(): ReactElement | null {
-  const { t } = useTranslation();
-  const attendance = useAttendance();
-  const highlight = useHighlight();
-  const name = useAppSelector((state) =>
-    highlight && !selectShows(state, highlight) && state.room.own && !selectPresents(state)
-      ? selectDocument(state, highlight.materialId)?.name
-      : undefined,
-  );
-  const text =
-    name !== undefined &&
-    t('room.pointing', { place: t('room.place', { name, page: highlight?.page }) });
-  useAnnouncement(text);
-  if (!highlight || !text) return null;
-  const { materialId, page } = highlight;
-  return (
-    <Notice strip tone="accent" text={text}>
-      <Button label={t('room.show')} onPress={() => attendance.showPage({ materialId, page })} />
     </Notice>
   );
 }
@@ -87,6 +63,7 @@ export function RoomStrips({ onOpen }: OpensSheets): ReactElement {
           <Button label={t('tools.vote.show')} onPress={() => onOpen('vote')} />
         </Notice>
       )}
+      <LookAheadStrip />
       <PointingStrip />
     </>
   );

@@ -14,48 +14,42 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Vote from 'lucide-react-native/icons/vote';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Later } from '../../components/Later';
 import { notify } from '../../components/notify';
-import type { Tool } from '../../viewer/types';
 import { useAttendance } from '../../hooks/useMeetings';
 import { useAppSelector, useAppStore } from '../../hooks/useStore';
-import { useTextScale } from '../../platform/access/textScale';
 import { pageKey } from '../../store/notesSlice';
 import { selectOpenVote, selectPresents } from '../../store/selectors';
-import { SPACE, useColors } from '../../theme';
-import { InkChoice } from './DrawingControls';
+import { selectLooksAhead } from './paneSelectors';
+import { Rail, RailGroup } from './Rail';
 import { RailButton } from './RailButton';
 import { selectDocuments, selectHosts, selectShownPages, selectView } from './roomSelectors';
 import type { OpensSheets } from './sheets';
 import { useSend } from './useCommand';
+import type { Tools } from './useTools';
 
-const RAIL_WIDTH = 112;
-const MAX_RAIL_SCALE = 1.6;
+const MOST_NAMES = 4;
 
 interface Props extends OpensSheets {
-  tool: Tool;
-  onToolChange: (kind: Tool['kind']) => void;
-  onInkChange: (color: string) => void;
+  tools: Tools;
 }
 
 function SplitButton(): ReactElement {
   const { t } = useTranslation();
-  const attendance = useAttendance();
+  const { views } = useAttendance();
   const store = useAppStore();
   const isSplit = useAppSelector((state) => selectView(state).split);
   // The first split shows the next page, or the next material after a last page.
   const toggle = (): void => {
     const { materialId, page, rightMaterialId } = selectView(store.getState());
-    if (isSplit || rightMaterialId) return attendance.changeView({ split: !isSplit });
+    if (isSplit || rightMaterialId) return views.arrange({ split: !isSplit });
     const documents = selectDocuments(store.getState());
     const index = documents.findIndex(({ id }) => id === materialId);
     const next = documents[(index + 1) % documents.length];
-    attendance.changeView(
+    const right =
       page < (documents[index]?.pageCount ?? 1)
-        ? { split: true, rightMaterialId: materialId, rightPage: page + 1 }
-        : { split: true, rightMaterialId: next?.id ?? materialId, rightPage: 1 },
-    );
+        ? { materialId, page: page + 1 }
+        : { materialId: next?.id ?? materialId };
+    views.arrange({ split: true, right });
   };
   return <RailButton label={t('room.split')} icon={Columns2} on={isSplit} onPress={toggle} />;
 }
@@ -75,25 +69,43 @@ function TextNoteButton({ onOpen }: OpensSheets): ReactElement {
   );
 }
 
-function PresenterTools({ tool, onToolChange, onOpen }: Props): ReactElement {
+function ForceSyncButton(): ReactElement {
   const { t } = useTranslation();
   const send = useSend();
+  const store = useAppStore();
+  const forceSync = async (): Promise<void> => {
+    if (!(await send({ type: 'forceSync' }))) return;
+    const offline = store.getState().room.attendees.filter(({ online }) => !online);
+    if (offline.length === 0) return notify(t('room.forced'), 'success');
+    const named = offline.slice(0, MOST_NAMES).map(({ displayName }) => displayName);
+    const others = offline.length - named.length;
+    const names = [...named, ...(others > 0 ? [`+${others}`] : [])].join(t('viewer.listComma'));
+    notify(t('viewer.forcedBut', { names }));
+  };
+  return (
+    <RailButton label={t('room.forceSync')} icon={RefreshCw} onPress={() => void forceSync()} />
+  );
+}
+
+function PresenterTools({ tools, onOpen }: Props): ReactElement {
+  const { t } = useTranslation();
+  const looksAhead = useAppSelector(selectLooksAhead);
   const isVoting = useAppSelector((state) => selectOpenVote(state) !== undefined);
   const unanswered = useAppSelector(
     ({ room }) => room.questions.filter(({ state }) => state === 'new').length,
   );
-  const forceSync = async (): Promise<void> => {
-    if (await send({ type: 'forceSync' })) notify(t('room.forced'), 'success');
-  };
   return (
     <>
       <RailButton
         label={t('room.highlight')}
         icon={SquareDashed}
-        on={tool.kind === 'highlight'}
-        onPress={() => onToolChange(tool.kind === 'highlight' ? 'move' : 'highlight')}
+        on={tools.inHand === 'highlight'}
+        onPress={() => {
+          if (looksAhead) notify(t('viewer.lookAhead.cannotPoint'));
+          else tools.toggleHighlight();
+        }}
       />
-      <RailButton label={t('room.forceSync')} icon={RefreshCw} onPress={() => void forceSync()} />
+      <ForceSyncButton />
       <RailButton
         label={t('tools.vote.start')}
         icon={Vote}
@@ -117,83 +129,68 @@ function PresenterTools({ tool, onToolChange, onOpen }: Props): ReactElement {
 }
 
 export const ToolRail = memo(function ToolRail(props: Props): ReactElement {
-  const { tool, onToolChange, onInkChange, onOpen } = props;
+  const { tools, onOpen } = props;
   const { t } = useTranslation();
   const send = useSend();
-  const colors = useColors();
-  const width = RAIL_WIDTH * Math.min(useTextScale(), MAX_RAIL_SCALE);
   const presents = useAppSelector(selectPresents);
   const hosts = useAppSelector(selectHosts);
-  const divided = [styles.group, styles.divided, { borderColor: colors.border }];
-  return (
-    <View
-      role="toolbar"
-      aria-label={t('room.tools')}
-      style={[styles.rail, { width, backgroundColor: colors.card, borderColor: colors.border }]}
-    >
-      <Later>
-        <ScrollView>
-          <View style={styles.group}>
-            <RailButton
-              label={t('tools.pen.title')}
-              icon={PenLine}
-              on={tool.kind === 'pen'}
-              onPress={() => onToolChange(tool.kind === 'pen' ? 'move' : 'pen')}
-            />
-            {tool.kind === 'pen' && <InkChoice color={tool.color} onChange={onInkChange} />}
-            <TextNoteButton onOpen={onOpen} />
-            <RailButton
-              label={t('tools.noteIndex.title')}
-              icon={NotebookTabs}
-              onPress={() => onOpen('noteIndex')}
-            />
-            <SplitButton />
-            <RailButton
-              label={t('tools.agenda.title')}
-              icon={ListChecks}
-              onPress={() => onOpen('agenda')}
-            />
-          </View>
-          <View style={divided}>
-            {presents ? (
-              <PresenterTools {...props} />
-            ) : (
-              <RailButton
-                label={t('tools.questions.title')}
-                icon={MessageCircleQuestionMark}
-                onPress={() => onOpen('ask')}
-              />
-            )}
-          </View>
-        </ScrollView>
-        <View style={divided}>
-          {hosts && !presents && (
-            <RailButton
-              label={t('tools.handOver.takeBack')}
-              icon={Presentation}
-              onPress={() => void send({ type: 'takeBack' })}
-            />
-          )}
-          {!(presents && hosts) && (
-            <RailButton label={t('common.leave')} icon={LogOut} onPress={() => onOpen('leave')} />
-          )}
-          {presents && (
-            <RailButton
-              testID="end-meeting"
-              label={t('room.end.action')}
-              icon={CircleStop}
-              danger
-              onPress={() => onOpen('end')}
-            />
-          )}
-        </View>
-      </Later>
-    </View>
+  const ways = (
+    <>
+      {hosts && !presents && (
+        <RailButton
+          label={t('tools.handOver.takeBack')}
+          icon={Presentation}
+          onPress={() => void send({ type: 'takeBack' })}
+        />
+      )}
+      {!(presents && hosts) && (
+        <RailButton label={t('common.leave')} icon={LogOut} onPress={() => onOpen('leave')} />
+      )}
+      {presents && (
+        <RailButton
+          testID="end-meeting"
+          label={t('room.end.action')}
+          icon={CircleStop}
+          danger
+          onPress={() => onOpen('end')}
+        />
+      )}
+    </>
   );
-});
-
-const styles = StyleSheet.create({
-  rail: { borderEndWidth: 1 },
-  group: { padding: SPACE.xs },
-  divided: { borderTopWidth: 1 },
+  // The key has the rail measured afresh for the other role's tools.
+  return (
+    <Rail key={String(presents)} foot={ways}>
+      <RailGroup>
+        <RailButton
+          label={t('tools.pen.title')}
+          icon={PenLine}
+          on={tools.hasPen}
+          onPress={tools.togglePen}
+        />
+        <TextNoteButton onOpen={onOpen} />
+        <RailButton
+          label={t('tools.noteIndex.title')}
+          icon={NotebookTabs}
+          onPress={() => onOpen('noteIndex')}
+        />
+        <SplitButton />
+        <RailButton
+          label={t('tools.agenda.title')}
+          icon={ListChecks}
+          onPress={() => onOpen('agenda')}
+        />
+      </RailGroup>
+      <RailGroup divided>
+        {presents ? (
+          <PresenterTools {...props} />
+        ) : (
+          <RailButton
+            label={t('tools.questions.title')}
+            icon={MessageCircleQuestionMark}
+            onPress={() => onOpen('ask')}
+          />
+        )}
+      </RailGroup>
+    </Rail>
+  );
 });

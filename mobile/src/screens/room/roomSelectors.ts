@@ -1,11 +1,15 @@
 import { WHITEBOARD_ID, type Stroke, type ViewState } from '@paperless/shared';
 import { createSelector } from '@reduxjs/toolkit';
+import { uniqBy } from 'es-toolkit/array';
 import type { ViewerDocument } from '../../viewer/types';
 import { i18n } from '../../i18n';
+import { formatDuration } from '../../i18n/format';
 import type { AppState } from '../../store';
 import { pageKey, type PageRef } from '../../store/notesSlice';
+import { sidesOf } from '../../store/panes';
 import { selectShownView, selectWhiteboardStrokes } from '../../store/selectors';
 import { paperName } from '../../store/transfersSlice';
+import { selectNotePage, timeOfVideoPage } from './paneSelectors';
 
 const NO_STROKES: Stroke[] = [];
 
@@ -50,12 +54,26 @@ export function selectStrokes(state: AppState, at: PageRef): Stroke[] {
     : (state.notes.byPage[pageKey(at)]?.strokes ?? NO_STROKES);
 }
 
-/** One page, or two in a split that shows different ones. */
+export function selectPlaceName(state: AppState, { materialId, page }: PageRef): string {
+  const { name, kind } = selectDocument(state, materialId) ?? {};
+  return name && kind === 'mp4' ? name : i18n.t('room.place', { name, page });
+}
+
+/** A note on a video has its time, and one on a withdrawn paper that paper's name. */
+export function selectNoteName(state: AppState, at: PageRef): string {
+  const { name = state.notes.byPage[pageKey(at)]?.paperName, kind } =
+    selectDocument(state, at.materialId) ?? {};
+  return kind === 'mp4'
+    ? i18n.t('viewer.videoPlace', { name, time: formatDuration(timeOfVideoPage(at.page)) })
+    : i18n.t('room.place', { name, page: at.page });
+}
+
+/** The pages whose notes are shown: one, or two in a split that shows different ones. */
 export function selectShownPages(state: AppState): PageRef[] {
-  const { materialId, page, split, rightMaterialId, rightPage } = selectView(state);
-  const left = { materialId, page };
-  const right = { materialId: rightMaterialId ?? materialId, page: rightPage ?? 1 };
-  return split && pageKey(right) !== pageKey(left) ? [left, right] : [left];
+  return uniqBy(
+    sidesOf(selectView(state)).map((side) => selectNotePage(state, side)),
+    pageKey,
+  );
 }
 
 export function selectShows(state: AppState, at: PageRef): boolean {

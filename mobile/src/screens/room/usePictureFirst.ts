@@ -3,16 +3,19 @@ import { useCallback, useLayoutEffect, useRef, useSyncExternalStore, type Ref } 
 import { useAppStore } from '../../hooks/useStore';
 import type { PdfPageHandle } from '../../platform/pdf/pdfPageProps';
 import type { AppState } from '../../store';
-import type { TimedView } from '../../store/roomState';
+import { paneOf, type Side } from '../../store/panes';
+import type { TimedView } from '../../store/roomView';
 import { selectShownView } from '../../store/selectors';
 import { selectDocument, selectStrokes, selectView } from './roomSelectors';
 
 /** Whether a follower's new picture fits exactly where the old one is, with no marks left on it. */
-function isPlainTurn(before: AppState, now: AppState): boolean {
-  const [from, to] = [selectView(before), selectView(now)];
+function isPlainTurn(before: AppState, now: AppState, side: Side): boolean {
+  if (now.room.shared === before.room.shared) return false;
+  const [from, to] = [paneOf(selectView(before), side), paneOf(selectView(now), side)];
   if (to.page === from.page || to.materialId !== from.materialId || now.room.own) return false;
   const pageSizes = selectDocument(now, to.materialId)?.pageSizes;
   return (
+    now.reading.pageWidths === null &&
     to.rotation === from.rotation &&
     [from, to].every(({ zoom }) => zoom === LIMITS.minZoom) &&
     String(sizeOfPage(pageSizes, to.page)) === String(sizeOfPage(pageSizes, from.page)) &&
@@ -25,7 +28,7 @@ function isPlainTurn(before: AppState, now: AppState): boolean {
  * The view to render. On a plain page turn the picture changes at once, through the handle, and
  * React hears of it only after that frame, which its rendering would hold up.
  */
-export function usePictureFirst(): [TimedView, Ref<PdfPageHandle>] {
+export function usePictureFirst(side: Side): [TimedView, Ref<PdfPageHandle>] {
   const store = useAppStore();
   const handle = useRef<PdfPageHandle>(null);
   const subscribe = useCallback(
@@ -34,15 +37,15 @@ export function usePictureFirst(): [TimedView, Ref<PdfPageHandle>] {
       return store.subscribe(() => {
         const before = now;
         now = store.getState();
-        if (!handle.current || !isPlainTurn(before, now)) return render();
-        handle.current.turnTo(selectView(now).page);
+        if (!handle.current || !isPlainTurn(before, now, side)) return render();
+        handle.current.turnTo(paneOf(selectView(now), side).page);
         requestAnimationFrame(() => setTimeout(render));
       });
     },
-    [store],
+    [store, side],
   );
   const shown = useSyncExternalStore(subscribe, () => selectShownView(store.getState()));
   // A turn that was taken back before it was rendered changes no prop.
-  useLayoutEffect(() => handle.current?.turnTo(shown.view.page), [shown]);
+  useLayoutEffect(() => handle.current?.turnTo(paneOf(shown.view, side).page), [shown, side]);
   return [shown, handle];
 }

@@ -51,7 +51,7 @@ function outside(action: Action): Action {
 const browse: Action = (_world, { room, state }, n) => {
   const materialId = pick([...(state.room.meeting?.materials ?? []), { id: WHITEBOARD_ID }], n).id;
   const page = 1 + (n % (materialId === WHITEBOARD_ID ? 1 : PAGES));
-  room?.changeView({ materialId, page, zoom: 1 + (n % 5) });
+  room?.views.change({ materialId, page, zoom: 1 + (n % 5) });
 };
 
 function strokeOn(page: number): RoomCommand {
@@ -133,7 +133,7 @@ export const ACTIONS = {
       setTimeout(() => {
         void device.attempt(room.send(strokeOn(1)));
         room.notes.setText(state.room.shared.view, SECRET);
-        room.changeView({ page: 2 });
+        room.views.change({ page: 2 });
       }, n);
     },
   ],
@@ -142,7 +142,7 @@ export const ACTIONS = {
 
   present: [10, byPresenter(browse)],
   browse: [5, browse],
-  resync: [3, (_world, { room }) => room?.setSynced(true)],
+  resync: [3, (_world, { room }) => room?.views.follow()],
   forceSync: [3, byPresenter(command(() => ({ type: 'forceSync' })))],
   draw: [6, draw],
   scribble: [

@@ -7,30 +7,32 @@ import {
 } from 'react';
 import type { PdfPageProps } from '../pdfPageProps';
 import { PageDisplay } from './display';
-import type { Pictures } from './Pictures';
+import type { Studio } from './Studio';
 
 const FILL = { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' } as const;
 
 /** The canvases are swapped outside React, so a finished picture costs no render. */
-export function Canvases(props: PdfPageProps & { pictures: Pictures }): ReactElement {
-  const { pictures, uri, page, pageCount, box, focus } = props;
+export function Canvases(props: PdfPageProps & { studio: Studio }): ReactElement {
+  const { studio, uri, page, pageCount, box, readingBox, sheet, focus } = props;
   const holder = useRef<HTMLDivElement>(null);
   const display = useRef<PageDisplay>(undefined);
   const onShape = useEffectEvent(props.onShape);
+  const onWaiting = useEffectEvent((isWaiting: boolean) => props.onWaiting?.(isWaiting));
   const onError = useEffectEvent(() => props.onError?.());
 
   useLayoutEffect(() => {
     if (!holder.current) return;
-    const opened = new PageDisplay(holder.current, pictures, uri, {
+    const opened = new PageDisplay(holder.current, studio, uri, {
       onShape: (size) => onShape(size),
+      onWaiting: (isWaiting) => onWaiting(isWaiting),
       onError: () => onError(),
     });
     display.current = opened;
     return () => opened.close();
-  }, [pictures, uri]);
+  }, [studio, uri]);
   useLayoutEffect(
-    () => display.current?.show({ page, pageCount, box, focus }),
-    [uri, page, pageCount, box, focus],
+    () => display.current?.show({ page, pageCount, box, readingBox, sheet, focus }),
+    [uri, page, pageCount, box, readingBox, sheet, focus],
   );
   useImperativeHandle(props.handle, () => ({ turnTo: (to) => display.current?.turnTo(to) }), []);
 

@@ -1,34 +1,36 @@
+import { noop } from 'es-toolkit/function';
 import type * as PdfJs from 'pdfjs-dist';
 import { largePaperAt } from '../../../device/storage/browserPapers';
 import { largePaperSource } from './largePaperSource';
 
-interface Workers {
+interface Parser {
   pdfjs: typeof PdfJs;
   worker: PdfJs.PDFWorker;
-  renderer: Worker;
   assets: string;
+}
+
+interface Opened {
+  task: PdfJs.PDFDocumentLoadingTask;
+  /** Draws this file, off the thread that handles touches. */
+  renderer: Worker;
 }
 
 /** A worker that is stuck in a page never answers, and must not hold up an erasure. */
 const CLOSING_PATIENCE_MS = 1_000;
 
-async function startWorkers(): Promise<Workers> {
+async function startParser(): Promise<Parser> {
   const pdfjs = await import('pdfjs-dist/legacy/build/pdf.mjs');
   const assets = `${location.origin}/pdfjs/${pdfjs.version}/`;
   pdfjs.GlobalWorkerOptions.workerSrc = `${assets}pdf.worker.min.mjs`;
-  const worker = new pdfjs.PDFWorker({ verbosity: pdfjs.VerbosityLevel.ERRORS });
-  // Each document is drawn in a worker of its own, off the thread that handles touches. The first
-  // finds this one running.
-  const rendererSrc = `${assets}pdf.renderer.min.mjs`;
-  const renderer = new Worker(rendererSrc, { type: 'module' });
-  Object.assign(pdfjs.GlobalWorkerOptions, { rendererSrc, rendererPorts: [renderer] });
-  return { pdfjs, worker, renderer, assets };
+  return { pdfjs, assets, worker: new pdfjs.PDFWorker({ verbosity: pdfjs.VerbosityLevel.ERRORS }) };
 }
 
 /** pdf.js with its workers, and the files that it may open. One worker parses them all. */
 export class Runtime {
-  private workers: Promise<Workers> | undefined;
-  private readonly files = new Map<string, Promise<PdfJs.PDFDocumentLoadingTask> | undefined>();
+  private parser: Promise<Parser> | undefined;
+  /** Left by the last file that was closed, so that the next finds it running. */
+  private idleRenderer: Worker | undefined;
+  private readonly files = new Map<string, Promise<Opened> | undefined>();
 
   /** Only an admitted file opens, so that nothing late can bring a closed one back. */
   admit(uri: string): void {
@@ -43,46 +45,66 @@ export class Runtime {
     try {
       return await (
         await loading
-      ).promise;
+      ).task.promise;
     } catch (error) {
-      if (this.files.get(uri) === loading) {
-        void this.close(uri);
-        this.admit(uri);
-      }
+      if (this.files.get(uri) === loading) this.setAside(uri);
       throw error;
     }
   }
 
+  /** Frees what the file holds until it is next opened. */
+  setAside(uri: string): void {
+    if (!this.files.has(uri)) return;
+    void this.close(uri);
+    this.admit(uri);
+  }
+
   async close(uri: string): Promise<void> {
+    const { parser } = this;
     const loading = this.files.get(uri);
     this.files.delete(uri);
-    await Promise.race([
-      // A document that never opened holds nothing.
-      loading?.then((task) => task.destroy()).catch(() => undefined),
-      new Promise((resolve) => setTimeout(resolve, CLOSING_PATIENCE_MS)),
+    // A document that never opened holds nothing.
+    const opened = await loading?.catch(() => undefined);
+    if (!opened) return;
+    const hasAnswered = await Promise.race([
+      opened.task.destroy().then(
+        () => true,
+        () => false,
+      ),
+      new Promise((resolve) => setTimeout(resolve, CLOSING_PATIENCE_MS, false)),
     ]);
+    const isKept = hasAnswered && !this.idleRenderer && parser && parser === this.parser;
+    if (isKept) this.idleRenderer = opened.renderer;
+    else opened.renderer.terminate();
   }
 
-  async stop(): Promise<void> {
-    const stopping = this.workers;
-    this.workers = undefined;
-    await Promise.all([...this.files.keys()].map((uri) => this.close(uri)));
-    const started = await stopping?.catch(() => undefined);
-    started?.worker.destroy();
-    started?.renderer.terminate();
+  /** Ends every worker at once. The admitted files open afresh when they are next wanted. */
+  restart(): void {
+    const { parser, idleRenderer } = this;
+    this.parser = this.idleRenderer = undefined;
+    idleRenderer?.terminate();
+    for (const [uri, loading] of [...this.files]) {
+      void loading?.then(({ renderer }) => renderer.terminate(), noop);
+      this.setAside(uri);
+    }
+    void parser?.then(({ worker }) => worker.destroy(), noop);
   }
 
-  private async load(uri: string, content?: Uint8Array): Promise<PdfJs.PDFDocumentLoadingTask> {
-    this.workers ??= startWorkers().catch((error: unknown) => {
-      this.workers = undefined;
+  private async load(uri: string, content?: Uint8Array): Promise<Opened> {
+    this.parser ??= startParser().catch((error: unknown) => {
+      this.parser = undefined;
       throw error;
     });
     const large = largePaperAt(uri);
     const [{ pdfjs, worker, assets }, data] = await Promise.all([
-      this.workers,
+      this.parser,
       large ? undefined : (content ?? fetch(uri).then((response) => response.arrayBuffer())),
     ]);
-    return pdfjs.getDocument({
+    const renderer =
+      this.idleRenderer ?? new Worker(`${assets}pdf.renderer.min.mjs`, { type: 'module' });
+    this.idleRenderer = undefined;
+    pdfjs.GlobalWorkerOptions.rendererPorts = [renderer];
+    const task = pdfjs.getDocument({
       ...(large ? largePaperSource(pdfjs, large) : { data }),
       worker,
       verbosity: pdfjs.VerbosityLevel.ERRORS,
@@ -91,5 +113,6 @@ export class Runtime {
       wasmUrl: `${assets}wasm/`,
       iccUrl: `${assets}iccs/`,
     });
+    return { task, renderer };
   }
 }

@@ -1,14 +1,16 @@
 import { fitted, type Rect, type Size } from '@paperless/shared';
 import type { PdfPageProps } from '../pdfPageProps';
-import { ordersAhead, sharpOrder, sketchOrder, type Order } from './orders';
+import { covers, orderFor, type Order } from './orders';
 import { wipe, type Picture } from './paint';
-import type { Pictures, Wishes } from './Pictures';
+import type { Studio, Wishes } from './Studio';
 
-type Request = Pick<PdfPageProps, 'page' | 'pageCount' | 'box' | 'focus'>;
-type Listeners = Pick<PdfPageProps, 'onShape' | 'onError'>;
+type Request = Pick<PdfPageProps, 'page' | 'pageCount' | 'box' | 'readingBox' | 'sheet' | 'focus'>;
+type Listeners = Required<Pick<PdfPageProps, 'onShape' | 'onWaiting' | 'onError'>>;
 
 /** Longer than the gap between a presenter's states, so that nothing is painted mid-gesture. */
 const SETTLE_MS = 200;
+/** The whole page's picture may be magnified this far. */
+const SHARP_ENOUGH = 1.05;
 
 function copyOf(canvas: HTMLCanvasElement): HTMLCanvasElement {
   const copy = canvas.cloneNode() as HTMLCanvasElement;
@@ -41,7 +43,7 @@ export class PageDisplay {
 
   constructor(
     private readonly holder: HTMLElement,
-    private readonly pictures: Pictures,
+    private readonly studio: Studio,
     private readonly uri: string,
     private readonly listeners: Listeners,
   ) {
@@ -60,6 +62,7 @@ export class PageDisplay {
     this.request = request;
     clearTimeout(this.settling);
     if (isTurn) return this.order(request);
+    this.studio.stir();
     this.settling = setTimeout(() => this.order(request), SETTLE_MS);
     this.refresh();
   }
@@ -71,52 +74,57 @@ export class PageDisplay {
   close(): void {
     this.isClosed = true;
     clearTimeout(this.settling);
-    this.pictures.withdraw(this.wishes);
+    this.studio.withdraw(this.wishes);
     for (const picture of this.mounted.keys()) this.unmount(picture);
   }
 
-  private order({ page, pageCount, box, focus }: Request): void {
-    this.whole = sharpOrder(this.uri, page, box);
-    this.detail =
+  private order({ page, pageCount, box, readingBox = box, sheet, focus }: Request): void {
+    const { uri } = this;
+    const whole = orderFor(uri, page, readingBox);
+    const isCloser =
       focus &&
-      sharpOrder(
-        this.uri,
-        page,
-        { width: box.width * focus.zoom, height: box.height * focus.zoom },
-        focus.region,
-      );
-    this.wishes.now = this.detail ? [this.detail, this.whole] : [this.whole];
-    this.wishes.ahead = pageCount ? ordersAhead(this.uri, page, pageCount, box) : [];
-    this.pictures.wish(this.wishes);
+      focus.zoom * sheet.width >
+        SHARP_ENOUGH * fitted([sheet.width, sheet.height], readingBox).width;
+    const detail = !isCloser
+      ? undefined
+      : orderFor(
+          uri,
+          page,
+          { width: box.width * focus.zoom, height: box.height * focus.zoom },
+          focus.region,
+        );
+    const neighbours = [page + 1, page - 1].filter((near) => near >= 1 && near <= (pageCount ?? 0));
+    Object.assign(this, { whole, detail });
+    this.wishes.now = detail ? [detail, whole] : [whole];
+    this.wishes.ahead = neighbours.map((near) => orderFor(uri, near, readingBox));
+    this.wishes.reading = pageCount ? { uri, page, pageCount, box } : undefined;
+    this.studio.wish(this.wishes);
     this.refresh();
   }
 
   private refresh(): void {
-    const { pictures, request, whole, detail } = this;
+    const { request, whole, detail } = this;
     if (!request || !whole) return;
+    const { pictures } = this.studio;
     const shown = [...this.mounted.keys()].filter(({ order }) => order.page === request.page);
-    const base =
-      pictures.pictureFor(whole) ??
-      shown.find(({ order }) => !order.region) ??
-      pictures.pictureFor(sketchOrder(this.uri, request.page));
-    const closeUp =
-      detail && (pictures.pictureFor(detail) ?? shown.find(({ order }) => order.region));
+    const base = pictures.covering(whole) ?? pictures.standIn(whole);
+    const closeUp = detail && (pictures.exactly(detail) ?? shown.find(({ order }) => order.region));
 
     // A neighbour waits out of sight, so that a turn has no pixels to hand to the compositor.
     // Were it hidden or transparent, the browser would put that off.
     const waiting = this.wishes.ahead
-      .filter(({ quality }) => quality === 'sharp')
-      .map((order) => pictures.pictureFor(order))
+      .map((order) => pictures.covering(order))
       .filter((picture) => picture?.isBitmap);
 
     const wanted = [base, closeUp, ...waiting];
     for (const picture of this.mounted.keys()) if (!wanted.includes(picture)) this.unmount(picture);
-    for (const picture of wanted) if (picture) this.mount(picture, request);
+    for (const picture of wanted) if (picture) this.mount(picture, request, whole);
+    this.listeners.onWaiting(!base && !closeUp);
     if (base) this.listeners.onShape(base.pageSize);
-    else if (pictures.hasFailed(whole)) this.listeners.onError?.();
+    else if (this.studio.hasFailed(whole)) this.listeners.onError();
   }
 
-  private mount(picture: Picture, request: Request): void {
+  private mount(picture: Picture, request: Request, whole: Order): void {
     const { order, canvas } = picture;
     let element = this.mounted.get(picture);
     if (!element) {
@@ -124,7 +132,6 @@ export class PageDisplay {
       element = canvas.isConnected ? copyOf(canvas) : canvas;
       element.style.cssText =
         'position:absolute;left:0;top:0;width:100%;height:100%;will-change:transform';
-      element.dataset.quality = order.quality;
       this.mounted.set(picture, element);
       if (order.region) this.holder.append(element);
       else this.holder.prepend(element);
@@ -132,6 +139,8 @@ export class PageDisplay {
     if (order.region) Object.assign(element.style, placement(picture, order.region, request.box));
     const isShown = order.page === request.page;
     if (!order.region) element.style.transform = isShown ? 'translateX(0)' : 'translateX(200%)';
+    const ofWhole = covers(order, { ...whole, page: order.page }) ? 'sharp' : 'sketch';
+    element.dataset.quality = order.region ? 'detail' : ofWhole;
     if (isShown) element.dataset.page = String(order.page);
     else delete element.dataset.page;
   }

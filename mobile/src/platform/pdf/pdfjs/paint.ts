@@ -1,13 +1,11 @@
 import { fitted, type PageSize } from '@paperless/shared';
 import type { PDFPageProxy } from 'pdfjs-dist';
 import type { Order } from './orders';
-import type { Runtime } from './Runtime';
 
 export interface Picture {
   order: Order;
   canvas: HTMLCanvasElement;
   pageSize: PageSize;
-  source: PDFPageProxy;
   isBitmap?: boolean;
 }
 
@@ -20,20 +18,27 @@ export function wipe(canvas: HTMLCanvasElement): void {
   canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(null);
 }
 
+export function canvasOf(bitmap: ImageBitmap): HTMLCanvasElement {
+  const canvas = document.createElement('canvas');
+  canvas.width = bitmap.width;
+  canvas.height = bitmap.height;
+  canvas.getContext('bitmaprenderer', { alpha: false })?.transferFromImageBitmap(bitmap);
+  return canvas;
+}
+
 /**
  * Chromium copies a 2D canvas's pixels in every frame in which it moves, and a bitmap's only once.
  * The conversion is itself a copy, so it waits until there is time for it.
  */
 export async function asBitmap(picture: Picture): Promise<Picture> {
-  const bitmap = await createImageBitmap(picture.canvas);
-  const canvas = picture.canvas.cloneNode() as HTMLCanvasElement;
-  canvas.getContext('bitmaprenderer', { alpha: false })?.transferFromImageBitmap(bitmap);
-  return { ...picture, canvas, isBitmap: true };
+  return { ...picture, canvas: canvasOf(await createImageBitmap(picture.canvas)), isBitmap: true };
 }
 
-export async function paint(runtime: Runtime, order: Order, signal: AbortSignal): Promise<Picture> {
-  const source = await (await runtime.open(order.uri)).getPage(order.page);
-  signal.throwIfAborted();
+export async function paint(
+  source: PDFPageProxy,
+  order: Order,
+  signal: AbortSignal,
+): Promise<Picture> {
   const natural = source.getViewport({ scale: 1 });
   const pageSize: PageSize = [natural.width, natural.height];
   const { width, height } = fitted(pageSize, order.box);
@@ -57,5 +62,5 @@ export async function paint(runtime: Runtime, order: Order, signal: AbortSignal)
     wipe(canvas);
     throw error;
   }
-  return { order, canvas, pageSize, source };
+  return { order, canvas, pageSize };
 }

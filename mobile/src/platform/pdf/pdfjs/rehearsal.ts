@@ -1,4 +1,4 @@
-import { sketchOrder } from './orders';
+import { orderFor } from './orders';
 import { paint, wipe } from './paint';
 import type { Runtime } from './Runtime';
 
@@ -22,7 +22,9 @@ export async function rehearse(runtime: Runtime): Promise<void> {
   const uri = URL.createObjectURL(new Blob([SAMPLE]));
   runtime.admit(uri);
   try {
-    wipe((await paint(runtime, sketchOrder(uri, 1), new AbortController().signal)).canvas);
+    const page = await (await runtime.open(uri)).getPage(1);
+    const order = orderFor(uri, 1, { width: 400, height: 20 });
+    wipe((await paint(page, order, new AbortController().signal)).canvas);
   } finally {
     URL.revokeObjectURL(uri);
     await runtime.close(uri);

@@ -1,0 +1,85 @@
+import Link from 'lucide-react-native/icons/link-2';
+import LinkOff from 'lucide-react-native/icons/link-2-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useAttendance } from '../../hooks/useMeetings';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectPresents, selectSynced } from '../../store/selectors';
+import { ICON, RADIUS, SPACE, useColors } from '../../theme';
+import { selectDocument, selectView } from './roomSelectors';
+
+/** Says where the presenter is, which is where a tap leads. */
+function FreeButton(): ReactElement {
+  const { t } = useTranslation();
+  const { views } = useAttendance();
+  const { warning, warningWash } = useColors();
+  const place = useAppSelector((state) => {
+    const { materialId, page } = state.room.shared.view;
+    const { name, kind } = selectDocument(state, materialId) ?? {};
+    if (kind === 'mp4') return name;
+    if (materialId === selectView(state).materialId) return t('viewer.page', { page });
+    return t('viewer.pageIn', { page, name });
+  });
+  return (
+    <Touchable
+      testID="sync-badge"
+      accessibilityHint={t('room.freeHint')}
+      onPress={() => views.follow()}
+      style={[styles.free, { backgroundColor: warningWash, borderColor: warning }]}
+    >
+      <LinkOff size={ICON.small} color={warning} />
+      <View style={styles.lines}>
+        <Text size="small" weight="semibold" color="warning">
+          {t('room.free')}
+        </Text>
+        <Text size="caption" color="warning" numberOfLines={1}>
+          {t('viewer.presenterAt', { place })}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export function SyncBadge(): ReactElement {
+  const { t } = useTranslation();
+  const { views } = useAttendance();
+  const synced = useAppSelector(selectSynced);
+  const presents = useAppSelector(selectPresents);
+  if (!synced) return <FreeButton />;
+  const badge = <Badge label={t('room.synced')} tone="success" icon={Link} />;
+  if (presents) {
+    return (
+      <View testID="sync-badge" style={styles.badge}>
+        {badge}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      testID="sync-badge"
+      accessibilityHint={t('room.syncedHint')}
+      onPress={() => views.browse()}
+      style={styles.badge}
+    >
+      {badge}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { minWidth: 100, justifyContent: 'center', borderRadius: RADIUS.control },
+  free: {
+    maxWidth: '26%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+  },
+  lines: { flexShrink: 1 },
+});
