@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import QrCode from 'lucide-react-native/icons/qr-code';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -32,7 +32,7 @@ export function ReadyDialog({
         confirm={{ label: t('host.ready.begin'), busy: beginning, onPress: onBegin }}
         onCancel={onCancel}
       >
-        <Button icon={QrCode} label={t('room.invite')} onPress={() => setInviting(true)} />
+        <Button icon={UserPlus} label={t('room.invite')} onPress={() => setInviting(true)} />
         {failure !== undefined && <Notice tone="danger" icon={CircleAlert} text={failure} />}
       </Dialog>
       {inviting && <InviteSheet hasPassword={hasPassword} onClose={() => setInviting(false)} />}
