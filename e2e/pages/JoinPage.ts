@@ -4,11 +4,13 @@ export class JoinPage {
   readonly rows;
   readonly password;
   readonly toast;
+  readonly door;
 
   constructor(readonly page: Page) {
     this.rows = page.getByTestId('meeting-row');
     this.password = page.getByTestId('join-password');
     this.toast = page.getByTestId('toast');
+    this.door = page.getByTestId('door-state');
   }
 
   static async open(page: Page) {

@@ -3,6 +3,7 @@ import { WHITEBOARD_ID } from '@paperless/shared';
 import { expect, test } from '../fixtures';
 import { hostPlan, openMeetings } from '../fixtures/meetings';
 import { JoinPage, joinFromList } from '../pages/JoinPage';
+import { press } from '../pages/controls';
 
 test('a late joiner gets the page, the split view, the strokes and the vote', async ({
   openDevice,
@@ -59,11 +60,16 @@ test('The seat outlives an outage and a reload, and moves to a second tab', asyn
   await expect(indicator).toHaveText('5 / 14');
   await expect(second.getByText(replaced)).toBeVisible();
   expect(await openMeetings(server)).toMatchObject([{ attendeeCount: 2 }]);
+  await host.perform({ type: 'end' });
+  await expect(second.getByRole('heading', { name: 'Meeting ended' })).toBeVisible();
 });
 
-test('An invitation opens its meeting, or says why it cannot', async ({ openDevice, server }) => {
+test('An invitation opens its meeting, gets past an earlier seat, or says why it cannot', async ({
+  openDevice,
+  server,
+}) => {
   const locked = await hostPlan(server, { password: 'open sesame' });
-  const open = await hostPlan(server);
+  const open = await hostPlan(server, { title: 'Open door' });
   const page = await openDevice({ name: 'Ada', path: `/join/${locked.meetingId.slice(0, 20)}` });
   const list = new JoinPage(page);
   await expect(list.toast).toContainText('This invitation link is incomplete.');
@@ -74,7 +80,21 @@ test('An invitation opens its meeting, or says why it cannot', async ({ openDevi
   await list.enterPassword('open sesame');
   await expect(page.getByTestId('pane-left')).toBeVisible();
   await page.goto(`/join/${open.meetingId}`);
-  await expect(list.toast).toContainText('This device is in another meeting.');
+  await press(page, 'Stay');
+  await expect(page.getByTestId('pane-left')).toBeVisible();
+  await page.goto(`/join/${open.meetingId}`);
+  await press(page, 'Leave and join');
+  await expect(page.getByRole('heading', { name: 'Open door' })).toBeVisible();
+  await locked.next('presence', ({ formerAttendees }) => formerAttendees.length === 1);
+
+  // Last month's seat is erased without a word.
+  await page.goto('about:blank');
+  await open.perform({ type: 'end' });
+  await page.goto(`/join/${locked.meetingId}`);
+  await expect(list.password).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain(open.meetingId);
 });
 
 test('An invited guest who has no name yet types one and presses Enter', async ({

@@ -33,7 +33,9 @@ export async function findMeeting(guide: Guide, server: TestServer, proxy: Fault
   for (let seat = 1; seat < 5; seat += 1) await joinMeeting(server.url, full.meetingId);
   await guide.press('common.refresh');
   await page.getByText(title).click();
-  await guide.stop('join-list', page.getByTestId('toast'));
+  await guide.stop('join-waiting', page.getByTestId('door-state'));
+  await guide.dismiss();
+  await guide.stop('join-list', page.getByText(title));
   proxy.inject({ kind: 'cut' }, { path: '/meetings' });
   await guide.press('common.refresh');
   await guide.stop('join-stale', guide.text('join.list.stale'));

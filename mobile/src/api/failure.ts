@@ -1,4 +1,4 @@
-import type { Refusal, RefusalCode } from '@paperless/shared';
+import { REFUSALS, type Refusal, type RefusalCode } from '@paperless/shared';
 
 /** The server's refusals, and what can go wrong without it saying so. */
 export type FailureCode =
@@ -34,4 +34,13 @@ const PASSING: (FailureCode | null)[] = [
 /** Whether the same request may succeed later, or may even have succeeded now. */
 export function isPassing(error: unknown): boolean {
   return PASSING.includes(failureCode(error));
+}
+
+export const PASSWORD_REFUSALS: FailureCode[] = ['passwordNeeded', 'wrongPassword', 'joinLocked'];
+
+/** A newer server's refusal is a refusal all the same. Passed over, it would leave its caller waiting. */
+export function withKnownCode(answer: unknown): unknown {
+  const { code } = (answer ?? {}) as { code?: unknown };
+  const isNew = typeof code === 'string' && !Object.hasOwn(REFUSALS, code);
+  return isNew ? { ...(answer as object), code: 'protocolMismatch' } : answer;
 }

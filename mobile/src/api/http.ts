@@ -1,7 +1,7 @@
 import { refusalSchema } from '@paperless/shared';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { ZodType } from 'zod';
-import { Failure } from './failure';
+import { Failure, withKnownCode } from './failure';
 
 const TIMEOUT_MS = 8_000;
 
@@ -16,7 +16,8 @@ async function exchange(config: AxiosRequestConfig): Promise<AxiosResponse<unkno
       throw new Failure(axios.isCancel(error) ? 'cancelled' : 'unreachable');
     });
   if (response.status < 400) return response;
-  const { data: refusal } = refusalSchema.safeParse(response.data);
+  const body = response.status < 500 ? withKnownCode(response.data) : response.data;
+  const { data: refusal } = refusalSchema.safeParse(body);
   if (refusal) throw new Failure(refusal.code, refusal);
   // A reverse proxy answers for a server that is down.
   throw new Failure(response.status >= 500 ? 'unreachable' : 'strangeAnswer');

@@ -3,12 +3,14 @@ import {
   HOSTING_KEY_HEADER,
   listedMeetingSchema,
   meetingStatusSchema,
+  missedRecordSchema,
   receiptSchema,
   type Admission,
   type DraftRequest,
   type JoinRequest,
   type ListedMeeting,
   type MeetingStatus,
+  type MissedRecord,
   type Receipt,
 } from '@paperless/shared';
 import type { AxiosRequestConfig } from 'axios';
@@ -75,6 +77,14 @@ export const meetingsApi = {
 
   receipts(seat: SeatAddress): Promise<Receipt[]> {
     return request(receiptSchema.array(), seatRoute('GET', seat, '/receipts'));
+  },
+
+  missed(seat: SeatAddress): Promise<MissedRecord> {
+    return request(missedRecordSchema, seatRoute('GET', seat, '/missed'));
+  },
+
+  forgetMissed(seat: SeatAddress): Promise<void> {
+    return requestNoContent(seatRoute('DELETE', seat, '/missed'));
   },
 };
 

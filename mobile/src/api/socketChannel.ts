@@ -1,4 +1,5 @@
 import { serverMessageSchema, type ServerMessage } from '@paperless/shared';
+import { withKnownCode } from './failure';
 import type { OpenChannel } from './MeetingChannel';
 import { meetingUrl } from './meetings';
 import { withWholeWhiteboard } from './wholeWhiteboard';
@@ -6,7 +7,7 @@ import { withWholeWhiteboard } from './wholeWhiteboard';
 /** A frame that is not of this protocol version is passed over. */
 function parseFrame(data: unknown): ServerMessage | undefined {
   try {
-    return serverMessageSchema.parse(JSON.parse(String(data)));
+    return serverMessageSchema.parse(withKnownCode(JSON.parse(String(data))));
   } catch {
     return undefined;
   }

@@ -1,9 +1,9 @@
 import { TIMINGS } from '@paperless/shared';
-import { debounce } from 'es-toolkit/function';
+import { debounce } from 'es-toolkit/function/debounce';
 import { failureCode, type FailureCode } from '../api/failure';
-import { seatEvent, type Seat } from '../store/seatSlice';
+import { seatEvent, type Obstacle, type Seat } from '../store/seatSlice';
 import { selectIsCurrent } from '../store/selectors';
-import { erase } from './erasure';
+import { erase, ERASE_RETRY_MS } from './erasure';
 import type { Ports } from './ports';
 import type { SeatRecord, SeatRecords } from './seatRecords';
 
@@ -12,13 +12,14 @@ const RETRY_MS = 10_000;
 /** Answers that only the seat's own server gives, and that asking again would not change. */
 const FINAL: (FailureCode | null)[] = ['meetingEnded', 'seatGone', 'noSeat'];
 
-async function delivered(seat: Seat, report: Promise<void>): Promise<boolean> {
+async function obstacleTo(seat: Seat, report: Promise<void>): Promise<Obstacle | null> {
   try {
     await report;
-    return true;
+    return null;
   } catch (error) {
     const code = failureCode(error);
-    return FINAL.includes(code) || (code === 'unknownMeeting' && seat.serverId === null);
+    if (code === 'unknownMeeting') return seat.serverId === null ? null : 'lost';
+    return FINAL.includes(code) ? null : 'unreachable';
   }
 }
 
@@ -28,11 +29,14 @@ async function delivered(seat: Seat, report: Promise<void>): Promise<boolean> {
  */
 export class FormerSeats {
   private readonly retry = debounce(() => void this.settle(), RETRY_MS);
+  private readonly retryErasing = debounce(() => void this.settle(), ERASE_RETRY_MS);
 
   constructor(
     private readonly ports: Ports,
     private readonly records: SeatRecords,
-  ) {}
+  ) {
+    ports.otherTabs.answer((id) => this.isCurrent({ id }));
+  }
 
   /** For a seat that was never granted, though the server may have given it. */
   async giveUp(seat: Seat): Promise<void> {
@@ -49,7 +53,7 @@ export class FormerSeats {
     if (done.includes(false)) this.retry();
   }
 
-  private isCurrent(seat: Seat): boolean {
+  private isCurrent(seat: Pick<Seat, 'id'>): boolean {
     return selectIsCurrent(this.ports.store.getState(), seat);
   }
 
@@ -57,20 +61,22 @@ export class FormerSeats {
     const { ports, records } = this;
     if (record.stage === 'seated') return true;
     if (record.stage === 'erased' || this.isCurrent(record)) return this.report(record);
+    if (record.stage === 'requested' && (await ports.otherTabs.use(record.id))) return true;
     const cause = record.cause ?? 'left';
     const erased = await erase(ports, records, record, cause);
+    if (!erased) this.retryErasing();
     return this.report({ ...record, cause, erasedAt: erased ? ports.now() : null });
   }
 
   private async report(record: SeatRecord): Promise<boolean> {
     const { api, store } = this.ports;
     if (record.cause === null) return true;
-    const left = record.cause !== 'left' || (await delivered(record, api.leave(record)));
-    if (this.isCurrent(record)) store.dispatch(seatEvent({ type: 'leaveSent', delivered: left }));
+    const obstacle = record.cause === 'left' ? await obstacleTo(record, api.leave(record)) : null;
+    if (this.isCurrent(record)) store.dispatch(seatEvent({ type: 'leaveSent', obstacle }));
     if (record.erasedAt === null) return false;
     const erasedAgoMs = Math.max(0, this.ports.now() - record.erasedAt);
-    const confirmed = left && (await delivered(record, api.confirmErasure(record, erasedAgoMs)));
-    if (!confirmed && erasedAgoMs < TIMINGS.receiptRetention) return false;
+    const untold = obstacle ?? (await obstacleTo(record, api.confirmErasure(record, erasedAgoMs)));
+    if (untold && erasedAgoMs < TIMINGS.receiptRetention) return false;
     await this.records.forget(record);
     return true;
   }

@@ -1,7 +1,6 @@
-import type { Admission } from '@paperless/shared';
-import { Failure, failureCode, isPassing } from '../api/failure';
+import { Failure } from '../api/failure';
 import { seatEvent, type Seat, type SeatEvent, type SeatState } from '../store/seatSlice';
-import { selectIsCurrent } from '../store/selectors';
+import { selectRequest } from '../store/selectors';
 import type { Attendance } from './Attendance';
 import { sweepOrphans } from './erasure';
 import { FormerSeats } from './FormerSeats';
@@ -11,6 +10,7 @@ import type { UploadWatcher } from './papers/outgoing';
 import type { Ports } from './ports';
 import { LAUNCH_PATIENCE_MS, SeatEffects, woke } from './seatEffects';
 import { SeatRecords, type SeatRecord } from './seatRecords';
+import { SeatRequests } from './SeatRequests';
 import { Summaries } from './summaries';
 
 /** What the user can ask of the device's one seat. `store/seatSlice.ts` says what follows. */
@@ -18,13 +18,16 @@ export class Meetings {
   readonly summaries: Summaries;
   private readonly records: SeatRecords;
   private readonly formerSeats: FormerSeats;
+  private readonly requests: SeatRequests;
   private readonly effects: SeatEffects;
 
   constructor(private readonly ports: Ports) {
     this.summaries = new Summaries(ports);
     this.records = new SeatRecords(ports);
     this.formerSeats = new FormerSeats(ports, this.records);
-    this.effects = new SeatEffects(ports, this.records, this.formerSeats, this.summaries);
+    const parts = [ports, this.records, this.formerSeats, this.summaries] as const;
+    this.requests = new SeatRequests(...parts);
+    this.effects = new SeatEffects(...parts, this.requests);
   }
 
   get attendance(): Attendance | null {
@@ -38,9 +41,9 @@ export class Meetings {
     const held =
       stored.find(({ stage }) => stage === 'seated') ??
       stored.find(({ stage, serverId }) => stage === 'erasing' && serverId !== null);
-    const draft = stored.find(({ stage, hosts }) => stage === 'requested' && hosts);
+    const asked = stored.find(({ stage, hosts, wait }) => stage === 'requested' && (hosts || wait));
     if (held) await this.pickUp(held);
-    else if (draft && this.state.stage === 'outside') await this.enterIfBegun(draft);
+    else if (asked && this.state.stage === 'outside') await this.takeUp(asked);
     else this.dismissExit();
     void this.formerSeats.settle();
   }
@@ -58,25 +61,23 @@ export class Meetings {
   }
 
   /** Until the seat is granted, `signal` takes the request back, even with its answer on the way. */
-  async join(meetingId: string, password?: string, signal?: AbortSignal): Promise<void> {
+  async join(
+    meetingId: string,
+    password?: string,
+    signal?: AbortSignal,
+    screen?: boolean,
+  ): Promise<void> {
+    const { requests } = this;
     const held = await this.seatOfOtherTab(meetingId);
     if (signal?.aborted) return;
     if (held) return this.pickUp(held);
-    const seat = this.claim(meetingId, false);
-    signal?.addEventListener('abort', () => this.isAsking(seat) && this.withdraw(seat));
-    await this.request(seat, async () => {
-      await this.records.add(seat, { stage: 'requested' });
-      // The server must know that an earlier seat was left before it gives this device another.
-      await this.formerSeats.settle((other) => other.meetingId === meetingId);
-      if (!this.isAsking(seat)) return;
-      const { device } = this.ports.store.getState();
-      const asking = { deviceId: device.id, displayName: device.name, password };
-      const admission = await this.ports.api.join(seat, asking).catch(async (error: unknown) => {
-        await this.refused(seat, error);
-        throw error;
-      });
-      await this.enter(seat, admission);
-    });
+    const seat = this.claim({ meetingId, hosts: false, screen });
+    signal?.addEventListener('abort', () => requests.isOpen(seat) && requests.withdraw(seat));
+    await this.records.add(seat, { stage: 'requested' });
+    // The server must know that an earlier seat was left before it gives this device another.
+    await this.formerSeats.settle((other) => other.meetingId === meetingId);
+    if (requests.isOpen(seat)) await requests.join(seat, password);
+    await this.effects.started;
   }
 
   /** Creates and fills a draft. Resolves with the materials' ids, in the order of the files. */
@@ -84,29 +85,29 @@ export class Meetings {
     const meetingId = this.ports.newId();
     await this.seatOfOtherTab(meetingId);
     if (transfer.signal.aborted) throw new Failure('cancelled');
-    const seat = this.claim(meetingId, true);
+    const seat = this.claim({ meetingId, hosts: true });
     try {
       const record = await this.records.add(seat, { stage: 'requested' });
       const materialIds = await uploadDraft(this.ports, record, plan, transfer);
-      if (!this.isAsking(seat)) throw new Failure('cancelled');
+      if (!this.requests.isOpen(seat)) throw new Failure('cancelled');
       return materialIds;
     } catch (error) {
-      this.withdraw(seat);
+      this.requests.withdraw(seat);
       throw error;
     }
   }
 
   async begin(): Promise<void> {
-    const { state } = this;
-    if (state.stage !== 'joining') throw new Failure('unknownMeeting');
-    const { seat } = state;
-    await this.request(seat, async () => this.enter(seat, await this.ports.api.open(seat)));
+    const seat = this.request;
+    if (!seat) throw new Failure('unknownMeeting');
+    await this.seatOfOtherTab(seat.meetingId);
+    await this.requests.begin(seat);
+    await this.effects.started;
   }
 
   /** Erases at once, with or without a connection; the server is told when it can be. */
   async leave(): Promise<void> {
-    const { state } = this;
-    if (state.stage === 'joining') return this.withdraw(state.seat);
+    if (this.request) return this.requests.withdraw(this.request);
     const witnessed = this.attendance?.online ?? false;
     this.tell({ type: 'ended', ending: { cause: 'left', at: this.ports.now(), witnessed } });
     await this.settled();
@@ -124,12 +125,12 @@ export class Meetings {
     return this.ports.store.getState().seat;
   }
 
-  private tell(event: SeatEvent): void {
-    this.ports.store.dispatch(seatEvent(event));
+  private get request(): Seat | null {
+    return selectRequest(this.ports.store.getState());
   }
 
-  private isAsking(seat: Seat): boolean {
-    return this.state.stage === 'joining' && this.state.seat.id === seat.id;
+  private tell(event: SeatEvent): void {
+    this.ports.store.dispatch(seatEvent(event));
   }
 
   private serverUrl(): string {
@@ -154,19 +155,23 @@ export class Meetings {
   }
 
   private pickUp(seat: SeatRecord): Promise<void> {
-    if (this.state.stage === 'joining') this.withdraw(this.state.seat);
+    if (this.request) this.requests.withdraw(this.request);
     const { cause } = seat;
     const ending = cause ? { cause, at: this.ports.now(), witnessed: false } : undefined;
     this.tell({ type: 'found', seat, ending });
     return this.settled();
   }
 
-  /** The answer to Begin may have been lost with the app. Any other draft is given up. */
-  private async enterIfBegun(draft: Seat): Promise<void> {
-    const status = await this.ports.api.status(draft, LAUNCH_PATIENCE_MS).catch(() => null);
+  /** A wait at the door, or a Begin whose answer was lost. Any other request is given up. */
+  private async takeUp({ wait, ...seat }: SeatRecord): Promise<void> {
+    if (wait) {
+      this.tell({ type: 'asked', seat });
+      return this.tell({ type: 'keptWaiting', wait });
+    }
+    const status = await this.ports.api.status(seat, LAUNCH_PATIENCE_MS).catch(() => null);
     if (status?.state !== 'open') return;
-    this.tell({ type: 'asked', seat: draft });
-    await this.begin().catch(() => this.withdraw(draft));
+    this.tell({ type: 'asked', seat });
+    await this.begin().catch(() => this.requests.withdraw(seat));
   }
 
   /** Refuses a seat in any other meeting. */
@@ -177,51 +182,15 @@ export class Meetings {
   }
 
   /** The seat to ask with: the one already asked for, so that a lost answer costs no second seat. */
-  private claim(meetingId: string, hosts: boolean): Seat {
+  private claim(wanted: Pick<Seat, 'meetingId' | 'hosts' | 'screen'>): Seat {
     const serverUrl = this.serverUrl();
-    const { state } = this;
-    if (state.stage === 'joining') {
-      if (state.seat.meetingId === meetingId && state.seat.serverUrl === serverUrl)
-        return state.seat;
-      this.withdraw(state.seat);
-    }
+    const { request } = this;
+    if (request?.meetingId === wanted.meetingId && request.serverUrl === serverUrl) return request;
+    if (request) this.requests.withdraw(request);
     this.dismissExit();
     if (this.state.stage !== 'outside') throw new Failure('alreadySeated');
-    const seat = this.records.newSeat({ serverUrl, meetingId, hosts });
+    const seat = this.records.newSeat({ serverUrl, ...wanted });
     this.tell({ type: 'asked', seat });
     return seat;
-  }
-
-  private withdraw(seat: Seat): void {
-    const ending = { cause: 'left', at: this.ports.now(), witnessed: false } as const;
-    if (this.isAsking(seat)) this.tell({ type: 'ended', ending });
-    void this.formerSeats.giveUp(seat);
-  }
-
-  /** A seat that went meanwhile is given up again: the server may have heard the two reversed. */
-  private async request(seat: Seat, work: () => Promise<void>): Promise<void> {
-    await work();
-    if (!selectIsCurrent(this.ports.store.getState(), seat)) this.withdraw(seat);
-  }
-
-  private async refused(seat: Seat, error: unknown): Promise<void> {
-    const code = failureCode(error);
-    // The server may have seated the device all the same, so it asks again with that key.
-    if (!this.isAsking(seat) || isPassing(error)) return;
-    // An earlier, unanswered request may have taken a seat, which then owes its receipt.
-    if (seat.hosts || code === 'meetingEnded' || code === 'seatGone') return this.withdraw(seat);
-    this.tell({ type: 'refused' });
-    await this.records.forget(seat);
-  }
-
-  private async enter(asked: Seat, admission: Admission): Promise<void> {
-    if (admission.meeting.id !== asked.meetingId) throw new Failure('strangeAnswer');
-    if (asked.hosts) await this.summaries.keepKey(asked);
-    if (!this.isAsking(asked)) return;
-    const seat = { ...asked, serverId: admission.serverId, checkedAt: this.ports.now() };
-    await this.records.save(seat, { stage: 'seated' });
-    if (!this.isAsking(asked)) return;
-    this.tell({ type: 'granted', seat, admission });
-    await this.effects.started;
   }
 }

@@ -8,6 +8,7 @@ import { meetingFolders } from '../platform/storage/meetingFolders';
 import { randomBytes } from '../device/random';
 import { secrets } from '../platform/storage/secrets';
 import { cipher } from '../platform/crypto/cipher';
+import { answerOtherTabs, isUsedByOtherTab } from '../platform/system/otherTabs';
 import type { Ports } from './ports';
 
 export const devicePorts: Omit<Ports, 'store' | 'viewers'> = {
@@ -18,6 +19,7 @@ export const devicePorts: Omit<Ports, 'store' | 'viewers'> = {
   secrets,
   cipher,
   folders: meetingFolders,
+  otherTabs: { answer: answerOtherTabs, use: isUsedByOtherTab },
   now: () => Date.now(),
   newId,
   randomHex: (bytes) => bytesToHex(randomBytes(bytes)),

@@ -2,6 +2,8 @@ import type { ExitCause, Seat } from '../store/seatSlice';
 import type { Ports } from './ports';
 import type { SeatRecords } from './seatRecords';
 
+export const ERASE_RETRY_MS = 2_000;
+
 /** The folders that belong to no seat, as a crash or cleared records leave them. */
 export async function sweepOrphans({ folders }: Ports, records: SeatRecords): Promise<void> {
   // Folders first: a seat is always recorded before its folder is made.

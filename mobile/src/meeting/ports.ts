@@ -19,6 +19,11 @@ export interface Ports {
   cipher: Cipher;
   folders: MeetingFolders;
   viewers: Pick<Documents, 'warm' | 'prepare' | 'forget' | 'release'>;
+  /** A browser's tabs share the seat records, so one must not clear away what another is using. */
+  otherTabs: {
+    answer(uses: (seatId: string) => boolean): void;
+    use(seatId: string): Promise<boolean>;
+  };
   /** The wall clock, which the user can set. */
   now(): number;
   newId(): string;

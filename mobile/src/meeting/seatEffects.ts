@@ -1,5 +1,6 @@
-import type { Admission, ServerMessage } from '@paperless/shared';
+import { TIMINGS, type Admission, type ServerMessage } from '@paperless/shared';
 import { addListener, createAction, type ListenerEffectAPI } from '@reduxjs/toolkit';
+import { throttle } from 'es-toolkit/function/throttle';
 import type { AppState, AppStore } from '../store';
 import {
   seatEvent,
@@ -9,14 +10,15 @@ import {
   type SeatEvent,
   type SeatState,
 } from '../store/seatSlice';
-import { selectSeat } from '../store/selectors';
+import { selectRivalInvitation, selectSeat } from '../store/selectors';
 import { selectMayEnter } from '../store/transfersSlice';
 import { Attendance } from './Attendance';
-import { erase } from './erasure';
+import { erase, ERASE_RETRY_MS } from './erasure';
 import { ContactClock } from './expiry';
 import type { FormerSeats } from './FormerSeats';
 import type { Ports } from './ports';
 import type { SeatRecords } from './seatRecords';
+import type { SeatRequests } from './SeatRequests';
 import type { Summaries } from './summaries';
 
 /** How long a launch waits to hear whether its meeting has ended. */
@@ -24,7 +26,7 @@ export const LAUNCH_PATIENCE_MS = 1_500;
 const REQUEST_CHECK_MS = 10_000;
 const OFFLINE_CHECK_MS = 30_000;
 const REPLACED_CHECK_MS = 2_000;
-const ERASE_RETRY_MS = 2_000;
+const SUMMARY_INTERVAL_MS = 1_000;
 const SUMMARISED: ServerMessage['type'][] = ['snapshot', 'presence', 'voteClose', 'heartbeat'];
 
 /** The app has come to the front, or the network has changed. */
@@ -57,6 +59,7 @@ export class SeatEffects {
     private readonly records: SeatRecords,
     private readonly formerSeats: FormerSeats,
     private readonly summaries: Summaries,
+    private readonly requests: SeatRequests,
   ) {
     ports.store.dispatch(
       listen({
@@ -75,16 +78,27 @@ export class SeatEffects {
           tell(task, { type: 'readiness', mayEnter: selectMayEnter(task.getState()) }),
       }),
     );
+    // Whoever opens an invitation has no use for the closing screen of another meeting.
+    ports.store.dispatch(
+      listen({
+        predicate: (_action, state) =>
+          ['leaving', 'erased'].includes(state.seat.stage) && selectRivalInvitation(state) !== null,
+        effect: (_action, task) => tell(task, { type: 'dismissed' }),
+      }),
+    );
   }
 
   private async run(state: SeatState, task: Task): Promise<void> {
     this.stopAttending();
     switch (state.stage) {
       case 'outside':
+      case 'refused':
       case 'seated':
         return;
       case 'joining':
         return this.watchRequest(state.seat, task);
+      case 'waiting':
+        return this.knock(state.seat, task);
       case 'returning':
         return this.comeBack(state.seat, task);
       case 'downloading':
@@ -115,10 +129,15 @@ export class SeatEffects {
   private async watchRequest(seat: Seat, task: Task): Promise<void> {
     for (;;) {
       await task.delay(REQUEST_CHECK_MS);
-      const ending = await task.pause(this.askForEnding(seat));
-      if (!ending) continue;
-      tell(task, { type: 'ended', ending });
-      return this.formerSeats.giveUp(seat);
+      if (await task.pause(this.askForEnding(seat))) return this.requests.withdraw(seat);
+    }
+  }
+
+  private async knock(seat: Seat, task: Task): Promise<void> {
+    for (;;) {
+      await task.delay(TIMINGS.knock);
+      // The machine has been told of any refusal.
+      await this.requests.join(seat).catch(() => undefined);
     }
   }
 
@@ -153,13 +172,15 @@ export class SeatEffects {
   private async attend(seat: Seat, task: Task, admission?: Admission): Promise<void> {
     const { ports, summaries } = this;
     const clock = this.contactClock(seat, task);
-    const summarise = (): void => {
+    // A thousand devices come and go faster than a summary of them can be written.
+    const summarise = throttle(() => {
       if (seat.hosts) summaries.record(seat, task.getState().room);
-    };
+    }, SUMMARY_INTERVAL_MS);
     const attendance: Attendance = new Attendance(ports, seat, {
       onHeard: (message) => {
         clock.heard();
         if (SUMMARISED.includes(message.type)) summarise();
+        if (message.type === 'voteClose') summarise.flush();
       },
       onOver: (farewell) => {
         const at = 'endedAt' in farewell ? farewell.endedAt : ports.now();
@@ -173,7 +194,10 @@ export class SeatEffects {
 
     const checkIfOffline = (): void => void (attendance.online || this.check(seat, task, clock));
     const checks = setInterval(checkIfOffline, OFFLINE_CHECK_MS);
-    task.signal.addEventListener('abort', () => clearInterval(checks));
+    task.signal.addEventListener('abort', () => {
+      clearInterval(checks);
+      summarise.flush();
+    });
     for (;;) {
       const [{ payload }] = await task.take(woke.match);
       attendance.wake(payload.networkChanged);

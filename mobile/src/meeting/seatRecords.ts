@@ -1,4 +1,4 @@
-import type { ExitCause, Seat } from '../store/seatSlice';
+import type { ExitCause, Seat, Wait } from '../store/seatSlice';
 import type { Ports } from './ports';
 import { encode, KEY_PREFIXES, keysUnder, readAllUnder } from './storedFormat';
 
@@ -9,6 +9,8 @@ export interface SeatRecord extends Seat {
   stage: 'requested' | 'seated' | 'erasing' | 'erased';
   cause: ExitCause | null;
   erasedAt: number | null;
+  /** Set on a request that is waiting at the door, which a reload takes up again. */
+  wait?: Wait;
 }
 
 type Standing = Pick<SeatRecord, 'stage'> & Partial<SeatRecord>;
@@ -38,7 +40,7 @@ export class SeatRecords {
   }
 
   /** Not stored until it is added. */
-  newSeat(request: Pick<Seat, 'serverUrl' | 'meetingId' | 'hosts'>): Seat {
+  newSeat(request: Pick<Seat, 'serverUrl' | 'meetingId' | 'hosts' | 'screen'>): Seat {
     const { ports } = this;
     const contact = { unheardMs: 0, checkedAt: ports.now(), expired: false };
     return {
@@ -57,7 +59,7 @@ export class SeatRecords {
   }
 
   async save(seat: Seat, standing: Standing): Promise<SeatRecord> {
-    const record = { ...seat, cause: null, erasedAt: null, ...standing };
+    const record = { ...seat, cause: null, erasedAt: null, wait: undefined, ...standing };
     const text = encode({ ...record, seatKey: undefined });
     await this.ports.records.setItem(KEY_PREFIXES.seat + seat.id, text);
     return record;

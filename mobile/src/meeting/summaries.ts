@@ -1,3 +1,7 @@
+import { TIMINGS, type MissedRecord } from '@paperless/shared';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { failureCode, type FailureCode } from '../api/failure';
+import type { SeatAddress } from '../api/meetings';
 import type { RoomState } from '../store/roomState';
 import type { Seat } from '../store/seatSlice';
 import {
@@ -8,6 +12,9 @@ import {
 } from '../store/summariesSlice';
 import type { Ports } from './ports';
 import { encode, KEY_PREFIXES, readAllUnder } from './storedFormat';
+
+/** The server has dropped the receipts, or lost the meeting. */
+const FORGOTTEN: (FailureCode | null)[] = ['hostOnly', 'unknownMeeting'];
 
 function merged(
   known: SummaryAttendee[],
@@ -23,6 +30,22 @@ function merged(
     });
   }
   return [...byDevice.values()];
+}
+
+type Proceedings = Pick<Summary, 'attendees' | 'votes'>;
+
+function withNews(known: Proceedings, news: MissedRecord): Proceedings {
+  const seen = [...news.formerAttendees, ...news.attendees];
+  const closed = news.votes.flatMap(({ subject, closedAt, tally }) =>
+    closedAt !== null && tally ? [{ subject, closedAt, tally }] : [],
+  );
+  return {
+    attendees: merged(
+      known.attendees,
+      seen.map(({ deviceId, displayName }) => ({ deviceId, displayName })),
+    ),
+    votes: uniqBy([...known.votes, ...closed], ({ closedAt }) => closedAt),
+  };
 }
 
 /** The host's summaries, in private storage that erasure leaves alone. */
@@ -42,20 +65,14 @@ export class Summaries {
 
   record({ meetingId, serverUrl }: Seat, room: RoomState): void {
     if (!room.meeting) return;
-    const seen = [...room.attendees, ...room.formerAttendees];
+    const known = this.find(meetingId) ?? { attendees: [], votes: [] };
     void this.save({
       meetingId,
       serverUrl,
       title: room.meeting.title,
       openedAt: room.meeting.openedAt,
       pages: room.meeting.materials.reduce((sum, { pageCount }) => sum + (pageCount ?? 0), 0),
-      attendees: merged(
-        this.find(meetingId)?.attendees ?? [],
-        seen.map(({ deviceId, displayName }) => ({ deviceId, displayName })),
-      ),
-      votes: room.votes.flatMap(({ subject, closedAt, tally }) =>
-        closedAt !== null && tally ? [{ subject, closedAt, tally }] : [],
-      ),
+      ...withNews(known, room),
       heardAt: this.ports.now(),
       end: null,
     });
@@ -66,14 +83,29 @@ export class Summaries {
     if (summary && !summary.end) await this.save({ ...summary, end });
   }
 
-  /** Rejects with a Failure if the server cannot be asked. */
-  async refreshReceipts(meetingId: string): Promise<void> {
-    const seatKey = await this.ports.secrets.getItem(KEY_PREFIXES.summaryKey + meetingId);
-    const serverUrl = this.find(meetingId)?.serverUrl;
-    if (seatKey === null || serverUrl === undefined) return;
-    const receipts = await this.ports.api.receipts({ serverUrl, meetingId, seatKey });
-    const summary = this.find(meetingId);
-    if (summary) await this.save({ ...summary, attendees: merged(summary.attendees, receipts) });
+  /**
+   * Asks the server for what the host missed and for the receipts. Returns whether it can still
+   * tell more, and rejects with a Failure if it cannot be asked.
+   */
+  async refresh(meetingId: string): Promise<boolean> {
+    const { api, secrets } = this.ports;
+    const seatKey = await secrets.getItem(KEY_PREFIXES.summaryKey + meetingId);
+    const { serverUrl, end } = this.find(meetingId) ?? {};
+    if (seatKey === null || !serverUrl || !end) return false;
+    if (this.ports.now() - end.at > TIMINGS.receiptRetention) return false;
+    const seat = { serverUrl, meetingId, seatKey };
+    try {
+      if (!end.collected) await this.collectMissed(seat);
+      const receipts = await api.receipts(seat);
+      const summary = this.find(meetingId);
+      if (summary) await this.save({ ...summary, attendees: merged(summary.attendees, receipts) });
+      return true;
+    } catch (error) {
+      if (FORGOTTEN.includes(failureCode(error))) return false;
+      // After a Leave that the server has yet to hear, the meeting goes on.
+      if (failureCode(error) === 'stillSeated') return true;
+      throw error;
+    }
   }
 
   async remove(meetingId: string): Promise<void> {
@@ -82,15 +114,31 @@ export class Summaries {
     this.ports.store.dispatch(summaryDeleted(meetingId));
   }
 
+  /** The server forgets its copy only once this device has stored its own. */
+  private async collectMissed(seat: SeatAddress): Promise<void> {
+    const missed = await this.ports.api.missed(seat);
+    const summary = this.find(seat.meetingId);
+    if (!summary?.end) return;
+    const isEmpty = Object.values(missed).every(({ length }) => length === 0);
+    // An empty record may be one that has lapsed.
+    const inTime = !isEmpty || this.ports.now() - summary.heardAt < TIMINGS.missedRecord;
+    const whole = { ...summary, ...withNews(summary, missed) };
+    if (!isEmpty && (await this.save(whole))) await this.ports.api.forgetMissed(seat);
+    await this.save({ ...whole, end: { ...summary.end, collected: inTime ? 'inTime' : 'late' } });
+  }
+
   private find(meetingId: string): Summary | undefined {
     return this.ports.store.getState().summaries[meetingId];
   }
 
   /** A failed write must not disturb the meeting; the next one carries everything again. */
-  private async save(summary: Summary): Promise<void> {
+  private async save(summary: Summary): Promise<boolean> {
     this.ports.store.dispatch(summaryChanged(summary));
-    await this.ports.records
+    return this.ports.records
       .setItem(KEY_PREFIXES.summary + summary.meetingId, encode(summary))
-      .catch(() => undefined);
+      .then(
+        () => true,
+        () => false,
+      );
   }
 }

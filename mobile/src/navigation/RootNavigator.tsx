@@ -12,13 +12,13 @@ import { HomeScreen } from '../screens/HomeScreen';
 import { ConfirmScreen } from '../screens/host/ConfirmScreen';
 import { DownloadingScreen } from '../screens/join/DownloadingScreen';
 import { JoinScreen } from '../screens/join/JoinScreen';
+import { OtherMeetingScreen } from '../screens/join/OtherMeetingScreen';
 import { ReplacedScreen } from '../screens/join/ReplacedScreen';
-import { selectPhase, type Phase } from '../store/selectors';
+import { selectPhase, selectRivalInvitation, type Phase } from '../store/selectors';
 import { useColors } from '../theme';
 import { onDemand } from './onDemand';
 import type { Routes } from './routes';
 import { BackStep, recallSteps, rememberSteps } from './steps';
-import { useDeclineInvitations } from './useDeclineInvitations';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -39,10 +39,13 @@ function Outside(): ReactElement {
   const navigation = useNavigationContainerRef<Routes>();
   const [ready, setReady] = useState(false);
   const [steps] = useState(recallSteps);
-  const invited = useAppSelector(({ invitation }) => invitation !== null);
+  const joins = useAppSelector(
+    ({ invitation, seat }) =>
+      invitation !== null || seat.stage === 'waiting' || seat.stage === 'refused',
+  );
   useEffect(() => {
-    if (ready && invited) navigation.navigate('Join', undefined, { pop: true });
-  }, [ready, invited, navigation]);
+    if (ready && joins) navigation.navigate('Join', undefined, { pop: true });
+  }, [ready, joins, navigation]);
   return (
     <NavigationContainer
       ref={navigation}
@@ -92,6 +95,8 @@ function Inside({ phase }: { phase: Exclude<Phase, 'outside'> }): ReactElement {
   }, [phase]);
   // The room is built in slices, between which the first page's painting can go on.
   const isRoomBuilt = useDeferredValue(phase === 'room');
+  const rival = useAppSelector(selectRivalInvitation);
+  if (rival && phase !== 'exit') return <OtherMeetingScreen invitation={rival} />;
   switch (phase) {
     case 'downloading':
       return <DownloadingScreen />;
@@ -106,7 +111,6 @@ function Inside({ phase }: { phase: Exclude<Phase, 'outside'> }): ReactElement {
 
 /** A meeting's screens stand outside the stack, so Back can neither leave nor reach the room. */
 export function RootNavigator(): ReactElement {
-  useDeclineInvitations();
   const phase = useAppSelector(selectPhase);
   if (phase === 'outside') return <Outside />;
   return (

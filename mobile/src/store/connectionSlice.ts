@@ -1,4 +1,4 @@
-import type { RefusalCode } from '@paperless/shared';
+import type { RefusalCode, RoomCommand } from '@paperless/shared';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { vacated } from './seatSlice';
 
@@ -6,6 +6,11 @@ export interface ConnectionState {
   status: 'connecting' | 'online' | 'reconnecting';
   /** Why whatever answers at the server's address turned this device away. */
   turnedAway: RefusalCode | null;
+}
+
+/** Anything else would surprise the room if it arrived minutes late. */
+export function waitsForConnection({ type }: RoomCommand): boolean {
+  return type === 'stroke' || type === 'undo' || type === 'question';
 }
 
 const initialState: ConnectionState = { status: 'connecting', turnedAway: null };

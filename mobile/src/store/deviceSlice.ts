@@ -1,3 +1,4 @@
+import { characterCount, LIMITS, tidyText } from '@paperless/shared';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export interface DeviceState {
@@ -5,6 +6,11 @@ export interface DeviceState {
   name: string;
   /** The server's origin. Null on a tablet that has not been given one. */
   serverUrl: string | null;
+}
+
+export function isDeviceName(typed: string): boolean {
+  const length = characterCount(tidyText(typed));
+  return length > 0 && length <= LIMITS.deviceNameChars;
 }
 
 const initialState: DeviceState = { id: '', name: '', serverUrl: null };

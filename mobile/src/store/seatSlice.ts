@@ -1,5 +1,6 @@
 import type { Admission, Departure, EndCause } from '@paperless/shared';
 import { createAction, type Reducer } from '@reduxjs/toolkit';
+import type { FailureCode } from '../api/failure';
 import type { SeatAddress } from '../api/meetings';
 
 export type ExitCause = EndCause | Departure;
@@ -17,6 +18,8 @@ export interface Seat extends SeatAddress, Contact {
   /** Also names the seat's folder. */
   id: string;
   hosts: boolean;
+  /** A projector, which only shows. */
+  screen?: boolean;
   /** Known once admitted. Only this server can declare the meeting over. */
   serverId: string | null;
 }
@@ -28,11 +31,25 @@ export interface Ending {
   witnessed: boolean;
 }
 
+/** The refusals that pass by themselves, so that a device waits at the door and asks again. */
+export const WAITS = ['awaitingAdmission', 'meetingFull', 'notOpen'] as const;
+
+export interface Wait {
+  code: (typeof WAITS)[number];
+  limit?: number;
+}
+
+/** What keeps the server from hearing of a Leave. */
+export type Obstacle = 'unreachable' | 'lost';
+
 /** Where this device stands with its one meeting. `meeting/seatEffects.ts` does each stage's work. */
 export type SeatState =
   | { stage: 'outside' }
   /** Asked for and not granted: a join on its way or in doubt, or a host's draft. */
   | { stage: 'joining'; seat: Seat }
+  | ({ stage: 'waiting'; seat: Seat; unreachable: boolean } & Wait)
+  /** The wait is over, without a seat. */
+  | { stage: 'refused'; meetingId: string; code: FailureCode; limit?: number }
   /** Found in storage. Nothing is shown until the server has had a moment to say that it is over. */
   | { stage: 'returning'; seat: Seat }
   /** Connected, and short of the papers or of the key that opens them. */
@@ -44,12 +61,15 @@ export type SeatState =
   | { stage: 'expiring'; seat: Seat; failed: boolean }
   | { stage: 'erasing'; seat: Seat; ending: Ending; failed: boolean }
   /** Erased by Leave, of which the server has yet to hear. */
-  | { stage: 'leaving'; seat: Seat; ending: Ending; unreachable: boolean }
+  | { stage: 'leaving'; seat: Seat; ending: Ending; obstacle: Obstacle | null }
   | { stage: 'erased'; seat: Seat; ending: Ending };
 
 export type SeatEvent =
   | { type: 'asked'; seat: Seat }
-  | { type: 'refused' }
+  | { type: 'withdrawn' }
+  | { type: 'keptWaiting'; wait: Wait }
+  | { type: 'unanswered' }
+  | { type: 'refused'; code: FailureCode }
   | { type: 'granted'; seat: Seat; admission: Admission }
   | { type: 'found'; seat: Seat; ending?: Ending }
   | { type: 'stillOn' }
@@ -60,7 +80,7 @@ export type SeatEvent =
   | { type: 'ended'; ending: Ending }
   | { type: 'eraseFailed' }
   | { type: 'eraseVerified' }
-  | { type: 'leaveSent'; delivered: boolean }
+  | { type: 'leaveSent'; obstacle: Obstacle | null }
   | { type: 'dismissed' };
 
 const OUTSIDE: SeatState = { stage: 'outside' };
@@ -82,11 +102,19 @@ export function transition(state: SeatState, event: SeatEvent): SeatState {
       if (event.type === 'found') return pickedUp(event.seat, event.ending);
       return state;
 
-    // A seat that was never granted has shown nothing, and goes without a word.
+    // A seat that was never granted has shown nothing, and goes without an exit screen.
     case 'joining':
+    case 'waiting':
       if (event.type === 'granted')
         return { stage: 'downloading', seat: event.seat, admission: event.admission };
-      if (event.type === 'refused' || event.type === 'ended') return OUTSIDE;
+      if (event.type === 'keptWaiting')
+        return { stage: 'waiting', seat: state.seat, unreachable: false, ...event.wait };
+      if (event.type === 'unanswered' && state.stage === 'waiting')
+        return { ...state, unreachable: true };
+      // Whoever asked hears of the first refusal, and nobody of a later one unless it is kept.
+      if (event.type === 'refused' && state.stage === 'waiting')
+        return { stage: 'refused', meetingId: state.seat.meetingId, code: event.code };
+      if (event.type === 'refused' || event.type === 'withdrawn') return OUTSIDE;
       return state;
 
     case 'returning':
@@ -121,17 +149,18 @@ export function transition(state: SeatState, event: SeatEvent): SeatState {
       if (event.type === 'eraseFailed') return { ...state, failed: true };
       if (event.type !== 'eraseVerified') return state;
       return ending.cause === 'left'
-        ? { stage: 'leaving', seat, ending, unreachable: !ending.witnessed }
+        ? { stage: 'leaving', seat, ending, obstacle: ending.witnessed ? null : 'unreachable' }
         : { stage: 'erased', seat, ending };
     }
 
     case 'leaving':
       if (event.type === 'leaveSent')
-        return event.delivered
-          ? { stage: 'erased', seat: state.seat, ending: state.ending }
-          : { ...state, unreachable: true };
+        return event.obstacle
+          ? { ...state, obstacle: event.obstacle }
+          : { stage: 'erased', seat: state.seat, ending: state.ending };
       return event.type === 'dismissed' ? OUTSIDE : state;
 
+    case 'refused':
     case 'erased':
       return event.type === 'dismissed' ? OUTSIDE : state;
   }

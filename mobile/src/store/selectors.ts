@@ -1,14 +1,17 @@
 import type { Stroke, Vote } from '@paperless/shared';
 import { createSelector } from '@reduxjs/toolkit';
+import type { MeetingAddress } from '../api/meetings';
 import type { AppState } from './index';
 import { shownView, type TimedView } from './roomView';
-import type { ExitCause, Seat, SeatState } from './seatSlice';
+import type { ExitCause, Obstacle, Seat, SeatState } from './seatSlice';
 
 export type Phase = 'outside' | 'downloading' | 'room' | 'replaced' | 'exit';
 
 const PHASES: Record<SeatState['stage'], Phase> = {
   outside: 'outside',
   joining: 'outside',
+  waiting: 'outside',
+  refused: 'outside',
   returning: 'downloading',
   downloading: 'downloading',
   seated: 'room',
@@ -26,15 +29,27 @@ export const selectPhase = ({ seat }: AppState): Phase => PHASES[seat.stage];
 export const selectSeat = ({ seat }: AppState): Seat | null =>
   seat.stage === 'downloading' || seat.stage === 'seated' ? seat.seat : null;
 
+/** The seat that is asked for and not yet granted. */
+export const selectRequest = ({ seat }: AppState): Seat | null =>
+  seat.stage === 'joining' || seat.stage === 'waiting' ? seat.seat : null;
+
 /** Whether this is the seat that the machine is about, at any stage. */
-export const selectIsCurrent = ({ seat }: AppState, { id }: Seat): boolean =>
+export const selectIsCurrent = ({ seat }: AppState, { id }: Pick<Seat, 'id'>): boolean =>
   'seat' in seat && seat.seat.id === id;
+
+/** An invitation to a meeting other than the one that the device is in, or has just come out of. */
+export function selectRivalInvitation({ seat, invitation }: AppState): MeetingAddress | null {
+  if (invitation === null || invitation === 'broken' || !('seat' in seat)) return null;
+  return invitation.meetingId === seat.seat.meetingId ? null : invitation;
+}
 
 export interface Exit {
   meetingId: string;
   hosts: boolean;
   cause: ExitCause | 'expired';
   status: 'erasing' | 'failed' | 'erased';
+  /** Set while the server has not heard of a Leave. */
+  obstacle?: Obstacle;
 }
 
 export const selectExit = createSelector([({ seat }: AppState) => seat], (state): Exit | null => {
@@ -43,7 +58,11 @@ export const selectExit = createSelector([({ seat }: AppState) => seat], (state)
   const cause = 'ending' in state ? state.ending.cause : 'expired';
   if ('failed' in state)
     return { meetingId, hosts, cause, status: state.failed ? 'failed' : 'erasing' };
-  return { meetingId, hosts, cause, status: 'erased' };
+  if (state.stage === 'erased') return { meetingId, hosts, cause, status: 'erased' };
+  const { obstacle } = state;
+  if (obstacle) return { meetingId, hosts, cause, status: 'erased', obstacle };
+  // The organiser's Leave has ended nothing until the server says so.
+  return { meetingId, hosts, cause, status: hosts ? 'erasing' : 'erased' };
 });
 
 export const selectOnline = ({ connection }: AppState): boolean => connection.status === 'online';

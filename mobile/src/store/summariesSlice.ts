@@ -21,8 +21,15 @@ export interface Summary {
   votes: { subject: string; closedAt: number; tally: Tally }[];
   /** When the host last heard from the server. */
   heardAt: number;
-  /** Null while the meeting runs. Unless `witnessed`, the summary is complete only to `heardAt`. */
-  end: { at: number; cause: ExitCause; witnessed: boolean } | null;
+  /** Null while the meeting runs. */
+  end: {
+    at: number;
+    cause: ExitCause;
+    /** Unless this or collected in time, the summary is complete only to `heardAt`. */
+    witnessed: boolean;
+    /** The server has been asked for what the host missed. */
+    collected?: 'inTime' | 'late';
+  } | null;
 }
 
 const initialState: Record<string, Summary> = {};

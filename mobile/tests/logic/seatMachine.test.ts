@@ -19,7 +19,7 @@ const after = (...events: SeatEvent[]) =>
   events.reduce(transition, { stage: 'outside' } as SeatState);
 
 test('a grant that arrives after the request was taken back seats nobody', () => {
-  expect(after(ASKED, ended('left'), GRANTED)).toEqual({ stage: 'outside' });
+  expect(after(ASKED, { type: 'withdrawn' }, GRANTED)).toEqual({ stage: 'outside' });
 });
 
 test('nothing but a verified erasure leads on from erasing, and the first cause stands', () => {
@@ -37,8 +37,8 @@ test('nothing but a verified erasure leads on from erasing, and the first cause 
 
 test('a Leave is not over until the server has heard it', () => {
   const left = [ASKED, GRANTED, ended('left', false), VERIFIED];
-  expect(after(...left)).toMatchObject({ stage: 'leaving', unreachable: true });
-  expect(after(...left, { type: 'leaveSent', delivered: true }).stage).toBe('erased');
+  expect(after(...left)).toMatchObject({ stage: 'leaving', obstacle: 'unreachable' });
+  expect(after(...left, { type: 'leaveSent', obstacle: null }).stage).toBe('erased');
 });
 
 test('expiry keeps the seat, which downloads again', () => {

@@ -1,4 +1,6 @@
-import { joinMeeting } from '../../../testkit/scriptedDevice';
+import { randomUUID } from 'node:crypto';
+import { TIMINGS } from '@paperless/shared';
+import { joinMeeting, ScriptedDevice } from '../../../testkit/scriptedDevice';
 import {
   expectNothingLeft,
   hostMarkedMeeting,
@@ -67,27 +69,45 @@ test('a rendering error shows a way back into the meeting, and the end still sho
   logged.mockRestore();
 });
 
-test('a host that was away at a timed end keeps its summary, marked incomplete', async () => {
+test('a host that was away at the end collects the vote that it missed, and later receipts', async () => {
   const tablet = newTablet();
   const app = await runApp(tablet);
   const { meetings, store } = app;
   await prepareDraft(app, 'Budget', 7);
   await meetings.begin();
-  await joinMeeting(room.server.url, selectSeat(store.getState())!.meetingId, { name: 'Ada' });
-  await until(() =>
-    expect(tablet.search('"Ada"')).toContainEqual(expect.stringMatching(/^summary/)),
-  );
+  const { meetingId, seatKey } = selectSeat(store.getState())!;
+  const ada = await joinMeeting(room.server.url, meetingId, { name: 'Ada' });
+  await until(() => expect(store.getState().room.attendees[1]?.online).toBe(true));
+  await meetings.attendance!.send({ type: 'handOver', toDeviceId: ada.deviceId });
+  await ada.perform({ type: 'handOverAnswer', accept: true });
+  const voteId = randomUUID();
+  await ada.perform({ type: 'voteOpen', voteId, subject: 'Roof' });
   tablet.kill();
+  const bob = await joinMeeting(room.server.url, meetingId, { name: 'Bob' });
+  await bob.perform({ type: 'ballot', voteId, choice: 'against' });
+  await ada.perform({ type: 'voteClose', voteId });
   await room.server.advanceClock(11 * MINUTE, { silent: [store.getState().device.id] });
 
   await tablet.launch();
   await tablet.screen.findByText('Meeting ended');
-  await tablet.screen.findByText('1 of 2 confirmed');
+  await tablet.screen.findByText('1 of 3 confirmed');
+  expect(tablet.screen.queryByText(/^Every copy/)).toBeNull();
   await tablet.press('Share as text');
   const [{ message }] = tablet.system.shared as { message: string }[];
   expect(message).toContain("The organiser's device was out of reach for 10 minutes.");
-  expect(message).toContain('The summary is complete only up to');
-  expect(message).toContain('- Ada: Not yet confirmed');
-  expect(message).toContain('14 sheets of paper not printed (7 pages × 2 attendees)');
+  expect(message).toContain('This device missed the end.');
+  expect(message).toContain('- Bob: Not yet confirmed');
+  expect(message).toContain('- Roof: For 0 · Against 1 · Abstain 0 · Not voted 2');
+  expect(message).toContain('21 sheets of paper not printed (7 pages × 3 attendees)');
   expect(tablet.search(MARKER)).toEqual([]);
+  const asHost = Object.assign(new ScriptedDevice(room.server.url), { seatKey });
+  const { json } = await asHost.request('GET', `/meetings/${meetingId}/missed`);
+  expect(json).toEqual({ votes: [], attendees: [], formerAttendees: [] });
+
+  await tablet.press('Back to Home');
+  await ada.request('POST', `/meetings/${meetingId}/receipts`, {});
+  await tablet.screen.findByText('Erasure: 2 of 3 confirmed');
+  await room.server.advanceClock(TIMINGS.receiptRetention + MINUTE);
+  await tablet.pressTestId('past-meeting');
+  await tablet.screen.findByText(/so this list is final/);
 });

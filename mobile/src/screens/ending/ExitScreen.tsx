@@ -1,15 +1,18 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
 import { clearMessages } from '../../components/notify';
 import { Screen } from '../../components/Screen';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useBack } from '../../hooks/useBack';
 import { useMeetings } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectExit, type Exit } from '../../store/selectors';
 import { ErasedReport } from './ErasedReport';
 import { ErasingState } from './ErasingState';
-import { exitTitle } from './exitText';
+import { exitTitle, obstacleText } from './exitText';
 import { ShareButton } from './ShareButton';
 import { SummaryView } from './SummaryView';
 
@@ -19,12 +22,15 @@ function Erased({ exit }: { exit: Exit }): ReactElement {
   const summary = useAppSelector(({ summaries }) => summaries[exit.meetingId]);
   const title = exitTitle(exit);
   useAnnouncement(`${title}. ${t('ending.erased')}`);
+  useBack(() => meetings.dismissExit());
+  const pending = obstacleText(exit);
+  const strips = pending !== undefined && <Notice strip icon={WifiOff} text={pending} />;
   const home = (
     <Button look="primary" label={t('ending.home')} onPress={() => meetings.dismissExit()} />
   );
   if (!summary) {
     return (
-      <Screen width="sheet">
+      <Screen width="sheet" strips={strips}>
         <ErasedReport exit={exit}>{home}</ErasedReport>
       </Screen>
     );
@@ -33,6 +39,7 @@ function Erased({ exit }: { exit: Exit }): ReactElement {
     <Screen
       title={title}
       width="wide"
+      strips={strips}
       footer={
         <>
           <ShareButton summary={summary} />

@@ -1,10 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
@@ -14,6 +15,8 @@ import { SPACE, useColors } from '../../theme';
 import { allErased, attendeeName, receiptCountText, receiptText } from './summaryText';
 import { useReceipts } from './useReceipts';
 
+const SHOWN_AT_FIRST = 25;
+
 /** Everyone who ever had a seat, and whether their device has confirmed its erasure. */
 export function Receipts({
   summary,
@@ -22,7 +25,15 @@ export function Receipts({
   const { t } = useTranslation();
   const colors = useColors();
   const complete = allErased(summary);
-  const unreachable = useReceipts(summary.meetingId, complete);
+  const asking = useReceipts(summary);
+  const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  const { attendees } = summary;
+  // A long list leads with those who have yet to confirm.
+  const listed =
+    attendees.length > SHOWN_AT_FIRST
+      ? [...attendees].sort((a, b) => Number(a.erasedAt !== null) - Number(b.erasedAt !== null))
+      : attendees;
+  const outlook = asking === 'over' ? 'over' : 'waiting';
   const count = receiptCountText(summary);
   useAnnouncement(count);
   return (
@@ -31,7 +42,7 @@ export function Receipts({
         <Text size="heading">{t('ending.receipts.title')}</Text>
         <Text color={complete ? 'success' : 'muted'}>{count}</Text>
       </View>
-      {summary.attendees.map((attendee) => (
+      {listed.slice(0, shown).map((attendee) => (
         <View
           key={attendee.deviceId}
           testID="receipt"
@@ -47,9 +58,14 @@ export function Receipts({
           />
         </View>
       ))}
-      {unreachable && <Notice icon={WifiOff} text={t('ending.receipts.unreachable')} />}
+      {listed.length > shown && (
+        <Button look="quiet" label={t('ending.past.more')} onPress={() => setShown(2 * shown)} />
+      )}
+      {asking === 'unreachable' && !complete && (
+        <Notice icon={WifiOff} text={t('ending.receipts.unreachable')} />
+      )}
       <Text size="small" color="muted">
-        {t(complete ? 'ending.receipts.library' : 'ending.receipts.waiting')}
+        {t(`ending.receipts.${complete ? 'library' : outlook}`)}
       </Text>
     </Card>
   );

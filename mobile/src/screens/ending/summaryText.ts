@@ -23,7 +23,8 @@ export function causeText({ end }: Summary): string | null {
 
 export function gapText(summary: Summary): string | null {
   if (summary.end?.witnessed) return null;
-  return i18n.t('ending.summary.incomplete', { time: moment(summary.heardAt, summary) });
+  const gap = summary.end?.collected === 'inTime' ? 'caughtUp' : 'incomplete';
+  return i18n.t(`ending.summary.${gap}`, { time: moment(summary.heardAt, summary) });
 }
 
 export function paperText({ pages, attendees }: Summary): { saved: string; sum: string } {
@@ -47,7 +48,7 @@ export function receiptText({ erasedAt }: SummaryAttendee, summary: Summary): st
 }
 
 export function allErased({ attendees }: Summary): boolean {
-  return attendees.every(({ erasedAt }) => erasedAt !== null);
+  return attendees.length > 0 && attendees.every(({ erasedAt }) => erasedAt !== null);
 }
 
 export function receiptCountText({ attendees }: Summary): string {

@@ -1,37 +1,25 @@
-import { useEffect, useState } from 'react';
-import { useAppInFront } from '../../hooks/useAppInFront';
 import { useMeetings } from '../../hooks/useMeetings';
-import type { Timer } from '../../meeting/timing';
+import { usePolling } from '../../hooks/usePolling';
+import type { Summary } from '../../store/summariesSlice';
+import { allErased } from './summaryText';
 
 /** Most receipts arrive within moments of the end; the rest when a device is next opened. */
 const FIRST_DELAY_MS = 50;
 const LONGEST_DELAY_MS = 3_000;
 const SLOWING = 1.4;
 
-/** Asks for receipts for as long as some are missing. Returns whether the last try failed. */
-export function useReceipts(meetingId: string, complete: boolean): boolean {
+/** Keeps a summary up to date for as long as its server may have more to tell. */
+export function useReceipts(summary: Summary): 'asking' | 'unreachable' | 'over' {
   const { summaries } = useMeetings();
-  const [failed, setFailed] = useState(false);
-  const inFront = useAppInFront();
-  useEffect(() => {
-    if (!inFront) return;
-    let timer: Timer | undefined;
-    let watching = true;
-    async function ask(delayMs: number): Promise<void> {
-      const answered = await summaries.refreshReceipts(meetingId).then(
-        () => true,
-        () => false,
-      );
-      if (!watching) return;
-      setFailed(!answered);
-      if (complete) return;
-      timer = setTimeout(() => void ask(Math.min(delayMs * SLOWING, LONGEST_DELAY_MS)), delayMs);
-    }
-    void ask(FIRST_DELAY_MS);
-    return () => {
-      watching = false;
-      clearTimeout(timer);
-    };
-  }, [summaries, meetingId, complete, inFront]);
-  return failed && !complete;
+  const { data: mayTellMore, isError } = usePolling({
+    queryKey: ['receipts', summary.meetingId],
+    queryFn: () => summaries.refresh(summary.meetingId),
+    initialData: true,
+    enabled: !allErased(summary),
+    refetchInterval: ({ state: { data, dataUpdateCount, errorUpdateCount } }) =>
+      !!data &&
+      Math.min(FIRST_DELAY_MS * SLOWING ** (dataUpdateCount + errorUpdateCount), LONGEST_DELAY_MS),
+  });
+  if (isError) return 'unreachable';
+  return mayTellMore ? 'asking' : 'over';
 }

@@ -1,14 +1,9 @@
-import { characterCount, LIMITS, tidyText } from '@paperless/shared';
+import { LIMITS, tidyText } from '@paperless/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField, type TextFieldProps } from '../../components/TextField';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { deviceRenamed } from '../../store/deviceSlice';
-
-function isName(typed: string): boolean {
-  const length = characterCount(tidyText(typed));
-  return length > 0 && length <= LIMITS.deviceNameChars;
-}
+import { deviceRenamed, isDeviceName } from '../../store/deviceSlice';
 
 /**
  * Saves as it is typed, so that a tap on a meeting never loses a correction. While the field holds
@@ -19,7 +14,7 @@ export function DeviceNameField(props: Partial<TextFieldProps>): ReactElement {
   const dispatch = useAppDispatch();
   const name = useAppSelector(({ device }) => device.name);
   const [edit, setEdit] = useState<{ typed: string; before: string }>();
-  const invalid = edit !== undefined && !isName(edit.typed);
+  const invalid = edit !== undefined && !isDeviceName(edit.typed);
   return (
     <TextField
       testID="device-name"
@@ -32,7 +27,7 @@ export function DeviceNameField(props: Partial<TextFieldProps>): ReactElement {
       onChangeText={(text) => {
         const before = edit?.before ?? name;
         setEdit({ typed: text, before });
-        dispatch(deviceRenamed(isName(text) ? tidyText(text) : before));
+        dispatch(deviceRenamed(isDeviceName(text) ? tidyText(text) : before));
       }}
       onBlur={() => !invalid && setEdit(undefined)}
       {...props}

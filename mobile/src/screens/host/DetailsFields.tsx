@@ -7,6 +7,7 @@ import { Choices } from '../../components/Choices';
 import { PasswordField } from '../../components/PasswordField';
 import { TextField, type TextFieldProps } from '../../components/TextField';
 import { SPACE } from '../../theme';
+import { YourNameField } from '../home/YourNameField';
 import type { RegistrationForm } from './registration';
 
 interface Props {
@@ -46,6 +47,7 @@ export function DetailsFields({ control }: Props): ReactElement {
         hint={t('host.agendaHint', { max: LIMITS.agendaItems })}
         multiline
       />
+      <YourNameField testID="register-name" hint={t('door.hostNameHint')} />
       <Choices
         label={t('host.access')}
         options={['none', 'password'] as const}

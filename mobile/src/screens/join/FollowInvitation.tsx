@@ -1,13 +1,14 @@
 import { useCallback, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { MeetingAddress } from '../../api/meetings';
 import { Dialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
 import { notify } from '../../components/notify';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { defaultDeviceName } from '../../i18n/defaultDeviceName';
 import { invitationChanged } from '../../store/invitationSlice';
-import { DeviceNameField } from '../home/DeviceNameField';
 import { useServerChoice } from '../home/useServerChoice';
+import { selectIsUnnamed, YourNameField } from '../home/YourNameField';
+import { useWhenOver } from './useWhenOver';
 
 function SwitchDialog({
   serverUrl,
@@ -32,31 +33,33 @@ function SwitchDialog({
 }
 
 interface NamingProps {
+  meeting: MeetingAddress;
   title: string;
   onDone: () => void;
   onCancel: () => void;
 }
 
-/** A guest who came by a link has never seen Home, and would be "Tablet 3F2A" to the room. */
-function NameIfUnnamed({ title, onDone, onCancel }: NamingProps): ReactElement | null {
+function NameDialog({ meeting, title, onDone, onCancel }: NamingProps): ReactElement | null {
   const { t } = useTranslation();
-  const { id, name } = useAppSelector(({ device }) => device);
-  const isUnnamed = name === defaultDeviceName(id);
-  const [asks] = useState(isUnnamed);
-  const passOver = useEffectEvent(onDone);
-  useEffect(() => void (asks || passOver()), [asks]);
-  if (!asks) return null;
+  if (!useWhenOver(meeting, onCancel)) return null;
   return (
     <Dialog title={title} confirm={{ label: t('join.join'), onPress: onDone }} onCancel={onCancel}>
-      <DeviceNameField
+      <YourNameField
         testID="invited-name"
         autoFocus
-        {...(isUnnamed && { value: '', placeholder: name })}
         returnKeyType="join"
         onSubmitEditing={onDone}
       />
     </Dialog>
   );
+}
+
+/** A guest who came by a link has never seen Home, and would be "Tablet 3F2A" to the room. */
+function NameIfUnnamed(props: NamingProps): ReactElement | null {
+  const [asks] = useState(useAppSelector(selectIsUnnamed));
+  const passOver = useEffectEvent(props.onDone);
+  useEffect(() => void (asks || passOver()), [asks]);
+  return asks ? <NameDialog {...props} /> : null;
 }
 
 interface Props {
@@ -85,5 +88,12 @@ export function FollowInvitation({ join, titleOf }: Props): ReactElement | null 
     dismiss();
     join(invitation.meetingId);
   };
-  return <NameIfUnnamed title={titleOf(invitation.meetingId)} onDone={follow} onCancel={dismiss} />;
+  return (
+    <NameIfUnnamed
+      meeting={invitation}
+      title={titleOf(invitation.meetingId)}
+      onDone={follow}
+      onCancel={dismiss}
+    />
+  );
 }

@@ -22,12 +22,13 @@ import { MeetingRow } from './MeetingRow';
 import { PasswordDialog } from './PasswordDialog';
 import { useJoining } from './useJoining';
 import { useMeetingList } from './useMeetingList';
+import { WaitingDialog } from './WaitingDialog';
 
 export function JoinScreen({ navigation }: ScreenProps<'Join'>): ReactElement {
   const { t } = useTranslation();
   const serverUrl = useAppSelector(({ device }) => device.serverUrl);
   const { meetings, ownIds, failure, refreshing, refresh } = useMeetingList(serverUrl);
-  const { join, joiningId, prompt, cancel } = useJoining();
+  const { join, joiningId, prompt, door, cancel } = useJoining();
   const documents = useDocuments();
   useEffect(() => documents.warm(), [documents]);
   // Whoever has gone back must not be pulled into the meeting by a late answer.
@@ -64,14 +65,22 @@ export function JoinScreen({ navigation }: ScreenProps<'Join'>): ReactElement {
       }
       overlays={
         <>
-          {prompt && (
+          {prompt && serverUrl !== null && (
             <PasswordDialog
               key={prompt.meetingId}
+              meeting={{ serverUrl, meetingId: prompt.meetingId }}
               title={titleOf(prompt.meetingId)}
               prompt={prompt}
               busy={joiningId !== null}
               onSubmit={(password) => join(prompt.meetingId, password)}
               onCancel={cancel}
+            />
+          )}
+          {door && (
+            <WaitingDialog
+              title={titleOf('seat' in door ? door.seat.meetingId : door.meetingId)}
+              state={door}
+              onClose={cancel}
             />
           )}
           <FollowInvitation join={join} titleOf={titleOf} />

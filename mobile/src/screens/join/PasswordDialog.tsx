@@ -1,12 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { MeetingAddress } from '../../api/meetings';
 import { Dialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
 import { PasswordField } from '../../components/PasswordField';
 import { useCountdown } from '../../hooks/useCountdown';
 import type { Prompt } from './useJoining';
+import { useWhenOver } from './useWhenOver';
 
 interface Props {
+  meeting: MeetingAddress;
   title: string;
   prompt: Prompt;
   busy: boolean;
@@ -14,7 +17,9 @@ interface Props {
   onCancel: () => void;
 }
 
-export function PasswordDialog({ title, prompt, busy, onSubmit, onCancel }: Props): ReactElement {
+export function PasswordDialog(props: Props): ReactElement {
+  const { meeting, title, prompt, busy, onSubmit, onCancel } = props;
+  useWhenOver(meeting, onCancel);
   const { t } = useTranslation();
   const [password, setPassword] = useState('');
   const [missing, setMissing] = useState(false);

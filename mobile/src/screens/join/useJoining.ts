@@ -1,11 +1,13 @@
 import { TIMINGS } from '@paperless/shared';
-import { useRef, useState } from 'react';
-import { Failure } from '../../api/failure';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Failure, PASSWORD_REFUSALS } from '../../api/failure';
 import { clearMessages, notify } from '../../components/notify';
 import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { useMeetings } from '../../hooks/useMeetings';
+import { useAppSelector } from '../../hooks/useStore';
 import { i18n } from '../../i18n';
 import { describeFailure } from '../../i18n/failures';
+import type { SeatState } from '../../store/seatSlice';
 
 export interface Prompt {
   meetingId: string;
@@ -14,11 +16,14 @@ export interface Prompt {
   lockedUntil?: number;
 }
 
+export type AtTheDoor = Extract<SeatState, { stage: 'waiting' | 'refused' }>;
+
 interface Joining {
   joiningId: string | null;
   prompt: Prompt | null;
+  door: AtTheDoor | null;
   join: (meetingId: string, password?: string) => void;
-  /** Closes the prompt, and takes back a request that is still on its way. */
+  /** Closes the prompt, and takes back a request that is on its way or waiting at the door. */
   cancel: () => void;
 }
 
@@ -34,7 +39,7 @@ function promptAfter(error: unknown, meetingId: string, typed: boolean): Prompt 
     case 'joinLocked':
       return { meetingId, lockedUntil: performance.now() + retryAfterMs };
     case 'meetingEnded':
-    case 'meetingFull':
+    case 'turnedAway':
     case 'unknownMeeting':
       return null;
     default:
@@ -61,6 +66,7 @@ export function useJoining(): Joining {
     clearMessages();
     try {
       await meetings.join(meetingId, password, signal);
+      setPrompt(null);
     } catch (error) {
       if (signal.aborted) return;
       const next = promptAfter(error, meetingId, password !== undefined);
@@ -71,13 +77,22 @@ export function useJoining(): Joining {
     }
   }
 
+  const seat = useAppSelector((state) => state.seat);
+  // The meeting has begun, or the door has forgotten this device.
+  const needsPassword = seat.stage === 'refused' && PASSWORD_REFUSALS.includes(seat.code);
+  const askAgain = useEffectEvent(join);
+  useEffect(() => void (needsPassword && askAgain(seat.meetingId)), [needsPassword, seat]);
+
   return {
     joiningId,
     prompt,
+    door: seat.stage === 'waiting' || (seat.stage === 'refused' && !needsPassword) ? seat : null,
     join: useLatestCallback((meetingId, password) => void join(meetingId, password)),
     cancel: () => {
       request.current?.abort();
       setPrompt(null);
+      if (seat.stage === 'waiting') void meetings.leave();
+      if (seat.stage === 'refused') meetings.dismissExit();
     },
   };
 }

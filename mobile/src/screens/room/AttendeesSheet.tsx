@@ -1,95 +1,117 @@
-import type { Attendee } from '@paperless/shared';
+import { LIMITS, type Attendee } from '@paperless/shared';
+import Pencil from 'lucide-react-native/icons/pencil';
 import User from 'lucide-react-native/icons/user';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { useAppSelector } from '../../hooks/useStore';
+import type { AppState } from '../../store';
+import { selectOnline, selectPresents } from '../../store/selectors';
+import { RenameDialog, UnseatDialog } from './AttendeeDialogs';
+import { AttendeeList } from './AttendeeList';
+import { DoorPanel } from './Door';
 import { selectHosts } from './roomSelectors';
 import type { SheetProps } from './sheets';
-import { useCommand } from './useCommand';
 import { VotingSwitch } from './VotingSwitch';
 
-export function AttendeeBadges({
-  role,
-  online,
-  downloading,
-  synced,
-  voting,
-}: Attendee): ReactElement {
+interface Action {
+  type: 'rename' | 'remove' | 'freeSeat';
+  attendee: Attendee;
+}
+
+/** In a large meeting a participant is not told how the other devices are doing. */
+function selectKnowsStatus(state: AppState): boolean {
+  const isSmall = (state.room.meeting?.limits.devices ?? 0) <= LIMITS.devicesWithOpenStatus;
+  return selectOnline(state) && (isSmall || selectHosts(state) || selectPresents(state));
+}
+
+export function AttendeeBadges(attendee: Attendee): ReactElement {
   const { t } = useTranslation();
+  const { role, online, downloading, synced, voting } = attendee;
+  const known = useAppSelector(selectKnowsStatus);
   return (
     <>
       {role === 'presenter' && <Badge label={t('room.attendees.presenter')} tone="accent" />}
       {!voting && <Badge label={t('room.attendees.notVoting')} />}
-      {!synced && <Badge label={t('room.free')} tone="warning" />}
-      {downloading && <Badge label={t('room.attendees.downloading')} />}
-      {!online && <Badge label={t('room.attendees.offline')} tone="danger" />}
+      {known && !synced && <Badge label={t('room.free')} tone="warning" />}
+      {known && downloading && <Badge label={t('room.attendees.downloading')} />}
+      {known && !online && <Badge label={t('room.attendees.offline')} tone="danger" />}
     </>
   );
 }
 
-function RemoveDialog({ attendee, onClose }: SheetProps & { attendee: Attendee }): ReactElement {
-  const { t } = useTranslation();
-  const { send, busy } = useCommand();
-  return (
-    <Dialog
-      title={t('room.attendees.removeTitle', { name: attendee.displayName })}
-      message={t('room.attendees.removeMessage')}
-      onCancel={onClose}
-      confirm={{
-        look: 'danger',
-        label: t('room.attendees.remove'),
-        busy,
-        onPress: () => void send({ type: 'remove', deviceId: attendee.deviceId }).then(onClose),
-      }}
-    />
-  );
+interface RowProps {
+  attendee: Attendee;
+  onAction: (action: Action) => void;
 }
+
+const AttendeeRow = memo(function AttendeeRow({ attendee, onAction }: RowProps): ReactElement {
+  const { t } = useTranslation();
+  const { deviceId, displayName: name } = attendee;
+  const isOwn = useAppSelector(({ room }) => room.deviceId === deviceId);
+  const isHost = useAppSelector(({ room }) => room.meeting?.hostDeviceId === deviceId);
+  const hosts = useAppSelector(selectHosts);
+  const facts = [isHost && t('room.attendees.organiser'), isOwn && t('room.attendees.you')];
+  const actions = (
+    <>
+      <Button
+        look="quiet"
+        icon={Pencil}
+        iconOnly={!isOwn}
+        label={t('door.rename.action')}
+        aria-label={t('door.rename.named', { name })}
+        onPress={() => onAction({ type: 'rename', attendee })}
+      />
+      {!isOwn && (
+        <Button
+          look="quiet"
+          label={t('room.attendees.remove')}
+          aria-label={t('room.attendees.removeNamed', { name })}
+          onPress={() => onAction({ type: 'remove', attendee })}
+        />
+      )}
+    </>
+  );
+  return (
+    <Row
+      testID="attendee-row"
+      icon={User}
+      title={name}
+      subtitle={facts.filter(Boolean).join(' · ') || undefined}
+      trailing={<AttendeeBadges {...attendee} />}
+      actions={(hosts || isOwn) && actions}
+    >
+      {hosts && !attendee.screen && <VotingSwitch {...attendee} />}
+    </Row>
+  );
+});
 
 export function AttendeesSheet({ onClose }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const attendees = useAppSelector(({ room }) => room.attendees);
-  const ownId = useAppSelector(({ room }) => room.deviceId);
-  const hostId = useAppSelector(({ room }) => room.meeting?.hostDeviceId);
   const hosts = useAppSelector(selectHosts);
-  const [removing, setRemoving] = useState<Attendee>();
-  if (removing) return <RemoveDialog attendee={removing} onClose={() => setRemoving(undefined)} />;
+  const [action, setAction] = useState<Action>();
+  if (action) {
+    const { type, attendee } = action;
+    const dialog = { attendee, onClose: () => setAction(undefined) };
+    return type === 'rename' ? (
+      <RenameDialog {...dialog} />
+    ) : (
+      <UnseatDialog type={type} {...dialog} />
+    );
+  }
   return (
-    <Sheet title={t('room.attendees.title')} onClose={onClose}>
-      {attendees.map((attendee) => {
-        const { deviceId, displayName: name } = attendee;
-        const facts = [
-          deviceId === hostId && t('room.attendees.organiser'),
-          deviceId === ownId && t('room.attendees.you'),
-        ];
-        return (
-          <Row
-            key={deviceId}
-            testID="attendee-row"
-            icon={User}
-            title={name}
-            subtitle={facts.filter(Boolean).join(' · ') || undefined}
-            trailing={<AttendeeBadges {...attendee} />}
-            actions={
-              hosts &&
-              deviceId !== ownId && (
-                <Button
-                  look="quiet"
-                  label={t('room.attendees.remove')}
-                  aria-label={t('room.attendees.removeNamed', { name })}
-                  onPress={() => setRemoving(attendee)}
-                />
-              )
-            }
-          >
-            {hosts && !attendee.screen && <VotingSwitch {...attendee} />}
-          </Row>
-        );
-      })}
+    <Sheet title={t('room.attendees.title')} onClose={onClose} scrolls={false}>
+      <AttendeeList
+        attendees={attendees}
+        header={
+          hosts && <DoorPanel onFree={(attendee) => setAction({ type: 'freeSeat', attendee })} />
+        }
+        renderRow={(attendee) => <AttendeeRow attendee={attendee} onAction={setAction} />}
+      />
     </Sheet>
   );
 }

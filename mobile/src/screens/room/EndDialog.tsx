@@ -1,10 +1,14 @@
-import type { ReactElement } from 'react';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
+import { LeaveDialog } from '../../components/LeaveDialog';
+import { Notice } from '../../components/Notice';
 import { OpenVoteWarning } from '../../components/OpenVoteWarning';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useStore';
+import { selectOnline } from '../../store/selectors';
 import { selectHosts, selectNameOf } from './roomSelectors';
 import type { SheetProps } from './sheets';
 import { useCommand } from './useCommand';
@@ -32,6 +36,9 @@ export function EndDialog({ onClose }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { send, busy } = useCommand();
   const hosts = useAppSelector(selectHosts);
+  const online = useAppSelector(selectOnline);
+  const [leaving, setLeaving] = useState(false);
+  if (leaving) return <LeaveDialog onCancel={onClose} />;
   return (
     <Dialog
       title={t(hosts ? 'room.end.title' : 'room.end.guestTitle')}
@@ -42,11 +49,17 @@ export function EndDialog({ onClose }: SheetProps): ReactElement {
         look: hosts ? 'danger' : 'secondary',
         label: t('room.end.action'),
         busy,
+        disabled: !online,
         onPress: () => void send({ type: 'end' }),
       }}
     >
       {!hosts && <HandBack />}
       <OpenVoteWarning />
+      {!online && (
+        <Notice icon={WifiOff} text={t('offline.endNeedsConnection')}>
+          <Button label={t('common.leave')} onPress={() => setLeaving(true)} />
+        </Notice>
+      )}
     </Dialog>
   );
 }

@@ -9,6 +9,7 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppSelector } from '../../hooks/useStore';
+import { AttendeeList } from './AttendeeList';
 import { AttendeeBadges } from './AttendeesSheet';
 import { selectNameOf } from './roomSelectors';
 import type { SheetProps } from './sheets';
@@ -18,32 +19,36 @@ export function HandOverSheet({ onClose }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { send, busy } = useCommand();
   const others = useAppSelector(({ room }) => room.attendees).filter(
-    ({ role }) => role !== 'presenter',
+    ({ role, screen }) => role !== 'presenter' && !screen,
   );
   const offer = async (toDeviceId: string): Promise<void> => {
     if (await send({ type: 'handOver', toDeviceId })) onClose();
   };
   return (
-    <Sheet title={t('tools.handOver.title')} onClose={onClose}>
-      {others.length === 0 ? (
-        <EmptyState
-          icon={Users}
-          title={t('tools.handOver.alone')}
-          hint={t('tools.handOver.aloneHint')}
-        />
-      ) : (
-        <Text color="muted">{t('tools.handOver.hint')}</Text>
-      )}
-      {others.map((attendee) => (
-        <Row
-          key={attendee.deviceId}
-          icon={User}
-          title={attendee.displayName}
-          trailing={<AttendeeBadges {...attendee} />}
-          disabled={busy || !attendee.online}
-          onPress={() => void offer(attendee.deviceId)}
-        />
-      ))}
+    <Sheet title={t('tools.handOver.title')} onClose={onClose} scrolls={false}>
+      <AttendeeList
+        attendees={others}
+        header={
+          others.length === 0 ? (
+            <EmptyState
+              icon={Users}
+              title={t('tools.handOver.alone')}
+              hint={t('tools.handOver.aloneHint')}
+            />
+          ) : (
+            <Text color="muted">{t('tools.handOver.hint')}</Text>
+          )
+        }
+        renderRow={(attendee) => (
+          <Row
+            icon={User}
+            title={attendee.displayName}
+            trailing={<AttendeeBadges {...attendee} />}
+            disabled={busy || !attendee.online}
+            onPress={() => void offer(attendee.deviceId)}
+          />
+        )}
+      />
     </Sheet>
   );
 }

@@ -60,6 +60,9 @@ export function hubApi(hub: Hub): HubApi {
     leave: (seat) => ask(({ service }) => service.leave(seat.meetingId, callerOf(seat))),
     confirmErasure: (seat, erasedAgoMs) =>
       ask(({ service }) => service.confirmErasure(seat.meetingId, erasedAgoMs, callerOf(seat))),
+    missed: (seat) => ask(({ service }) => service.missed(seat.meetingId, callerOf(seat))),
+    forgetMissed: (seat) =>
+      ask(({ service }) => service.forgetMissed(seat.meetingId, callerOf(seat))),
     receipts: (seat) => ask(({ service }) => service.receipts(seat.meetingId, callerOf(seat))),
   };
 }

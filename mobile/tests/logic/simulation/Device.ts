@@ -78,6 +78,7 @@ export class Device {
         forget: async () => undefined,
         release: async () => undefined,
       },
+      otherTabs: { answer: () => undefined, use: async () => false },
       now: () => Date.now() + this.clockOffsetMs,
       newId,
       randomHex,

@@ -1,10 +1,12 @@
 import common from './common.json';
+import door from './door.json';
 import ending from './ending.json';
 import failures from './failures.json';
 import home from './home.json';
 import host from './host.json';
 import join from './join.json';
 import library from './library.json';
+import offline from './offline.json';
 import room from './room.json';
 import tools from './tools.json';
 import transfers from './transfers.json';
@@ -17,6 +19,8 @@ export const de = {
   library,
   host,
   join,
+  door,
+  offline,
   viewer,
   room,
   tools,

@@ -2,6 +2,7 @@
 const PER_LAUNCH_PACKAGES = [
   '@bugsnag/',
   '@react-navigation/',
+  '@tanstack/',
   'abort-controller/',
   'axios/',
   'expo-file-system/',
