@@ -24,10 +24,14 @@ function droppedIds(sql: Sql): FileIds {
   return sql.selectFrom('files').select('id').where('dropped', '=', 1);
 }
 
+function chunkKeysOf(sql: Sql, files: FileIds, count: number): Promise<Omit<Tables['chunks'], 'content'>[]> {
+  const keys = sql.selectFrom('chunks').select(['file_id', 'position']);
+  return keys.where('file_id', 'in', files).limit(count).execute();
+}
+
 /** Deletes up to `count` chunks of these files, and then the files that have none left. */
 async function eraseSome(sql: Sql, files: FileIds, count: number): Promise<void> {
-  const chunks = sql.selectFrom('chunks').where('file_id', 'in', files);
-  for (const chunk of await chunks.select(['file_id', 'position']).limit(count).execute()) {
+  for (const chunk of await chunkKeysOf(sql, files, count)) {
     await sql
       .deleteFrom('chunks')
       .where((row) => row.and(chunk))
@@ -36,7 +40,7 @@ async function eraseSome(sql: Sql, files: FileIds, count: number): Promise<void>
   await sql
     .deleteFrom('files')
     .where('id', 'in', files)
-    .where('id', 'not in', chunks.select('file_id'))
+    .where('id', 'not in', sql.selectFrom('chunks').select('file_id').where('file_id', 'in', files))
     .execute();
 }
 
@@ -60,7 +64,9 @@ export async function dropFiles(
       await drop.where('id', 'in', idOf(sql, { ...file, meetingId })).execute();
     }
   }
-  await eraseSome(sql, droppedIds(sql).where('meeting_id', '=', meetingId), CHUNKS_WITH_COMMIT);
+  const dropped = droppedIds(sql).where('meeting_id', '=', meetingId);
+  const chunks = await chunkKeysOf(sql, dropped, CHUNKS_WITH_COMMIT + 1);
+  if (chunks.length <= CHUNKS_WITH_COMMIT) await eraseSome(sql, dropped, CHUNKS_WITH_COMMIT);
 }
 
 export function chunkStore({ read, write }: Database): ChunkStore {
@@ -136,7 +142,8 @@ export function chunkStore({ read, write }: Database): ChunkStore {
 
     eraseStep: async () => {
       if (!(await read((sql) => droppedIds(sql).limit(1).executeTakeFirst()))) return false;
-      await inTurn(() => write({ run: (sql) => eraseSome(sql, droppedIds(sql), 1), erases: true }));
+      const run = (sql: Sql): Promise<void> => eraseSome(sql, droppedIds(sql), 1);
+      await inTurn(() => write({ run, erases: true, expendable: true }));
       return true;
     },
   };

@@ -29,6 +29,7 @@ export interface Decided {
 /** Commands that queued up behind one another: decided in turn, to be committed together. */
 export class Batch {
   readonly decided: Decided[] = [];
+  start: Meeting | undefined;
 
   constructor(
     private readonly now: () => number,
@@ -43,6 +44,7 @@ export class Batch {
 
   /** Takes commands from the front of `queue`, and returns the meeting after them. */
   async take(queue: Waiting[], start: Meeting, lock: Lock): Promise<Meeting> {
+    this.start = start;
     let meeting = start;
     for (let waiting = queue[0]; waiting; waiting = queue[0]) {
       if (this.decided.length === COMMANDS_PER_BATCH) break;

@@ -21,11 +21,11 @@ import type { Head, Lock, NodeContext, Versioned } from './ports';
 
 export type Effect = Pick<Decision, 'meeting' | 'events'>;
 
-/** A pulse without the heartbeats, so that its size does not grow with the seats. */
-export function viewPulseOf(meeting: Meeting): Pulse | null {
+/** A pulse without everyone's heartbeats, so that its size does not grow with the seats. */
+export function viewPulseOf(meeting: Meeting, heardAt: Pulse['heardAt'] = {}): Pulse | null {
   if (meeting.state === 'ended') return null;
   const { view, viewAt, activeAt } = meeting;
-  return { view, viewAt, activeAt, heardAt: {} };
+  return { view, viewAt, activeAt, heardAt };
 }
 
 function isConnecting(outcome: Outcome): boolean {
@@ -46,17 +46,20 @@ export class Replica {
   ) {}
 
   pulse(): Pulse | null {
-    if (!this.meeting || this.meeting.state === 'ended') return null;
-    const pulse = pulseOf(this.meeting);
-    for (const { deviceId, heardAt } of this.audience.members.values()) {
-      pulse.heardAt[deviceId] = Math.max(heardAt, pulse.heardAt[deviceId] ?? 0);
-    }
-    return pulse;
+    this.takeInHeartbeats();
+    return this.meeting && this.meeting.state !== 'ended' ? pulseOf(this.meeting) : null;
   }
 
   /** Heartbeats wait in the members until something could depend on them. */
   takeInHeartbeats(): void {
-    if (this.meeting) this.meeting = withPulse(this.meeting, this.pulse());
+    const { meeting, audience } = this;
+    if (!meeting || meeting.state === 'ended') return;
+    const heardAt: Pulse['heardAt'] = {};
+    for (const { deviceId, lastSeen } of meeting.seats) {
+      const heard = audience.members.get(deviceId)?.heardAt ?? 0;
+      if (heard > lastSeen) heardAt[deviceId] = heard;
+    }
+    this.meeting = withPulse(meeting, viewPulseOf(meeting, heardAt));
   }
 
   /** Passes a view on from memory. */
@@ -80,9 +83,9 @@ export class Replica {
     this.audience.publish([{ message, except: [after.presenterDeviceId] }]);
   }
 
-  /** Moves on to what was committed, and keeps the pulses that came meanwhile. */
-  adopt(effects: Effect[], position: Position): void {
-    const pulse = this.pulse();
+  /** Moves on to what was committed from `start`, and keeps the pulses that came meanwhile. */
+  adopt(effects: Effect[], position: Position, start?: Meeting): void {
+    const pulse = this.meeting === start ? null : this.pulse();
     for (const { meeting, events } of effects) {
       this.audience.dismissStrangers(this.meeting, meeting, this.node.serverId);
       this.meeting = meeting;
@@ -103,7 +106,7 @@ export class Replica {
       meeting = effect.meeting;
       return effect;
     });
-    this.adopt(effects, afterEntry(this.position, body));
+    this.adopt(effects, afterEntry(this.position, body), this.meeting);
     // The other node may have made a snapshot from a view that this one has moved past.
     if (steps.some(({ outcomes }) => outcomes.some(isConnecting))) this.tellPeers();
   }

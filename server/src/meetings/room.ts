@@ -142,11 +142,12 @@ export class Room {
     return saving.position;
   }
 
-  private publish({ decided }: Batch, position: Position): void {
+  private publish({ decided, start }: Batch, position: Position): void {
     const { state } = this.held();
     this.replica.adopt(
       decided.map(({ decision }) => decision),
       position,
+      start,
     );
     for (const { waiting, command, decision } of decided) {
       this.node.observe?.(decision, command, waiting.actor);

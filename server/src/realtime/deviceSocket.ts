@@ -11,6 +11,7 @@ const MS_PER_BYTE = 0.002;
 const BURST_MS = 3_000;
 /** Unread output past which a device is dropped, to recover by snapshot. */
 const BACKLOG_BYTES = 2 ** 20;
+const GATHERED_BYTES = 2 ** 15;
 const TEXT_FRAME = { fin: true, opcode: 1, mask: false, readOnly: false, rsv1: false };
 
 /** A whole WebSocket frame, so that sending it to each of a meeting's devices is one write. */
@@ -49,6 +50,7 @@ export class DeviceSocket extends WebSocket implements Line {
   deliver(outgoing: Outgoing): void {
     if (this.readyState !== WebSocket.OPEN) return;
     if (this.wire.writableLength > this.backlogLimit) return this.terminate();
+    if (outgoing.message.type !== 'viewstate') this.gather();
     this.wire.write((outgoing.frame ??= encode(outgoing)));
     // The snapshot alone can be larger than the usual backlog.
     if (outgoing.message.type === 'snapshot') this.backlogLimit += this.wire.writableLength;
@@ -57,6 +59,15 @@ export class DeviceSocket extends WebSocket implements Line {
   hangUp(code: number): void {
     this.waiting?.splice(0);
     this.close(code);
+  }
+
+  /** What one batch of commands has for this device then costs one write. */
+  private gather(): void {
+    const { wire } = this;
+    if (wire.writableLength > GATHERED_BYTES) return wire.uncork();
+    if (wire.writableCorked > 0) return;
+    wire.cork();
+    process.nextTick(() => wire.uncork());
   }
 
   private handlePaced(frame: Buffer): Promise<void> | undefined {

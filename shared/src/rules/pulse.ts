@@ -30,10 +30,10 @@ export function withPulse(meeting: Meeting, pulse: Pulse | null): Meeting {
   if (meeting.state === 'ended' || !pulse) return meeting;
   const { view, viewAt } = laterOf(meeting, pulse);
   const activeAt = Math.max(meeting.activeAt, pulse.activeAt);
-  const seats = meeting.seats.map((seat) => ({
-    ...seat,
-    lastSeen: Math.max(seat.lastSeen, pulse.heardAt[seat.deviceId] ?? seat.lastSeen),
-  }));
+  const seats = meeting.seats.map((seat) => {
+    const lastSeen = pulse.heardAt[seat.deviceId] ?? 0;
+    return lastSeen > seat.lastSeen ? { ...seat, lastSeen } : seat;
+  });
   // A state can be on its way while the file that it shows is withdrawn.
   return { ...meeting, seats, view: fitView(view, meeting), viewAt, activeAt };
 }
