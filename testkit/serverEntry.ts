@@ -14,6 +14,7 @@ export type ServerOrder =
 export interface ServerInsides extends ProcessUsage {
   rooms: number;
   sockets: number;
+  bufferBytes: number;
 }
 
 let aheadMs = Number(process.env.TEST_CLOCK_AHEAD_MS ?? 0);
@@ -37,7 +38,12 @@ async function obey(server: RunningServer, order: ServerOrder): Promise<ServerIn
       await sweeper.sweep();
       return sweeper.start();
     case 'inspect':
-      return { rooms: rooms.all().length, sockets: gateway.sockets.size, ...usage(order.collect) };
+      return {
+        rooms: rooms.all().length,
+        sockets: gateway.sockets.size,
+        ...usage(order.collect),
+        bufferBytes: process.memoryUsage().arrayBuffers,
+      };
   }
 }
 

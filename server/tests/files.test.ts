@@ -199,6 +199,24 @@ describe.each(DATABASES)('files on %s', (database) => {
   });
 });
 
+test('stalled uploads of one address hold little memory, and the next goes on once they are cut', async () => {
+  const server = await serverForTest();
+  const host = new ScriptedDevice(server.url);
+  const content = marked('Slow', 1);
+  const { id, materials } = await host.draft({ files: [{ name: 'A.pdf', content }] });
+  const path = `/meetings/${id}/materials/${materials[0].id}`;
+  const { bufferBytes } = await server.inspect(true);
+  const stalled = Array.from({ length: 100 }, () =>
+    stall(host, path, content.subarray(1), CHUNK_BYTES),
+  );
+  const held = async () => ((await server.inspect(true)).bufferBytes - bufferBytes) / CHUNK_BYTES;
+  await expect.poll(held).toBeGreaterThan(15);
+  await statusOf(host);
+  expect(await held()).toBeLessThan(30);
+  for (const { request } of stalled) request.destroy();
+  expect(codeOf(await host.request('PUT', path, content))).toBe(204);
+});
+
 test('a limit past its ceiling stops the start', async () => {
   await expect(serverForTest({ MAX_FILE_MB: '201' })).rejects.toThrow(
     'Bad setting. MAX_FILE_MB: must be a whole number from 1 to 200.',

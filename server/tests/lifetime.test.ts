@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { hostMeeting, ScriptedDevice } from '../../testkit/scriptedDevice';
 import {
   allKeptBy,
+  codeOf,
   handOver,
   markedPlan,
   pair,
@@ -62,6 +63,32 @@ describe.each(DATABASES)("a meeting's life on %s", (database) => {
     expect((await host.next('countdown')).countdown).toBeNull();
     await server.advanceClock(29 * MINUTE);
     expect(await statusOf(host)).toMatchObject({ state: 'open' });
+  });
+
+  test('a closed vote keeps its totals alone, and they wait for an absent host only', async () => {
+    const env = await settingsFor(database);
+    const server = await serverForTest(env);
+    const holds = async (text: string) =>
+      (await allKeptBy(server, env.DATABASE_URL)).includes(text);
+    for (const collects of [true, false]) {
+      const { id: voteId, host, member } = await pair(server.url);
+      const missed = `/meetings/${voteId}/missed`;
+      await handOver(host, member);
+      await host.disconnect();
+      await member.perform({ type: 'voteOpen', voteId, subject: 'Merger' });
+      await member.perform({ type: 'ballot', voteId, choice: 'against' });
+      expect(await holds('ballotSet')).toBe(true);
+      await member.perform({ type: 'voteClose', voteId });
+      expect(await holds('ballotSet')).toBe(false);
+      await member.perform({ type: 'end' });
+      expect(codeOf(await member.request('GET', missed))).toBe('hostOnly');
+      expect((await host.request('GET', missed)).json).toMatchObject({
+        votes: [{ subject: 'Merger', tally: { against: 1, notVoted: 1 } }],
+      });
+      await (collects ? host.request('DELETE', missed) : server.advanceClock(TIMINGS.missedRecord));
+      expect((await host.request('GET', missed)).json).toMatchObject({ votes: [] });
+      expect(await holds('Merger')).toBe(false);
+    }
   });
 
   test('every kind of ending leaves no content, and receipts last 30 days', async () => {

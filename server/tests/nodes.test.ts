@@ -6,6 +6,7 @@ import { ask } from '../../testkit/serverRequests';
 import {
   expectOneWinsLastSeat,
   expectThreeGuessesEvaluated,
+  filePath,
   handOver,
   pair,
   question,
@@ -82,6 +83,27 @@ describe.each(DATABASES.slice(1))('two nodes on %s', () => {
     await TestServer.advanceClocks([a, b], TIMINGS.presenterIdle);
     expect(await host.next('ended')).toEqual(await member.next('ended'));
     await expect.poll(() => (a.logs() + b.logs()).match(/meeting ended/g)).toHaveLength(1);
+  });
+
+  test('a node holds only meetings with a device on it, and serves and sweeps any', async () => {
+    const env = await settingsFor('PostgreSQL');
+    const [a, b] = await Promise.all([serverForTest(env), serverForTest(env)]);
+    const { id, host, member } = await pair(a.url);
+    member.serverUrl = b.url;
+    expect((await member.request('GET', '/meetings')).json).toMatchObject([
+      { id, attendeeCount: 2 },
+    ]);
+    expect(await b.inspect()).toMatchObject({ rooms: 0 });
+    expect(String((await member.request('GET', filePath(member))).bytes)).toBe('%PDF-1.7');
+    await member.leave();
+    expect(await member.next('unseated')).toMatchObject({ cause: 'left' });
+    await TestServer.advanceClocks([a, b], TIMINGS.hostAbsence);
+    await expect.poll(() => b.inspect()).toMatchObject({ rooms: 0 });
+    await host.perform(question());
+
+    await a.kill();
+    await b.advanceClock(TIMINGS.hostAbsence + 1_000);
+    await expect.poll(() => b.logs()).toContain('hostAbsent');
   });
 
   test('refuses a database of a newer release', async () => {

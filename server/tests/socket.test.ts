@@ -136,6 +136,17 @@ describe.concurrent.each(DATABASES)('sockets on %s', (database) => {
     expect(await strokesSeenBy(deaf)).toHaveLength(drawers.length * each.length);
   });
 
+  test('a full whiteboard comes in batches behind a small snapshot', async () => {
+    const { id, host } = await pair(server.url);
+    await Promise.all(Array.from({ length: 20 }, () => host.perform(stroke(1_000))));
+    const late = await joinMeeting(server.url, id);
+    // A third of a second at 2 Mbit/s.
+    const isSmall = (frame: object) => JSON.stringify(frame).length < 85_000;
+    expect(late.snapshot.whiteboard[0].moreAfter).toBeDefined();
+    expect(await strokesSeenBy(late)).toHaveLength(20);
+    expect(late.socket.frames.every(isSmall)).toBe(true);
+  });
+
   test('answers an unprompted heartbeat once, and not the answer to that', async () => {
     const { member } = await pair(server.url);
     await member.connect();

@@ -24,7 +24,11 @@ function droppedIds(sql: Sql): FileIds {
   return sql.selectFrom('files').select('id').where('dropped', '=', 1);
 }
 
-function chunkKeysOf(sql: Sql, files: FileIds, count: number): Promise<Omit<Tables['chunks'], 'content'>[]> {
+function chunkKeysOf(
+  sql: Sql,
+  files: FileIds,
+  count: number,
+): Promise<Omit<Tables['chunks'], 'content'>[]> {
   const keys = sql.selectFrom('chunks').select(['file_id', 'position']);
   return keys.where('file_id', 'in', files).limit(count).execute();
 }

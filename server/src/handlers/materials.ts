@@ -1,8 +1,6 @@
 import { Readable } from 'node:stream';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import { Refused } from '../errors';
-import type { Body } from '../meetings/chunking';
 import type { FileRequest, Files } from '../meetings/files';
 import {
   callerOf,
@@ -13,6 +11,7 @@ import {
   seatKeySecurity as security,
   type Api,
 } from './api';
+import { Bodies } from './bodies';
 
 const FILE = '/meetings/:id/materials/:mid';
 const CHUNKS = `${FILE}/versions/:v/chunks`;
@@ -40,23 +39,9 @@ function fileOf(request: FastifyRequest): FileRequest {
   return { meetingId: id, materialId: mid, version: v, keyHash: callerOf(request).keyHash };
 }
 
-function bodyOf({ raw, headers }: FastifyRequest): Body {
-  async function* pieces(): AsyncGenerator<Uint8Array> {
-    try {
-      // A refusal half-way has yet to be sent on this connection.
-      yield* raw.iterator({ destroyOnReturn: false });
-    } catch (cause) {
-      throw new Refused('uploadMismatch', { cause });
-    } finally {
-      raw.resume();
-    }
-  }
-  const announced = headers['content-length'];
-  return { announcedBytes: announced ? Number(announced) : undefined, pieces: pieces() };
-}
-
 /** Needs a scope of its own, since it leaves every body unread until its upload is checked. */
 export function materialRoutes(api: Api, files: Files): void {
+  const bodies = new Bodies();
   api.addHook('onRequest', requireSeatKey);
   api.removeAllContentTypeParsers();
   api.addContentTypeParser('*', (_request, _body, done) => done(null));
@@ -65,7 +50,7 @@ export function materialRoutes(api: Api, files: Files): void {
     FILE,
     { schema: { ...upload, summary: 'Upload a declared file whole', params: fileParams } },
     async (request, reply) => {
-      await files.putWhole(fileOf(request), bodyOf(request));
+      await files.putWhole(fileOf(request), bodies.of(request));
       return reply.code(204).send();
     },
   );
@@ -92,7 +77,7 @@ export function materialRoutes(api: Api, files: Files): void {
       },
     },
     async (request, reply) => {
-      await files.putChunk(fileOf(request), request.params.n, bodyOf(request));
+      await files.putChunk(fileOf(request), request.params.n, bodies.of(request));
       return reply.code(204).send();
     },
   );

@@ -20,12 +20,17 @@ export interface Backend {
   };
 }
 
+export function backendOn(hub: Hub): Backend {
+  return {
+    serverUrl: 'http://hub.invalid',
+    api: hubApi(hub),
+    openChannel: hubChannel(hub),
+    server: hub,
+  };
+}
+
 export const BACKENDS: Record<string, () => Promise<Backend>> = {
-  async 'the hub'() {
-    const server = new Hub();
-    const serverUrl = 'http://hub.invalid';
-    return { serverUrl, api: hubApi(server), openChannel: hubChannel(server), server };
-  },
+  'the hub': async () => backendOn(new Hub()),
   async 'the real server'() {
     vi.stubGlobal('WebSocket', WebSocket);
     const server = await startTestServer();
