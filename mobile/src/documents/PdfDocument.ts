@@ -36,8 +36,8 @@ export class PdfDocument extends Observable {
     return this.contents.size === this.structure?.pageCount;
   }
 
-  get hasText(): boolean {
-    return [...this.contents.values()].some(({ runs }) => runs.length > 0);
+  get pagesWithoutText(): number {
+    return [...this.contents.values()].filter(({ runs }) => runs.length === 0).length;
   }
 
   /** A page's text, links and comments, once they are read. */

@@ -7,6 +7,12 @@ export function printedLabel(structure: Structure | undefined, page: number): st
   return label && label !== String(page) ? label : undefined;
 }
 
+/** The printed label, with the place that the page indicator shows. */
+export function numberOfPage(structure: Structure | undefined, page: number): string {
+  const label = printedLabel(structure, page);
+  return label ? `${label} (${page})` : String(page);
+}
+
 /** A printed label comes before a place in the file. Case counts only where two labels differ by it. */
 export function pageNamed(typed: string, pageCount: number, labels: string[] = []): number | null {
   const plain = (text: string): string => fold(text).replace(/\s/g, '').replaceAll('ー', '-');

@@ -15,3 +15,13 @@ export function usePdf(uri: string | undefined): PdfDocument | undefined {
   const documents = useDocuments();
   return useSyncExternalStore(documents.subscribe, () => documents.get(uri));
 }
+
+const NEVER_CHANGES = (): (() => void) => () => undefined;
+
+/** Something of a PDF that changes as it is read. `pick` has to return what it holds, not a copy. */
+export function useReading<Value>(
+  pdf: PdfDocument | undefined,
+  pick: (pdf: PdfDocument) => Value,
+): Value | undefined {
+  return useSyncExternalStore(pdf?.subscribe ?? NEVER_CHANGES, () => pdf && pick(pdf));
+}

@@ -5,11 +5,12 @@ import type { AppState, AppStore } from '../store';
 import type { PageRef } from '../store/notesSlice';
 import { paneOf, type PaneChange, type Side } from '../store/panes';
 import {
+  jumpBegan,
   lookAheadBegan,
   lookAheadShared,
   syncResumed,
   viewChanged,
-  viewRestored,
+  wentBack,
   writingBegan,
   writingPaused,
 } from '../store/roomSlice';
@@ -29,6 +30,8 @@ export interface Jump extends PageRef {
   /** The part of the page to bring into view. */
   rect?: Rect;
   videoPosMs?: number;
+  /** It only goes on from where the view is, and needs no way back of its own. */
+  isStep?: boolean;
 }
 
 function picture(view: ViewState): unknown[] {
@@ -70,16 +73,22 @@ export class Views {
   }
 
   /** Shows a whole page. A pane that fits the page's width goes by the centre that this gives. */
-  jump({ materialId, page, rect, videoPosMs }: Jump, side: Side = 'left'): void {
+  jump({ materialId, page, rect, videoPosMs, isStep }: Jump, side: Side = 'left'): void {
+    if (!isStep) this.keepWayBack(side);
     const { x, y, w, h } = rect ?? { x: 0, y: 0, w: 1, h: 1 };
     const centre = { offsetX: rounded(x + w / 2), offsetY: rounded(y + h / 2) };
     const video = videoPosMs !== undefined && { videoPosMs, videoPlaying: false };
     this.change({ materialId, page, zoom: LIMITS.minZoom, ...centre, ...video }, side);
   }
 
-  /** Returns to a view that was shown before. */
-  restore(view: ViewState): void {
-    this.move(viewRestored({ view, now: performance.now() }));
+  /** Called before a change that takes the reader far from their place. */
+  keepWayBack(side: Side): void {
+    this.move(jumpBegan({ side, now: performance.now() }));
+  }
+
+  /** Returns to where the last jump began. */
+  goBack(): void {
+    this.move(wentBack(performance.now()));
   }
 
   /** From now on nobody else sees where this device goes: it is Free, or the presenter looks ahead. */

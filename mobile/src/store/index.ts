@@ -8,6 +8,7 @@ import type { Storage } from 'redux-persist';
 import type { Listing } from '../library/listing';
 import { connectionSlice, type ConnectionState } from './connectionSlice';
 import { deviceSlice, type DeviceState } from './deviceSlice';
+import { findSlice, type FindState } from './findSlice';
 import { invitationSlice, type Invitation } from './invitationSlice';
 import { libraryReducer } from './librarySlice';
 import { notesSlice, type NotesState } from './notesSlice';
@@ -28,6 +29,7 @@ export interface AppState {
   connection: ConnectionState;
   transfers: TransfersState;
   room: RoomState;
+  find: FindState;
   notes: NotesState;
   summaries: Record<string, Summary>;
 }
@@ -52,6 +54,7 @@ export function createAppStore(storage: Storage): AppStore {
       connection: connectionSlice.reducer,
       transfers: transfersSlice.reducer,
       room: roomSlice.reducer,
+      find: findSlice.reducer,
       notes: notesSlice.reducer,
       summaries: summariesSlice.reducer,
     }),

@@ -8,7 +8,7 @@ import {
 } from '@paperless/shared';
 import { current } from '@reduxjs/toolkit';
 import type { RoomState } from './roomState';
-import { dropOwnView, refitViews, takeView } from './roomView';
+import { dropOwnView, keepWayBack, refitViews, takeView } from './roomView';
 
 function runningUntil<Timed extends { remainingMs: number }>(
   timed: Timed | null,
@@ -92,6 +92,10 @@ function removeWhiteboardPage(room: RoomState, pageId: string): void {
 /** A count and not a bare signal, so that it reaches a device that was offline. */
 function takeForceSync(room: RoomState, count: number, now: number): void {
   if (count > room.forceSyncCount && room.presenterDeviceId !== room.deviceId) {
+    if (room.own) {
+      room.waysBack = [];
+      keepWayBack(room, { side: 'left', wasFollowing: false }, now);
+    }
     dropOwnView(room, now);
   }
   room.forceSyncCount = count;

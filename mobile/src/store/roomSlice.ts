@@ -1,10 +1,12 @@
-import type { Admission, ServerMessage, ViewState } from '@paperless/shared';
+import type { Admission, ServerMessage } from '@paperless/shared';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Side } from './panes';
 import { applyMessage, fitViews } from './roomEvents';
 import { emptyRoom, type QueuedCommand, type RoomState } from './roomState';
 import {
   changeView,
   dropOwnView,
+  keepWayBack,
   paused,
   showOwnView,
   shownView,
@@ -35,13 +37,23 @@ export const roomSlice = createSlice({
       changeView(room, payload.change, payload.now);
       fitViews(room);
     },
-    viewRestored: (room, { payload }: PayloadAction<{ view: ViewState; now: number }>) => {
-      showOwnView(room, payload.view, payload.now);
-      fitViews(room);
+    jumpBegan: (room, { payload: { side, now } }: PayloadAction<{ side: Side; now: number }>) => {
+      const wasFollowing = !room.own && room.presenterDeviceId !== room.deviceId;
+      keepWayBack(room, { side, wasFollowing }, now);
+    },
+    wentBack: (room, { payload: now }: PayloadAction<number>) => {
+      const way = room.waysBack.pop();
+      if (!way) return;
+      if (way.wasFollowing && room.presenterDeviceId !== room.deviceId) dropOwnView(room, now);
+      else showOwnView(room, way.view, now);
+    },
+    waysBackDropped: (room) => {
+      room.waysBack = [];
     },
     syncResumed: (room, { payload: now }: PayloadAction<number>) => {
       if (room.presenterDeviceId !== room.deviceId) dropOwnView(room, now);
       room.lookAhead = room.held = null;
+      room.waysBack = [];
     },
     lookAheadBegan: (room, { payload: now }: PayloadAction<number>) => {
       room.lookAhead ??= { view: viewAt(shownView(room), now), at: now };
@@ -72,7 +84,9 @@ export const {
   roomRestored,
   messageReceived,
   viewChanged,
-  viewRestored,
+  jumpBegan,
+  wentBack,
+  waysBackDropped,
   syncResumed,
   lookAheadBegan,
   lookAheadShared,

@@ -18,6 +18,16 @@ export interface TimedView {
   at: number;
 }
 
+/** Where a jump began. */
+export interface WayBack {
+  view: ViewState;
+  side: Side;
+  /** The way back is then to the presenter, wherever they are by now. */
+  wasFollowing: boolean;
+}
+
+const MOST_WAYS_BACK = 20;
+
 /** Of the four views, the last that is set is shown. */
 export interface RoomView {
   /** The latest state from the server. */
@@ -30,6 +40,8 @@ export interface RoomView {
   held: TimedView | null;
   /** How each material was last shown, for a return to its tab. */
   places: Record<string, PaneState>;
+  /** The latest last. */
+  waysBack: WayBack[];
 }
 
 export const emptyRoomView: RoomView = {
@@ -38,6 +50,7 @@ export const emptyRoomView: RoomView = {
   lookAhead: null,
   held: null,
   places: {},
+  waysBack: [],
 };
 
 export interface ViewChange {
@@ -85,6 +98,11 @@ export function dropOwnView(room: RoomView, now: number): void {
   room.own = room.lookAhead = null;
 }
 
+export function keepWayBack(room: RoomView, from: Omit<WayBack, 'view'>, now: number): void {
+  const view = paused(viewAt(shownView(room), now));
+  room.waysBack = [...room.waysBack, { ...from, view }].slice(-MOST_WAYS_BACK);
+}
+
 export function showOwnView(room: RoomView, view: ViewState, now: number): void {
   keepPlaces(room, now);
   const timed = { view, at: now };
@@ -116,5 +134,9 @@ export function refitViews(room: RoomView, fit: (view: ViewState) => ViewState):
     const timed = room[name];
     const view = timed && fit(timed.view);
     if (view && view !== timed.view) room[name] = { ...timed, view };
+  }
+  for (const way of room.waysBack) {
+    const view = fit(way.view);
+    if (view !== way.view) way.view = view;
   }
 }

@@ -4,31 +4,37 @@ import X from 'lucide-react-native/icons/x';
 import { memo, useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { pageNamed, printedLabel } from '../documents/pageLabels';
+import { usePdf, useReading } from '../hooks/useDocuments';
 import { useTextScale } from '../platform/access/textScale';
 import { SPACE } from '../theme';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
+import { Text } from '../components/Text';
 import { TextField } from '../components/TextField';
 import { BarButton, BarGroup, Readout, sideTestID, type Side } from './BarParts';
 import type { ViewActions } from './useViewActions';
 
 const GO_TO_WIDTH = 300;
+const LABEL_WIDTH = 52;
 
 interface GoToProps {
   pageCount: number;
+  labels: string[] | undefined;
   onGo: (page: number) => void;
   onClose: () => void;
 }
 
-function GoToPage({ pageCount, onGo, onClose }: GoToProps): ReactElement {
+function GoToPage({ pageCount, labels, onGo, onClose }: GoToProps): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const maxWidth = GO_TO_WIDTH * useTextScale();
   const [isRefused, setRefused] = useState(false);
+  const label = labels?.find((printed) => /\D/.test(printed));
+  const range = t(label ? 'find.labelRange' : 'viewer.pageRange', { label, last: pageCount });
   const submit = (): void => {
-    // A Japanese keyboard types full-width digits.
-    const page = Number(typed.normalize('NFKC'));
-    if (!Number.isInteger(page) || page < 1 || page > pageCount) return setRefused(true);
+    const page = pageNamed(typed, pageCount, labels);
+    if (page === null) return setRefused(true);
     onGo(page);
     onClose();
   };
@@ -37,11 +43,13 @@ function GoToPage({ pageCount, onGo, onClose }: GoToProps): ReactElement {
       <TextField
         testID="go-to-page"
         label={t('viewer.goToPage')}
-        placeholder={`1–${pageCount}`}
-        error={isRefused ? t('viewer.pageRange', { last: pageCount }) : undefined}
+        placeholder={labels ? `${labels[0]} … ${labels.at(-1)}` : `1–${pageCount}`}
+        error={isRefused ? range : undefined}
         value={typed}
         autoFocus
-        inputMode="numeric"
+        inputMode={label ? 'text' : 'numeric'}
+        autoCapitalize="none"
+        autoCorrect={false}
         returnKeyType="go"
         submitBehavior="submit"
         blurOnSubmit={false}
@@ -60,6 +68,7 @@ function GoToPage({ pageCount, onGo, onClose }: GoToProps): ReactElement {
 }
 
 interface Props {
+  uri: string | undefined;
   side: Side;
   page: number;
   pageCount: number;
@@ -67,17 +76,26 @@ interface Props {
 }
 
 export const PageControls = memo(function PageControls(props: Props): ReactElement {
-  const { side, page, pageCount, actions } = props;
+  const { uri, side, page, pageCount, actions } = props;
   const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
   const back = useCallback(() => actions.turn(-1), [actions]);
   const forward = useCallback(() => actions.turn(1), [actions]);
+  const structure = useReading(usePdf(uri), (pdf) => pdf.structure);
+  const printed = printedLabel(structure, page);
+  // Fixed, so that the buttons stay under the finger from page to page.
+  const labelWidth = LABEL_WIDTH * useTextScale();
   const position = `${page} / ${pageCount}`;
   return (
     <>
       {isAsking && (
         <View style={styles.aboveBar}>
-          <GoToPage pageCount={pageCount} onGo={actions.goTo} onClose={() => setAsking(false)} />
+          <GoToPage
+            pageCount={pageCount}
+            labels={structure?.labels}
+            onGo={actions.goTo}
+            onClose={() => setAsking(false)}
+          />
         </View>
       )}
       <BarGroup>
@@ -94,6 +112,18 @@ export const PageControls = memo(function PageControls(props: Props): ReactEleme
           label={`${position}, ${t('viewer.goToPage')}`}
           onPress={() => setAsking(!isAsking)}
         />
+        {structure?.labels && (
+          <Text
+            testID={sideTestID(side, 'page-label')}
+            size="small"
+            color="muted"
+            centered
+            numberOfLines={1}
+            style={{ width: labelWidth }}
+          >
+            {printed && `(${printed})`}
+          </Text>
+        )}
         <BarButton
           testID={sideTestID(side, 'page-next')}
           label={t('viewer.nextPage')}

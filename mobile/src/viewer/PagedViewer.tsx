@@ -80,7 +80,7 @@ export function PagedViewer(props: ViewerProps): ReactElement {
         )
       }
       renderControls={({ page, pageCount }, actions) => (
-        <PageControls side={side} page={page} pageCount={pageCount} actions={actions} />
+        <PageControls uri={uri} side={side} page={page} pageCount={pageCount} actions={actions} />
       )}
       notice={
         hasFailed && (

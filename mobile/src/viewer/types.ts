@@ -71,6 +71,8 @@ export interface ViewerProps extends MarkProps {
   side?: 'left' | 'right';
   /** The user changed the view. */
   onChange: (change: ViewChange) => void;
+  /** The change that follows takes the reader far from their place. */
+  onJump?: () => void;
   /** The view changed by itself: a video went on or ended, or the pane changed shape. */
   onReport: (change: ViewChange) => void;
   /** Under Fit width, how many panes wide a PDF's page is at least: 1, or more for larger text. */

@@ -45,7 +45,7 @@ export interface ViewActions {
 }
 
 type Current = PageLayout &
-  Pick<ViewerProps, 'document' | 'view' | 'control' | 'onChange' | 'onPageWidths'>;
+  Pick<ViewerProps, 'document' | 'view' | 'control' | 'onChange' | 'onJump' | 'onPageWidths'>;
 
 const DOUBLE_TAP_ZOOM = 2;
 /** As a share of the pane. */
@@ -110,7 +110,10 @@ function actionsOn(rendered: () => Current): ViewActions {
     move,
     fit,
     readOn,
-    goTo: (page) => goTo(page),
+    goTo(page) {
+      if (page !== current().page) current().onJump?.();
+      goTo(page);
+    },
     track: (camera) => void (held = camera),
     turn: (pages) => goTo(current().page + pages),
     scroll(share) {

@@ -16,7 +16,7 @@ export interface Bookmark {
 
 export interface Structure {
   pageCount: number;
-  /** The page numbers as printed, if the file states them. */
+  /** The page numbers as printed, if the file states others than 1, 2, 3. */
   labels?: string[];
   outline: Bookmark[];
 }
@@ -50,8 +50,6 @@ export interface PageText {
 export interface PageContent extends PageText {
   links: Link[];
   comments: Comment[];
-  /** Some of the page could not be read. */
-  isDamaged: boolean;
 }
 
 export interface Extractor {

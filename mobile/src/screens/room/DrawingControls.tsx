@@ -51,7 +51,7 @@ export function BoardPageButtons({ side, page }: { side: Side; page: number }): 
     const pageId = newId();
     await send({ type: 'whiteboardPage', pageId });
     const added = store.getState().room.whiteboard.find(({ id }) => id === pageId);
-    if (added) views.jump({ materialId: WHITEBOARD_ID, page: added.index + 1 }, side);
+    if (added) views.jump({ materialId: WHITEBOARD_ID, page: added.index + 1, isStep: true }, side);
   };
   // Disabled and not hidden, or the first stroke could make the bar wrap anew under the pen.
   return (

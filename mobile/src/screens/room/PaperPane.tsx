@@ -11,6 +11,8 @@ import { selectPresents, selectSynced } from '../../store/selectors';
 import type { ViewerProps } from '../../viewer/types';
 import { Viewer } from '../../viewer/Viewer';
 import { BoardPageButtons, UndoButton } from './DrawingControls';
+import { JumpBar } from './find/JumpBar';
+import { PaperOverlay } from './find/PaperOverlay';
 import { selectIsOutdated } from './paneSelectors';
 import { PaperOnItsWay } from './PaperOnItsWay';
 import { selectDocument } from './roomSelectors';
@@ -62,10 +64,13 @@ export function PaperPane({ side, tools, barExtras, floating, ...rest }: Props):
       videoAt={at}
       control={control}
       onChange={(change) => views.change(change, side)}
+      onJump={() => views.keepWayBack(side)}
+      renderOverlay={(shown) => <PaperOverlay {...shown} document={document} side={side} />}
       onReport={(change) => views.report(change, side)}
       floating={
         <>
           {isOutdated && <Badge tone="warning" label={t('viewer.notes.earlier')} />}
+          {side === 'left' && <JumpBar />}
           {floating}
         </>
       }

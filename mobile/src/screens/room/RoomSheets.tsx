@@ -8,6 +8,8 @@ import { InviteSheet } from '../join/InviteSheet';
 import { AgendaSheet } from './AgendaSheet';
 import { AttendeesSheet } from './AttendeesSheet';
 import { EndDialog } from './EndDialog';
+import { FindOnDemand } from './find/FindButton';
+import { OpenedSheet } from './find/OpenedSheet';
 import { HandOverSheet, OfferDialog } from './HandOverSheets';
 import { NoteIndexSheet } from './NoteIndexSheet';
 import { selectWriting } from './paneSelectors';
@@ -62,11 +64,12 @@ export function RoomSheets({ sheet, onChange }: Props): ReactElement | null {
 
   if (isOffered) return <OfferDialog />;
   // The text note lies beside the page, and not over it.
-  if (sheet === null || sheet === 'textNote') return null;
+  if (sheet === null || sheet === 'textNote') return <OpenedSheet />;
   const sheets: Record<typeof sheet, ReactElement> = {
     attendees: <AttendeesSheet onClose={onClose} />,
     invite: <InviteSheet onClose={onClose} />,
     noteIndex: <NoteIndexSheet onClose={onClose} />,
+    find: <FindOnDemand onClose={onClose} />,
     agenda: <AgendaSheet onClose={onClose} />,
     startVote: <StartVoteSheet onClose={onClose} typed={subject} onTyped={setSubject} />,
     vote: <VoteSheet onClose={onClose} unbidden={false} />,

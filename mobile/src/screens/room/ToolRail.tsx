@@ -19,6 +19,7 @@ import { useAttendance } from '../../hooks/useMeetings';
 import { useAppSelector, useAppStore } from '../../hooks/useStore';
 import { pageKey } from '../../store/notesSlice';
 import { selectOpenVote, selectPresents } from '../../store/selectors';
+import { FindButton } from './find/FindButton';
 import { selectLooksAhead } from './paneSelectors';
 import { Rail, RailGroup } from './Rail';
 import { RailButton } from './RailButton';
@@ -173,6 +174,7 @@ export const ToolRail = memo(function ToolRail(props: Props): ReactElement {
           icon={NotebookTabs}
           onPress={() => onOpen('noteIndex')}
         />
+        <FindButton onOpen={onOpen} />
         <SplitButton />
         <RailButton
           label={t('tools.agenda.title')}

@@ -3,6 +3,7 @@ export type SheetName =
   | 'invite'
   | 'textNote'
   | 'noteIndex'
+  | 'find'
   | 'agenda'
   | 'startVote'
   | 'vote'

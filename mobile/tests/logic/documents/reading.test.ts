@@ -54,7 +54,7 @@ test('a file that cannot be read says so, and one without text is read', async (
   expect(await readInNode(await textlessPdf())).toMatchObject({
     isRead: true,
     failure: undefined,
-    hasText: false,
+    pagesWithoutText: 1,
   });
 });
 

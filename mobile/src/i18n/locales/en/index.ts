@@ -2,6 +2,7 @@ import common from './common.json';
 import door from './door.json';
 import ending from './ending.json';
 import failures from './failures.json';
+import find from './find.json';
 import home from './home.json';
 import host from './host.json';
 import join from './join.json';
@@ -22,6 +23,7 @@ export const en = {
   door,
   offline,
   viewer,
+  find,
   room,
   tools,
   transfers,

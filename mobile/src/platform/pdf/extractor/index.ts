@@ -26,7 +26,8 @@ async function readOutline(pdf: PDFDocumentProxy): Promise<Bookmark[]> {
 
 async function readStructure(pdf: PDFDocumentProxy): Promise<Structure> {
   const [labels, outline] = await Promise.all([pdf.getPageLabels(), readOutline(pdf)]);
-  return { pageCount: pdf.numPages, labels: labels ?? undefined, outline };
+  const differs = labels?.some((label, index) => label !== '' && label !== String(index + 1));
+  return { pageCount: pdf.numPages, labels: labels && differs ? labels : undefined, outline };
 }
 
 async function readPage(pdf: PDFDocumentProxy, number: number): Promise<PageContent> {
@@ -41,10 +42,10 @@ async function readPage(pdf: PDFDocumentProxy, number: number): Promise<PageCont
       ...withTypedText(text, annotations, viewport),
       links: await linksAmong(annotations, viewport, (link) => targetOf(pdf, link, number)),
       comments: commentsAmong(annotations, viewport),
-      isDamaged: false,
     };
   } catch {
-    return { text: '', runs: [], links: [], comments: [], isDamaged: true };
+    // One damaged page leaves the others searchable, and counts as a page without text.
+    return { text: '', runs: [], links: [], comments: [] };
   }
 }
 
