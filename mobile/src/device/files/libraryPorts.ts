@@ -58,7 +58,7 @@ export interface DropListener {
 
 export interface PreviewCopy {
   uri: string;
-  release(): void;
+  release: () => void;
 }
 
 /** The app's private place for the Library's records and for copies of imported files. */
