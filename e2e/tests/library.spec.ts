@@ -3,6 +3,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { sampleMp4, samplePdf } from '../../testkit/samples';
 import { expect, test } from '../fixtures';
+import { chosenFolder } from '../fixtures/chosenFolder';
 import { LibraryPage, pickThrough } from '../pages/LibraryPage';
 import { button } from '../pages/controls';
 
@@ -166,24 +167,8 @@ test('a full browser store is named, and leaves no row', async ({ openDevice }) 
 });
 
 test('a chosen folder is followed, and its loss forgets nothing', async ({ openDevice }) => {
-  // The picker cannot be driven, so it hands over a real folder of the browser's own.
-  const page = await openDevice({
-    localhost: true,
-    prepare: (device) =>
-      device.addInitScript(`window.showDirectoryPicker = async () =>
-        (await navigator.storage.getDirectory()).getDirectoryHandle('Papers', { create: true })`),
-  });
-  const write = (content: Buffer) =>
-    page.evaluate(
-      async (bytes) => {
-        const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('Papers');
-        const file = await folder.getFileHandle('Plan.pdf', { create: true });
-        const stream = await file.createWritable();
-        await stream.write(new Uint8Array(bytes));
-        await stream.close();
-      },
-      [...content],
-    );
+  const page = await openDevice(chosenFolder.device);
+  const write = (content: Buffer) => chosenFolder.write(page, 'Plan.pdf', content);
   const library = await LibraryPage.open(page);
   await expect(button(page, 'Choose folder')).toBeVisible();
   await button(page, 'Choose folder').click();

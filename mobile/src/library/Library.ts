@@ -72,8 +72,8 @@ export class Library {
     const poll = async (look: () => Promise<void>): Promise<void> => {
       const start = performance.now();
       await look();
-      // A large folder never keeps the device busy more than half of the time.
-      const pause = Math.max(leastPauseMs, performance.now() - start);
+      // A large folder keeps the device busy half of the time at most, and less at a slower pace.
+      const pause = leastPauseMs * Math.max(1, (performance.now() - start) / SCAN_PAUSE_MS);
       if (this.watchers.has(poll)) timer = setTimeout(() => void poll(() => this.scan()), pause);
     };
     this.watchers.add(poll);

@@ -1,6 +1,6 @@
 import { LITE_LIMITS, type MeetingLimits } from '@paperless/shared';
 import { pathOf, type LibraryFile } from './libraryFile';
-import { searchForm } from './names';
+import { matchesQuery } from './names';
 import { noGaps, type Gaps } from './walk';
 
 /** All that the screens know of the Library. */
@@ -32,10 +32,5 @@ export const initialListing: Listing = {
 
 /** The files whose folder and name hold every word of the query. */
 export function searchFiles(files: LibraryFile[], query: string): LibraryFile[] {
-  const words = searchForm(query).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return files;
-  return files.filter((file) => {
-    const path = searchForm(pathOf(file));
-    return words.every((word) => path.includes(word));
-  });
+  return query.trim() === '' ? files : files.filter((file) => matchesQuery(pathOf(file), query));
 }

@@ -43,3 +43,11 @@ export function searchForm(text: string): string {
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
 }
+
+/** Whether the text holds every word of the query. */
+export function matchesQuery(text: string, query: string): boolean {
+  const form = searchForm(text);
+  return searchForm(query)
+    .split(/\s+/)
+    .every((word) => form.includes(word));
+}

@@ -5,8 +5,6 @@ import { isClutter, isSystemFile } from './names';
 
 export const MAX_DEPTH = 5;
 export const MAX_FILES = 10_000;
-/** A browser answers from another process, so asking for several files at once saves time. */
-const STAMPS_AT_ONCE = 16;
 
 export interface Sighting<Entry = ReadableEntry> extends Stamp {
   folder: string;
@@ -53,10 +51,11 @@ export async function walk<Entry extends ReadableEntry>(
     const isIgnored = parent.isHandPicked ? isSystemFile : isClutter;
     const children = (await parent.list()).filter(({ name }) => !isIgnored(name));
     const files = children.filter((child): child is Entry => !('list' in child));
+    const { stampsAtOnce = 1 } = parent;
     const room = MAX_FILES - sightings.length;
     gaps.tooMany = files.splice(room).length > 0;
-    for (let start = 0; start < files.length; start += STAMPS_AT_ONCE) {
-      await Promise.all(files.slice(start, start + STAMPS_AT_ONCE).map((f) => sight(f, folder)));
+    for (let start = 0; start < files.length; start += stampsAtOnce) {
+      await Promise.all(files.slice(start, start + stampsAtOnce).map((f) => sight(f, folder)));
       await pace();
     }
     for (const child of children) {

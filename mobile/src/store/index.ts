@@ -9,6 +9,7 @@ import type { Listing } from '../library/listing';
 import { connectionSlice, type ConnectionState } from './connectionSlice';
 import { deviceSlice, type DeviceState } from './deviceSlice';
 import { findSlice, type FindState } from './findSlice';
+import { handedOutSlice, type HandedOutState } from './handedOutSlice';
 import { invitationSlice, type Invitation } from './invitationSlice';
 import { libraryReducer } from './librarySlice';
 import { notesSlice, type NotesState } from './notesSlice';
@@ -17,6 +18,7 @@ import { readingSlice, type ReadingState } from './readingSlice';
 import { roomSlice } from './roomSlice';
 import type { RoomState } from './roomState';
 import { seatReducer, type SeatState } from './seatSlice';
+import { seenPapersSlice, type SeenPapersState } from './seenPapersSlice';
 import { summariesSlice, type Summary } from './summariesSlice';
 import { transfersSlice, type TransfersState } from './transfersSlice';
 
@@ -24,12 +26,14 @@ export interface AppState {
   device: DeviceState;
   reading: ReadingState;
   library: Listing;
+  handedOut: HandedOutState;
   invitation: Invitation;
   seat: SeatState;
   connection: ConnectionState;
   transfers: TransfersState;
   room: RoomState;
   find: FindState;
+  seenPapers: SeenPapersState;
   notes: NotesState;
   summaries: Record<string, Summary>;
 }
@@ -49,12 +53,14 @@ export function createAppStore(storage: Storage): AppStore {
       device: persisted('device', deviceSlice.reducer, storage),
       reading: persisted('reading', readingSlice.reducer, storage),
       library: libraryReducer,
+      handedOut: persisted('handedOut', handedOutSlice.reducer, storage),
       invitation: invitationSlice.reducer,
       seat: seatReducer,
       connection: connectionSlice.reducer,
       transfers: transfersSlice.reducer,
       room: roomSlice.reducer,
       find: findSlice.reducer,
+      seenPapers: seenPapersSlice.reducer,
       notes: notesSlice.reducer,
       summaries: summariesSlice.reducer,
     }),

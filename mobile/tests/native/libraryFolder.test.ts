@@ -224,3 +224,20 @@ test('a file whose check brought the app down is left alone until Refresh', asyn
   await restarted.library.refresh();
   await restarted.expectStates({ 'a.pdf': 'ready' });
 });
+
+test('a scan of 1,000 files never holds the thread for long', async () => {
+  const { tablet, library, listing } = await openLibrary();
+  for (let index = 0; index < 1_000; index++) share(tablet, `${index}.docx`, 'x');
+  const { provider } = tablet.disk;
+  provider.queryMs = 2;
+  let [longestHoldMs, queries, isScanning] = [0, provider.queries, true];
+  const scanning = library.scan().then(() => (isScanning = false));
+  while (isScanning) {
+    await new Promise(setImmediate);
+    longestHoldMs = Math.max(longestHoldMs, (provider.queries - queries) * provider.queryMs);
+    queries = provider.queries;
+  }
+  await scanning;
+  expect(listing.files).toHaveLength(1_000);
+  expect(longestHoldMs).toBeLessThan(100);
+});

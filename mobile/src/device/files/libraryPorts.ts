@@ -22,6 +22,8 @@ export interface FolderEntry<File extends ReadableEntry = FileEntry> {
   name: string;
   /** Not a real folder, but the files and folders that the user dropped. */
   isHandPicked?: boolean;
+  /** Above 1 only where asking for a stamp does not hold the thread. */
+  stampsAtOnce?: number;
   list(): Promise<(File | FolderEntry<File>)[]>;
 }
 

@@ -58,7 +58,8 @@ async function textBeforeStream(
     const window = textOf(content);
     const found = STREAM_START.exec(window);
     if (found && found.index < WINDOW) {
-      parts.push(window.slice(0, found.index + '>>'.length));
+      // Made anew, since a slice would keep its whole window in memory.
+      parts.push(textOf(content.subarray(0, found.index + '>>'.length)));
       return { text: parts.join(''), streamStart: start + found.index + found[0].length };
     }
     parts.push(window.slice(0, WINDOW));

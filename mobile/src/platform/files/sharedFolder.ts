@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Directory, Paths, type File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
+import { StorageAccessFramework } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import type { FileEntry, FolderEntry, SharedFolder } from '../../device/files/libraryPorts';
 import { readRange } from '../../device/files/tabletFiles';
+import { createPacer } from '../../device/pacing';
 
 const GRANT_KEY = 'sharedFolderUri';
 /** Only this provider is visible over USB, and only its addresses carry the files' names. */
@@ -20,13 +22,25 @@ function fileEntry(file: File): FileEntry {
   };
 }
 
+/** Not `list()`, which holds the thread while it asks Android about each child in turn. */
+async function listGranted(directory: Directory): Promise<(Directory | File)[]> {
+  const pace = createPacer();
+  const children: (Directory | File)[] = [];
+  for (const uri of await StorageAccessFramework.readDirectoryAsync(directory.uri)) {
+    const asDirectory = new Directory(uri);
+    children.push(asDirectory.exists ? asDirectory : new File(uri));
+    await pace();
+  }
+  return children;
+}
+
 function folderEntry(directory: Directory): FolderEntry {
   return {
     name: directory.name,
     list: async () =>
-      directory
-        .list()
-        .map((child) => (child instanceof Directory ? folderEntry(child) : fileEntry(child))),
+      (Platform.OS === 'android' ? await listGranted(directory) : directory.list()).map((child) =>
+        child instanceof Directory ? folderEntry(child) : fileEntry(child),
+      ),
   };
 }
 

@@ -39,6 +39,8 @@ function fileEntry(handle: FileSystemFileHandle, parent: FileSystemDirectoryHand
 function folderEntry(handle: FileSystemDirectoryHandle): FolderEntry {
   return {
     name: handle.name,
+    // A browser answers from another process, so asking for several files at once saves time.
+    stampsAtOnce: 16,
     list: async () => {
       const entries = [];
       for await (const child of handle.values()) {

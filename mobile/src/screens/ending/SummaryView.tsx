@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { useTextScale } from '../../platform/access/textScale';
 import type { Summary } from '../../store/summariesSlice';
 import { ICON, SPACE, useColors } from '../../theme';
+import { Originals } from './Originals';
 import { Receipts } from './Receipts';
 import { causeText, gapText, paperText, tallyText, timesText } from './summaryText';
 
@@ -28,6 +29,7 @@ export function SummaryView({ summary }: { summary: Summary }): ReactElement {
         <Text color="muted">{causeText(summary)}</Text>
       </View>
       {gap !== null && <Notice icon={TriangleAlert} text={gap} />}
+      <Originals meetingId={summary.meetingId} />
       <View style={styles.columns}>
         <Receipts summary={summary} style={column} />
         <View style={[column, styles.stack]}>

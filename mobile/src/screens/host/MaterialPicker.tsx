@@ -15,13 +15,10 @@ import { FileRow } from '../library/FileRow';
 import { ImportStatus } from '../library/ImportStatus';
 import { LibraryNotices } from '../library/LibraryNotices';
 import { LibraryPlaceholder } from '../library/LibraryPlaceholder';
-import { useFileSearch } from '../library/useFileSearch';
+import { SEARCHABLE_FROM, useFileSearch } from '../library/useFileSearch';
 import type { Importing } from '../library/useImport';
 import { ChoiceMark } from './ChoiceMark';
 import type { RegistrationForm } from './registration';
-
-/** Fewer files than this fit on the screen. */
-const SEARCHABLE_FROM = 8;
 
 interface Props {
   control: Control<RegistrationForm>;

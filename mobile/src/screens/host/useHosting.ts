@@ -2,9 +2,11 @@ import { useEffect, useRef, useState } from 'react';
 import { failureCode, type FailureCode } from '../../api/failure';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useMeetings } from '../../hooks/useMeetings';
+import { useAppStore } from '../../hooks/useStore';
 import { i18n } from '../../i18n';
 import { describeFailure } from '../../i18n/failures';
 import { StaleFilesError } from '../../library/contents';
+import { meetingPrepared } from '../../store/handedOutSlice';
 import { describeFileError } from '../library/fileText';
 import { forgetForm } from './keptForm';
 import type { Registration } from './registration';
@@ -37,6 +39,7 @@ function afterFailure(error: unknown, triedKey: boolean): Step {
 export function useHosting({ files, ...details }: Registration): Hosting {
   const library = useLibrary();
   const meetings = useMeetings();
+  const store = useAppStore();
   const [step, setStep] = useState<Step>({ name: 'review' });
   const undo = useRef<() => void>(null);
   const reviewed = useRef(files);
@@ -63,9 +66,16 @@ export function useHosting({ files, ...details }: Registration): Hosting {
     try {
       if (hostingKey !== undefined) await meetings.setHostingKey(hostingKey);
       const outgoing = await library.outgoing(reviewed.current);
+      const since = Date.now();
       if (signal.aborted) return;
-      await meetings.prepare({ ...details, files: outgoing }, { onProgress, signal });
+      const materialIds = await meetings.prepare(
+        { ...details, files: outgoing },
+        { onProgress, signal },
+      );
       if (signal.aborted) return deleteDraft();
+      const { seat } = store.getState();
+      const meetingId = seat.stage === 'joining' ? seat.seat.meetingId : null;
+      store.dispatch(meetingPrepared({ meetingId, since, files: reviewed.current, materialIds }));
       undo.current = deleteDraft;
       onUploaded();
     } catch (error) {

@@ -1,9 +1,9 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components/Dialog';
-import { notify } from '../../components/notify';
 import { useLibrary } from '../../hooks/useLibrary';
 import type { LibraryFile } from '../../library/libraryFile';
+import { deleteFiles } from './deleteFiles';
 
 interface Deletion {
   request: (file: LibraryFile) => void;
@@ -18,23 +18,10 @@ export function useDeletion(): Deletion {
 
   const remove = useCallback(
     (file: LibraryFile) => {
-      const name = file.name.normalize();
       setAsked(null);
-      const restore = (): void => {
-        library.restore(file).catch(() => notify(t('library.notRestored', { name }), 'danger'));
-      };
-      const undo = { label: t('common.undo'), onPress: restore };
-      library.remove(file).then(
-        () =>
-          notify(
-            t('library.deleted', { name }),
-            'success',
-            file.origin === 'imported' ? undo : undefined,
-          ),
-        () => notify(t('library.notDeleted', { name }), 'danger'),
-      );
+      deleteFiles(library, [file]);
     },
-    [library, t],
+    [library],
   );
   const request = useCallback(
     (file: LibraryFile) => (file.origin === 'shared' ? setAsked(file) : remove(file)),

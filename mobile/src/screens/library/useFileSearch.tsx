@@ -7,6 +7,9 @@ import type { LibraryFile } from '../../library/libraryFile';
 import { searchFiles } from '../../library/listing';
 import { selectListedFiles } from '../../store/librarySlice';
 
+/** Fewer rows than this fit on the screen. */
+export const SEARCHABLE_FROM = 8;
+
 /** The Library's rows, and a field that narrows them down once there are `fewest` of them. */
 export function useFileSearch(fewest: number): {
   files: LibraryFile[];

@@ -1,9 +1,11 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Film from 'lucide-react-native/icons/film';
+import List from 'lucide-react-native/icons/list';
 import Presentation from 'lucide-react-native/icons/presentation';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAttendance } from '../../hooks/useMeetings';
@@ -11,10 +13,16 @@ import { useAppSelector } from '../../hooks/useStore';
 import { useTextScale } from '../../platform/access/textScale';
 import { paneOf, type Side } from '../../store/panes';
 import { ICON, RADIUS, SPACE, TARGET, useColors } from '../../theme';
+import { PaperMark } from './papers/PaperMark';
 import { selectDocuments, selectView } from './roomSelectors';
+import type { OpensSheets } from './sheets';
 
-const ICONS = { pdf: FileText, mp4: Film, whiteboard: Presentation };
+export const TAB_ICONS = { pdf: FileText, mp4: Film, whiteboard: Presentation };
 const MIN_TAB_WIDTH = 176;
+/** A tab's icon, padding and border. */
+const TAB_FRAME = ICON.small + SPACE.sm + 2 * (SPACE.md + 1);
+/** This many tabs take too long to scroll through. */
+const LISTED_FROM = 8;
 
 interface Props {
   label: string;
@@ -51,7 +59,7 @@ function MaterialTabs({ label, selectedId, onSelect }: Props): ReactElement {
       style={styles.strip}
     >
       {documents.map(({ id, name, kind }) => {
-        const Icon = ICONS[kind];
+        const Icon = TAB_ICONS[kind];
         const isSelected = id === selectedId;
         const ink = isSelected ? 'accentText' : 'muted';
         return (
@@ -65,14 +73,20 @@ function MaterialTabs({ label, selectedId, onSelect }: Props): ReactElement {
             }
             style={[
               styles.tab,
-              { maxWidth },
               isSelected && { backgroundColor: colors.accentWash, borderColor: colors.accent },
             ]}
           >
             <Icon size={ICON.small} color={colors[ink]} />
-            <Text size="small" weight="medium" color={ink} numberOfLines={1} style={styles.name}>
+            <Text
+              size="small"
+              weight="medium"
+              color={ink}
+              numberOfLines={1}
+              style={{ maxWidth: maxWidth - TAB_FRAME }}
+            >
               {name}
             </Text>
+            <PaperMark materialId={id} />
           </Touchable>
         );
       })}
@@ -80,15 +94,27 @@ function MaterialTabs({ label, selectedId, onSelect }: Props): ReactElement {
   );
 }
 
-export function PaneTabs({ side }: { side: Side }): ReactElement {
+export function PaneTabs({ side, onOpen }: OpensSheets & { side: Side }): ReactElement {
   const { t } = useTranslation();
   const { views } = useAttendance();
+  const isListed = useAppSelector((state) => selectDocuments(state).length >= LISTED_FROM);
   return (
-    <MaterialTabs
-      label={t(side === 'left' ? 'room.materials' : 'room.rightMaterials')}
-      selectedId={useAppSelector((state) => paneOf(selectView(state), side).materialId)}
-      onSelect={(materialId) => views.change({ materialId }, side)}
-    />
+    <>
+      <MaterialTabs
+        label={t(side === 'left' ? 'room.materials' : 'room.rightMaterials')}
+        selectedId={useAppSelector((state) => paneOf(selectView(state), side).materialId)}
+        onSelect={(materialId) => views.change({ materialId }, side)}
+      />
+      {isListed && (
+        <Button
+          look="plain"
+          icon={List}
+          label={t('papers.allTabs')}
+          style={styles.listButton}
+          onPress={() => onOpen(`${side}Tabs`)}
+        />
+      )}
+    </>
   );
 }
 
@@ -103,5 +129,5 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: RADIUS.control,
   },
-  name: { flexShrink: 1 },
+  listButton: { paddingHorizontal: SPACE.sm },
 });

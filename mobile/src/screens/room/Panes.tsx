@@ -11,16 +11,17 @@ import { PaneTabs } from './MaterialTabs';
 import { PaperPane } from './PaperPane';
 import { PenPalette } from './PenPalette';
 import { selectView } from './roomSelectors';
+import type { OpensSheets } from './sheets';
 import type { Tools } from './useTools';
 
-interface Props {
+interface Props extends OpensSheets {
   tools: Tools;
   /** Nothing but the pages is shown. */
   isBare: boolean;
   onBareChange: (isBare: boolean) => void;
 }
 
-export function Panes({ tools, isBare, onBareChange }: Props): ReactElement {
+export function Panes({ tools, isBare, onBareChange, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const { card, border } = useColors();
   const isSplit = useAppSelector((state) => selectView(state).split);
@@ -44,7 +45,7 @@ export function Panes({ tools, isBare, onBareChange }: Props): ReactElement {
         >
           {isSplit && !isBare && (
             <View style={[styles.tabs, { backgroundColor: card, borderColor: border }]}>
-              <PaneTabs side={side} />
+              <PaneTabs side={side} onOpen={onOpen} />
             </View>
           )}
           <PaperPane

@@ -40,7 +40,7 @@ export const RoomHeader = memo(function RoomHeader({ onOpen }: OpensSheets): Rea
           <CurrentItem />
         </View>
         <Later>
-          {hasTabs && isWide && <PaneTabs side="left" />}
+          {hasTabs && isWide && <PaneTabs side="left" onOpen={onOpen} />}
           <Button
             look="plain"
             icon={UserPlus}
@@ -63,7 +63,7 @@ export const RoomHeader = memo(function RoomHeader({ onOpen }: OpensSheets): Rea
       {hasTabs && !isWide && (
         <View style={styles.line}>
           <Later>
-            <PaneTabs side="left" />
+            <PaneTabs side="left" onOpen={onOpen} />
           </Later>
         </View>
       )}

@@ -24,7 +24,7 @@ export function RoomScreen(): ReactElement {
           <StillWhileWriting>
             <RoomStrips onOpen={setSheet} />
           </StillWhileWriting>
-          <Panes tools={tools} isBare={isBare} onBareChange={setBare} />
+          <Panes tools={tools} onOpen={setSheet} isBare={isBare} onBareChange={setBare} />
         </View>
         {sheet === 'textNote' && <TextNotePanel onClose={() => setSheet(null)} />}
       </View>

@@ -13,6 +13,9 @@ import { OpenedSheet } from './find/OpenedSheet';
 import { HandOverSheet, OfferDialog } from './HandOverSheets';
 import { NoteIndexSheet } from './NoteIndexSheet';
 import { selectWriting } from './paneSelectors';
+import { PapersSheet } from './papers/PapersSheet';
+import { TabsSheet } from './papers/TabsSheet';
+import { usePaperNews } from './papers/usePaperNews';
 import { AskSheet, InboxSheet } from './QuestionSheets';
 import type { SheetName } from './sheets';
 import { StartVoteSheet } from './StartVoteSheet';
@@ -27,7 +30,7 @@ interface Props {
 const PRESENTER_SHEETS: (SheetName | null)[] = ['startVote', 'inbox', 'handOver', 'end'];
 const VOTE_SHEETS: (SheetName | null)[] = ['startVote', 'vote'];
 /** A vote waits for these, or the finger on its way to a key or an answer would cast a ballot. */
-const UNINTERRUPTED: (SheetName | null)[] = ['textNote', 'ask', 'end', 'leave'];
+const UNINTERRUPTED: (SheetName | null)[] = ['textNote', 'ask', 'papers', 'end', 'leave'];
 
 /** Shows the one open sheet, and opens the vote's when a vote begins or closes. */
 export function RoomSheets({ sheet, onChange }: Props): ReactElement | null {
@@ -51,6 +54,7 @@ export function RoomSheets({ sheet, onChange }: Props): ReactElement | null {
   // Also for a vote that was open before this device came, which is no news.
   useEffect(() => void (openVoteId && onVoteFound()), [openVoteId]);
   useEffect(() => void (voteWaits && !isBusy && onVoteFound()), [voteWaits, isBusy]);
+  usePaperNews();
   useRoomNews(
     (news) => {
       (isBusy ? notify : announce)(news);
@@ -71,6 +75,9 @@ export function RoomSheets({ sheet, onChange }: Props): ReactElement | null {
     noteIndex: <NoteIndexSheet onClose={onClose} />,
     find: <FindOnDemand onClose={onClose} />,
     agenda: <AgendaSheet onClose={onClose} />,
+    papers: <PapersSheet onClose={onClose} />,
+    leftTabs: <TabsSheet side="left" onClose={onClose} />,
+    rightTabs: <TabsSheet side="right" onClose={onClose} />,
     startVote: <StartVoteSheet onClose={onClose} typed={subject} onTyped={setSubject} />,
     vote: <VoteSheet onClose={onClose} unbidden={false} />,
     voteNews: <VoteSheet onClose={onClose} unbidden />,

@@ -21,6 +21,7 @@ import { pageKey } from '../../store/notesSlice';
 import { selectOpenVote, selectPresents } from '../../store/selectors';
 import { FindButton } from './find/FindButton';
 import { selectLooksAhead } from './paneSelectors';
+import { PapersButton } from './papers/PapersButton';
 import { Rail, RailGroup } from './Rail';
 import { RailButton } from './RailButton';
 import { selectDocuments, selectHosts, selectShownPages, selectView } from './roomSelectors';
@@ -181,6 +182,7 @@ export const ToolRail = memo(function ToolRail(props: Props): ReactElement {
           icon={ListChecks}
           onPress={() => onOpen('agenda')}
         />
+        <PapersButton onOpen={onOpen} />
       </RailGroup>
       <RailGroup divided>
         {presents ? (

@@ -8,6 +8,7 @@ import host from './host.json';
 import join from './join.json';
 import library from './library.json';
 import offline from './offline.json';
+import papers from './papers.json';
 import room from './room.json';
 import tools from './tools.json';
 import transfers from './transfers.json';
@@ -25,6 +26,7 @@ export const ja = {
   viewer,
   find,
   room,
+  papers,
   tools,
   transfers,
   ending,

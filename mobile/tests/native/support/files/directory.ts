@@ -32,6 +32,7 @@ export function createDirectoryClass(app: AppProcess, Entry) {
       return disk
         .perform('list', path, () => fs.readdirSync(path, { withFileTypes: true }))
         .map((entry) => {
+          this.askProvider();
           const uri = uriBelow(disk, this.location, join(path, entry.name));
           return { isDirectory: entry.isDirectory(), uri: entry.isDirectory() ? `${uri}/` : uri };
         });

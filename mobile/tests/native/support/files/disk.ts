@@ -34,6 +34,8 @@ export class Disk {
   readonly pickedDocuments: string[] = [];
   /** Lower it to fill the disk: a write beyond it leaves a partial file and fails. */
   freeBytes = 2 ** 34;
+  /** Android: how often the app's thread has waited for the storage provider, and for how long each time. */
+  readonly provider = { queries: 0, queryMs: 0 };
   private readonly faults = new Set<{ kind: OperationKind; path: string; times: number }>();
   private changesUntilKill = Infinity;
 

@@ -21,7 +21,15 @@ export function createEntryClass(app: AppProcess) {
       return path;
     }
 
+    /** Each fact about a granted document is a blocking call into another process. */
+    askProvider(times = 1) {
+      if (!isContentUri(this.location)) return;
+      disk.provider.queries += times;
+      if (disk.provider.queryMs > 0) app.clock.skip(times * disk.provider.queryMs);
+    }
+
     get stats() {
+      this.askProvider();
       const path = realPath(disk, this.location);
       return path === null ? undefined : fs.statSync(path, { throwIfNoEntry: false });
     }

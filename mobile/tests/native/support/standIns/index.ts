@@ -1,6 +1,6 @@
 import { dirname, join } from 'node:path';
 import type { AppProcess } from '../appProcess';
-import { createFileSystemModule } from '../files/nativeModule';
+import { createFileSystemModule, createLegacyFileSystem } from '../files/nativeModule';
 import { createBlobUtil, createCrypto } from './crypto';
 import { createDocumentPicker } from './documentPicker';
 import { createPdf } from './pdf';
@@ -30,6 +30,7 @@ export function installStandIns(app: AppProcess) {
     }),
     'expo-crypto': createCrypto(later),
     'expo-document-picker': createDocumentPicker(app),
+    'expo-file-system/legacy': createLegacyFileSystem(app),
     'expo-font': { loadAsync: nothing },
     'expo-keep-awake': system.createKeepAwake(app),
     'expo-localization': system.createLocalization(app),
