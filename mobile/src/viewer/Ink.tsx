@@ -1,5 +1,5 @@
 import type { Rect as PageRect, Size, Stroke } from '@paperless/shared';
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { INK_WIDTH, inkPaths, type Line } from './strokePaths';
@@ -7,6 +7,8 @@ import { INK_WIDTH, inkPaths, type Line } from './strokePaths';
 const NEWEST_STROKES = 50;
 /** Matches one random id in 32. */
 const STARTS_BATCH = /[0-7]0$/;
+/** About 250 strokes, which a frame has time for. */
+const FIRST_BATCHES = 8;
 /** The same on light and dark, as the paper is. */
 const HIGHLIGHT = { fill: 'rgba(250, 204, 21, 0.3)', stroke: '#b45309' };
 const HIGHLIGHT_EDGE = 3;
@@ -88,12 +90,33 @@ const Batches = memo(function Batches({ strokes, height }: InkProps): ReactEleme
   );
 }, isSameInk);
 
-/** The older strokes share one layer and the newest have another, which alone is drawn again. */
+/** True from the frame after the first one in which it is asked. */
+function useFrameLater(isAsked: boolean): boolean {
+  const [isLater, setLater] = useState(false);
+  useEffect(() => {
+    if (!isAsked) return;
+    // The first callback runs before its frame is drawn.
+    let frame = requestAnimationFrame(() => {
+      frame = requestAnimationFrame(() => setLater(true));
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [isAsked]);
+  return isLater;
+}
+
+/**
+ * The newest strokes have a layer that alone is drawn again. A full page is slow to draw, so the
+ * oldest strokes answer the turn, and the bulk follows.
+ */
 export const Ink = memo(function Ink({ strokes, height }: InkProps): ReactElement {
   const settled = strokes.length - (strokes.length % NEWEST_STROKES);
+  const oldest = inBatches(strokes.slice(0, settled)).slice(0, FIRST_BATCHES).flat();
+  const bulk = strokes.slice(oldest.length, settled);
+  const showsBulk = useFrameLater(bulk.length > 0);
   return (
-    <View testID="ink" style={styles.cover}>
-      {settled > 0 && <Batches strokes={strokes.slice(0, settled)} height={height} />}
+    <View testID="ink" aria-busy={bulk.length > 0 && !showsBulk} style={styles.cover}>
+      {settled > 0 && <Batches strokes={oldest} height={height} />}
+      {showsBulk && <Batches strokes={bulk} height={height} />}
       <Batches strokes={strokes.slice(settled)} height={height} />
     </View>
   );

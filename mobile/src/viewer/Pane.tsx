@@ -33,7 +33,8 @@ export function Pane(props: Props): ReactElement {
   const surface = useRef<View>(null);
   const wetInk = useRef<WetInkHandle>(null);
 
-  const rig = useCamera(shown.camera, `${document.id} ${page} ${rotation}`, actions);
+  const place = `${document.id} ${page}`;
+  const rig = useCamera(shown.camera, `${place} ${rotation}`, actions);
   const { camera } = rig;
   const pull = useSharedValue<Point>([0, 0]);
   const { hasStylus = false, onStylus } = props;
@@ -71,7 +72,7 @@ export function Pane(props: Props): ReactElement {
           </View>
           {!!strokes?.length && (
             <Magnified size={sheet} zoom={zoom}>
-              <Ink strokes={strokes} height={height} />
+              <Ink key={place} strokes={strokes} height={height} />
             </Magnified>
           )}
           {highlight && (
@@ -87,7 +88,7 @@ export function Pane(props: Props): ReactElement {
           <WetInk
             ref={wetInk}
             tool={tool}
-            place={`${document.id} ${page}`}
+            place={place}
             height={height}
             shownWidth={shownWidth}
             strokes={strokes}

@@ -49,7 +49,7 @@ export function useTouchGesture(options: Options): ManualGesture {
     const finish = (): void => {
       'worklet';
       touch.set(null);
-      pull.set(withTiming([0, 0], { duration: 120 }) as Point);
+      pull.set(withTiming<Point>([0, 0], { duration: 120 }));
       scheduleOnRN(signal, { type: 'released' });
     };
     /** A touch that gives way to a stylus, or that the system takes away, was a palm. */
