@@ -9,8 +9,16 @@ export async function attendMeeting(guide: Guide, chair: ScriptedDevice) {
   await guide.sheet('note-index-empty', 'tools.noteIndex.title');
   await guide.press('tools.textNote.title');
   await page.getByRole('textbox').fill('Ask about the bridge.');
-  await guide.stop('text-note');
-  await guide.dismiss();
+  await guide.stop('text-note', page.getByTestId('text-note'));
+  await guide.press('tools.textNote.done');
+  await guide.press('viewer.fitWidth');
+  await guide.press('tools.pen.title');
+  await guide.stop('fit-width-pen', guide.button('viewer.eraser'));
+  await guide.press('tools.pen.title');
+  await guide.press('viewer.hideTools');
+  await guide.stop('tools-hidden', guide.button('viewer.showTools'));
+  await guide.press('viewer.showTools');
+  await guide.press('viewer.fitWidth');
   await guide.sheet('note-index', 'tools.noteIndex.title');
   await guide.press('tools.questions.title');
   await page.getByRole('textbox').fill('Does the figure for roads include the bridge?');

@@ -1,8 +1,8 @@
 import { covers, isSamePage, type Order } from './orders';
 import { wipe, type Picture } from './paint';
 
-/** Pictures that nobody wishes for are dropped beyond this many pixels: 64 MB. */
-const KEPT_PIXELS = 16_000_000;
+/** Pictures that nobody wishes for are dropped beyond this many pixels: 96 MB. */
+const KEPT_PIXELS = 24_000_000;
 
 const pixelsOf = ({ canvas }: Picture): number => canvas.width * canvas.height;
 
@@ -33,8 +33,12 @@ export class Pictures {
     return before === picture ? undefined : before;
   }
 
+  hasRoomFor(picture: Picture): boolean {
+    return this.pixels() + pixelsOf(picture) <= KEPT_PIXELS;
+  }
+
   trim(wished: Order[]): void {
-    let pixels = this.all().reduce((sum, picture) => sum + pixelsOf(picture), 0);
+    let pixels = this.pixels();
     for (const picture of this.all()) {
       const { order, canvas } = picture;
       if (canvas.isConnected || wished.some((wanted) => covers(order, wanted))) continue;
@@ -50,6 +54,10 @@ export class Pictures {
 
   private all(): Picture[] {
     return [...this.byKey.values()];
+  }
+
+  private pixels(): number {
+    return this.all().reduce((sum, picture) => sum + pixelsOf(picture), 0);
   }
 
   private drop({ order, canvas }: Picture): void {

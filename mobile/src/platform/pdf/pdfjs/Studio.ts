@@ -168,7 +168,8 @@ export class Studio {
       if (unread.some(({ uri }) => uri === order.uri)) this.back.runtime.setAside(order.uri);
       // The reader may have turned to it meanwhile.
       const isWanted = this.urgent().some((wanted) => isSamePage(order, wanted));
-      if (picture && isWanted) return this.take(picture);
+      // While there is room, the nearest pages need not even be unpacked.
+      if (picture && (isWanted || this.pictures.hasRoomFor(picture))) return this.take(picture);
       if (!picture) this.stock.giveUp(order);
       this.pack(picture && this.stock.pack(picture, isOpen).finally(() => wipe(picture.canvas)));
     });
