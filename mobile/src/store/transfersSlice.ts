@@ -27,9 +27,17 @@ export interface TransfersState {
   uploads: Record<string, UploadProgress>;
   /** `offered`: the presenter's paper is in, and the rest takes a while. Entering is for good. */
   entry: 'waiting' | 'offered' | 'entered';
+  /** The meeting's key has been missing for longer than it takes a device to pass it on. */
+  awaitsKey: boolean;
 }
 
-const initialState: TransfersState = { uris: {}, downloads: {}, uploads: {}, entry: 'waiting' };
+const initialState: TransfersState = {
+  uris: {},
+  downloads: {},
+  uploads: {},
+  entry: 'waiting',
+  awaitsKey: false,
+};
 
 export const transfersSlice = createSlice({
   name: 'transfers',

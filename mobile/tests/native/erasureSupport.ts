@@ -71,6 +71,11 @@ export async function receiptOf(host: ScriptedDevice, deviceId: string): Promise
   )!.erasedAt;
 }
 
+/** The paper, the room and the sealed note. */
+export function expectAllKept(tablet: Tablet) {
+  expect([tablet.search(MARKER).length, noteFiles(tablet).length]).toEqual([2, 1]);
+}
+
 export function expectNothingLeft(tablet: Tablet) {
   expect(tablet.search(MARKER)).toEqual([]);
   expect(tablet.disk.filesIn(join(tablet.disk.cache))).toEqual([]);

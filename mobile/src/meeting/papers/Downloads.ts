@@ -4,7 +4,7 @@ import { omit } from 'es-toolkit/object/omit';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { throttle } from 'es-toolkit/function/throttle';
-import { selectShownView } from '../../store/selectors';
+import { selectOnline, selectShownView } from '../../store/selectors';
 import {
   downloadsChanged,
   paperName,
@@ -34,6 +34,7 @@ export class Downloads {
   private entry: TransfersState['entry'] = 'waiting';
   private pace: { at: number; missingBytes: number } | undefined;
   private mayOpen = false;
+  private awaitsKey = false;
   private needsSweep = false;
   private stopped = false;
   private unsubscribe?: () => void;
@@ -52,6 +53,11 @@ export class Downloads {
       if (store.getState().room.meeting?.materials !== this.manifest) this.match();
     });
     this.match();
+    const keyWait = setTimeout(() => this.setAwaitsKey(true), A_FEW_SECONDS_MS);
+    void this.context.key.then(() => {
+      clearTimeout(keyWait);
+      this.setAwaitsKey(false);
+    });
     void fitToShow.then(() => {
       this.mayOpen = true;
       this.publish();
@@ -76,6 +82,11 @@ export class Downloads {
     this.publishSoon.cancel();
     this.running.forEach((download) => download.cancel());
     this.running.clear();
+  }
+
+  private setAwaitsKey(awaitsKey: boolean): void {
+    this.awaitsKey = awaitsKey;
+    this.publish();
   }
 
   private match(): void {
@@ -104,7 +115,8 @@ export class Downloads {
       else this.fetch(material);
     }
     this.publish();
-    if (this.needsSweep) this.sweep();
+    // A cached manifest may not know of a paper that this device has since received or offered.
+    if (this.needsSweep && selectOnline(ports.store.getState())) this.sweep();
   }
 
   /** Deletes what this device has no more use for. A failure is made up for by the next `retry`. */
@@ -223,7 +235,7 @@ export class Downloads {
       else if (takesLong && missing.every(([, { id }]) => id !== shownId)) this.entry = 'offered';
     }
     const { uploads, ...known } = store.getState().transfers;
-    const current = { uris: this.uris, downloads, entry: this.entry };
+    const current = { uris: this.uris, downloads, entry: this.entry, awaitsKey: this.awaitsKey };
     if (!isEqual(known, current)) store.dispatch(downloadsChanged(current));
   }
 }

@@ -4,6 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileText from 'lucide-react-native/icons/file-text';
 import Film from 'lucide-react-native/icons/film';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,9 +45,11 @@ const BADGES = {
   failed: { label: 'join.downloading.failed', tone: 'danger', icon: CircleAlert },
 } as const;
 
-function FileProgress({ id, name, kind, bytes }: Material): ReactElement {
+function FileProgress({ id, name: openedName, kind, bytes, order }: Material): ReactElement {
   const { t } = useTranslation();
   const paper = useAppSelector((state) => selectPaper(state, id), shallowEqual);
+  // A name is sealed until the key comes.
+  const name = openedName || t('transfers.unnamed', { number: order + 1 });
   const badge = paper.status === 'ready' || paper.status === 'failed' ? BADGES[paper.status] : null;
   return (
     <Row
@@ -96,6 +99,7 @@ export const DownloadingScreen = memo(function DownloadingScreen(): ReactElement
   const meeting = useAppSelector(({ room }) => room.meeting);
   const seat = useAppSelector(selectSeat);
   const failure = useAppSelector(selectFailure);
+  const awaitsKey = useAppSelector(({ transfers }) => transfers.awaitsKey);
   const mayEnter = useAppSelector(({ transfers }) => transfers.entry === 'offered');
   const needed = useAppSelector((state) =>
     failure ? selectTotal(state) - selectReceived(state) : 0,
@@ -142,6 +146,7 @@ export const DownloadingScreen = memo(function DownloadingScreen(): ReactElement
       }
     >
       {meeting && seat?.expired && <Notice text={t('join.downloading.expired')} />}
+      {awaitsKey && meeting?.keyCheck && <Notice icon={KeyRound} text={t('transfers.awaitsKey')} />}
       {failure && (
         <Notice
           tone="danger"
