@@ -27,7 +27,13 @@ const REQUEST_CHECK_MS = 10_000;
 const OFFLINE_CHECK_MS = 30_000;
 const REPLACED_CHECK_MS = 2_000;
 const SUMMARY_INTERVAL_MS = 1_000;
-const SUMMARISED: ServerMessage['type'][] = ['snapshot', 'presence', 'voteClose', 'heartbeat'];
+const SUMMARISED: ServerMessage['type'][] = [
+  'snapshot',
+  'presence',
+  'materials',
+  'voteClose',
+  'heartbeat',
+];
 
 /** The app has come to the front, or the network has changed. */
 export const woke = createAction<{ networkChanged: boolean }>('seat/woke');
@@ -180,7 +186,7 @@ export class SeatEffects {
       onHeard: (message) => {
         clock.heard();
         if (SUMMARISED.includes(message.type)) summarise();
-        if (message.type === 'voteClose') summarise.flush();
+        if (message.type === 'voteClose' || message.type === 'materials') summarise.flush();
       },
       onOver: (farewell) => {
         const at = 'endedAt' in farewell ? farewell.endedAt : ports.now();

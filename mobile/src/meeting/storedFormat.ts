@@ -7,6 +7,7 @@ const FORMAT_VERSION = 1;
 export const KEY_PREFIXES = {
   seat: 'seat.',
   summary: 'summary.',
+  prepared: 'prepared.',
   seatKey: 'seatKey.',
   summaryKey: 'summaryKey.',
   hostingKey: 'hostingKey.',

@@ -1,52 +1,15 @@
-import { TIMINGS, type MissedRecord } from '@paperless/shared';
-import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { TIMINGS } from '@paperless/shared';
 import { failureCode, type FailureCode } from '../api/failure';
 import type { SeatAddress } from '../api/meetings';
 import type { RoomState } from '../store/roomState';
 import type { Seat } from '../store/seatSlice';
-import {
-  summaryChanged,
-  summaryDeleted,
-  type Summary,
-  type SummaryAttendee,
-} from '../store/summariesSlice';
+import { summaryChanged, summaryDeleted, type Summary } from '../store/summariesSlice';
 import type { Ports } from './ports';
+import { withAttendees, withNews, withPapers } from './proceedings';
 import { encode, KEY_PREFIXES, readAllUnder } from './storedFormat';
 
 /** The server has dropped the receipts, or lost the meeting. */
 const FORGOTTEN: (FailureCode | null)[] = ['hostOnly', 'unknownMeeting'];
-
-function merged(
-  known: SummaryAttendee[],
-  news: (Partial<SummaryAttendee> & { deviceId: string })[],
-): SummaryAttendee[] {
-  const byDevice = new Map(known.map((attendee) => [attendee.deviceId, attendee]));
-  for (const change of news) {
-    byDevice.set(change.deviceId, {
-      displayName: null,
-      erasedAt: null,
-      ...byDevice.get(change.deviceId),
-      ...change,
-    });
-  }
-  return [...byDevice.values()];
-}
-
-type Proceedings = Pick<Summary, 'attendees' | 'votes'>;
-
-function withNews(known: Proceedings, news: MissedRecord): Proceedings {
-  const seen = [...news.formerAttendees, ...news.attendees];
-  const closed = news.votes.flatMap(({ subject, closedAt, tally }) =>
-    closedAt !== null && tally ? [{ subject, closedAt, tally }] : [],
-  );
-  return {
-    attendees: merged(
-      known.attendees,
-      seen.map(({ deviceId, displayName }) => ({ deviceId, displayName })),
-    ),
-    votes: uniqBy([...known.votes, ...closed], ({ closedAt }) => closedAt),
-  };
-}
 
 /** The host's summaries, in private storage that erasure leaves alone. */
 export class Summaries {
@@ -65,17 +28,33 @@ export class Summaries {
 
   record({ meetingId, serverUrl }: Seat, room: RoomState): void {
     if (!room.meeting) return;
-    const known = this.find(meetingId) ?? { attendees: [], votes: [] };
+    const known = this.find(meetingId);
+    const { title, openedAt, hostDeviceId, locked, agenda, agendaLinks, materials } = room.meeting;
     void this.save({
+      ...known,
       meetingId,
       serverUrl,
-      title: room.meeting.title,
-      openedAt: room.meeting.openedAt,
-      pages: room.meeting.materials.reduce((sum, { pageCount }) => sum + (pageCount ?? 0), 0),
-      ...withNews(known, room),
+      title,
+      openedAt,
+      hostDeviceId,
+      locked,
+      agenda,
+      agendaLinks,
+      papers: withPapers(known?.papers ?? [], materials),
+      pages: materials.reduce((sum, { pageCount }) => sum + (pageCount ?? 0), 0),
+      ...withNews(known ?? { attendees: [], votes: [] }, room),
       heardAt: this.ports.now(),
       end: null,
     });
+  }
+
+  /** Resolves to whether the change is stored. */
+  async update(
+    meetingId: string,
+    change: (summary: Summary) => Partial<Summary>,
+  ): Promise<boolean> {
+    const summary = this.find(meetingId);
+    return summary !== undefined && this.save({ ...summary, ...change(summary) });
   }
 
   async close(meetingId: string, end: NonNullable<Summary['end']>): Promise<void> {
@@ -90,15 +69,20 @@ export class Summaries {
   async refresh(meetingId: string): Promise<boolean> {
     const { api, secrets } = this.ports;
     const seatKey = await secrets.getItem(KEY_PREFIXES.summaryKey + meetingId);
-    const { serverUrl, end } = this.find(meetingId) ?? {};
+    const { serverUrl, end, deletedAt } = this.find(meetingId) ?? {};
     if (seatKey === null || !serverUrl || !end) return false;
     if (this.ports.now() - end.at > TIMINGS.receiptRetention) return false;
     const seat = { serverUrl, meetingId, seatKey };
     try {
       if (!end.collected) await this.collectMissed(seat);
-      const receipts = await api.receipts(seat);
-      const summary = this.find(meetingId);
-      if (summary) await this.save({ ...summary, attendees: merged(summary.attendees, receipts) });
+      const [receipts, status] = await Promise.all([
+        api.receipts(seat),
+        deletedAt === undefined ? api.status(seat) : { deletedAt },
+      ]);
+      await this.update(meetingId, ({ attendees }) => ({
+        attendees: withAttendees(attendees, receipts),
+        deletedAt: status.deletedAt,
+      }));
       return true;
     } catch (error) {
       if (FORGOTTEN.includes(failureCode(error))) return false;

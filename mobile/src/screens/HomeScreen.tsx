@@ -13,6 +13,7 @@ import { ICON, SPACE, useColors } from '../theme';
 import { PastMeetings } from './ending/PastMeetings';
 import { DeviceNameField } from './home/DeviceNameField';
 import { HomeButton } from './home/HomeButton';
+import { PreparedMeetings } from './home/PreparedMeetings';
 import { ServerDialog } from './home/ServerDialog';
 import { ServerLine } from './home/ServerLine';
 
@@ -61,6 +62,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           <DeviceNameField />
           <ServerLine onChange={() => setAsking('Home')} />
         </Card>
+        <PreparedMeetings />
         <PastMeetings />
         <View style={styles.paper}>
           <Leaf size={ICON.small} color={colors.success} />

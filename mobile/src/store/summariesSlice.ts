@@ -1,4 +1,4 @@
-import type { Tally } from '@paperless/shared';
+import type { AgendaLink, Departure, Material, Tally } from '@paperless/shared';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ExitCause } from './seatSlice';
 
@@ -7,9 +7,29 @@ export interface SummaryAttendee {
   /** Null for a device that came and went while the host was away. */
   displayName: string | null;
   erasedAt: number | null;
+  screen?: boolean;
+  /** One for each time that the device came. */
+  times?: { joinedAt: number; leftAt?: number; departure?: Departure }[];
 }
 
-/** What the host keeps of a meeting. It holds no material and no note. */
+export interface SummaryVote {
+  subject: string;
+  closedAt: number;
+  tally: Tally;
+  agendaItem?: number;
+  /** The ids of the devices that could vote. */
+  entitled?: string[];
+  remark?: string;
+}
+
+export interface SummaryPaper extends Pick<Material, 'id' | 'version' | 'name' | 'pageCount'> {
+  fate?: 'replaced' | 'withdrawn';
+}
+
+/** Stands where an agenda item's index would. */
+export const GENERAL_MINUTES = -1;
+
+/** What the host keeps of a meeting. It holds no material and no note. 0.2.0 stored no optional field. */
 export interface Summary {
   meetingId: string;
   serverUrl: string;
@@ -18,7 +38,16 @@ export interface Summary {
   /** Pages of all the PDFs together. */
   pages: number;
   attendees: SummaryAttendee[];
-  votes: { subject: string; closedAt: number; tally: Tally }[];
+  votes: SummaryVote[];
+  hostDeviceId?: string;
+  locked?: boolean;
+  agenda?: string[];
+  agendaLinks?: (AgendaLink | null)[];
+  papers?: SummaryPaper[];
+  /** By agenda item. */
+  minutes?: Record<number, string>;
+  /** When the server had deleted its copies. */
+  deletedAt?: number;
   /** When the host last heard from the server. */
   heardAt: number;
   /** Null while the meeting runs. */

@@ -41,6 +41,7 @@ test('a pasted agenda is tidied, and a password that was switched off is dropped
   expect(toRegistration(form, fitFiles)).toEqual({
     title: 'Budget',
     agenda: ['One', 'Two', 'Three'],
+    agendaLinks: [null, null, null],
     password: null,
     files: [file],
   });

@@ -27,5 +27,8 @@ export function keepAwake(): () => void {
       if (--holders > 0) return;
       for (const event of CHANCES_TO_PLAY) document.removeEventListener(event, play, true);
       noSleep?.disable();
+      noSleep = undefined;
+      // The library has no call that takes its video out of the page.
+      document.querySelector('body > video')?.remove();
     });
 }

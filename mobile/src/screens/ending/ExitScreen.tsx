@@ -13,7 +13,7 @@ import { selectExit, type Exit } from '../../store/selectors';
 import { ErasedReport } from './ErasedReport';
 import { ErasingState } from './ErasingState';
 import { exitTitle, obstacleText } from './exitText';
-import { ShareButton } from './ShareButton';
+import { ExportButtons } from './ExportButtons';
 import { SummaryView } from './SummaryView';
 
 function Erased({ exit }: { exit: Exit }): ReactElement {
@@ -42,7 +42,7 @@ function Erased({ exit }: { exit: Exit }): ReactElement {
       strips={strips}
       footer={
         <>
-          <ShareButton summary={summary} />
+          <ExportButtons summary={summary} />
           {home}
         </>
       }

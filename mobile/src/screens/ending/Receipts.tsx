@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -12,16 +12,14 @@ import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Summary } from '../../store/summariesSlice';
 import { SPACE, useColors } from '../../theme';
+import { attendanceText, deletionText } from './record';
 import { allErased, attendeeName, receiptCountText, receiptText } from './summaryText';
 import { useReceipts } from './useReceipts';
 
 const SHOWN_AT_FIRST = 25;
 
 /** Everyone who ever had a seat, and whether their device has confirmed its erasure. */
-export function Receipts({
-  summary,
-  style,
-}: { summary: Summary } & Pick<ViewProps, 'style'>): ReactElement {
+export function Receipts({ summary }: { summary: Summary }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const complete = allErased(summary);
@@ -34,10 +32,11 @@ export function Receipts({
       ? [...attendees].sort((a, b) => Number(a.erasedAt !== null) - Number(b.erasedAt !== null))
       : attendees;
   const outlook = asking === 'over' ? 'over' : 'waiting';
+  const deletion = deletionText(summary);
   const count = receiptCountText(summary);
   useAnnouncement(count);
   return (
-    <Card style={style}>
+    <Card>
       <View>
         <Text size="heading">{t('ending.receipts.title')}</Text>
         <Text color={complete ? 'success' : 'muted'}>{count}</Text>
@@ -48,9 +47,12 @@ export function Receipts({
           testID="receipt"
           style={[styles.line, { borderColor: colors.border }]}
         >
-          <Text weight="medium" style={styles.name}>
-            {attendeeName(attendee)}
-          </Text>
+          <View style={styles.name}>
+            <Text weight="medium">{attendeeName(attendee)}</Text>
+            <Text size="small" color="muted">
+              {attendanceText(attendee, summary)}
+            </Text>
+          </View>
           <Badge
             label={receiptText(attendee, summary)}
             tone={attendee.erasedAt === null ? 'warning' : 'success'}
@@ -67,6 +69,11 @@ export function Receipts({
       <Text size="small" color="muted">
         {t(`ending.receipts.${complete ? 'library' : outlook}`)}
       </Text>
+      {deletion !== null && (
+        <Text size="small" color="muted">
+          {deletion}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -80,5 +87,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     paddingTop: SPACE.md,
   },
-  name: { flexGrow: 1, flexShrink: 1 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
 });

@@ -8,8 +8,9 @@ import { Screen } from '../../components/Screen';
 import { useMeetings } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
-import { ShareButton } from './ShareButton';
+import { ExportButtons } from './ExportButtons';
 import { SummaryView } from './SummaryView';
+import { UseAgainButton } from './UseAgainButton';
 
 export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>): ReactElement | null {
   const { meetingId } = route.params;
@@ -35,7 +36,8 @@ export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>): Re
       footer={
         <>
           <Button label={t('ending.summary.delete')} icon={Trash} onPress={() => setAsking(true)} />
-          <ShareButton summary={summary} />
+          <ExportButtons summary={summary} />
+          <UseAgainButton summary={summary} />
         </>
       }
       overlays={

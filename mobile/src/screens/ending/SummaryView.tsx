@@ -1,7 +1,6 @@
 import Leaf from 'lucide-react-native/icons/leaf';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
@@ -11,12 +10,12 @@ import type { Summary } from '../../store/summariesSlice';
 import { ICON, SPACE, useColors } from '../../theme';
 import { Originals } from './Originals';
 import { Receipts } from './Receipts';
-import { causeText, gapText, paperText, tallyText, timesText } from './summaryText';
+import { MinutesCard, PapersCard, VotesCard } from './RecordCards';
+import { causeText, gapText, paperText, timesText } from './summaryText';
 
 const COLUMN_WIDTH = 400;
 
 export function SummaryView({ summary }: { summary: Summary }): ReactElement {
-  const { t } = useTranslation();
   const colors = useColors();
   const column = [styles.column, { flexBasis: COLUMN_WIDTH * useTextScale() }];
   const gap = gapText(summary);
@@ -31,8 +30,9 @@ export function SummaryView({ summary }: { summary: Summary }): ReactElement {
       {gap !== null && <Notice icon={TriangleAlert} text={gap} />}
       <Originals meetingId={summary.meetingId} />
       <View style={styles.columns}>
-        <Receipts summary={summary} style={column} />
-        <View style={[column, styles.stack]}>
+        <View style={column}>
+          <Receipts summary={summary} />
+          <PapersCard summary={summary} />
           <Card style={styles.paper}>
             <Leaf size={ICON.large} color={colors.success} strokeWidth={1.5} />
             <View style={styles.fill}>
@@ -40,18 +40,10 @@ export function SummaryView({ summary }: { summary: Summary }): ReactElement {
               <Text color="muted">{paper.sum}</Text>
             </View>
           </Card>
-          <Card>
-            <Text size="heading">{t('ending.summary.votes')}</Text>
-            {summary.votes.length === 0 && <Text color="muted">{t('ending.summary.noVotes')}</Text>}
-            {summary.votes.map(({ subject, tally }, index) => (
-              <View key={index}>
-                <Text weight="medium">{subject}</Text>
-                <Text size="small" color="muted">
-                  {tallyText(tally)}
-                </Text>
-              </View>
-            ))}
-          </Card>
+        </View>
+        <View style={column}>
+          <MinutesCard summary={summary} />
+          <VotesCard summary={summary} />
         </View>
       </View>
     </>
@@ -62,7 +54,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   heading: { gap: SPACE.xs },
   columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACE.lg },
-  column: { flexGrow: 1, flexShrink: 1 },
-  stack: { gap: SPACE.lg },
+  column: { flexGrow: 1, flexShrink: 1, gap: SPACE.lg },
   paper: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
 });

@@ -4,7 +4,7 @@ import { formatDate, formatTime } from '../../i18n/format';
 import type { Summary, SummaryAttendee } from '../../store/summariesSlice';
 
 /** With its date only if that differs from the meeting's. */
-function moment(at: number, { openedAt }: Summary): string {
+export function moment(at: number, { openedAt }: Summary): string {
   const date = formatDate(at);
   return date === formatDate(openedAt) ? formatTime(at) : `${date} ${formatTime(at)}`;
 }
@@ -58,20 +58,4 @@ export function receiptCountText({ attendees }: Summary): string {
 
 export function tallyText(tally: Tally): string {
   return i18n.t('ending.summary.tally', { ...tally });
-}
-
-export function summaryAsText(summary: Summary): string {
-  const { saved, sum } = paperText(summary);
-  const receipts = summary.attendees.map(
-    (attendee) => `- ${attendeeName(attendee)}: ${receiptText(attendee, summary)}`,
-  );
-  const votes = summary.votes.map(({ subject, tally }) => `- ${subject}: ${tallyText(tally)}`);
-  return [
-    [summary.title, timesText(summary), causeText(summary), gapText(summary)],
-    [i18n.t('ending.receipts.title'), ...receipts],
-    [i18n.t(votes.length > 0 ? 'ending.summary.votes' : 'ending.summary.noVotes'), ...votes],
-    [`${saved} (${sum})`],
-  ]
-    .map((lines) => lines.filter((line) => line !== null).join('\n'))
-    .join('\n\n');
 }

@@ -11,11 +11,13 @@ const SLOWING = 1.4;
 /** Keeps a summary up to date for as long as its server may have more to tell. */
 export function useReceipts(summary: Summary): 'asking' | 'unreachable' | 'over' {
   const { summaries } = useMeetings();
+  // A summary without papers is from a release whose server did not say when it had deleted them.
+  const awaitsDeletion = summary.papers !== undefined && summary.deletedAt === undefined;
   const { data: mayTellMore, isError } = usePolling({
     queryKey: ['receipts', summary.meetingId],
     queryFn: () => summaries.refresh(summary.meetingId),
     initialData: true,
-    enabled: !allErased(summary),
+    enabled: !allErased(summary) || awaitsDeletion,
     refetchInterval: ({ state: { data, dataUpdateCount, errorUpdateCount } }) =>
       !!data &&
       Math.min(FIRST_DELAY_MS * SLOWING ** (dataUpdateCount + errorUpdateCount), LONGEST_DELAY_MS),

@@ -16,12 +16,20 @@ import { ReadyDialog } from './ReadyDialog';
 import { RegistrationSummary } from './RegistrationSummary';
 import { useHosting } from './useHosting';
 
-function UploadProgress({ fraction }: { fraction: number }): ReactElement {
+function UploadProgress({
+  fraction,
+  stalled,
+}: {
+  fraction: number;
+  stalled: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.progress}>
       <Text size="small" color="muted">
-        {t('host.uploadingPercent', { percent: Math.round(100 * fraction) })}
+        {stalled
+          ? t('transfers.stalled')
+          : t('host.uploadingPercent', { percent: Math.round(100 * fraction) })}
       </Text>
       <ProgressBar label={t('host.uploading')} fraction={fraction} />
     </View>
@@ -47,7 +55,7 @@ export function ConfirmScreen({ navigation, route }: ScreenProps<'Confirm'>): Re
       }
       footer={
         <>
-          {uploading && <UploadProgress fraction={step.fraction} />}
+          {uploading && <UploadProgress {...step} />}
           <Button
             label={t(uploading ? 'common.cancel' : 'common.back')}
             onPress={uploading ? cancel : () => navigation.goBack()}

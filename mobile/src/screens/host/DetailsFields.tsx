@@ -1,13 +1,16 @@
 import { LIMITS } from '@paperless/shared';
+import Link from 'lucide-react-native/icons/link';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
 import { Choices } from '../../components/Choices';
 import { PasswordField } from '../../components/PasswordField';
 import { TextField, type TextFieldProps } from '../../components/TextField';
 import { SPACE } from '../../theme';
 import { YourNameField } from '../home/YourNameField';
+import { relink } from './agendaLinks';
 import type { RegistrationForm } from './registration';
 
 interface Props {
@@ -34,9 +37,14 @@ function FormField({ control, name, ...rest }: FormFieldProps): ReactElement {
   );
 }
 
-export function DetailsFields({ control }: Props): ReactElement {
+export function DetailsFields({
+  control,
+  onLinkPapers,
+}: Props & { onLinkPapers: () => void }): ReactElement {
   const { t } = useTranslation();
   const { field: access } = useController({ control, name: 'accessMode' });
+  const { field: agenda } = useController({ control, name: 'agenda' });
+  const { field: links } = useController({ control, name: 'links' });
   return (
     <View style={styles.fields}>
       <FormField control={control} name="title" label={t('host.title')} />
@@ -46,6 +54,16 @@ export function DetailsFields({ control }: Props): ReactElement {
         label={t('host.agenda')}
         hint={t('host.agendaHint', { max: LIMITS.agendaItems })}
         multiline
+        onChangeText={(text) => {
+          links.onChange(relink(links.value, agenda.value, text));
+          agenda.onChange(text);
+        }}
+      />
+      <Button
+        icon={Link}
+        label={t('clerk.links.title')}
+        style={styles.links}
+        onPress={onLinkPapers}
       />
       <YourNameField testID="register-name" hint={t('door.hostNameHint')} />
       <Choices
@@ -71,5 +89,6 @@ export function DetailsFields({ control }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  links: { alignSelf: 'flex-start' },
   fields: { gap: SPACE.lg, paddingBottom: SPACE.lg },
 });

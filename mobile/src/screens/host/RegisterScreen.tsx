@@ -16,10 +16,12 @@ import { selectFitFiles, selectLimits } from '../../store/librarySlice';
 import { SPACE } from '../../theme';
 import { ImportOverlays } from '../library/ImportStatus';
 import { useImport } from '../library/useImport';
+import { AgendaLinksSheet } from './AgendaLinksSheet';
 import { DetailsFields } from './DetailsFields';
-import { EMPTY_FORM, keepForm, keptForm } from './keptForm';
+import { EMPTY_FORM, forgetForm, keepForm, keptForm } from './keptForm';
 import { MaterialOrder } from './MaterialOrder';
 import { MaterialPicker } from './MaterialPicker';
+import { savePrepared } from './preparedMeetings';
 import { registrationSchema, toRegistration } from './registration';
 
 const TWO_COLUMNS_FROM = 900;
@@ -40,6 +42,7 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactEl
     () => subscribe({ formState: { values: true }, callback: ({ values }) => keepForm(values) }),
     [subscribe],
   );
+  const [isLinking, setLinking] = useState(false);
   const twoColumns = useWindowDimensions().width / useTextScale() >= TWO_COLUMNS_FROM;
 
   const review = handleSubmit((form) => {
@@ -51,7 +54,19 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactEl
     reset(EMPTY_FORM);
     notify(t('host.cleared'), 'accent', { label: t('common.undo'), onPress: () => reset(cleared) });
   };
-  const details = <DetailsFields control={control} />;
+  const saveForLater = (): void => {
+    const form = getValues();
+    const saved = form.accessMode === 'password' ? 'savedWithoutPassword' : 'saved';
+    savePrepared(form).then(
+      () => {
+        forgetForm();
+        navigation.popToTop();
+        notify(t(`clerk.prepared.${saved}`), 'success');
+      },
+      () => notify(t('clerk.prepared.failed'), 'danger'),
+    );
+  };
+  const details = <DetailsFields control={control} onLinkPapers={() => setLinking(true)} />;
   // Never above the list, where it would move the rows under a finger as it grows.
   const order = <MaterialOrder control={control} />;
 
@@ -68,10 +83,16 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactEl
           <Text size="small" color="danger" role="alert" style={styles.fill}>
             {formState.errors.materials?.message}
           </Text>
+          <Button label={t('clerk.prepared.save')} onPress={saveForLater} />
           <Button label={t('host.review')} look="primary" onPress={() => void review()} />
         </>
       }
-      overlays={<ImportOverlays importing={importing} />}
+      overlays={
+        <>
+          {isLinking && <AgendaLinksSheet control={control} onClose={() => setLinking(false)} />}
+          <ImportOverlays importing={importing} />
+        </>
+      }
     >
       <View style={styles.columns}>
         {twoColumns && (

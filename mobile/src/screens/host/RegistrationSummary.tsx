@@ -24,12 +24,18 @@ function Fact({ label, children }: { label: string; children: ReactNode }): Reac
 export function RegistrationSummary({
   title,
   agenda,
+  agendaLinks,
   password,
   files,
 }: Registration): ReactElement {
   const { t } = useTranslation();
   const fitFiles = useAppSelector(selectFitFiles);
   const currentFiles = files.map((file) => fitFiles.get(file.id) ?? file);
+  const places = agendaLinks.map((link) =>
+    link
+      ? t('room.place', { name: files[link.file]?.name.normalize(), page: link.page })
+      : undefined,
+  );
   return (
     <>
       <Card style={styles.details}>
@@ -37,7 +43,11 @@ export function RegistrationSummary({
           <Text size="title">{title}</Text>
         </Fact>
         <Fact label={t('host.agenda')}>
-          {agenda.length === 0 ? <Text>{t('host.noAgenda')}</Text> : <AgendaList items={agenda} />}
+          {agenda.length === 0 ? (
+            <Text>{t('host.noAgenda')}</Text>
+          ) : (
+            <AgendaList items={agenda} details={places} />
+          )}
         </Fact>
         <Fact label={t('host.access')}>
           <Text>{t(password === null ? 'host.openToAll' : 'host.passwordNeeded')}</Text>

@@ -9,6 +9,8 @@ export const EMPTY_FORM: RegistrationForm = {
   accessMode: 'none',
   password: '',
   materials: [],
+  links: [],
+  preparedId: null,
 };
 
 /** What Register opens with. It stays through Back and a reload, until its meeting begins. */

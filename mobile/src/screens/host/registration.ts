@@ -2,6 +2,8 @@ import { characterCount, LIMITS, tidyPassword, tidyText } from '@paperless/share
 import * as yup from 'yup';
 import { i18n } from '../../i18n';
 import type { LibraryFile } from '../../library/libraryFile';
+import type { MeetingPlan } from '../../meeting/hosting';
+import { agendaItems, type FormLink } from './agendaLinks';
 
 export type ChosenFile = Pick<LibraryFile, 'id' | 'name'>;
 
@@ -12,12 +14,17 @@ export interface RegistrationForm {
   accessMode: 'none' | 'password';
   password: string;
   materials: ChosenFile[];
+  /** By agenda item. */
+  links: (FormLink | null)[];
+  /** The prepared meeting from which the form was filled. */
+  preparedId: string | null;
 }
 
 /** What the host reviews. The files are the versions that were listed at that moment. */
 export interface Registration {
   title: string;
   agenda: string[];
+  agendaLinks: NonNullable<MeetingPlan['agendaLinks']>;
   password: string | null;
   files: LibraryFile[];
 }
@@ -28,14 +35,6 @@ export type FitFiles = ReadonlyMap<string, LibraryFile>;
 interface Allowance {
   fitFiles: FitFiles;
   maxFiles: number;
-}
-
-/** Word pastes a soft line break as a vertical tab, and Pages as a line separator. */
-function agendaItems(text: string): string[] {
-  return text
-    .split(/[\r\n\v\f\u2028\u2029]/)
-    .map(tidyText)
-    .filter((item) => item !== '');
 }
 
 function titleProblem(title: string): string | undefined {
@@ -93,13 +92,25 @@ export const registrationSchema: yup.ObjectSchema<RegistrationForm> = yup.object
     .defined()
     .when('accessMode', { is: 'password', then: (text) => text.test(rule(passwordProblem)) }),
   materials: yup.mixed<ChosenFile[]>().defined().test(rule(materialsProblem)),
+  links: yup.mixed<RegistrationForm['links']>().defined(),
+  preparedId: yup.string().defined().nullable(),
 });
 
 export function toRegistration(form: RegistrationForm, fitFiles: FitFiles): Registration {
+  const agenda = agendaItems(form.agenda);
+  const files = form.materials.flatMap(({ id }) => fitFiles.get(id) ?? []);
   return {
     title: tidyText(form.title),
-    agenda: agendaItems(form.agenda),
+    agenda,
+    // A link goes with a file that was taken out, and a file may have become shorter.
+    agendaLinks: agenda.map((_, item) => {
+      const link = form.links[item];
+      const file = files.findIndex(({ id }) => id === link?.fileId);
+      return link && file >= 0
+        ? { file, page: Math.min(link.page, files[file]?.pageCount ?? 1) }
+        : null;
+    }),
     password: form.accessMode === 'password' ? tidyPassword(form.password) : null,
-    files: form.materials.flatMap(({ id }) => fitFiles.get(id) ?? []),
+    files,
   };
 }

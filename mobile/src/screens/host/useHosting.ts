@@ -8,12 +8,12 @@ import { describeFailure } from '../../i18n/failures';
 import { StaleFilesError } from '../../library/contents';
 import { meetingPrepared } from '../../store/handedOutSlice';
 import { describeFileError } from '../library/fileText';
-import { forgetForm } from './keptForm';
+import { retireForm } from './preparedMeetings';
 import type { Registration } from './registration';
 
 type Step =
   | { name: 'review'; failure?: string }
-  | { name: 'uploading'; fraction: number }
+  | { name: 'uploading'; fraction: number; stalled: boolean }
   | { name: 'needsKey'; refused: boolean }
   | { name: 'ready'; beginning?: boolean; failure?: string };
 
@@ -59,8 +59,8 @@ export function useHosting({ files, ...details }: Registration): Hosting {
     const upload = new AbortController();
     const { signal } = upload;
     undo.current = () => upload.abort();
-    const onProgress = (fraction: number): void => {
-      if (!signal.aborted) setStep({ name: 'uploading', fraction });
+    const onProgress = (fraction: number, stalled = false): void => {
+      if (!signal.aborted) setStep({ name: 'uploading', fraction, stalled });
     };
     onProgress(0);
     try {
@@ -93,7 +93,7 @@ export function useHosting({ files, ...details }: Registration): Hosting {
     try {
       await library.demandUnchanged(reviewed.current);
       await meetings.begin();
-      forgetForm();
+      retireForm();
     } catch (error) {
       if (error instanceof StaleFilesError) {
         deleteDraft();

@@ -37,8 +37,12 @@ function AgendaItem({ index, title, onClose }: ItemProps): ReactElement {
   // The paper may have been replaced by a shorter one.
   const page = Math.min(link?.page ?? 1, paper?.pageCount ?? 1);
   const go = (): void => {
-    if (presents) void send({ type: 'agendaItem', agendaItem: index });
-    if (paper) attendance.views.jump({ materialId: paper.id, page });
+    if (presents) {
+      void send({ type: 'agendaItem', agendaItem: index });
+      // Out of any looking ahead, or the room would not come along.
+      attendance.views.follow();
+    }
+    if (paper) attendance.views.jump({ materialId: paper.id, page, isStep: presents });
     onClose();
   };
   return (

@@ -11,6 +11,7 @@ import { EndDialog } from './EndDialog';
 import { FindOnDemand } from './find/FindButton';
 import { OpenedSheet } from './find/OpenedSheet';
 import { HandOverSheet, OfferDialog } from './HandOverSheets';
+import { MinutesSheet } from './MinutesSheet';
 import { NoteIndexSheet } from './NoteIndexSheet';
 import { selectWriting } from './paneSelectors';
 import { PapersSheet } from './papers/PapersSheet';
@@ -30,7 +31,14 @@ interface Props {
 const PRESENTER_SHEETS: (SheetName | null)[] = ['startVote', 'inbox', 'handOver', 'end'];
 const VOTE_SHEETS: (SheetName | null)[] = ['startVote', 'vote'];
 /** A vote waits for these, or the finger on its way to a key or an answer would cast a ballot. */
-const UNINTERRUPTED: (SheetName | null)[] = ['textNote', 'ask', 'papers', 'end', 'leave'];
+const UNINTERRUPTED: (SheetName | null)[] = [
+  'textNote',
+  'minutes',
+  'ask',
+  'papers',
+  'end',
+  'leave',
+];
 
 /** Shows the one open sheet, and opens the vote's when a vote begins or closes. */
 export function RoomSheets({ sheet, onChange }: Props): ReactElement | null {
@@ -75,6 +83,7 @@ export function RoomSheets({ sheet, onChange }: Props): ReactElement | null {
     noteIndex: <NoteIndexSheet onClose={onClose} />,
     find: <FindOnDemand onClose={onClose} />,
     agenda: <AgendaSheet onClose={onClose} />,
+    minutes: <MinutesSheet onClose={onClose} />,
     papers: <PapersSheet onClose={onClose} />,
     leftTabs: <TabsSheet side="left" onClose={onClose} />,
     rightTabs: <TabsSheet side="right" onClose={onClose} />,

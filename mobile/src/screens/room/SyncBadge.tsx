@@ -10,6 +10,7 @@ import { useAttendance } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectPresents, selectSynced } from '../../store/selectors';
 import { ICON, RADIUS, SPACE, useColors } from '../../theme';
+import { LookAheadButton } from './LookAheadButton';
 import { selectDocument, selectView } from './roomSelectors';
 
 /** Says where the presenter is, which is where a tap leads. */
@@ -53,9 +54,12 @@ export function SyncBadge(): ReactElement {
   const badge = <Badge label={t('room.synced')} tone="success" icon={Link} />;
   if (presents) {
     return (
-      <View testID="sync-badge" style={styles.badge}>
-        {badge}
-      </View>
+      <>
+        <LookAheadButton />
+        <View testID="sync-badge" style={styles.badge}>
+          {badge}
+        </View>
+      </>
     );
   }
   return (

@@ -9,6 +9,7 @@ import NotebookTabs from 'lucide-react-native/icons/notebook-tabs';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Presentation from 'lucide-react-native/icons/presentation';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Vote from 'lucide-react-native/icons/vote';
@@ -182,6 +183,13 @@ export const ToolRail = memo(function ToolRail(props: Props): ReactElement {
           icon={ListChecks}
           onPress={() => onOpen('agenda')}
         />
+        {hosts && (
+          <RailButton
+            label={t('clerk.minutes.title')}
+            icon={ScrollText}
+            onPress={() => onOpen('minutes')}
+          />
+        )}
         <PapersButton onOpen={onOpen} />
       </RailGroup>
       <RailGroup divided>

@@ -5,6 +5,7 @@ export type SheetName =
   | 'noteIndex'
   | 'find'
   | 'agenda'
+  | 'minutes'
   | 'papers'
   | 'leftTabs'
   | 'rightTabs'

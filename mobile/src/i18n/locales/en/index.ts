@@ -1,3 +1,4 @@
+import clerk from './clerk.json';
 import common from './common.json';
 import door from './door.json';
 import ending from './ending.json';
@@ -30,4 +31,5 @@ export const en = {
   tools,
   transfers,
   ending,
+  clerk,
 };
