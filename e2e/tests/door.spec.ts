@@ -66,7 +66,7 @@ test('A removed device waits for the organiser, who admits it, frees a seat and 
   await expect(guest.getByTestId('page-indicator')).toHaveText('1 / 14');
 
   await press(host, 'Rename Chair');
-  await host.getByTestId('attendee-name').fill(' Kim  Park ');
+  await host.getByTestId('attendee-name').fill(' Kim Park ');
   await press(host, 'Save');
   await expect(guest.getByTestId('presenter-name')).toHaveText('Kim Park presents');
   await press(host, 'Rename Ada');

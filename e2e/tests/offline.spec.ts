@@ -103,3 +103,37 @@ test('Offline, every dialog closes, the header is true, and a question arrives o
     page.getByText('The presenter, Chair, has lost the connection.').first(),
   ).toBeVisible();
 });
+
+test("A reload keeps a Free reader's page, and the strokes that were drawn offline", async ({
+  openDevice,
+  openProxy,
+  server,
+}) => {
+  const chair = await hostPlan(server);
+  const proxy = await openProxy();
+  const page = await openDevice({ via: proxy });
+  const room = await RoomPage.enter(page);
+  const indicator = page.getByTestId('page-indicator');
+  const revive = proxy.inject({ kind: 'blackHole' }, SOCKET);
+  await room.openTab('Whiteboard');
+  await room.draw(0.3);
+  await room.draw(0.6);
+  await room.expectStrokes(2);
+  await room.openTab('Plan.pdf');
+  await page.getByTestId('page-next').click();
+  await expect(indicator).toHaveText('2 / 14');
+  chair.show({ page: 9 });
+  revive();
+
+  await page.reload();
+  await expect(indicator).toHaveText('2 / 14');
+  await expect(room.badge).toContainText('Free');
+  await chair.next('stroke');
+  await chair.next('stroke');
+
+  await page.goto('about:blank');
+  await chair.perform({ type: 'forceSync' });
+  await page.goto('/');
+  await expect(indicator).toHaveText('9 / 14');
+  expect((await chair.connect()).whiteboard[0].strokes).toHaveLength(2);
+});

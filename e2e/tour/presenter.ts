@@ -21,7 +21,7 @@ export async function leadMeeting(guide: Guide, server: TestServer, proxy: Fault
   await page.getByText('3/5').click();
   await guide.stop('attendees');
   await guide.button('room.attendees.removeNamed', { name: 'Secretary' }).click();
-  await guide.stop('remove-attendee', guide.text('room.attendees.removeMessage'));
+  await guide.stop('remove-attendee', guide.text('door.remove.message'));
   await guide.press('common.cancel');
   await guide.dismiss();
   await guide.sheet('invite', 'room.invite');

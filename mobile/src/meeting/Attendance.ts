@@ -7,10 +7,12 @@ import {
 } from '@paperless/shared';
 import { Failure } from '../api/failure';
 import { connected, disconnected } from '../store/connectionSlice';
+import { paneOf, sidesOf } from '../store/panes';
 import { admitted, messageReceived } from '../store/roomSlice';
-import { selectPhase, selectSynced } from '../store/selectors';
+import { selectPhase, selectPresents, selectSynced } from '../store/selectors';
 import { seated, type Seat } from '../store/seatSlice';
 import { whenState } from '../store/whenState';
+import { Bookmark, type Place } from './Bookmark';
 import { Link, type LinkListener } from './link';
 import { Notebook } from './notebook';
 import { Outbox } from './outbox';
@@ -38,6 +40,7 @@ export class Attendance {
   readonly uploads: Uploads;
   private readonly link: Link;
   private readonly outbox: Outbox;
+  private readonly bookmark: Bookmark;
   private readonly papers: PaperContext;
   private readonly running = new AbortController();
   private readonly upkeep = setInterval(() => this.repair(), TIMINGS.heartbeat);
@@ -53,6 +56,7 @@ export class Attendance {
     const runId = ports.newId();
     this.papers = { ports, seat, folder, key: keyOf(ports, this.running.signal) };
     this.notes = new Notebook(this.papers);
+    this.bookmark = new Bookmark(this.papers, this.running.signal);
     this.uploads = new Uploads(this.papers, (command) => this.send(command));
     this.downloads = new Downloads(this.papers, (name) => this.uploads.holds(name));
     this.link = new Link(ports.openChannel, seat, {
@@ -66,7 +70,10 @@ export class Attendance {
         downloading: this.downloading(),
       }),
       onMessage: (message) => this.receive(message),
-      onDown: (turnedAway) => ports.store.dispatch(disconnected(turnedAway)),
+      onDown: (turnedAway) => {
+        ports.store.dispatch(disconnected(turnedAway));
+        this.outbox.disconnected();
+      },
     });
     this.views = new Views(ports.store, {
       publish: (view) => this.link.send({ type: 'viewstate', view }),
@@ -91,13 +98,15 @@ export class Attendance {
     store.dispatch(seated({ deviceId: store.getState().device.id }));
     this.stopCaching = keepRoomCached(store, this.papers.folder);
     if (admission) store.dispatch(admitted(admission));
-    this.downloads.start(whenFitToShow(this.papers, admission !== undefined, signal));
+    const restored = this.bookmark.keep((place) => this.restore(place));
+    const fit = whenFitToShow(this.papers, admission !== undefined, signal);
+    this.downloads.start(Promise.all([fit, restored]));
     void whenState(store, () => !this.downloading(), signal).then(() => this.reportSeat());
     this.link.connect();
   }
 
   /** Resolves once nothing more will be written. */
-  stop(): Promise<void> {
+  async stop(): Promise<void> {
     this.running.abort();
     clearInterval(this.upkeep);
     this.views.stop();
@@ -105,7 +114,7 @@ export class Attendance {
     this.link.stop();
     this.downloads.stop();
     this.uploads.stop();
-    return this.notes.close();
+    await Promise.all([this.notes.close(), this.bookmark.closed()]);
   }
 
   wake(networkChanged: boolean): void {
@@ -116,9 +125,19 @@ export class Attendance {
   }
 
   /** Resolves once the server has committed the command. */
-  send(command: RoomCommand): Promise<void> {
+  send(command: RoomCommand, signal?: AbortSignal): Promise<void> {
     // A stroke that ends as the meeting does must not be queued in the emptied store.
-    return this.stopped ? Promise.reject(new Failure('cancelled')) : this.outbox.send(command);
+    return this.stopped
+      ? Promise.reject(new Failure('cancelled'))
+      : this.outbox.send(command, signal);
+  }
+
+  private restore({ free, unsent }: Place): void {
+    const state = this.ports.store.getState();
+    this.outbox.resume(unsent);
+    if (!free || free.forceSyncCount < state.room.forceSyncCount || selectPresents(state)) return;
+    const panes = sidesOf(free.view).map((side) => [side, paneOf(free.view, side)] as const);
+    this.views.arrange({ split: free.view.split, ...Object.fromEntries(panes) });
   }
 
   private downloading(): boolean {

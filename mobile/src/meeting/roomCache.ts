@@ -1,12 +1,11 @@
 import { LITE_LIMITS } from '@paperless/shared';
-import { throttle } from 'es-toolkit/function';
+import { throttle } from 'es-toolkit/function/throttle';
 import type { MeetingFolder } from '../device/storage/meetingFolder';
 import type { AppStore } from '../store';
 import { roomRestored } from '../store/roomSlice';
 import type { RoomState } from '../store/roomState';
 import { paused } from '../store/roomView';
 import { selectPresents } from '../store/selectors';
-import { QUEUED_OFFLINE } from './outbox';
 import { decode, encode } from './storedFormat';
 
 const WRITE_INTERVAL_MS = 2_000;
@@ -47,8 +46,8 @@ export function keepRoomCached(store: AppStore, folder: MeetingFolder): () => vo
     return encode({
       ...room,
       shared,
-      // The cache lags, so it can hold a ballot that was since changed. Only drawing repeats safely.
-      outbox: room.outbox.filter(({ type }) => QUEUED_OFFLINE.includes(type)),
+      // These two are the bookmark's, which does not lag.
+      outbox: [],
       own: null,
       lookAhead: null,
       held: null,
@@ -56,6 +55,7 @@ export function keepRoomCached(store: AppStore, folder: MeetingFolder): () => vo
       offer: null,
       offerAnswer: null,
       countdown: null,
+      break: null,
     });
   }
 

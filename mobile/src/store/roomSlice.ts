@@ -1,6 +1,7 @@
 import type { Admission, ServerMessage } from '@paperless/shared';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Side } from './panes';
+import { disconnected, waitsForConnection } from './connectionSlice';
 import { applyMessage, fitViews } from './roomEvents';
 import { emptyRoom, type QueuedCommand, type RoomState } from './roomState';
 import {
@@ -71,11 +72,18 @@ export const roomSlice = createSlice({
     },
     commandQueued: (room, { payload }: PayloadAction<QueuedCommand>) => {
       room.outbox.push(payload);
+      // At once, so that the offer can be left on a dead link too.
+      if (payload.type === 'handOverAnswer' && !payload.accept) room.offer = null;
     },
   },
   extraReducers: (builder) => {
     builder.addCase(seated, (_room, { payload }) => ({ ...emptyRoom, deviceId: payload.deviceId }));
     builder.addCase(vacated, () => emptyRoom);
+    builder.addCase(disconnected, (room) => {
+      room.offer = null;
+      if (!room.outbox.every(waitsForConnection))
+        room.outbox = room.outbox.filter(waitsForConnection);
+    });
   },
 });
 

@@ -44,6 +44,9 @@ export interface MeetingFolder {
   /** The room as last seen, for a restart without a connection. */
   cacheRoom(serialise: () => string): void;
   cachedRoom(): string | null;
+  /** Like the notes, it cannot be fetched again. */
+  writeBookmark(text: string): Promise<void>;
+  readBookmark(): Promise<string | null>;
   /** Null deletes the note. */
   writeNote(name: string, text: string | null): Promise<void>;
   readNotes(): Promise<string[]>;

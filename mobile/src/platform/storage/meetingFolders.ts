@@ -5,6 +5,7 @@ import { paperFile, PART } from '../../device/storage/tabletPaper';
 import { removeIfThere } from '../../device/files/removeIfThere';
 
 const ROOM_FILE = 'room.json';
+const BOOKMARK_FILE = 'bookmark.json';
 
 /** The cache is outside backups, and outside the folder that a computer sees. */
 function root(): Directory {
@@ -35,6 +36,10 @@ function writeWhole(directory: Directory, name: string, text: string): void {
   part.moveSync(new File(directory, name), { overwrite: true });
 }
 
+function textOf(file: File): string | null {
+  return file.exists ? file.textSync() : null;
+}
+
 function open(id: string): MeetingFolder {
   const everything = new Directory(root(), id);
   const handouts = new Directory(everything, 'handouts');
@@ -55,10 +60,9 @@ function open(id: string): MeetingFolder {
       removeIfThere(new File(handouts, name + PART));
     },
     cacheRoom: (serialise) => writeWhole(handouts, ROOM_FILE, serialise()),
-    cachedRoom() {
-      const file = new File(handouts, ROOM_FILE);
-      return file.exists ? file.textSync() : null;
-    },
+    cachedRoom: () => textOf(new File(handouts, ROOM_FILE)),
+    writeBookmark: async (text) => writeWhole(everything, BOOKMARK_FILE, text),
+    readBookmark: async () => textOf(new File(everything, BOOKMARK_FILE)),
     async writeNote(name, text) {
       if (text === null) removeIfThere(new File(notes, name));
       else writeWhole(notes, name, text);

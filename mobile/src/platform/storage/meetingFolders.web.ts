@@ -1,9 +1,12 @@
-import { createStore, del, delMany, getMany, keys, set } from 'idb-keyval';
+import { createStore, del, delMany, get, getMany, keys, set } from 'idb-keyval';
 import { removeStoredChunks, storedChunkKeys } from '../../device/storage/browserChunks';
 import { forget, paperFile, papersOf } from '../../device/storage/browserPapers';
 import type { MeetingFolder, MeetingFolders } from '../../device/storage/meetingFolder';
 
 const notesStore = createStore('meetings', 'notes');
+
+/** Stored among the notes, so that it is found and erased with them. */
+const BOOKMARK = 'bookmark';
 
 type NoteKey = [folderId: string, name: string];
 
@@ -33,10 +36,12 @@ function open(id: string): MeetingFolder {
     cachedRoom: () => null,
     writeNote: (name, text) =>
       text === null ? del([id, name], notesStore) : set([id, name], text, notesStore),
-    readNotes: async () =>
-      (await getMany<string>(await noteKeysOf(id), notesStore)).filter(
-        (text) => text !== undefined,
-      ),
+    async readNotes() {
+      const noteKeys = (await noteKeysOf(id)).filter(([, name]) => name !== BOOKMARK);
+      return (await getMany<string>(noteKeys, notesStore)).filter((text) => text !== undefined);
+    },
+    writeBookmark: (text) => set([id, BOOKMARK], text, notesStore),
+    readBookmark: async () => (await get<string>([id, BOOKMARK], notesStore)) ?? null,
     hasNotes,
     release,
     async remove(scope) {

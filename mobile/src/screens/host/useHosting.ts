@@ -25,7 +25,7 @@ export interface Hosting {
   cancel: () => void;
 }
 
-/** A draft lapses when it is idle, and another tab's launch clears it away. */
+/** A draft lapses when it is idle, and another tab clears it away while this one is frozen. */
 const DRAFT_GONE: (FailureCode | null)[] = ['meetingEnded', 'unknownMeeting'];
 
 function afterFailure(error: unknown, triedKey: boolean): Step {

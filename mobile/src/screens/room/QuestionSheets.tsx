@@ -68,6 +68,9 @@ export function InboxSheet({ onClose }: SheetProps): ReactElement {
 export function AskSheet({ onClose, ...typing }: SheetProps & TypingProps): ReactElement {
   const { t } = useTranslation();
   const asked = useAppSelector(({ room }) => room.questions);
+  const unsent = useAppSelector(({ room }) => room.outbox)
+    .filter((command) => command.type === 'question')
+    .filter(({ questionId }) => !asked.some(({ id }) => id === questionId));
   const rules = { whenEmpty: t('tools.questions.needed'), limit: LIMITS.questionChars };
   const { submit, busy, error } = useSubmission(typing, rules, (text) => ({
     type: 'question',
@@ -86,6 +89,15 @@ export function AskSheet({ onClose, ...typing }: SheetProps & TypingProps): Reac
       <Actions>
         <Button look="primary" label={t('tools.questions.send')} busy={busy} onPress={submit} />
       </Actions>
+      {unsent.reverse().map(({ questionId, text }) => (
+        <Row
+          key={questionId}
+          testID="unsent-question"
+          title={text}
+          subtitle={t('offline.questionWaitsHint')}
+          trailing={<Badge label={t('offline.questionWaits')} tone="warning" />}
+        />
+      ))}
       {asked.map((question) => <QuestionRow key={question.id} question={question} />).reverse()}
     </Sheet>
   );

@@ -1,4 +1,3 @@
-import { LIMITS } from '@paperless/shared';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { memo, type ReactElement } from 'react';
@@ -9,9 +8,11 @@ import { Later } from '../../components/Later';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTextScale } from '../../platform/access/textScale';
+import { selectOnline } from '../../store/selectors';
 import { SPACE, TARGET, useColors } from '../../theme';
 import { CurrentItem } from './CurrentItem';
 import { PaneTabs } from './MaterialTabs';
+import { PresenterName } from './PresenterName';
 import { selectDocuments, selectView } from './roomSelectors';
 import type { OpensSheets } from './sheets';
 import { SyncBadge } from './SyncBadge';
@@ -28,8 +29,11 @@ export const RoomHeader = memo(function RoomHeader({ onOpen }: OpensSheets): Rea
   // In a split each pane has its own tabs.
   const hasTabs = useAppSelector((state) => !selectView(state).split);
   const title = useAppSelector(({ room }) => room.meeting?.title);
-  const present = useAppSelector(({ room }) => room.attendees.length);
-  const seats = `${present}/${LIMITS.devicesPerMeeting}`;
+  const seats = useAppSelector((state) => {
+    const { attendees, meeting } = state.room;
+    // Offline there is no knowing who is there.
+    return `${selectOnline(state) ? attendees.length : '–'}/${meeting?.maxDevices ?? ''}`;
+  });
   return (
     <View style={[styles.header, { backgroundColor: colors.card, borderColor: colors.border }]}>
       <View style={styles.line}>
@@ -37,6 +41,7 @@ export const RoomHeader = memo(function RoomHeader({ onOpen }: OpensSheets): Rea
           <Text role="heading" weight="semibold" numberOfLines={1}>
             {title}
           </Text>
+          <PresenterName />
           <CurrentItem />
         </View>
         <Later>

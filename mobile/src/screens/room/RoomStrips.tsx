@@ -11,6 +11,8 @@ import { shortened } from '../../i18n/shortened';
 import { announce } from '../../platform/access/announce';
 import { selectOnline, selectOpenVote, selectPresents } from '../../store/selectors';
 import { BreakStrip } from './Break';
+import { DoorStrip } from './Door';
+import { PresenterAwayStrip } from './PresenterAwayStrip';
 import { selectNameOf } from './roomSelectors';
 import type { OpensSheets } from './sheets';
 import { useSend } from './useCommand';
@@ -48,6 +50,8 @@ export function RoomStrips({ onOpen }: OpensSheets): ReactElement {
     <>
       <ConnectionStrip />
       <EndingStrip />
+      <PresenterAwayStrip />
+      <DoorStrip onOpen={onOpen} />
       <BreakStrip />
       {unsaved && <Notice strip tone="danger" text={t('room.notesUnsaved')} />}
       {offeredTo !== '' && (

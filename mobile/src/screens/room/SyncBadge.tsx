@@ -1,5 +1,6 @@
 import Link from 'lucide-react-native/icons/link-2';
 import LinkOff from 'lucide-react-native/icons/link-2-off';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -50,8 +51,14 @@ export function SyncBadge(): ReactElement {
   const { views } = useAttendance();
   const synced = useAppSelector(selectSynced);
   const presents = useAppSelector(selectPresents);
+  const status = useAppSelector(({ connection }) => connection.status);
   if (!synced) return <FreeButton />;
-  const badge = <Badge label={t('room.synced')} tone="success" icon={Link} />;
+  const badge =
+    status === 'online' ? (
+      <Badge label={t('room.synced')} tone="success" icon={Link} />
+    ) : (
+      <Badge label={t(`offline.badge.${status}`)} icon={WifiOff} />
+    );
   if (presents) {
     return (
       <>

@@ -1,20 +1,21 @@
 import type { RoomCommand } from '@paperless/shared';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { failureCode } from '../../api/failure';
 import { notify } from '../../components/notify';
 import { useAttendance } from '../../hooks/useMeetings';
 import { describeFailure } from '../../i18n/failures';
 
 /** Resolves to whether the server took the command. If not, the user has been told why. */
-type Send = (command: RoomCommand) => Promise<boolean>;
+type Send = (command: RoomCommand, signal?: AbortSignal) => Promise<boolean>;
 
 export function useSend(): Send {
   const attendance = useAttendance();
   return useCallback(
-    (command) =>
-      attendance.send(command).then(
+    (command, signal) =>
+      attendance.send(command, signal).then(
         () => true,
         (error: unknown) => {
-          notify(describeFailure(error), 'danger');
+          if (failureCode(error) !== 'cancelled') notify(describeFailure(error), 'danger');
           return false;
         },
       ),
@@ -22,15 +23,21 @@ export function useSend(): Send {
   );
 }
 
-/** For a button that must not be pressed again before the server has answered. */
+/**
+ * For a button that must not be pressed again before the server has answered. Closing its sheet
+ * takes back a grave command that has not gone out.
+ */
 export function useCommand(): { send: Send; busy: boolean } {
   const send = useSend();
   const [busy, setBusy] = useState(false);
+  const pending = useRef<AbortController>(null);
+  useEffect(() => () => pending.current?.abort(), []);
   return {
     busy,
     send: (command) => {
       setBusy(true);
-      return send(command).finally(() => setBusy(false));
+      pending.current = new AbortController();
+      return send(command, pending.current.signal).finally(() => setBusy(false));
     },
   };
 }

@@ -86,6 +86,8 @@ export class Disk {
       release: () => undefined,
       cacheRoom: (serialise) => void put('room.json', serialise()),
       cachedRoom: () => (files.get(`${handouts}room.json`) as string | undefined) ?? null,
+      writeBookmark: (text) => slowly(run, () => void files.set(`${id}/bookmark`, text)),
+      readBookmark: () => slowly(run, () => (files.get(`${id}/bookmark`) as string) ?? null),
       writeNote: (name, text) =>
         slowly(run, () => {
           if (text === null) files.delete(notes + name);
