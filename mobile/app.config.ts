@@ -1,5 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
+import LOCAL_DOMAINS from './src/api/localDomains.json';
 
 const { SERVER_URL, BUGSNAG_API_KEY, APP_ID = 'app.paperlessmeeting' } = process.env;
 
@@ -38,7 +39,17 @@ const config: ExpoConfig = {
     isTabletOnly: true,
     requireFullScreen: true,
     infoPlist: {
-      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: true,
+        // That key covers addresses, bare names and .local only.
+        NSExceptionDomains: Object.fromEntries(
+          LOCAL_DOMAINS.map((domain) => [
+            domain,
+            { NSIncludesSubdomains: true, NSExceptionAllowsInsecureHTTPLoads: true },
+          ]),
+        ),
+      },
       NSLocalNetworkUsageDescription: LOCAL_NETWORK_REASON.en,
     },
   },

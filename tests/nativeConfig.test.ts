@@ -2,6 +2,7 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { isSafeToUse } from '../mobile/src/api/serverAddress';
 import { runExpo } from '../scripts/expo';
 import { fromRoot } from '../scripts/paths';
 
@@ -11,7 +12,7 @@ const generated = (path: string) =>
   readFileSync(join(project, path), 'utf8').replace(/>\s+</g, '><');
 
 beforeAll(async () => {
-  for (const path of ['package.json', 'app.config.ts', 'assets', 'plugins']) {
+  for (const path of ['package.json', 'app.config.ts', 'assets', 'plugins', 'src/api']) {
     cpSync(fromRoot('mobile', path), join(project, path), { recursive: true });
   }
   symlinkSync(fromRoot('node_modules'), join(project, 'node_modules'), 'junction');
@@ -36,6 +37,19 @@ test('the iOS project is for iPads in landscape, with file sharing and the local
   expect(generated('ios/PaperlessMeeting.xcodeproj/project.pbxproj')).toMatch(
     /TARGETED_DEVICE_FAMILY = "?2"?;/,
   );
+});
+
+test('an iPad allows plain HTTP to the local names that the app accepts, and to no others', () => {
+  const exception =
+    /<key>([\w.]+)<\/key><dict><key>NSIncludesSubdomains<\/key><true\/><key>NSExceptionAllowsInsecureHTTPLoads<\/key><true\/>/g;
+  const allowed = [...generated('ios/PaperlessMeeting/Info.plist').matchAll(exception)].map(
+    ([, domain]) => domain,
+  );
+  expect(allowed).toEqual(expect.arrayContaining(['lan', 'internal', 'home.arpa', 'test']));
+  const accepted = [...allowed, 'org', 'arpa', 'plan'].filter((domain) =>
+    isSafeToUse(`http://meet.${domain}:8080`),
+  );
+  expect(accepted).toEqual(allowed);
 });
 
 test('the Android project is for tablets in landscape, with no backup and no storage permission', () => {

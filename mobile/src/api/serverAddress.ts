@@ -1,9 +1,10 @@
 import { isPrivate } from '@paperless/shared';
+// Domains that the public DNS never answers. An iPad is told of the same ones in app.config.ts.
+import LOCAL_DOMAINS from './localDomains.json';
 
 const SCHEME = /^[a-z][a-z0-9+.-]*:\/\//;
 const HOST = /^(\[[0-9a-f:.]+\]|[a-z0-9_-]+(\.[a-z0-9_-]+)*\.?)$/;
-/** Names that the public DNS never answers. */
-const LOCAL_NAME = /^[a-z0-9_-]+$|\.(local|localhost|lan|internal|home\.arpa|test)\.?$/;
+const BARE_NAME = /^[a-z0-9_-]+$/;
 const THIS_DEVICE = /^https?:\/\/(([^/]+\.)?localhost|127(\.\d+){3}|\[::1\])(:\d+)?$/;
 
 /** Undoes what keyboards and mail programs do to an address: capitals, spaces, full-width forms. */
@@ -37,12 +38,15 @@ export function isEncrypted(origin: string): boolean {
   return origin.startsWith('https:');
 }
 
+function isLocalName(hostname: string): boolean {
+  const name = hostname.replace(/\.$/, '');
+  return BARE_NAME.test(hostname) || LOCAL_DOMAINS.some((domain) => name.endsWith(`.${domain}`));
+}
+
 /** Plain HTTP may not leave the local network. */
 export function isSafeToUse(origin: string): boolean {
   const { hostname } = new URL(origin);
-  return (
-    isEncrypted(origin) || LOCAL_NAME.test(hostname) || isPrivate(hostname.replace(/[[\]]/g, ''))
-  );
+  return isEncrypted(origin) || isLocalName(hostname) || isPrivate(hostname.replace(/[[\]]/g, ''));
 }
 
 export function isOnThisDevice(origin: string): boolean {
