@@ -77,6 +77,8 @@ export function usePlayback(props: ViewerProps): Playback {
   const onTick = useEffectEvent(() => {
     if (follows) return catchUp();
     if (performance.now() - heldAt.current < REPORT_MS - TICK_MS / 2) return;
+    // A player that is filling its buffer, as after a seek, does not count as playing.
+    if (player.status === 'loading') return;
     // The system pauses a video while the app is away, and the view then has to say so.
     onReport({ videoPosMs: positionMs(), videoPlaying: player.playing });
   });
@@ -89,9 +91,10 @@ export function usePlayback(props: ViewerProps): Playback {
   const takeStatus = (reported: VideoPlayer['status']): void => {
     if (reported === 'error') return setStatus('failed');
     if (reported !== 'readyToPlay') return;
-    if (!hasPicture(surface.current)) return setStatus('failed');
+    if (!hasPicture(player, surface.current)) return setStatus('failed');
     setDurationMs(Number.isFinite(player.duration) ? Math.round(player.duration * 1000) : 0);
-    setStatus((before) => (before === 'loading' ? 'ready' : before));
+    // An iPad loads a failed video again when the app returns.
+    setStatus((before) => (before === 'blocked' ? before : 'ready'));
   };
   useEventListener(player, 'statusChange', (event) => takeStatus(event.status));
   const onMount = useEffectEvent(() => takeStatus(player.status));

@@ -30,7 +30,8 @@ test('a crash report holds no title, name, path or note', async () => {
   });
   const { reportCrash } = tablet.require('src/platform/system/crashReports');
   Object.assign(tablet.process!.standIns.get('expo-crypto')!, {
-    digestStringAsync: async (_kind, body) => createHash('sha1').update(body).digest('hex'),
+    CryptoDigestAlgorithm: { SHA1: 'SHA-1' },
+    digestStringAsync: async (kind, body) => createHash(kind).update(body).digest('hex'),
   });
   const ownHandler = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler(() => {});

@@ -27,8 +27,7 @@ async function inTheRoom() {
 
 test('a failed deletion is shown and retried, and no receipt goes out', async () => {
   const { host, tablet, deviceId } = await inTheRoom();
-  await until(() => expect(tablet.system.screenProtected).toBe(true));
-  expect(tablet.system.keepAwakeTags.size).toBe(1);
+  await until(() => expect(tablet.window).toEqual({ staysOn: true, isCovered: true }));
   const mend = tablet.disk.fail('delete', { path: 'meetings' });
   await host.perform({ type: 'end' });
   await tablet.screen.findByText('The files could not be erased yet');
@@ -64,8 +63,7 @@ test('a rendering error shows a way back into the meeting, and the end still sho
   await fail();
   await host.perform({ type: 'end' });
   await tablet.screen.findByText('Meeting ended');
-  await until(() => expect(tablet.system.screenProtected).toBe(false));
-  expect(tablet.system.keepAwakeTags.size).toBe(0);
+  await until(() => expect(tablet.window).toEqual({ staysOn: false, isCovered: false }));
   logged.mockRestore();
 });
 
@@ -93,6 +91,7 @@ test('a host that was away at the end collects the vote that it missed, and late
   await tablet.screen.findByText('1 of 3 confirmed');
   expect(tablet.screen.queryByText(/^Every copy/)).toBeNull();
   await tablet.press('Share as text');
+  await until(() => expect(tablet.system.shared).toHaveLength(1));
   const [{ message }] = tablet.system.shared as { message: string }[];
   expect(message).toContain("The organiser's device was out of reach for 10 minutes.");
   expect(message).toContain('This device missed the end.');

@@ -24,8 +24,14 @@ export const touch = {
 };
 
 /** The viewer on a file in a tablet's cache, with a parent that applies what it reports. */
-export async function showViewer(name: string, bytes: Uint8Array, document, initial = {}) {
-  const tablet = new Tablet({});
+export async function showViewer(
+  name: string,
+  bytes: Uint8Array,
+  document,
+  initial = {},
+  device = {},
+) {
+  const tablet = new Tablet(device);
   tablet.require('src/i18n');
   const { Viewer } = tablet.require('src/viewer/Viewer');
   const { File, Paths } = tablet.require('../node_modules/expo-file-system/src');

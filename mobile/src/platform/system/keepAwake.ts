@@ -1,11 +1,10 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { windowFlag } from '../../device/windowFlag';
 
-let holders = 0;
+const TAG = 'meeting';
 
 /** Keeps the screen on until the result is called. */
-export function keepAwake(): () => void {
-  const tag = `meeting-${++holders}`;
-  // Android rejects both while it has no activity, and then it has no screen to keep on.
-  activateKeepAwakeAsync(tag).catch(() => undefined);
-  return () => void deactivateKeepAwake(tag).catch(() => undefined);
-}
+export const keepAwake = windowFlag({
+  raise: () => activateKeepAwakeAsync(TAG),
+  lower: () => deactivateKeepAwake(TAG),
+});

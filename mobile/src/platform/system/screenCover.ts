@@ -1,6 +1,6 @@
 import * as ScreenCapture from 'expo-screen-capture';
 import { Platform } from 'react-native';
-import { reportCrash } from './crashReports';
+import { windowFlag } from '../../device/windowFlag';
 
 const FULL_BLUR = 1;
 
@@ -8,11 +8,14 @@ const FULL_BLUR = 1;
  * Keeps the screen out of the app switcher's picture until the result is called. Android's only
  * means of doing so also blocks screenshots.
  */
-export function coverInAppSwitcher(): () => void {
-  if (Platform.OS === 'ios') {
-    ScreenCapture.enableAppSwitcherProtectionAsync(FULL_BLUR).catch(reportCrash);
-    return () => void ScreenCapture.disableAppSwitcherProtectionAsync().catch(reportCrash);
-  }
-  ScreenCapture.preventScreenCaptureAsync().catch(reportCrash);
-  return () => void ScreenCapture.allowScreenCaptureAsync().catch(reportCrash);
-}
+export const coverInAppSwitcher = windowFlag(
+  Platform.OS === 'ios'
+    ? {
+        raise: () => ScreenCapture.enableAppSwitcherProtectionAsync(FULL_BLUR),
+        lower: ScreenCapture.disableAppSwitcherProtectionAsync,
+      }
+    : {
+        raise: ScreenCapture.preventScreenCaptureAsync,
+        lower: ScreenCapture.allowScreenCaptureAsync,
+      },
+);

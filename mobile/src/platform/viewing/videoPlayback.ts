@@ -6,7 +6,8 @@ export async function startPlaying(player: VideoPlayer, _view: VideoView | null)
   return true;
 }
 
-/** Whether a loaded video has a picture that can be decoded. A tablet reports an error instead. */
-export function hasPicture(_view: VideoView | null): boolean {
-  return true;
+/** Android plays the sound alone of a picture that it cannot decode. iOS lists its tracks later. */
+export function hasPicture(player: VideoPlayer, _view: VideoView | null): boolean {
+  const tracks = player.availableVideoTracks;
+  return tracks.length === 0 || tracks.some(({ isSupported }) => isSupported);
 }

@@ -15,6 +15,6 @@ export async function startPlaying(_player: VideoPlayer, view: VideoView | null)
 }
 
 /** A browser that lacks the picture's codec plays the sound alone, and reports no error. */
-export function hasPicture(view: VideoView | null): boolean {
+export function hasPicture(_player: VideoPlayer, view: VideoView | null): boolean {
   return elementOf(view)?.videoWidth !== 0;
 }

@@ -21,6 +21,8 @@ function compile(path: string) {
 /** One run of the app, with its own modules, timers and connections. React itself is shared. */
 export class AppProcess {
   alive = true;
+  /** Settles when a suspended process runs again. */
+  asleep?: Promise<void>;
   readonly clock;
   readonly network;
   readonly globals;
@@ -67,13 +69,29 @@ export class AppProcess {
     return new Promise((resolve, reject) =>
       setImmediate(async () => {
         try {
+          if (this.asleep) await this.asleep;
           const result = this.alive ? await work() : undefined;
+          if (this.asleep) await this.asleep;
           if (this.alive) resolve(result);
         } catch (error) {
+          if (this.asleep) await this.asleep;
           if (this.alive) reject(error);
         }
       }),
     );
+  }
+
+  /** No timer fires and no native call answers until the result is called. Connections die unseen. */
+  suspend() {
+    let resume: () => void;
+    this.asleep = new Promise((resolve) => (resume = resolve));
+    this.clock.pause();
+    this.network.disconnect();
+    return () => {
+      this.asleep = undefined;
+      this.clock.resume();
+      resume();
+    };
   }
 
   onKill(cleanUp: () => void) {

@@ -13,12 +13,14 @@ export function createClock(device: Device) {
   let lastId = 0;
   let skippedMs = 0;
   let stopped = false;
+  let paused = false;
   const now = () => performance.now() + skippedMs;
 
   function arm(id: number, timer: Timer) {
     if (stopped) return;
     clearTimeout(timer.handle);
     timers.set(id, timer);
+    if (paused) return;
     const fire = () => {
       if (timer.everyMs === undefined) timers.delete(id);
       else arm(id, { ...timer, dueAt: now() + timer.everyMs });
@@ -35,6 +37,11 @@ export function createClock(device: Device) {
   function clear(id: number) {
     clearTimeout(timers.get(id)?.handle);
     timers.delete(id);
+  }
+
+  function rearm() {
+    const inOrder = [...timers].sort(([, a], [, b]) => a.dueAt - b.dueAt);
+    for (const [id, timer] of inOrder) arm(id, timer);
   }
 
   const wallTime = () => Date.now() + device.clockOffsetMs;
@@ -59,8 +66,15 @@ export function createClock(device: Device) {
     },
     skip(ms: number) {
       skippedMs += ms;
-      const inOrder = [...timers].sort(([, a], [, b]) => a.dueAt - b.dueAt);
-      for (const [id, timer] of inOrder) arm(id, timer);
+      rearm();
+    },
+    pause() {
+      paused = true;
+      rearm();
+    },
+    resume() {
+      paused = false;
+      rearm();
     },
     stop() {
       stopped = true;

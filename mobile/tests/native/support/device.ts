@@ -9,6 +9,8 @@ export interface DeviceOptions {
   serverUrl?: string;
   bugsnag?: { apiKey: string; [setting: string]: unknown };
   locale?: string;
+  /** False for a tablet that lacks the picture's codec. */
+  decodesVideo?: boolean;
   /** Web views load, so that the text of PDFs is read. That takes a second for each. */
   webViews?: boolean;
   /** Further modules to replace, by the name that the app imports. */
@@ -19,6 +21,8 @@ export interface PickedFile {
   name: string;
   bytes: Uint8Array | string;
 }
+
+export const newWindow = () => ({ staysOn: false, isCovered: false });
 
 const devices = new Set<Device>();
 
@@ -31,11 +35,15 @@ export class Device {
   readonly events = new EventEmitter().setMaxListeners(0);
   /** What the app has asked of the system. */
   readonly system = {
-    keepAwakeTags: new Set<string>(),
-    screenProtected: false,
     announcements: [] as string[],
     shared: [] as unknown[],
+    /** What the user does in the share sheet. */
+    shareAnswer: 'shared' as 'shared' | 'cancelled' | Error,
   };
+  /** The app's window. Android has none between two activities. */
+  window: ReturnType<typeof newWindow> | null = newWindow();
+  /** How long a video takes to fill its buffer after a seek. */
+  videoSeekMs = 0;
   /** The coming answers of the file picker. Without one the user cancels. */
   readonly pickerAnswers: (PickedFile[] | Error)[] = [];
   appState = 'active';
@@ -54,8 +62,7 @@ export class Device {
     this.process?.kill();
     this.process = undefined;
     this.events.removeAllListeners();
-    this.system.keepAwakeTags.clear();
-    this.system.screenProtected = false;
+    this.window = newWindow();
   }
 }
 

@@ -18,7 +18,10 @@ export interface Exchange {
 export function createNetwork(app: AppProcess) {
   const hangUps = new Set<() => void>();
   const isReachable = (url: string) =>
-    app.alive && app.device.online && ['127.0.0.1', 'localhost'].includes(new URL(url).hostname);
+    app.alive &&
+    !app.asleep &&
+    app.device.online &&
+    ['127.0.0.1', 'localhost'].includes(new URL(url).hostname);
 
   function exchange({ url, method, headers, body, onSent, onResponse, onData }: Exchange) {
     let cancel = () => {};
@@ -96,6 +99,7 @@ export function createNetwork(app: AppProcess) {
     }
 
     private emit(type: string, fields = {}) {
+      if (app.asleep) return void app.asleep.then(() => this.emit(type, fields));
       if (!app.alive) return;
       const event = Object.assign(new Event(type), fields);
       this[`on${type}`]?.(event);

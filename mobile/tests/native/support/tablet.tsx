@@ -70,6 +70,17 @@ export class Tablet extends Device {
     this.events.emit('appState', state);
   }
 
+  /** The cover is closed, until the result is called. */
+  sleep() {
+    this.setAppState('background');
+    const resume = this.process!.suspend();
+    return (sleptMs = 0) => {
+      this.clockOffsetMs += sleptMs;
+      resume();
+      this.setAppState('active');
+    };
+  }
+
   /** Offline, open connections break and new ones fail at once. */
   setOnline(online: boolean) {
     this.online = online;

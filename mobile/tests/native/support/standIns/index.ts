@@ -8,6 +8,7 @@ import { createAsyncStorage, createSecureStore } from './storage';
 import * as system from './system';
 import { createVideo } from './video';
 import { cMaps, createDomWebView } from './webView';
+import { createKeepAwake, createScreenCapture } from './window';
 
 const FILE_SYSTEM_MODULE = join(dirname(require.resolve('expo-file-system')), 'ExpoFileSystem.ts');
 
@@ -32,9 +33,9 @@ export function installStandIns(app: AppProcess) {
     'expo-document-picker': createDocumentPicker(app),
     'expo-file-system/legacy': createLegacyFileSystem(app),
     'expo-font': { loadAsync: nothing },
-    'expo-keep-awake': system.createKeepAwake(app),
+    'expo-keep-awake': createKeepAwake(app),
     'expo-localization': system.createLocalization(app),
-    'expo-screen-capture': system.createScreenCapture(app),
+    'expo-screen-capture': createScreenCapture(app),
     'expo-secure-store': createSecureStore(app),
     'expo-video': createVideo(app),
     'react-native': system.createReactNative(app),

@@ -1,8 +1,10 @@
 import type { AppProcess } from '../appProcess';
 import { subscribe } from '../emitter';
+import { isAndroid } from '../files/disk';
 
 /** React Native, with this tablet's own app state, links, back button and share sheet. */
-export function createReactNative({ device }: AppProcess) {
+export function createReactNative(app: AppProcess) {
+  const { device } = app;
   const reactNative = require('react-native');
   const { events, system } = device;
   const own = {
@@ -19,9 +21,17 @@ export function createReactNative({ device }: AppProcess) {
     },
     BackHandler: { addEventListener: (_type, listener) => subscribe(events, 'back', listener) },
     Share: {
-      share: async (content) => {
-        system.shared.push(content);
-        return { action: 'sharedAction' };
+      share(content) {
+        if (typeof (content.message ?? content.url) !== 'string') {
+          throw new Error('At least one of URL or message is required');
+        }
+        return app.later(() => {
+          if (system.shareAnswer instanceof Error) throw system.shareAnswer;
+          // Android passes on no `url`, and never tells of a cancelled sheet.
+          const isShared = system.shareAnswer === 'shared';
+          if (isShared) system.shared.push(isAndroid ? { ...content, url: undefined } : content);
+          return { action: isShared || isAndroid ? 'sharedAction' : 'dismissedAction' };
+        });
       },
     },
     AccessibilityInfo: {
@@ -45,27 +55,6 @@ export function createNetInfo({ device }: AppProcess) {
       listener(state());
       return subscribe(device.events, 'network', () => listener(state())).remove;
     },
-  };
-}
-
-export function createKeepAwake(app: AppProcess) {
-  const tags = app.device.system.keepAwakeTags;
-  return {
-    activateKeepAwakeAsync: async (tag = 'default') => void tags.add(tag),
-    deactivateKeepAwake: async (tag = 'default') => void (app.alive && tags.delete(tag)),
-  };
-}
-
-export function createScreenCapture(app: AppProcess) {
-  const protect = (on: boolean) => () =>
-    app.later(() => void (app.device.system.screenProtected = on));
-  const onIos = (call) =>
-    process.env.EXPO_OS === 'ios' ? call : () => Promise.reject(new Error('Only on iOS'));
-  return {
-    preventScreenCaptureAsync: protect(true),
-    allowScreenCaptureAsync: protect(false),
-    enableAppSwitcherProtectionAsync: onIos(protect(true)),
-    disableAppSwitcherProtectionAsync: onIos(protect(false)),
   };
 }
 

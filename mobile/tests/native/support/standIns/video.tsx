@@ -2,13 +2,29 @@ import { readFileSync } from 'node:fs';
 import { useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import type { AppProcess } from '../appProcess';
-import { SharedObject } from '../emitter';
+import { SharedObject, subscribe } from '../emitter';
+import { isAndroid } from '../files/disk';
 import { realPath } from '../files/uris';
 
 function durationInSeconds(bytes: Buffer) {
   const header = bytes.indexOf('mvhd');
   if (header < 0) throw new Error('Failed to load the player item: Cannot Open');
   return bytes.readUInt32BE(header + 20) / bytes.readUInt32BE(header + 16);
+}
+
+/** A released shared object has lost its native side, and only its listeners can be removed. */
+function unusableOnceReleased(player) {
+  let isReleased = false;
+  return new Proxy(player, {
+    get(_target, name) {
+      if (isReleased && /^(current|play|pause|status|duration|muted)/.test(String(name))) {
+        throw new Error('Cannot use shared object that was already released');
+      }
+      isReleased ||= name === 'release';
+      return typeof player[name] === 'function' ? player[name].bind(player) : player[name];
+    },
+    set: (_target, name, value) => Reflect.set(player, name, value),
+  });
 }
 
 /**
@@ -23,7 +39,12 @@ export function createVideo(app: AppProcess) {
     playing = false;
     muted = false;
     duration = 0;
-    timeUpdateEventInterval = 0;
+    availableVideoTracks = [];
+    /** Asked to play, which it does only while it is ready. */
+    private wantsToPlay = false;
+    private readonly appState = subscribe(app.device.events, 'appState', (state) => {
+      if (state === 'background') this.pause();
+    });
     readonly seeks: number[] = [];
     private position = { seconds: 0, at: now() };
     private timer = 0;
@@ -41,14 +62,16 @@ export function createVideo(app: AppProcess) {
     set currentTime(seconds: number) {
       this.seeks.push(seconds);
       this.position = { seconds, at: now() };
+      this.setStatus('loading');
+      timers.setTimeout(() => this.setStatus('readyToPlay'), app.device.videoSeekMs);
     }
 
     play() {
-      this.setPlaying(true);
+      this.want(true);
     }
 
     pause() {
-      this.setPlaying(false);
+      this.want(false);
     }
 
     replace(source) {
@@ -61,6 +84,9 @@ export function createVideo(app: AppProcess) {
       try {
         const path = realPath(app.device.disk, source.uri ?? source);
         this.duration = await app.later(() => durationInSeconds(readFileSync(path)));
+        const { decodesVideo: isSupported = true } = app.device.options;
+        if (isAndroid) this.availableVideoTracks = [{ isSupported }];
+        else if (!isSupported) throw new Error('Failed to load the player item: Cannot Decode');
         this.emit('sourceLoad', { videoSource: source, duration: this.duration });
         this.setStatus('readyToPlay');
       } catch ({ message }) {
@@ -70,13 +96,23 @@ export function createVideo(app: AppProcess) {
 
     release() {
       timers.clearTimeout(this.timer);
+      this.appState.remove();
       super.release();
+    }
+
+    /** The native player obeys on its own thread, a moment later. */
+    private want(toPlay: boolean) {
+      void app.later(() => {
+        this.wantsToPlay = toPlay;
+        this.setPlaying(toPlay && this.status === 'readyToPlay');
+      });
     }
 
     private setStatus(status: string, error?: { message: string }) {
       const oldStatus = this.status;
       this.status = status;
-      this.emit('statusChange', { status, oldStatus, error });
+      this.setPlaying(this.wantsToPlay && status === 'readyToPlay');
+      void app.later(() => this.emit('statusChange', { status, oldStatus, error }));
     }
 
     private setPlaying(isPlaying: boolean) {
@@ -91,13 +127,13 @@ export function createVideo(app: AppProcess) {
       timers.clearTimeout(this.timer);
       if (!this.playing) return;
       const tick = () => {
-        if (this.timeUpdateEventInterval)
-          this.emit('timeUpdate', { currentTime: this.currentTime });
         if (this.currentTime !== this.duration) return this.keepTime();
-        this.pause();
+        // At its end, Android's player is idle and still wants to play.
+        this.wantsToPlay = isAndroid;
+        this.setStatus(isAndroid ? 'idle' : 'readyToPlay');
         this.emit('playToEnd');
       };
-      this.timer = timers.setTimeout(tick, this.timeUpdateEventInterval * 1000 || 250);
+      this.timer = timers.setTimeout(tick, 250);
     }
   }
 
@@ -105,7 +141,7 @@ export function createVideo(app: AppProcess) {
     useVideoPlayer(source, setUp) {
       const key = JSON.stringify(source);
       const player = useMemo(() => {
-        const created = new VideoPlayer(JSON.parse(key));
+        const created = unusableOnceReleased(new VideoPlayer(JSON.parse(key)));
         setUp?.(created);
         return created;
         // eslint-disable-next-line react-hooks/exhaustive-deps -- only a new source makes a new player
