@@ -4,7 +4,7 @@ const SUPPORT = '<rootDir>/tests/native/support/jest';
 const SCRIPTS = '\\.[jt]sx?$';
 const UNTRANSPILED_PACKAGES = [
   ...PER_LAUNCH_PACKAGES,
-  ...['@?react-native', '@?expo', 'standard-navigation', '@noble', 'uuid'],
+  ...['@?react-native', '@?expo', 'standard-navigation', '@noble', 'hpke', '@panva', 'uuid'],
   ...['immer', '@reduxjs', 'react-redux'],
 ];
 

@@ -6,10 +6,6 @@ export function sha256Of(content: string | Buffer): string {
   return createHash('sha256').update(content).digest('hex');
 }
 
-export function hashSeatKey(seatKey: string): string {
-  return sha256Of(seatKey.toLowerCase());
-}
-
 export function isSameSecret(given: string, expected: string): boolean {
   return timingSafeEqual(Buffer.from(sha256Of(given)), Buffer.from(sha256Of(expected)));
 }

@@ -13,6 +13,7 @@ import type { Sweeper } from './meetings/sweeper';
 import { Gateway } from './realtime/gateway';
 import { readTls } from './startup/certificate';
 import type { Listener } from './startup/reachable';
+import { wrapping } from './wrapping';
 
 export interface RunningServer {
   address: Listener;
@@ -51,7 +52,11 @@ export async function startServer(config: Config, now: () => number): Promise<Ru
     : openSqlite(config.DATA_DIR, api.log));
   const store = meetingStore(database);
   const storage = { store, chunks: chunkStore(database), peers: database.peers };
-  const ports = { ...storage, serverId: await store.readServerId(), now, log: api.log };
+  const server = await database.read((sql) =>
+    sql.selectFrom('server').selectAll().executeTakeFirstOrThrow(),
+  );
+  const keyPair = { publicKey: server.public_key, privateKey: server.private_key };
+  const ports = { ...storage, serverId: server.id, keyPair, wrapping, now, log: api.log };
   const { rooms, sweeper, service, files } = assembleNode(ports, config, limitsOf(config));
   const gateway = new Gateway(rooms, config.MAX_SOCKETS_PER_ADDRESS);
   await addRoutes(api, { config, service, files, gateway, listener });

@@ -3,6 +3,7 @@ import { LIMITS } from './limits';
 import {
   agendaLinkSchema,
   attendeeSchema,
+  base64Schema,
   endCauseSchema,
   formerAttendeeSchema,
   hex32BytesSchema,
@@ -25,6 +26,24 @@ export const hostingKeySchema = z
   .string()
   .regex(/^[ -~]{8,}$/, 'must be at least 8 ASCII characters');
 
+const passwordSchema = z.string().max(1_000).nullish();
+const passwordHashSchema = z
+  .string()
+  .refine(
+    (text) => parsePasswordHash(text) !== null,
+    'must be pbkdf2-sha256$<rounds>$<salt hex>$<32 bytes hex>',
+  )
+  .nullable();
+
+/** What a request's `credentials` hold, in place of the plain fields and the header. */
+export const credentialsSchema = z.object({
+  password: passwordSchema,
+  passwordHash: passwordHashSchema.optional(),
+  hostingKey: z.string().nullish(),
+});
+export type Credentials = z.infer<typeof credentialsSchema>;
+const sealedCredentialsSchema = base64Schema(8_192).optional();
+
 /** `GET /health` */
 export const healthSchema = z.object({
   product: z.literal(PRODUCT_ID),
@@ -32,6 +51,8 @@ export const healthSchema = z.object({
   serverId: idSchema,
   hostingKeyNeeded: z.boolean(),
   limits: meetingLimitsSchema,
+  /** For sealing `credentials`. */
+  publicKey: publicKeySchema,
   /** The address at which other devices reach this server, if they can. */
   inviteUrl: z.string().optional(),
 });
@@ -46,13 +67,8 @@ export const draftRequestSchema = z
     /** By agenda item: the page that it names, if any. */
     agendaLinks: z.array(agendaLinkSchema.nullable()).max(LIMITS.agendaItems).optional(),
     accessMode: z.enum(['none', 'password']),
-    passwordHash: z
-      .string()
-      .refine(
-        (text) => parsePasswordHash(text) !== null,
-        'must be pbkdf2-sha256$<rounds>$<salt hex>$<32 bytes hex>',
-      )
-      .nullable(),
+    passwordHash: passwordHashSchema,
+    credentials: sealedCredentialsSchema,
     hostDeviceId: idSchema,
     hostName: textSchema(LIMITS.deviceNameChars),
     materials: z
@@ -64,10 +80,14 @@ export const draftRequestSchema = z
     /** Makes it a sealed meeting: the hash of its key, and that key wrapped for the host. */
     sealing: z.object({ keyCheck: hex32BytesSchema, wrappedKey: wrappedKeySchema }).optional(),
   })
-  .refine((draft) => (draft.accessMode === 'password') === (draft.passwordHash !== null), {
-    path: ['passwordHash'],
-    message: 'must be set when accessMode is password, and null otherwise',
-  })
+  .refine(
+    (draft) =>
+      draft.credentials ?? (draft.accessMode === 'password') === (draft.passwordHash !== null),
+    {
+      path: ['passwordHash'],
+      message: 'must be set when accessMode is password, and null otherwise',
+    },
+  )
   .refine(({ sealing, materials }) => materials.every(({ sha256 }) => !sealing !== !sha256), {
     path: ['materials'],
     message: 'sha256 must be null in a sealed meeting, and set otherwise',
@@ -101,7 +121,8 @@ export type MeetingStatus = z.infer<typeof meetingStatusSchema>;
 export const joinRequestSchema = z.object({
   deviceId: idSchema,
   displayName: textSchema(LIMITS.deviceNameChars),
-  password: z.string().max(1_000).nullish(),
+  password: passwordSchema,
+  credentials: sealedCredentialsSchema,
   screen: z.boolean().optional(),
   /** The public half of the seat's key pair. A seat without one gets no meeting key. */
   publicKey: publicKeySchema.optional(),

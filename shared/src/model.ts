@@ -147,28 +147,58 @@ export type Highlight = z.infer<typeof highlightSchema>;
 const pointSchema = z.tuple([unitSchema, unitSchema]);
 export type Point = z.infer<typeof pointSchema>;
 
-export const strokeSchema = z.object({
-  id: idSchema,
-  authorDeviceId: idSchema,
+/** Two numbers of full precision, as JSON and then as base64. */
+const SEALED_CHARS_PER_POINT = 72;
+
+export const inkSchema = z.object({
   color: z.string().regex(/^#[0-9a-f]{6}$/i, 'must be a colour such as #2563eb'),
   /** As a fraction of the page's width. */
   width: z.number().positive().max(0.1),
   points: z.array(pointSchema).min(1).max(LIMITS.pointsPerStroke),
+});
+
+const sealedInkSchema = z
+  .object({
+    pointCount: z.int().min(1).max(LIMITS.pointsPerStroke),
+    sealed: base64Schema(LIMITS.frameBytes),
+  })
+  .refine(
+    ({ pointCount, sealed }) => sealed.length <= SEALED_CHARS_PER_POINT * (pointCount + 3),
+    'must not be longer than its points',
+  );
+
+const strokeHeadSchema = z.object({
+  id: idSchema,
   /** The part before this one, where a long line is cut into several strokes. */
   continues: idSchema.optional(),
+});
+const placedHeadSchema = strokeHeadSchema.extend({
+  authorDeviceId: idSchema,
   /** Its place in the order of a whiteboard's strokes, which the server gives it. */
   serial: z.int().optional(),
 });
-export type Stroke = z.infer<typeof strokeSchema>;
+export type Stroke = z.infer<typeof placedHeadSchema> & z.infer<typeof inkSchema>;
 
-export const whiteboardPageSchema = z.object({
+/** A stroke as its author sends it, with its ink plain or sealed. */
+export const drawnStrokeSchema = z.union([
+  inkSchema.extend(strokeHeadSchema.shape),
+  sealedInkSchema.safeExtend(strokeHeadSchema.shape),
+]);
+export const wireStrokeSchema = z.union([
+  inkSchema.extend(placedHeadSchema.shape),
+  sealedInkSchema.safeExtend(placedHeadSchema.shape),
+]);
+export type WireStroke = z.infer<typeof wireStrokeSchema>;
+
+export const wirePageSchema = z.object({
   id: idSchema,
   index: z.int().min(0),
-  strokes: z.array(strokeSchema),
+  strokes: z.array(wireStrokeSchema),
   /** Set while more strokes follow this serial. */
   moreAfter: z.int().optional(),
 });
-export type WhiteboardPage = z.infer<typeof whiteboardPageSchema>;
+export type WirePage = z.infer<typeof wirePageSchema>;
+export type WhiteboardPage = Omit<WirePage, 'strokes'> & { strokes: Stroke[] };
 
 export const attendeeSchema = z.object({
   deviceId: idSchema,

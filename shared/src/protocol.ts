@@ -6,6 +6,7 @@ import {
   choiceSchema,
   departureSchema,
   doorSchema,
+  drawnStrokeSchema,
   endCauseSchema,
   formerAttendeeSchema,
   hex32BytesSchema,
@@ -16,13 +17,13 @@ import {
   publicKeySchema,
   questionSchema,
   sealableTextSchema,
-  strokeSchema,
   tallySchema,
   textSchema,
   timerCauseSchema,
   viewStateSchema,
   voteSchema,
-  whiteboardPageSchema,
+  wirePageSchema,
+  wireStrokeSchema,
   wrappedKeySchema,
 } from './model';
 import { refusalSchema } from './refusals';
@@ -78,7 +79,7 @@ const roomCommandSchemas = [
     page: pageSchema,
     /** Given, it names the page, whose number changes when an earlier one is removed. */
     pageId: idSchema.optional(),
-    stroke: strokeSchema.omit({ authorDeviceId: true, serial: true }),
+    stroke: drawnStrokeSchema,
   }),
   frame('strokes', { commandId, pageId: idSchema, after: z.int() }),
   frame('undo', { commandId, page: pageSchema, strokeId: idSchema }),
@@ -132,8 +133,12 @@ const roomCommandSchemas = [
 ] as const;
 export type RoomCommand = z.infer<(typeof roomCommandSchemas)[number]>;
 
+/** Another frame, under the key that this socket was given in `channelKey`. */
+const sealedFrameSchema = frame('sealed', { box: z.string() });
+
 export const clientMessageSchema = z.discriminatedUnion('type', [
   helloSchema,
+  sealedFrameSchema,
   frame('heartbeat', {}),
   ...roomCommandSchemas,
 ]);
@@ -149,7 +154,7 @@ const presenceShape = {
 const contentShape = {
   wrappedKey: wrappedKeySchema.nullable(),
   meeting: meetingInfoSchema,
-  whiteboard: z.array(whiteboardPageSchema),
+  whiteboard: z.array(wirePageSchema),
   votes: z.array(voteSchema),
   questions: z.array(questionSchema),
 };
@@ -159,6 +164,8 @@ const offerSchema = z.object({ toDeviceId: idSchema, remainingMs: z.number() });
 const countdownSchema = z.object({ cause: timerCauseSchema, remainingMs: z.number() });
 
 export const serverMessageSchema = z.discriminatedUnion('type', [
+  frame('channelKey', { wrappedKey: wrappedKeySchema }),
+  sealedFrameSchema,
   frame('snapshot', {
     serverId: idSchema,
     ...contentShape,
@@ -189,10 +196,10 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
   frame('viewstate', { view: viewStateSchema, ageMs: z.number().optional() }),
   frame('forceSync', { forceSyncCount: z.int() }),
   frame('highlight', { highlight: shownHighlightSchema }),
-  frame('whiteboardPage', { page: whiteboardPageSchema }),
+  frame('whiteboardPage', { page: wirePageSchema }),
   frame('whiteboardPageRemove', { pageId: idSchema }),
-  frame('stroke', { page: pageSchema, stroke: strokeSchema }),
-  frame('strokes', { after: z.int(), page: whiteboardPageSchema }),
+  frame('stroke', { page: pageSchema, stroke: wireStrokeSchema }),
+  frame('strokes', { after: z.int(), page: wirePageSchema }),
   frame('undo', { page: pageSchema, strokeId: idSchema }),
   frame('voteOpen', { vote: voteSchema }),
   /** Null once the ballot no longer counts. */

@@ -12,6 +12,7 @@ export const REFUSALS = {
   passwordNeeded: [401, 'This meeting needs a password.'],
   wrongPassword: [401, 'Wrong password.'],
   hostingKeyNeeded: [401, 'This server needs its hosting key to create a meeting.'],
+  foreignCredentials: [401, 'These credentials were sealed for another seat or server.'],
   noSeat: [403, 'This device has no seat in the meeting.'],
   meetingFull: [403, 'Meeting is full.'],
   awaitingAdmission: [403, 'The organiser has been asked to let this device in.'],

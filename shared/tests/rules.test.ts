@@ -1,65 +1,19 @@
 import { describe, expect, test } from 'vitest';
-import { LITE_LIMITS, openingView, TIMINGS } from '../src';
-import { createDraft, decide, pulseOf, SERVER_ACTOR, snapshotFor, withPulse } from '../src/rules';
-import type { Command, LiveMeeting, Meeting } from '../src/rules';
-
-/** An open meeting of host, kim and lee, whose ids double as their key hashes. */
-function room() {
-  const file = {
-    id: 'file',
-    name: 'a.pdf',
-    kind: 'pdf',
-    bytes: 1,
-    sha256: '',
-    pageCount: 9,
-    order: 0,
-  } as const;
-  const details = {
-    id: 'm',
-    title: 'T',
-    agenda: [],
-    passwordHash: null,
-    hostDeviceId: 'host',
-    hostName: 'Kim',
-  };
-  let meeting = createDraft(
-    undefined,
-    { ...details, accessMode: 'none', materials: [file] },
-    'host',
-    { limits: LITE_LIMITS, storageKey: '' },
-    0,
-  ) as Meeting;
-  const act = (actor: string, command: Command, now = 0) => {
-    const decision = decide(meeting, command, actor, now);
-    meeting = decision.meeting;
-    return decision.refusal?.code;
-  };
-  act('host', { type: 'upload', materialId: 'file', bytes: 1, sha256: '' });
-  act('host', { type: 'open' });
-  for (const deviceId of ['host', 'kim', 'lee']) {
-    act(deviceId, { type: 'join', deviceId, displayName: 'Kim', address: '' });
-    act(deviceId, {
-      type: 'connect',
-      deviceId,
-      connection: { id: deviceId, runId: null },
-      downloading: false,
-    });
-  }
-  const live = () => meeting as LiveMeeting;
-  return { act, live, seenBy: (deviceId: string) => snapshotFor(live(), deviceId, 's', 0) };
-}
+import { openingView, TIMINGS } from '../src';
+import { decide, pulseOf, SERVER_ACTOR, withPulse, type LiveMeeting } from '../src/rules';
+import { table } from './support/table';
 
 describe('the meeting rules', () => {
   test('keep equal names apart', () => {
     expect(
-      room()
+      table()
         .live()
         .seats.map((seat) => seat.displayName),
     ).toEqual(['Kim', 'Kim (2)', 'Kim (3)']);
   });
 
   test('leave a silent presenter the role at 59 s, and not at 61 s', () => {
-    const { act, live } = room();
+    const { act, live } = table();
     act('host', { type: 'handOver', toDeviceId: 'kim' });
     act('kim', { type: 'handOverAnswer', accept: true });
     act(SERVER_ACTOR, { type: 'tick' }, 59_000);
@@ -69,7 +23,7 @@ describe('the meeting rules', () => {
   });
 
   test('allow one offer, for its target only, until it lapses', () => {
-    const { act } = room();
+    const { act } = table();
     act('host', { type: 'handOver', toDeviceId: 'kim' });
     expect(act('host', { type: 'handOver', toDeviceId: 'lee' })).toBe('offerPending');
     expect(act('lee', { type: 'handOverAnswer', accept: true })).toBe('noOffer');
@@ -79,7 +33,7 @@ describe('the meeting rules', () => {
   });
 
   test('allow one open vote, and never change a closed result', () => {
-    const { act, seenBy } = room();
+    const { act, seenBy } = table();
     act('host', { type: 'voteOpen', voteId: 'v', subject: 'S' });
     expect(act('host', { type: 'voteOpen', voteId: 'w', subject: 'S' })).toBe('voteAlreadyOpen');
     act('kim', { type: 'ballot', voteId: 'v', choice: 'for' });
@@ -91,13 +45,13 @@ describe('the meeting rules', () => {
   });
 
   test('show a question to its author and the presenter only', () => {
-    const { act, seenBy } = room();
+    const { act, seenBy } = table();
     act('kim', { type: 'question', questionId: 'q', text: 'Why?' });
     expect(['host', 'kim', 'lee'].map((id) => seenBy(id).questions.length)).toEqual([1, 1, 0]);
   });
 
   test("undo only the author's own last stroke", () => {
-    const { act } = room();
+    const { act } = table();
     for (const id of ['a', 'b']) {
       act('kim', {
         type: 'stroke',
@@ -112,7 +66,7 @@ describe('the meeting rules', () => {
   });
 
   test('keep a view that was on its way when a term began, under the higher seq', () => {
-    const { act, live } = room();
+    const { act, live } = table();
     const view = (page: number) => ({ ...openingView('file'), page });
     expect(act('host', { type: 'viewstate', view: view(10) })).toBe('unknownPage');
     const resumed = decide(live(), { type: 'resume' }, SERVER_ACTOR, 1).meeting as LiveMeeting;

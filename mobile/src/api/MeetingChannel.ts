@@ -1,5 +1,5 @@
 import type { ClientMessage, ServerMessage } from '@paperless/shared';
-import type { MeetingAddress } from './meetings';
+import type { SeatAddress } from './meetings';
 
 /** One connection to a meeting: a WebSocket in the app, the in-memory hub in tests. */
 export interface MeetingChannel {
@@ -15,4 +15,4 @@ export interface ChannelListener {
   onClose(code: number): void;
 }
 
-export type OpenChannel = (meeting: MeetingAddress, listener: ChannelListener) => MeetingChannel;
+export type OpenChannel = (seat: SeatAddress, listener: ChannelListener) => MeetingChannel;

@@ -1,6 +1,6 @@
 import {
   admissionSchema,
-  HOSTING_KEY_HEADER,
+  healthSchema,
   listedMeetingSchema,
   meetingStatusSchema,
   missedRecordSchema,
@@ -39,6 +39,11 @@ export const meetingsApi = {
     return request(listedMeetingSchema.array(), { url: `${serverUrl}/meetings?state=open` });
   },
 
+  async publicKey(serverUrl: string): Promise<string> {
+    const schema = healthSchema.pick({ publicKey: true });
+    return (await request(schema, { url: `${serverUrl}/health` })).publicKey;
+  },
+
   status(meeting: MeetingAddress, timeoutMs?: number): Promise<MeetingStatus> {
     return request(meetingStatusSchema, {
       url: meetingUrl(meeting),
@@ -49,12 +54,13 @@ export const meetingsApi = {
   create(
     seat: SeatAddress,
     draft: DraftRequest,
-    hostingKey: string | null,
+    /** Sealing puts it in the draft's credentials. */
+    _hostingKey?: string | null,
   ): Promise<MeetingStatus> {
     return request(meetingStatusSchema, {
       method: 'POST',
       url: `${seat.serverUrl}/meetings`,
-      headers: { ...bearer(seat.seatKey), [HOSTING_KEY_HEADER]: hostingKey },
+      headers: bearer(seat.seatKey),
       data: draft,
     });
   },

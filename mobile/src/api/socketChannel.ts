@@ -2,7 +2,6 @@ import { serverMessageSchema, type ServerMessage } from '@paperless/shared';
 import { withKnownCode } from './failure';
 import type { OpenChannel } from './MeetingChannel';
 import { meetingUrl } from './meetings';
-import { withWholeWhiteboard } from './wholeWhiteboard';
 
 /** A frame that is not of this protocol version is passed over. */
 function parseFrame(data: unknown): ServerMessage | undefined {
@@ -13,7 +12,7 @@ function parseFrame(data: unknown): ServerMessage | undefined {
   }
 }
 
-const openSocket: OpenChannel = (meeting, listener) => {
+export const openSocketChannel: OpenChannel = (meeting, listener) => {
   const socket = new WebSocket(`${meetingUrl(meeting).replace(/^http/, 'ws')}/socket`);
   socket.onopen = (): void => listener.onOpen();
   socket.onclose = ({ code }): void => listener.onClose(code);
@@ -33,5 +32,3 @@ const openSocket: OpenChannel = (meeting, listener) => {
     },
   };
 };
-
-export const openSocketChannel = withWholeWhiteboard(openSocket);

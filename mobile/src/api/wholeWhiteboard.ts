@@ -1,4 +1,4 @@
-import type { ServerMessage, WhiteboardPage } from '@paperless/shared';
+import type { ServerMessage, WirePage } from '@paperless/shared';
 import type { OpenChannel } from './MeetingChannel';
 
 /**
@@ -7,11 +7,10 @@ import type { OpenChannel } from './MeetingChannel';
  */
 export function withWholeWhiteboard(open: OpenChannel): OpenChannel {
   return (seat, listener) => {
-    let unfinished: WhiteboardPage[] = [];
+    let unfinished: WirePage[] = [];
 
     function askForMore(message: ServerMessage): void {
-      const others = (pageId: string): WhiteboardPage[] =>
-        unfinished.filter(({ id }) => id !== pageId);
+      const others = (pageId: string): WirePage[] => unfinished.filter(({ id }) => id !== pageId);
       if (message.type === 'snapshot' || message.type === 'key') unfinished = message.whiteboard;
       else if (message.type === 'strokes') unfinished = [message.page, ...others(message.page.id)];
       else if (message.type === 'whiteboardPageRemove') unfinished = others(message.pageId);

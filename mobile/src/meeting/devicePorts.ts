@@ -1,20 +1,25 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { chunksApi } from '../api/chunks';
 import { meetingsApi } from '../api/meetings';
+import { withSealing } from '../api/sealing';
+import { loadWrapping } from '../api/sealing/wrapping';
 import { openSocketChannel } from '../api/socketChannel';
 import { newId } from '../device/ids';
 import { keyValue } from '../device/keyValue';
+import { i18n } from '../i18n';
 import { meetingFolders } from '../platform/storage/meetingFolders';
 import { randomBytes } from '../device/random';
-import { secrets } from '../platform/storage/secrets';
+import { keychain, secrets } from '../platform/storage/secrets';
 import { cipher } from '../platform/crypto/cipher';
 import { answerOtherTabs, isUsedByOtherTab } from '../platform/system/otherTabs';
 import type { Ports } from './ports';
 
 export const devicePorts: Omit<Ports, 'store' | 'viewers'> = {
-  api: meetingsApi,
+  ...withSealing(
+    { api: meetingsApi, openChannel: openSocketChannel },
+    { secrets, keychain, loadWrapping, damagedText: () => i18n.t('common.seal.damaged') },
+  ),
   chunks: chunksApi,
-  openChannel: openSocketChannel,
   records: keyValue,
   secrets,
   cipher,

@@ -31,9 +31,13 @@ export async function erase(
   const intent = records.save(seat, expiry ? { stage: 'seated' } : { stage: 'erasing', cause });
   // A disk too full for the intent must not keep the files.
   await Promise.allSettled([intent, released]);
+  // Keys go first. Nor must a failing keychain keep the files.
+  const keysGone = expiry ? undefined : ports.keys.destroy(seat);
+  await Promise.allSettled([keysGone]);
   try {
     await released;
     await folder.remove(scope);
+    await keysGone;
     if (await folder.holds(scope)) return false;
     if (!expiry) await records.save(seat, { stage: 'erased', cause, erasedAt: ports.now() });
     return true;

@@ -49,7 +49,7 @@ export async function uploadDraft(
   { title, agenda, agendaLinks, password, files }: MeetingPlan,
   watcher: UploadWatcher,
 ): Promise<string[]> {
-  const key = Promise.resolve(hexToBytes(ports.randomHex(32)));
+  const key = Promise.resolve(await ports.keys.createMeetingKey(seat));
   const context = { ports, seat, folder: ports.folders.open(seat.id), key };
   const sizes = files.map(({ source }) => source.bytes);
   const copying = stepsOf(share(watcher, 0, COPYING_SHARE), sizes);
@@ -58,7 +58,7 @@ export async function uploadDraft(
   const papers: OutgoingPaper[] = [];
   for (const [order, file] of files.entries()) {
     const place = { id: ports.newId(), version: 1, order };
-    papers.push(await copyIntoFolder(context, file, place, false, copying(order)));
+    papers.push(await copyIntoFolder(context, file, place, true, copying(order)));
   }
   const passwordHash =
     password === null ? null : await hashPassword(password, ports.randomHex(SALT_BYTES));

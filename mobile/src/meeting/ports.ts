@@ -1,6 +1,7 @@
 import type { ChunksApi } from '../api/chunks';
 import type { OpenChannel } from '../api/MeetingChannel';
 import type { MeetingsApi } from '../api/meetings';
+import type { Keys } from '../api/sealing';
 import type { Cipher } from '../device/cipher';
 import type { KeyValue } from '../device/keyValue';
 import type { Documents } from '../documents/Documents';
@@ -14,6 +15,7 @@ export interface Ports {
   api: MeetingsApi;
   chunks: ChunksApi;
   openChannel: OpenChannel;
+  keys: Keys;
   records: KeyValue;
   secrets: Secrets;
   cipher: Cipher;

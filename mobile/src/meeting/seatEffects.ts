@@ -227,6 +227,7 @@ export class SeatEffects {
   /** A replaced tab keeps nothing in memory. What is stored is shared with the tab that has the seat. */
   private async standBy(seat: Seat, task: Task): Promise<void> {
     await this.release();
+    this.ports.keys.forget(seat);
     this.ports.folders.open(seat.id).release();
     for (;;) {
       await task.delay(REPLACED_CHECK_MS);

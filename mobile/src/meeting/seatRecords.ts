@@ -67,6 +67,7 @@ export class SeatRecords {
 
   /** The record goes last, as no key store can be listed: a launch finishes from there. */
   async forget(seat: Seat): Promise<void> {
+    await this.ports.keys.destroy(seat);
     await this.ports.secrets.removeItem(KEY_PREFIXES.seatKey + seat.id);
     await this.ports.records.removeItem(KEY_PREFIXES.seat + seat.id);
   }

@@ -95,6 +95,7 @@ export class Summaries {
   async remove(meetingId: string): Promise<void> {
     await this.ports.records.removeItem(KEY_PREFIXES.summary + meetingId);
     await this.ports.secrets.removeItem(KEY_PREFIXES.summaryKey + meetingId);
+    await this.ports.keys.destroyRecordKey(meetingId);
     this.ports.store.dispatch(summaryDeleted(meetingId));
   }
 
@@ -108,7 +109,8 @@ export class Summaries {
     const inTime = !isEmpty || this.ports.now() - summary.heardAt < TIMINGS.missedRecord;
     const whole = { ...summary, ...withNews(summary, missed) };
     if (!isEmpty && (await this.save(whole))) await this.ports.api.forgetMissed(seat);
-    await this.save({ ...whole, end: { ...summary.end, collected: inTime ? 'inTime' : 'late' } });
+    const end = { ...summary.end, collected: inTime ? 'inTime' : 'late' } as const;
+    if (await this.save({ ...whole, end })) await this.ports.keys.destroyRecordKey(seat.meetingId);
   }
 
   private find(meetingId: string): Summary | undefined {

@@ -5,6 +5,7 @@ import {
   type ServerMessageOf,
   type Snapshot,
   type WhiteboardPage,
+  type WirePage,
 } from '@paperless/shared';
 import { current } from '@reduxjs/toolkit';
 import type { RoomState } from './roomState';
@@ -54,10 +55,13 @@ export function fitViews(room: RoomState): void {
   refitViews(room, (view) => fitView(view, shelf));
 }
 
-/** A batch is the whole truth about its range of serials. Strokes outside it stay as they are. */
+/**
+ * A batch is the whole truth about its range of serials, and strokes outside it stay as they are.
+ * One that has no points did not open.
+ */
 function withBatch(
   known: WhiteboardPage | undefined,
-  batch: WhiteboardPage,
+  batch: WirePage,
   after: number,
 ): WhiteboardPage {
   const { strokes = [] } = known ?? {};
@@ -66,7 +70,7 @@ function withBatch(
     ...batch,
     strokes: [
       ...strokes.filter(({ serial = Infinity }) => serial <= after),
-      ...batch.strokes,
+      ...batch.strokes.filter((stroke) => 'points' in stroke),
       ...strokes.filter(({ serial = 0 }) => serial > moreAfter),
     ],
   };
@@ -166,10 +170,11 @@ export function applyMessage(room: RoomState, message: ServerMessage, now: numbe
       room.highlight = runningUntil(message.highlight, now);
       return;
     case 'whiteboardPage':
-      room.whiteboard[message.page.index] = message.page;
+      room.whiteboard[message.page.index] = withBatch(undefined, message.page, 0);
       return;
     case 'stroke':
-      room.whiteboard[message.page - 1]?.strokes.push(message.stroke);
+      if ('points' in message.stroke)
+        room.whiteboard[message.page - 1]?.strokes.push(message.stroke);
       return;
     case 'undo': {
       const page = room.whiteboard[message.page - 1];
@@ -199,6 +204,8 @@ export function applyMessage(room: RoomState, message: ServerMessage, now: numbe
       return;
     case 'heartbeat':
     case 'keyRequest':
+    case 'channelKey':
+    case 'sealed':
     case 'ended':
     case 'unseated':
       return;

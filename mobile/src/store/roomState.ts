@@ -5,6 +5,7 @@ import type {
   ServerMessageOf,
   Snapshot,
   TimerCause,
+  WhiteboardPage,
 } from '@paperless/shared';
 import { emptyRoomView, type RoomView } from './roomView';
 
@@ -16,10 +17,11 @@ export interface RoomState
     RoomView,
     Pick<
       Snapshot,
-      'attendees' | 'formerAttendees' | 'whiteboard' | 'votes' | 'questions' | 'door' | 'agendaItem'
+      'attendees' | 'formerAttendees' | 'votes' | 'questions' | 'door' | 'agendaItem'
     > {
   deviceId: string;
   meeting: MeetingInfo | null;
+  whiteboard: WhiteboardPage[];
   presenterDeviceId: string | null;
   forceSyncCount: number;
   highlight: (Highlight & { until: number }) | null;

@@ -104,7 +104,12 @@ export const selectWhiteboardStrokes = createSelector(
     const strokes = new Map(confirmed.map((stroke) => [stroke.id, stroke]));
     for (const command of outbox) {
       if (command.type === 'undo') removeLine(strokes, command.strokeId);
-      if (command.type === 'stroke' && command.page === page && !strokes.has(command.stroke.id)) {
+      if (
+        command.type === 'stroke' &&
+        'points' in command.stroke &&
+        command.page === page &&
+        !strokes.has(command.stroke.id)
+      ) {
         strokes.set(command.stroke.id, { ...command.stroke, authorDeviceId });
       }
     }

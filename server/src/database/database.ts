@@ -1,9 +1,14 @@
-import type { Kysely } from 'kysely';
+import type { Generated, Kysely } from 'kysely';
 import type { Head, Notice, Peers } from '../meetings/ports';
 
 export interface Tables {
   /** One row. `alive_at` is when any node on a shared database last swept. */
-  server: { id: string; alive_at: number };
+  server: {
+    id: string;
+    alive_at: number;
+    public_key: Generated<string>;
+    private_key: Generated<string>;
+  };
   meetings: {
     id: string;
     state: Head['state'];

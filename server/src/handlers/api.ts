@@ -1,4 +1,5 @@
 import { hex32BytesSchema, refusalSchema } from '@paperless/shared';
+import { keyHashOf } from '@paperless/shared/sealing';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -12,7 +13,6 @@ import * as z from 'zod';
 import { Refused } from '../errors';
 import type { Caller } from '../meetings/service';
 import { networkOf } from '../network';
-import { hashSeatKey } from '../secrets';
 
 export type Api = FastifyInstance<
   RawServerDefault,
@@ -47,5 +47,5 @@ export function addressOf(request: FastifyRequest): string {
 }
 
 export function callerOf(request: FastifyRequest): Caller {
-  return { keyHash: hashSeatKey(seatKeyOf(request)), address: addressOf(request) };
+  return { keyHash: keyHashOf(seatKeyOf(request)), address: addressOf(request) };
 }

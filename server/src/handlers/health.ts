@@ -26,6 +26,7 @@ export function healthRoute(
       serverId: await service.readServerId(),
       hostingKeyNeeded: config.HOSTING_KEY !== undefined,
       limits: service.limits,
+      publicKey: service.publicKey,
       inviteUrl: inviteUrlFor(arrivalOf(request), listener(), await readNetwork()),
     }),
   );

@@ -5,7 +5,6 @@ import {
   listedMeetingSchema,
   meetingStatusSchema,
 } from '@paperless/shared';
-import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { Refused } from '../errors';
 import type { MeetingService } from '../meetings/service';
@@ -23,16 +22,10 @@ import {
 const DRAFT_BYTES_PER_FILE = 200_000;
 
 export function meetingRoutes(api: Api, service: MeetingService, hostingKey?: string): void {
-  function requireHostingKey(request: FastifyRequest, _reply: unknown, done: () => void): void {
-    const given = String(request.headers[HOSTING_KEY_HEADER] ?? '');
-    if (hostingKey && !isSameSecret(given, hostingKey)) throw new Refused('hostingKeyNeeded');
-    done();
-  }
-
   api.post(
     '/meetings',
     {
-      onRequest: [requireSeatKey, requireHostingKey],
+      onRequest: requireSeatKey,
       bodyLimit: (service.limits.files + 1) * DRAFT_BYTES_PER_FILE,
       schema: {
         summary: "Create a draft. The bearer's key becomes the host's",
@@ -41,8 +34,13 @@ export function meetingRoutes(api: Api, service: MeetingService, hostingKey?: st
         response: { 201: meetingStatusSchema, ...refusals },
       },
     },
-    async (request, reply) =>
-      reply.code(201).send(await service.create(request.body, callerOf(request))),
+    async (request, reply) => {
+      const admitHost = (sealed?: string | null): void => {
+        const given = sealed ?? String(request.headers[HOSTING_KEY_HEADER] ?? '');
+        if (hostingKey && !isSameSecret(given, hostingKey)) throw new Refused('hostingKeyNeeded');
+      };
+      return reply.code(201).send(await service.create(request.body, callerOf(request), admitHost));
+    },
   );
 
   api.post(

@@ -12,13 +12,20 @@ import {
 } from '@paperless/shared';
 import {
   farewellFor,
+  seatOfKey,
   snapshotFor,
   type Connection,
   type Farewell,
   type Meeting,
 } from '@paperless/shared/rules';
+import {
+  channelKeyContext,
+  isConfidential,
+  keyHashOf,
+  newKey,
+  sealFrame,
+} from '@paperless/shared/sealing';
 import { Refused, traceOf } from '../errors';
-import { hashSeatKey } from '../secrets';
 import type { Member, Outgoing } from './audience';
 import { readFrame } from './readFrame';
 import type { Room } from './room';
@@ -43,6 +50,8 @@ export class Conversation implements Member {
   connection = UNSEATED;
   heardAt = 0;
   private room: Room | null = null;
+  /** Seals ballots and tallies, on the connection of a seat that has a key pair. */
+  private channelKey: Uint8Array | null = null;
   private dismissed = false;
   private dueAt = performance.now() + HELLO_MS;
   private answerExpectedUntil = 0;
@@ -56,7 +65,7 @@ export class Conversation implements Member {
   /** Returns a promise if the next frame has to wait for it. That never rejects. */
   receive(frame: string): Promise<void> | undefined {
     if (this.dismissed) return;
-    const message = readFrame(frame);
+    const message = readFrame(frame, this.channelKey);
     const { room } = this;
     if (!room) {
       if (message.type === 'hello') return this.greet(message);
@@ -98,7 +107,9 @@ export class Conversation implements Member {
   }
 
   deliver(outgoing: Outgoing): void {
-    this.line.deliver(outgoing);
+    const { message } = outgoing;
+    if (!this.channelKey || !isConfidential(message)) return this.line.deliver(outgoing);
+    this.say(sealFrame(this.channelKey, 'device', message));
   }
 
   dismiss({ message, reason }: Farewell): void {
@@ -127,14 +138,14 @@ export class Conversation implements Member {
     const connection = { id: randomBytes(9).toString('base64url'), runId };
     const { serverId, now } = this.rooms.node;
     this.deviceId = deviceId;
-    this.keyHash = hashSeatKey(hello.seatKey);
+    this.keyHash = keyHashOf(hello.seatKey);
     this.connection = connection;
     let room: Room | undefined;
     try {
       room = this.rooms.get(this.meetingId);
       const command = { type: 'connect', deviceId, connection, downloading } as const;
       room.listen();
-      await room.submit({ actor: this.keyHash, command });
+      await this.sendChannelKey(await room.submit({ actor: this.keyHash, command }));
     } catch (error) {
       const reason = this.reasonFor(error);
       // An ended meeting and a seat that was given up get their farewell below.
@@ -147,6 +158,20 @@ export class Conversation implements Member {
     this.dueAt = performance.now() + TIMINGS.heartbeat;
     this.say(snapshotFor(meeting, deviceId, serverId, now()));
     room.replica.audience.add(this);
+  }
+
+  /** Only the seat's private key opens it, so a seat key that was overheard casts no ballot. */
+  private async sendChannelKey(meeting: Meeting): Promise<void> {
+    const publicKey = meeting.state !== 'ended' && seatOfKey(meeting, this.keyHash)?.publicKey;
+    if (!publicKey) return;
+    const key = newKey();
+    const wrappedKey = await this.rooms.node.wrapping.wrap(
+      publicKey,
+      channelKeyContext(meeting.id),
+      key,
+    );
+    this.say({ type: 'channelKey', wrappedKey });
+    this.channelKey = key;
   }
 
   private perform(room: Room, command: RoomCommand): Promise<void> | undefined {

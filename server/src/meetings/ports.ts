@@ -1,5 +1,6 @@
 // All that a room needs from outside: storage, the other nodes and the clock.
 import type { Command, Decision, Meeting, Pulse } from '@paperless/shared/rules';
+import type { KeyPair, Wrapping } from '@paperless/shared/sealing';
 
 /** What the store knows of a meeting without reading it. */
 export interface Head {
@@ -126,6 +127,8 @@ export type Log = Record<'info' | 'warn' | 'error', (details: object, message: s
 export interface NodeContext extends Storage {
   /** The same on all nodes of one database, and across restarts. */
   serverId: string;
+  keyPair: KeyPair;
+  wrapping: Wrapping;
   /** This run of this process. */
   nodeId: string;
   now: () => number;

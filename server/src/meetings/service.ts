@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import type {
   Admission,
+  Credentials,
   DraftRequest,
   JoinRequest,
   MeetingLimits,
@@ -19,6 +20,7 @@ import {
   type Command,
   type Meeting,
 } from '@paperless/shared/rules';
+import { openCredentials, type Bearer } from '@paperless/shared/sealing';
 import { Refused } from '../errors';
 import { matchesPassword, sha256Of } from '../secrets';
 import { readIntact } from './checked';
@@ -48,7 +50,21 @@ export class MeetingService {
     return this.node.store.readServerId();
   }
 
-  async create(request: DraftRequest, caller: Caller): Promise<MeetingStatus> {
+  get publicKey(): string {
+    return this.node.keyPair.publicKey;
+  }
+
+  /** `admitHost` is given the hosting key if that came sealed, and throws to refuse. */
+  async create(
+    given: DraftRequest,
+    caller: Caller,
+    admitHost?: (hostingKey?: string | null) => void,
+  ): Promise<MeetingStatus> {
+    const bearer = { ...caller, meetingId: given.id, deviceId: given.hostDeviceId };
+    const { hostingKey, passwordHash = given.passwordHash } = await this.unseal(given, bearer);
+    admitHost?.(hostingKey);
+    if ((given.accessMode === 'password') !== (passwordHash !== null)) throw new Refused('invalid');
+    const request = { ...given, passwordHash };
     const terms = { limits: this.limits, storageKey: randomBytes(32).toString('hex') };
     const meeting = await this.rooms.get(request.id).create((existing) => {
       const draft = createDraft(existing, request, caller.keyHash, terms, this.node.now());
@@ -73,7 +89,9 @@ export class MeetingService {
   }
 
   async join(id: string, request: JoinRequest, caller: Caller): Promise<Admission> {
-    const { password, ...device } = request;
+    const { password: plainPassword, credentials: _, ...device } = request;
+    const bearer = { ...caller, meetingId: id, deviceId: device.deviceId };
+    const { password = plainPassword } = await this.unseal(request, bearer);
     // The rules only compare addresses, so the database need not hold them.
     const address = sha256Of(id + caller.address).slice(0, 16);
     const attempt = { type: 'join', ...device, address } as const;
@@ -106,6 +124,17 @@ export class MeetingService {
 
   async forgetMissed(id: string, caller: Caller): Promise<void> {
     await this.submit(id, { type: 'missedCollected' }, caller);
+  }
+
+  private async unseal(
+    { credentials, publicKey }: DraftRequest | JoinRequest,
+    bearer: Bearer,
+  ): Promise<Credentials> {
+    if (credentials === undefined) return {};
+    const { wrapping, keyPair } = this.node;
+    const opened = await openCredentials(wrapping, keyPair, { ...bearer, publicKey }, credentials);
+    if (!opened) throw new Refused('foreignCredentials');
+    return opened;
   }
 
   private async readAsHost(id: string, caller: Caller): Promise<Meeting> {

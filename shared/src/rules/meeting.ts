@@ -9,10 +9,10 @@ import type {
   IncomingMaterial,
   Material,
   Question,
-  Stroke,
   Tally,
   TimerCause,
   ViewState,
+  WireStroke,
 } from '../model';
 
 /** One socket. A newer one replaces it, and its late close then changes nothing. */
@@ -80,7 +80,7 @@ export interface WrongPassword {
   attempt: number;
 }
 
-export type BoardStroke = Stroke & { serial: number };
+export type BoardStroke = WireStroke & { serial: number };
 
 export interface BoardPage {
   id: string;
@@ -181,8 +181,8 @@ export function isWithheld(meeting: LiveMeeting, materialId: string, deviceId: s
   return meeting.withholdings[materialId]?.includes(deviceId) ?? false;
 }
 
-export function pointsIn(stroke: Pick<Stroke, 'points'>): number {
-  return stroke.points.length;
+export function pointsIn(stroke: { points: unknown[] } | { pointCount: number }): number {
+  return 'points' in stroke ? stroke.points.length : stroke.pointCount;
 }
 
 export function whyNoSeat(meeting: LiveMeeting, keyHash: string): 'seatGone' | 'noSeat' {

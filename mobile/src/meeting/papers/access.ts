@@ -1,5 +1,6 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
 import type { AppState } from '../../store';
+import { selectSeat } from '../../store/selectors';
 import { whenState } from '../../store/whenState';
 import type { Ports } from '../ports';
 import { pause } from '../timing';
@@ -9,8 +10,14 @@ import type { PaperContext } from './context';
 const MANIFEST_PATIENCE_MS = 2_000;
 
 /** The key under which this seat's notes and papers are stored. */
-export async function keyOf({ store }: Ports, signal: AbortSignal): Promise<Uint8Array> {
-  return hexToBytes(await whenState(store, ({ room }) => room.meeting?.storageKey, signal));
+export async function keyOf({ store, keys }: Ports, signal: AbortSignal): Promise<Uint8Array> {
+  const { storageKey } = await whenState(
+    store,
+    (state) => (hasNoKey(state) ? null : state.room.meeting),
+    signal,
+  );
+  if (storageKey !== null) return hexToBytes(storageKey);
+  return keys.meetingKey(await whenState(store, selectSeat, signal));
 }
 
 /** A room that release 0.2.0 cached has no key until its server is reached. */

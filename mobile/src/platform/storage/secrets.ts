@@ -11,3 +11,6 @@ export const secrets: Secrets = {
   setItem: (key, value) => SecureStore.setItemAsync(key, value, options),
   removeItem: (key) => SecureStore.deleteItemAsync(key, options),
 };
+
+/** Holds the meeting's key, so that a tablet restarts offline. */
+export const keychain: Secrets | null = secrets;

@@ -1,10 +1,7 @@
-import Lock from 'lucide-react-native/icons/lock';
-import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { isEncrypted, withoutScheme } from '../../api/serverAddress';
-import { Badge } from '../../components/Badge';
+import { withoutScheme } from '../../api/serverAddress';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useStore';
@@ -22,12 +19,6 @@ export function ServerLine({ onChange }: { onChange: () => void }): ReactElement
         </Text>
         <Text color="muted">{serverUrl ? withoutScheme(serverUrl) : t('home.server.none')}</Text>
       </View>
-      {serverUrl !== null &&
-        (isEncrypted(serverUrl) ? (
-          <Badge label={t('home.server.encrypted')} tone="success" icon={Lock} />
-        ) : (
-          <Badge label={t('home.server.unencrypted')} tone="warning" icon={LockOpen} />
-        ))}
       {!SERVER_IS_FIXED && (
         <Button
           label={t(serverUrl ? 'home.server.change' : 'home.server.choose')}

@@ -47,7 +47,12 @@ export function DetailsFields({
   const { field: links } = useController({ control, name: 'links' });
   return (
     <View style={styles.fields}>
-      <FormField control={control} name="title" label={t('host.title')} />
+      <FormField
+        control={control}
+        name="title"
+        label={t('host.title')}
+        hint={t('common.seal.readable')}
+      />
       <FormField
         control={control}
         name="agenda"

@@ -18,6 +18,7 @@ import { PapersSheet } from './papers/PapersSheet';
 import { TabsSheet } from './papers/TabsSheet';
 import { usePaperNews } from './papers/usePaperNews';
 import { AskSheet, InboxSheet } from './QuestionSheets';
+import { SealSheet } from './Seal';
 import type { SheetName } from './sheets';
 import { StartVoteSheet } from './StartVoteSheet';
 import { useRoomNews } from './useRoomNews';
@@ -80,6 +81,7 @@ export function RoomSheets({ sheet, onChange }: Props): ReactElement | null {
   const sheets: Record<typeof sheet, ReactElement> = {
     attendees: <AttendeesSheet onClose={onClose} />,
     invite: <InviteSheet onClose={onClose} />,
+    seal: <SealSheet onClose={onClose} />,
     noteIndex: <NoteIndexSheet onClose={onClose} />,
     find: <FindOnDemand onClose={onClose} />,
     agenda: <AgendaSheet onClose={onClose} />,

@@ -1,6 +1,7 @@
 export type SheetName =
   | 'attendees'
   | 'invite'
+  | 'seal'
   | 'textNote'
   | 'noteIndex'
   | 'find'

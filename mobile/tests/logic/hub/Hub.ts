@@ -5,6 +5,7 @@ import { hearAcrossJump, type ClockJump } from '../../../../testkit/clockJump';
 import { Failure } from '../../../src/api/failure';
 import type { HubLine } from './hubChannel';
 import { MemoryStorage } from './MemoryStorage';
+import { quickWrapping } from './quickWrapping';
 
 const QUOTAS = { MAX_STORAGE_MB: 1_000, MAX_DRAFTS_PER_ADDRESS: 1_000 };
 const TEND_MS = 1_000;
@@ -91,6 +92,8 @@ export class Hub {
       {
         ...this.storage.portsFor(run),
         serverId: this.serverId,
+        keyPair: { publicKey: Buffer.alloc(32, 1).toString('base64'), privateKey: '' },
+        wrapping: quickWrapping,
         now: this.now,
         log: { info: ignore, warn: ignore, error: (...line) => this.errors.push(line) },
         observe: (decision, command, actor) => {

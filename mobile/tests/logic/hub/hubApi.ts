@@ -1,8 +1,8 @@
 import { draftRequestSchema, joinRequestSchema } from '@paperless/shared';
+import { keyHashOf } from '@paperless/shared/sealing';
 import type { ZodType } from 'zod';
 import { Refused } from '../../../../server/src/errors';
 import type { MeetingNode } from '../../../../server/src/meetings/node';
-import { hashSeatKey } from '../../../../server/src/secrets';
 import type { ChunksApi, VersionAddress } from '../../../src/api/chunks';
 import { Failure } from '../../../src/api/failure';
 import type { MeetingsApi, SeatAddress } from '../../../src/api/meetings';
@@ -10,7 +10,7 @@ import type { Hub } from './Hub';
 
 export type HubApi = MeetingsApi & ChunksApi;
 
-const callerOf = ({ seatKey }: SeatAddress) => ({ keyHash: hashSeatKey(seatKey), address: 'hub' });
+const callerOf = ({ seatKey }: SeatAddress) => ({ keyHash: keyHashOf(seatKey), address: 'hub' });
 
 const fileOf = (seat: SeatAddress, { id, version }: VersionAddress) => ({
   ...callerOf(seat),
@@ -43,6 +43,7 @@ export function hubApi(hub: Hub): HubApi {
   }
 
   return {
+    publicKey: () => ask(async ({ service }) => service.publicKey),
     list: () => ask(({ service }) => service.listOpen()),
     status: ({ meetingId }) => ask(({ service }) => service.status(meetingId)),
     create: (seat, request) =>

@@ -2,7 +2,6 @@ import { serverMessageSchema } from '@paperless/shared';
 import type { Outgoing } from '../../../../server/src/meetings/audience';
 import { Conversation, type Line } from '../../../../server/src/meetings/conversation';
 import type { ChannelListener, OpenChannel } from '../../../src/api/MeetingChannel';
-import { withWholeWhiteboard } from '../../../src/api/wholeWhiteboard';
 import type { Hub } from './Hub';
 
 export const CONNECTION_LOST = 1006;
@@ -61,5 +60,5 @@ export class HubLine implements Line {
 }
 
 export function hubChannel(hub: Hub): OpenChannel {
-  return withWholeWhiteboard(({ meetingId }, listener) => new HubLine(hub, meetingId, listener));
+  return ({ meetingId }, listener) => new HubLine(hub, meetingId, listener);
 }

@@ -1,4 +1,6 @@
+import assert from 'node:assert/strict';
 import { Failure } from '../../../src/api/failure';
+import { withSealing } from '../../../src/api/sealing';
 import { Meetings } from '../../../src/meeting/Meetings';
 import type { Attendance } from '../../../src/meeting/Attendance';
 import { cipher } from '../../../src/platform/crypto/cipher.web';
@@ -6,6 +8,7 @@ import { createAppStore, type AppState, type AppStore } from '../../../src/store
 import { deviceDefaulted } from '../../../src/store/deviceSlice';
 import { selectPhase, type Phase } from '../../../src/store/selectors';
 import type { Hub } from '../hub/Hub';
+import { quickWrapping } from '../hub/quickWrapping';
 import { Disk, type Run } from './Disk';
 import { Network } from './Network';
 
@@ -61,15 +64,23 @@ export class Device {
     const { disk, network } = this;
     const api = network.api(run);
     const records = disk.keyValue(run, disk.records);
+    const secrets = disk.keyValue(run, disk.secrets);
     this.store = createAppStore(records);
     this.store.dispatch(deviceDefaulted({ id: this.id, name: this.name, serverUrl }));
     this.meetings = new Meetings({
       store: this.store,
-      api,
+      ...withSealing(
+        { api, openChannel: network.channel(run) },
+        {
+          secrets,
+          keychain: secrets,
+          loadWrapping: async () => quickWrapping,
+          damagedText: () => assert.fail('a damaged text'),
+        },
+      ),
       chunks: api,
-      openChannel: network.channel(run),
       records,
-      secrets: disk.keyValue(run, disk.secrets),
+      secrets,
       cipher,
       folders: disk.folders(run),
       viewers: {

@@ -1,7 +1,13 @@
 import type { Snapshot, ViewState } from '@paperless/shared';
 import { receiptsOf, snapshotFor, type LiveMeeting } from '@paperless/shared/rules';
+import {
+  convertEvent,
+  keyCheckOf,
+  keyHashOf,
+  opener,
+  recordKeyOf,
+} from '@paperless/shared/sealing';
 import { assert, expect } from 'vitest';
-import { hashSeatKey } from '../../../../server/src/secrets';
 import { emptyRoom } from '../../../src/store/roomState';
 import {
   selectPresents,
@@ -21,7 +27,12 @@ function assertAgrees(world: World, device: Device, meeting: LiveMeeting): void 
   const { state, name, id } = device;
   const { room } = state;
   const sent = JSON.stringify(snapshotFor(meeting, id, world.hub.serverId, world.hub.now()));
-  const truth: Snapshot = JSON.parse(sent);
+  assert.notInclude(sent, SECRET, 'what the server holds');
+  const stored = device.disk.secrets.get(`meetingKey.${keyHashOf(selectSeat(state).seatKey)}`);
+  const meetingKey = Buffer.from(stored, 'hex');
+  assert.equal(keyCheckOf(meetingKey), meeting.keyCheck, `${name}'s key`);
+  const keys = { meetingId: meeting.id, meetingKey, recordKey: recordKeyOf(meetingKey) };
+  const truth = convertEvent(opener(keys, assert.fail), JSON.parse(sent)) as Snapshot;
   const roster = (attendees: typeof room.attendees) => attendees.map(({ lastSeen, ...a }) => a);
   assert.equal(device.phase, 'room', `${name}'s screen`);
   assert.equal(state.connection.status, 'online', `${name}'s connection`);
@@ -60,8 +71,9 @@ export function assertNothingLeft(world: World): void {
   for (const { name, disk, state, meetings } of world.devices) {
     expect([...disk.files.keys()], `${name}'s files`).toEqual([]);
     // A kill can come between making a key and recording its seat. That key opens nothing.
-    const used = [...disk.secrets].filter(([, key]) => world.usedKeyHashes.has(hashSeatKey(key)));
-    const keys = [...disk.records.keys(), ...used.map(([name]) => name)];
+    const used = [...disk.secrets].filter(([, key]) => world.usedKeyHashes.has(keyHashOf(key)));
+    const meetingKeys = [...disk.secrets.keys()].filter((key) => key.startsWith('meetingKey.'));
+    const keys = [...disk.records.keys(), ...used.map(([name]) => name), ...meetingKeys];
     expect(keys, `${name}'s records`).toEqual(keys.filter(spared));
     assert.notInclude(JSON.stringify([state, ...disk.records.values()]), SECRET, name);
     assert.deepEqual(state.room, emptyRoom, `${name}'s room`);
