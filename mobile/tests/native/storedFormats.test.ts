@@ -49,7 +49,7 @@ test('settings, notes and summaries stored in format 1 open', async () => {
   const { device, notes, summaries } = (await runApp(tablet)).store.getState();
   expect(device).toMatchObject({ id: 'd1', name: 'Clerk', serverUrl });
   expect(Object.values(notes.byPage)).toEqual([{ ...note, version: 1 }]);
-  expect(tablet.require('src/screens/ending/record').summaryAsText(summaries.m0)).toContain(
-    '- Roof: For 2 · Against 1 · Abstain 0 · Not voted 1',
+  expect(tablet.require('src/screens/ending/record').summaryAsText(summaries.m0)).toMatch(
+    /- Clerk: Erased .*\n\nVotes\n- Roof\n {2}For 2 · Against 1 · Abstain 0 · Not voted 1\n/,
   );
 });
