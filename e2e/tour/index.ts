@@ -1,6 +1,9 @@
 import type { Page } from '@playwright/test';
+import { hostMeeting } from '../../testkit/scriptedDevice';
 import { test } from '../fixtures';
+import { boardPaper } from './boardPaper';
 import { askForServer } from './faults';
+import { showOnWall } from './finding';
 import { Guide, type Visit } from './guide';
 import { findMeeting } from './joining';
 import { HOSTING_KEY, prepareMeeting } from './organiser';
@@ -53,6 +56,12 @@ export function tour(purpose: string, locale: string, visit: Visit) {
     await attendMeeting(guide, chair);
     await meetTrouble(guide, server, proxy, chair);
     await loseSeat(guide, server, proxy);
+  });
+
+  test(`${purpose}: a projector`, async ({ openDevice, server }) => {
+    const files = [{ name: 'Capital budget.pdf', content: await boardPaper(), pageCount: 12 }];
+    const chair = await hostMeeting(server.url, { files });
+    await showOnWall(new Guide(await openDevice({ locale }), locale, visit), chair);
   });
 
   test(`${purpose}: choosing a server and a folder`, async ({ openDevice }) => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import type { ScriptedDevice } from '../../testkit/scriptedDevice';
+import { findInPapers } from './finding';
 import type { Guide } from './guide';
 
 export async function attendMeeting(guide: Guide, chair: ScriptedDevice) {
@@ -26,6 +27,7 @@ export async function attendMeeting(guide: Guide, chair: ScriptedDevice) {
   await guide.stop('ask', page.getByTestId('question-row'));
   await guide.dismiss();
   await guide.sheet('leave', 'common.leave');
+  await findInPapers(guide, chair);
 
   await page.getByRole('tab', { name: 'Site visit.mp4' }).click();
   await guide.stop('cannot-play', guide.text('viewer.cannotPlay'));

@@ -7,6 +7,13 @@ const APP_LINK = 'paperless-meeting://join';
 /** Whatever follows the id is the punctuation of the sentence in which the link stood. */
 const ID = /^[0-9a-f-]{36}/;
 
+const AS_SCREEN = '/screen';
+
+export interface Invited extends MeetingAddress {
+  /** The link is for a projector. */
+  screen?: true;
+}
+
 const HEALTH_TIMEOUT_MS = 2_000;
 
 /** The address that the server knows to work for other devices, or else this device's own. */
@@ -20,6 +27,10 @@ export function fetchInviteUrl(serverUrl: string): Promise<string> {
 
 export function browserLink({ serverUrl, meetingId }: MeetingAddress): string {
   return `${serverUrl}/join/${meetingId}`;
+}
+
+export function screenLink(address: MeetingAddress): string {
+  return browserLink(address) + AS_SCREEN;
 }
 
 export function appLink({ serverUrl, meetingId }: MeetingAddress): string {
@@ -41,10 +52,12 @@ export function serverPartOf(text: string): string {
 }
 
 /** Null for a link that is no invitation; 'broken' for one that was cut short or mistyped. */
-export function readInvitation(link: string): MeetingAddress | 'broken' | null {
+export function readInvitation(link: string): Invited | 'broken' | null {
   const parts = partsOf(tidyAddress(link));
   if (!parts) return null;
   const [serverUrl] = originsOf(parts[0]);
   const meetingId = idSchema.safeParse(ID.exec(parts[1])?.[0]).data;
-  return serverUrl && meetingId ? { serverUrl, meetingId } : 'broken';
+  if (!serverUrl || !meetingId) return 'broken';
+  const isScreen = parts[1].startsWith(meetingId + AS_SCREEN);
+  return { serverUrl, meetingId, ...(isScreen && { screen: true }) };
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useBack } from '../hooks/useBack';
+import { useWindowShape } from '../hooks/useWindowShape';
 import { useTextScale } from '../platform/access/textScale';
 import { useModalFocus } from '../platform/access/useModalFocus';
 import { RADIUS, SPACE, useColors, WIDTH } from '../theme';
@@ -39,12 +40,13 @@ export function Sheet({
   const { t } = useTranslation();
   const colors = useColors();
   const maxWidth = WIDTH[kind] * useTextScale();
+  const padding = useWindowShape() === 'tablet' ? SPACE.xl : SPACE.sm;
   const panel = useRef<View>(null);
   useModalFocus(panel, onClose);
   useBack(onClose);
   useCoverStage();
   return (
-    <SafeAreaView style={[StyleSheet.absoluteFill, styles.layer]}>
+    <SafeAreaView style={[StyleSheet.absoluteFill, styles.layer, { padding }]}>
       <View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
         onStartShouldSetResponder={() => kind === 'sheet'}
@@ -93,7 +95,7 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  layer: { alignItems: 'center', justifyContent: 'center', padding: SPACE.xl },
+  layer: { alignItems: 'center', justifyContent: 'center' },
   panel: {
     width: '100%',
     flexShrink: 1,

@@ -24,10 +24,10 @@ export function Touchable({
   repeats,
   ...rest
 }: TouchableProps): ReactElement {
-  // react-native-web lets the space bar press buttons only.
+  // react-native-web lets the space bar press buttons only, and leaves Enter on a link to an href.
   const keyboard = role !== 'button' && {
     onKeyDown: (event: { key: string; preventDefault: () => void }): void => {
-      if (event.key !== ' ' || rest.disabled) return;
+      if (event.key !== (role === 'link' ? 'Enter' : ' ') || rest.disabled) return;
       event.preventDefault();
       onPress();
     },

@@ -65,7 +65,7 @@ export class Meetings {
     meetingId: string,
     password?: string,
     signal?: AbortSignal,
-    screen?: boolean,
+    screen?: Seat['screen'],
   ): Promise<void> {
     const { requests } = this;
     const held = await this.seatOfOtherTab(meetingId);

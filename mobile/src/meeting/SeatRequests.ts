@@ -27,8 +27,9 @@ export class SeatRequests {
 
   /** Resolves once the device is seated or waits at the door, and rejects with any other answer. */
   async join(seat: Seat, password?: string): Promise<void> {
-    const { id: deviceId, name: displayName } = this.ports.store.getState().device;
-    const request = { deviceId, displayName, password, screen: seat.screen };
+    const { id: deviceId, name } = this.ports.store.getState().device;
+    const displayName = seat.screen?.name ?? name;
+    const request = { deviceId, displayName, password, screen: seat.screen && true };
     await this.ports.api.join(seat, request).then(
       (admission) => this.enter(seat, admission),
       (error: unknown) => this.hearRefusal(seat, error),

@@ -4,7 +4,7 @@ import type { ComponentType } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { PreviewScreen } from '../screens/PreviewScreen';
-import { RoomScreen } from '../screens/room/RoomScreen';
+import { RoomOrProjector } from '../screens/projector/RoomOrProjector';
 
 function withGestures<Props extends object>(Screen: ComponentType<Props>): ComponentType<Props> {
   return (props) => (
@@ -16,4 +16,4 @@ function withGestures<Props extends object>(Screen: ComponentType<Props>): Compo
 
 export const Library = withGestures(LibraryScreen);
 export const Preview = withGestures(PreviewScreen);
-export const Room = withGestures(RoomScreen);
+export const Room = withGestures(RoomOrProjector);

@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { MeetingAddress } from '../api/meetings';
+import type { Invited } from '../api/invitation';
 
 /** A link that opened the app and has not been answered yet. */
-export type Invitation = MeetingAddress | 'broken' | null;
+export type Invitation = Invited | 'broken' | null;
 
 export const invitationSlice = createSlice({
   name: 'invitation',

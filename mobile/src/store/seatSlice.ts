@@ -18,8 +18,8 @@ export interface Seat extends SeatAddress, Contact {
   /** Also names the seat's folder. */
   id: string;
   hosts: boolean;
-  /** A projector, which only shows. */
-  screen?: boolean;
+  /** A projector, which only shows. It does not go by the device's name. */
+  screen?: { name: string };
   /** Known once admitted. Only this server can declare the meeting over. */
   serverId: string | null;
 }

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { Magnified } from '../platform/viewing/Magnified';
 import { useColors } from '../theme';
 import { HighlightBox, Ink, inkHeight, InkLayer } from './Ink';
+import { PaneSignal } from './overlay/Spot';
 import type { MarkProps, Tool, ViewerProps } from './types';
 import { useCamera } from './useCamera';
 import type { PageLayout } from './usePageLayout';
@@ -68,7 +69,9 @@ export function Pane(props: Props): ReactElement {
         <Animated.View testID={`${testID}-page`} style={[styles.sheet, frame, transform]}>
           <View style={styles.picture}>{children}</View>
           <View style={[styles.overlay, draws && styles.untouchable]}>
-            {props.renderOverlay?.({ page, sheet, zoom, rotation })}
+            <PaneSignal value={signal}>
+              {props.renderOverlay?.({ page, sheet, zoom, rotation })}
+            </PaneSignal>
           </View>
           {!!strokes?.length && (
             <Magnified size={sheet} zoom={zoom}>

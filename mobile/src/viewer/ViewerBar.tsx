@@ -14,6 +14,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE, TARGET, useColors } from '../theme';
 import { Button } from '../components/Button';
 import { Later } from '../components/Later';
+import { useWindowShape } from '../hooks/useWindowShape';
 import { BarButton, BarGroup, Readout, sideTestID, type Side } from './BarParts';
 import type { ViewActions } from './useViewActions';
 
@@ -39,36 +40,45 @@ const ZoomControls = memo(function ZoomControls(props: ZoomProps): ReactElement 
   const colors = useColors();
   const [showsNudges, setShowsNudges] = useState(false);
   const percent = `${Math.round(zoom * 100)}%`;
+  // A phone has room for one line of buttons, so the percentage opens the rest.
+  const isNarrow = useWindowShape() === 'narrow';
+  const showsSteps = !isNarrow || showsNudges;
   const isFitted = zoom <= LIMITS.minZoom;
   return (
     <>
       <BarGroup>
-        <BarButton
-          testID={sideTestID(side, 'zoom-out')}
-          label={t('viewer.zoomOut')}
-          icon={Minus}
-          disabled={isFitted}
-          onPress={actions.zoomOut}
-        />
+        {showsSteps && (
+          <BarButton
+            testID={sideTestID(side, 'zoom-out')}
+            label={t('viewer.zoomOut')}
+            icon={Minus}
+            disabled={isFitted}
+            onPress={actions.zoomOut}
+          />
+        )}
         <Readout
           testID={sideTestID(side, 'zoom-indicator')}
           text={percent}
           label={t(showsNudges ? 'viewer.hideNudges' : 'viewer.showNudges', { percent })}
           onPress={() => setShowsNudges(!showsNudges)}
         />
-        <BarButton
-          testID={sideTestID(side, 'zoom-in')}
-          label={t('viewer.zoomIn')}
-          icon={Plus}
-          disabled={zoom >= LIMITS.maxZoom}
-          onPress={actions.zoomIn}
-        />
-        <BarButton
-          testID={sideTestID(side, 'rotate')}
-          label={t('viewer.rotate')}
-          icon={RotateCw}
-          onPress={actions.rotate}
-        />
+        {showsSteps && (
+          <>
+            <BarButton
+              testID={sideTestID(side, 'zoom-in')}
+              label={t('viewer.zoomIn')}
+              icon={Plus}
+              disabled={zoom >= LIMITS.maxZoom}
+              onPress={actions.zoomIn}
+            />
+            <BarButton
+              testID={sideTestID(side, 'rotate')}
+              label={t('viewer.rotate')}
+              icon={RotateCw}
+              onPress={actions.rotate}
+            />
+          </>
+        )}
       </BarGroup>
       {fitsWidth !== undefined && (
         <Button
@@ -76,6 +86,7 @@ const ZoomControls = memo(function ZoomControls(props: ZoomProps): ReactElement 
           look={fitsWidth ? 'quiet' : 'plain'}
           label={t('viewer.fitWidth')}
           icon={MoveHorizontal}
+          iconOnly={isNarrow}
           // Browsers read the first, tablets the second.
           aria-pressed={fitsWidth}
           accessibilityState={{ selected: fitsWidth }}

@@ -85,6 +85,8 @@ export function usePaneInput(options: Options): (signal: TouchSignal) => void {
         return options.onStylus?.();
       case 'tap':
         return tap(signal.at);
+      case 'tapTaken':
+        return void (lastTap.current = undefined);
       case 'drawStart':
         return wetInk.current?.start(signal.at);
       case 'drawMove':

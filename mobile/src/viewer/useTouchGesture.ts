@@ -20,7 +20,7 @@ export type TouchSignal =
   | { type: 'moved'; camera: Camera }
   | { type: 'drawStart' | 'drawMove' | 'tap'; at: Point }
   | { type: 'swipe'; direction: Point }
-  | { type: 'drawEnd' | 'drawCancel' | 'released' | 'stylus' };
+  | { type: 'drawEnd' | 'drawCancel' | 'released' | 'stylus' | 'tapTaken' };
 
 interface Options {
   layout: Layout;

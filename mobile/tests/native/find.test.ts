@@ -53,7 +53,7 @@ test('where text cannot be read the pages still show, and the end takes the web 
   const { host, tablet, screen, openFind } = await enterRoom({ webViews: false });
   const webViews = () => screen.queryAllByTestId('web-view', { includeHiddenElements: true });
   await until(() => expect(webViews()).toHaveLength(1));
-  await until(() => expect(screen.getAllByTestId('native-pdf')[0].props.loaded).toBe(true));
+  await until(() => expect(screen.getByTestId('native-pdf').props.painted).toBe(1));
   await openFind('Search');
   tablet.skipTime(60_000);
   await screen.findByText('The text of Pack.pdf cannot be read on this device.');

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MeetingAddress } from '../../api/meetings';
+import type { Invited } from '../../api/invitation';
 import { Dialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
 import { notify } from '../../components/notify';
@@ -33,7 +33,7 @@ function SwitchDialog({
 }
 
 interface NamingProps {
-  meeting: MeetingAddress;
+  meeting: Invited;
   title: string;
   onDone: () => void;
   onCancel: () => void;
@@ -56,7 +56,7 @@ function NameDialog({ meeting, title, onDone, onCancel }: NamingProps): ReactEle
 
 /** A guest who came by a link has never seen Home, and would be "Tablet 3F2A" to the room. */
 function NameIfUnnamed(props: NamingProps): ReactElement | null {
-  const [asks] = useState(useAppSelector(selectIsUnnamed));
+  const [asks] = useState(useAppSelector(selectIsUnnamed) && !props.meeting.screen);
   const passOver = useEffectEvent(props.onDone);
   useEffect(() => void (asks || passOver()), [asks]);
   return asks ? <NameDialog {...props} /> : null;
@@ -64,11 +64,12 @@ function NameIfUnnamed(props: NamingProps): ReactElement | null {
 
 interface Props {
   join: (meetingId: string) => void;
+  joinAsScreen: (meetingId: string) => void;
   titleOf: (meetingId: string) => string;
 }
 
 /** Follows an invitation into its meeting, after asking if that means another server. */
-export function FollowInvitation({ join, titleOf }: Props): ReactElement | null {
+export function FollowInvitation({ join, joinAsScreen, titleOf }: Props): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const invitation = useAppSelector((state) => state.invitation);
@@ -86,7 +87,7 @@ export function FollowInvitation({ join, titleOf }: Props): ReactElement | null 
   }
   const follow = (): void => {
     dismiss();
-    join(invitation.meetingId);
+    (invitation.screen ? joinAsScreen : join)(invitation.meetingId);
   };
   return (
     <NameIfUnnamed

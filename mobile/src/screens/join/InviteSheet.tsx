@@ -1,11 +1,12 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Lock from 'lucide-react-native/icons/lock';
+import Projector from 'lucide-react-native/icons/projector';
 import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { appLink, browserLink } from '../../api/invitation';
+import { appLink, browserLink, screenLink } from '../../api/invitation';
 import { isOnThisDevice } from '../../api/serverAddress';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -21,6 +22,12 @@ import { useInviteAddress } from './useInviteAddress';
 
 const LEAST_TEXT_WIDTH = 200;
 
+const KINDS = {
+  browser: { linkTo: browserLink, hint: 'join.invite.hint' },
+  app: { linkTo: appLink, hint: 'join.invite.appHint' },
+  screen: { linkTo: screenLink, hint: 'join.invite.screenHint' },
+} as const;
+
 interface Props {
   onClose: () => void;
   /** For a draft, which the store does not hold. */
@@ -31,10 +38,10 @@ export function InviteSheet({ onClose, hasPassword }: Props): ReactElement | nul
   const { t } = useTranslation();
   const address = useInviteAddress();
   const locked = useAppSelector(({ room }) => hasPassword ?? room.meeting?.locked);
-  const [forApp, setForApp] = useState(false);
+  const [kind, setKind] = useState<keyof typeof KINDS>('browser');
   const minWidth = LEAST_TEXT_WIDTH * useTextScale();
   if (!address) return null;
-  const link = forApp ? appLink(address) : browserLink(address);
+  const link = KINDS[kind].linkTo(address);
 
   const passOn = (): void =>
     void passLinkOn(link).then(
@@ -50,9 +57,17 @@ export function InviteSheet({ onClose, hasPassword }: Props): ReactElement | nul
         <>
           <Button
             look="quiet"
-            label={t(forApp ? 'join.invite.forBrowser' : 'join.invite.forApp')}
-            onPress={() => setForApp(!forApp)}
+            label={t(kind === 'browser' ? 'join.invite.forApp' : 'join.invite.forBrowser')}
+            onPress={() => setKind(kind === 'browser' ? 'app' : 'browser')}
           />
+          {kind !== 'screen' && (
+            <Button
+              look="quiet"
+              icon={Projector}
+              label={t('join.invite.forScreen')}
+              onPress={() => setKind('screen')}
+            />
+          )}
           <Button
             look="primary"
             icon={LINK_HANDOVER === 'copy' ? Copy : Share}
@@ -68,7 +83,7 @@ export function InviteSheet({ onClose, hasPassword }: Props): ReactElement | nul
       <View style={styles.columns}>
         <QrCode value={link} label={t('join.invite.code')} />
         <View style={[styles.words, { minWidth }]}>
-          <Text color="muted">{t(forApp ? 'join.invite.appHint' : 'join.invite.hint')}</Text>
+          <Text color="muted">{t(KINDS[kind].hint)}</Text>
           <Text selectable size="small" weight="medium" testID="invite-link">
             {link}
           </Text>

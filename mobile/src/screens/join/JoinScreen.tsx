@@ -28,7 +28,7 @@ export function JoinScreen({ navigation }: ScreenProps<'Join'>): ReactElement {
   const { t } = useTranslation();
   const serverUrl = useAppSelector(({ device }) => device.serverUrl);
   const { meetings, ownIds, failure, refreshing, refresh } = useMeetingList(serverUrl);
-  const { join, joiningId, prompt, door, cancel } = useJoining();
+  const { join, joinAsScreen, joiningId, prompt, door, cancel } = useJoining();
   const documents = useDocuments();
   useEffect(() => documents.warm(), [documents]);
   // Whoever has gone back must not be pulled into the meeting by a late answer.
@@ -83,7 +83,7 @@ export function JoinScreen({ navigation }: ScreenProps<'Join'>): ReactElement {
               onClose={cancel}
             />
           )}
-          <FollowInvitation join={join} titleOf={titleOf} />
+          <FollowInvitation join={join} joinAsScreen={joinAsScreen} titleOf={titleOf} />
         </>
       }
     >

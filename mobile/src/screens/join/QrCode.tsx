@@ -1,13 +1,19 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type * as Drawing from 'react-native-qrcode-svg';
-import { RADIUS, SPACE, useColors } from '../../theme';
+import { RADIUS, useColors } from '../../theme';
 
-const SIDE = 264;
-const MARGIN = SPACE.xl;
+/** The blank margin that a camera needs, as a share of the side. */
+const MARGIN = 1 / 11;
+
+interface Props {
+  value: string;
+  label: string;
+  side?: number;
+}
 
 /** Black on white in dark mode too, for the camera's sake. */
-export function QrCode({ value, label }: { value: string; label: string }): ReactElement {
+export function QrCode({ value, label, side = 264 }: Props): ReactElement {
   const colors = useColors();
   const [drawing, setDrawing] = useState<typeof Drawing>();
   useEffect(() => {
@@ -19,17 +25,18 @@ export function QrCode({ value, label }: { value: string; label: string }): Reac
       accessible
       role="img"
       aria-label={label}
-      style={[styles.frame, { backgroundColor: colors.paper, borderColor: colors.border }]}
+      style={[
+        styles.frame,
+        { width: side, height: side, backgroundColor: colors.paper, borderColor: colors.border },
+      ]}
     >
-      {drawing && <drawing.default value={value} size={SIDE - 2 * MARGIN} />}
+      {drawing && <drawing.default value={value} size={Math.round(side * (1 - 2 * MARGIN))} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: {
-    width: SIDE,
-    height: SIDE,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,

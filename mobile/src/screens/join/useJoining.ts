@@ -23,6 +23,7 @@ interface Joining {
   prompt: Prompt | null;
   door: AtTheDoor | null;
   join: (meetingId: string, password?: string) => void;
+  joinAsScreen: (meetingId: string) => void;
   /** Closes the prompt, and takes back a request that is on its way or waiting at the door. */
   cancel: () => void;
 }
@@ -57,6 +58,8 @@ export function useJoining(): Joining {
   const [joiningId, setJoiningId] = useState<string | null>(null);
   const [prompt, setPrompt] = useState<Prompt | null>(null);
   const request = useRef<AbortController>(null);
+  // Kept for the tries that follow, as with a password.
+  const screenIn = useRef<string>(null);
 
   async function join(meetingId: string, password?: string): Promise<void> {
     if (joiningId !== null) return;
@@ -65,7 +68,9 @@ export function useJoining(): Joining {
     setJoiningId(meetingId);
     clearMessages();
     try {
-      await meetings.join(meetingId, password, signal);
+      const screen =
+        screenIn.current === meetingId ? { name: i18n.t('join.screen.name') } : undefined;
+      await meetings.join(meetingId, password, signal, screen);
       setPrompt(null);
     } catch (error) {
       if (signal.aborted) return;
@@ -80,6 +85,10 @@ export function useJoining(): Joining {
   const seat = useAppSelector((state) => state.seat);
   // The meeting has begun, or the door has forgotten this device.
   const needsPassword = seat.stage === 'refused' && PASSWORD_REFUSALS.includes(seat.code);
+  // After a reload at the door.
+  useEffect(() => {
+    if (seat.stage === 'waiting' && seat.seat.screen) screenIn.current = seat.seat.meetingId;
+  }, [seat]);
   const askAgain = useEffectEvent(join);
   useEffect(() => void (needsPassword && askAgain(seat.meetingId)), [needsPassword, seat]);
 
@@ -88,7 +97,12 @@ export function useJoining(): Joining {
     prompt,
     door: seat.stage === 'waiting' || (seat.stage === 'refused' && !needsPassword) ? seat : null,
     join: useLatestCallback((meetingId, password) => void join(meetingId, password)),
+    joinAsScreen: (meetingId) => {
+      screenIn.current = meetingId;
+      void join(meetingId);
+    },
     cancel: () => {
+      screenIn.current = null;
       request.current?.abort();
       setPrompt(null);
       if (seat.stage === 'waiting') void meetings.leave();

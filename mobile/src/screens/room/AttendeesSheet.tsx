@@ -30,12 +30,12 @@ function selectKnowsStatus(state: AppState): boolean {
 
 export function AttendeeBadges(attendee: Attendee): ReactElement {
   const { t } = useTranslation();
-  const { role, online, downloading, synced, voting } = attendee;
+  const { role, online, downloading, synced, voting, screen } = attendee;
   const known = useAppSelector(selectKnowsStatus);
   return (
     <>
       {role === 'presenter' && <Badge label={t('room.attendees.presenter')} tone="accent" />}
-      {!voting && <Badge label={t('room.attendees.notVoting')} />}
+      {!voting && <Badge label={t(screen ? 'join.screen.badge' : 'room.attendees.notVoting')} />}
       {known && !synced && <Badge label={t('room.free')} tone="warning" />}
       {known && downloading && <Badge label={t('room.attendees.downloading')} />}
       {known && !online && <Badge label={t('room.attendees.offline')} tone="danger" />}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { useAppSelector } from '../../hooks/useStore';
+import { useWindowShape } from '../../hooks/useWindowShape';
 import type { Side } from '../../store/panes';
 import { SPACE, useColors } from '../../theme';
 import { PaneTabs } from './MaterialTabs';
@@ -26,6 +27,7 @@ export function Panes({ tools, isBare, onBareChange, onOpen }: Props): ReactElem
   const { card, border } = useColors();
   const isSplit = useAppSelector((state) => selectView(state).split);
   const [barHeights, setBarHeights] = useState({ left: 0, right: 0 });
+  const isStacked = useWindowShape() === 'narrow';
   const sides: Side[] = isSplit ? ['left', 'right'] : ['left'];
   const bareButton = (
     <Button
@@ -37,11 +39,15 @@ export function Panes({ tools, isBare, onBareChange, onOpen }: Props): ReactElem
     />
   );
   return (
-    <View style={styles.panes}>
+    <View style={[styles.panes, !isStacked && styles.sideBySide]}>
       {sides.map((side) => (
         <View
           key={side}
-          style={[styles.pane, side === 'right' && styles.right, { borderColor: border }]}
+          style={[
+            styles.pane,
+            side === 'right' && (isStacked ? styles.lower : styles.right),
+            { borderColor: border },
+          ]}
         >
           {isSplit && !isBare && (
             <View style={[styles.tabs, { backgroundColor: card, borderColor: border }]}>
@@ -65,7 +71,9 @@ export function Panes({ tools, isBare, onBareChange, onOpen }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
-  panes: { flex: 1, flexDirection: 'row' },
+  panes: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  lower: { borderTopWidth: 2 },
   pane: { flex: 1, minWidth: 0 },
   right: { borderStartWidth: 2 },
   tabs: {

@@ -2,20 +2,19 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Later } from '../../components/Later';
-import { useTextScale } from '../../platform/access/textScale';
+import { useWindowShape } from '../../hooks/useWindowShape';
 import { SPACE, useColors } from '../../theme';
+import { useRailButtonWidth } from './RailButton';
+import { ToolStrip } from './ToolStrip';
 
-const ONE_COLUMN = 112;
-const MAX_SCALE = 1.6;
+/** A column's width, in buttons. The rest is for its margins and a scroll bar. */
+const ONE_COLUMN = 7 / 6;
 /** Two columns may take this share of the window. */
 const MOST_SHARE = 0.28;
 
-export function useRailButtonWidth(): number {
-  return 96 * Math.min(useTextScale(), MAX_SCALE);
-}
-
-export function RailGroup(props: { divided?: boolean; children: ReactNode }): ReactElement {
+export function RailGroup(props: { divided?: boolean; children: ReactNode }): ReactNode {
   const { border } = useColors();
+  if (useWindowShape() === 'narrow') return props.children;
   return (
     <View style={[styles.group, props.divided && styles.divided, { borderColor: border }]}>
       {props.children}
@@ -30,15 +29,16 @@ interface Props {
 }
 
 /** One column of tools, or two where one would hide some below the window's edge. */
-export function Rail({ children, foot }: Props): ReactElement {
+function Columns({ children, foot, buttonWidth }: Props & { buttonWidth: number }): ReactElement {
   const { t } = useTranslation();
   const { card, border } = useColors();
   const [heights, setHeights] = useState({ rail: Infinity, tools: 0, foot: 0 });
   const note = (name: keyof typeof heights, height: number): void =>
     setHeights((old) => ({ ...old, [name]: height }));
-  const oneColumn = ONE_COLUMN * Math.min(useTextScale(), MAX_SCALE);
-  const twoColumns = 2 * (useRailButtonWidth() + SPACE.xs + 1);
-  const hasRoom = twoColumns <= MOST_SHARE * useWindowDimensions().width;
+  const oneColumn = Math.round(ONE_COLUMN * buttonWidth);
+  const twoColumns = 2 * (buttonWidth + SPACE.xs + 1);
+  const { width } = useWindowDimensions();
+  const hasRoom = useWindowShape() === 'tablet' && twoColumns <= MOST_SHARE * width;
   const isDouble = hasRoom && heights.tools + heights.foot > heights.rail + 1;
   return (
     <View
@@ -61,6 +61,20 @@ export function Rail({ children, foot }: Props): ReactElement {
         </View>
       </Later>
     </View>
+  );
+}
+
+export function Rail({ children, foot }: Props): ReactElement {
+  const buttonWidth = useRailButtonWidth();
+  return buttonWidth ? (
+    <Columns buttonWidth={buttonWidth} foot={foot}>
+      {children}
+    </Columns>
+  ) : (
+    <ToolStrip>
+      {children}
+      {foot}
+    </ToolStrip>
   );
 }
 

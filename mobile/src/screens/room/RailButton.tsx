@@ -3,9 +3,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable, type TouchableProps } from '../../components/Touchable';
+import { useWindowShape } from '../../hooks/useWindowShape';
 import { useTextScale } from '../../platform/access/textScale';
 import { ICON, RADIUS, SPACE, useColors } from '../../theme';
-import { useRailButtonWidth } from './Rail';
+
+const MAX_SCALE = 1.6;
+const WIDTHS = { tablet: 96, low: 84, narrow: undefined };
+
+/** Undefined on an upright phone, where each button is as wide as its label. */
+export function useRailButtonWidth(): number | undefined {
+  const width = WIDTHS[useWindowShape()];
+  const scale = Math.min(useTextScale(), MAX_SCALE);
+  return width && width * scale;
+}
 
 interface Props extends Omit<TouchableProps, 'children' | 'style'> {
   label: string;
@@ -35,7 +45,7 @@ export function RailButton(props: Props): ReactElement {
       {...rest}
       style={[
         styles.button,
-        !narrow && { width, flexGrow: 1 },
+        !narrow && (width ? { width, flexGrow: 1 } : styles.inStrip),
         on && { backgroundColor: colors.accentWash, borderColor: colors.accent },
       ]}
     >
@@ -66,6 +76,7 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: RADIUS.control,
   },
+  inStrip: { paddingHorizontal: SPACE.sm },
   count: {
     position: 'absolute',
     top: 0,

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { Later } from '../../components/Later';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useStore';
+import { useWindowShape } from '../../hooks/useWindowShape';
 import { useTextScale } from '../../platform/access/textScale';
 import { selectOnline } from '../../store/selectors';
 import { SPACE, TARGET, useColors } from '../../theme';
@@ -14,18 +15,22 @@ import { CurrentItem } from './CurrentItem';
 import { PaneTabs } from './MaterialTabs';
 import { PresenterName } from './PresenterName';
 import { selectDocuments, selectView } from './roomSelectors';
+import { SealMark } from './Seal';
 import type { OpensSheets } from './sheets';
 import { SyncBadge } from './SyncBadge';
 
 /** The title and the buttons, and a usual tab. Tabs that would not fit get a line of their own. */
-const FIXED_WIDTH = 460;
+const FIXED_WIDTH = 560;
 const TAB_WIDTH = 135;
 
 export const RoomHeader = memo(function RoomHeader({ onOpen }: OpensSheets): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const tabs = useAppSelector((state) => selectDocuments(state).length);
-  const isWide = useWindowDimensions().width / useTextScale() >= FIXED_WIDTH + tabs * TAB_WIDTH;
+  const shape = useWindowShape();
+  const width = useWindowDimensions().width / useTextScale();
+  // A phone on its side has no height for a second line.
+  const isWide = shape === 'low' || width >= FIXED_WIDTH + tabs * TAB_WIDTH;
   // In a split each pane has its own tabs.
   const hasTabs = useAppSelector((state) => !selectView(state).split);
   const title = useAppSelector(({ room }) => room.meeting?.title);
@@ -35,7 +40,13 @@ export const RoomHeader = memo(function RoomHeader({ onOpen }: OpensSheets): Rea
     return `${selectOnline(state) ? attendees.length : '–'}/${meeting?.maxDevices ?? ''}`;
   });
   return (
-    <View style={[styles.header, { backgroundColor: colors.card, borderColor: colors.border }]}>
+    <View
+      style={[
+        styles.header,
+        shape !== 'tablet' && styles.tight,
+        { backgroundColor: colors.card, borderColor: colors.border },
+      ]}
+    >
       <View style={styles.line}>
         <View style={[styles.title, hasTabs && isWide ? styles.shortTitle : styles.longTitle]}>
           <Text role="heading" weight="semibold" numberOfLines={1}>
@@ -49,6 +60,7 @@ export const RoomHeader = memo(function RoomHeader({ onOpen }: OpensSheets): Rea
           <Button
             look="plain"
             icon={UserPlus}
+            iconOnly={shape !== 'tablet'}
             label={t('room.invite')}
             onPress={() => onOpen('invite')}
             style={styles.compact}
@@ -62,6 +74,7 @@ export const RoomHeader = memo(function RoomHeader({ onOpen }: OpensSheets): Rea
             onPress={() => onOpen('attendees')}
             style={styles.compact}
           />
+          <SealMark onOpen={onOpen} />
           <SyncBadge />
         </Later>
       </View>
@@ -78,6 +91,7 @@ export const RoomHeader = memo(function RoomHeader({ onOpen }: OpensSheets): Rea
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACE.sm, paddingVertical: SPACE.xs, borderBottomWidth: 1 },
+  tight: { paddingHorizontal: SPACE.xs, paddingVertical: 0 },
   line: {
     minHeight: TARGET + 4,
     flexDirection: 'row',

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Stage } from '../../components/Stage';
+import { useWindowShape } from '../../hooks/useWindowShape';
 import { Panes } from './Panes';
 import { RoomHeader } from './RoomHeader';
 import { RoomSheets } from './RoomSheets';
@@ -15,11 +16,13 @@ export function RoomScreen(): ReactElement {
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const [isBare, setBare] = useState(false);
   const tools = useTools();
+  const isNarrow = useWindowShape() === 'narrow';
+  const rail = !isBare && <ToolRail tools={tools} onOpen={setSheet} />;
   return (
     <Stage overlays={<RoomSheets sheet={sheet} onChange={setSheet} />}>
       <StillWhileWriting>{!isBare && <RoomHeader onOpen={setSheet} />}</StillWhileWriting>
-      <View style={styles.body}>
-        {!isBare && <ToolRail tools={tools} onOpen={setSheet} />}
+      <View style={[styles.body, !isNarrow && styles.sideBySide]}>
+        {!isNarrow && rail}
         <View style={styles.documents}>
           <StillWhileWriting>
             <RoomStrips onOpen={setSheet} />
@@ -27,12 +30,14 @@ export function RoomScreen(): ReactElement {
           <Panes tools={tools} onOpen={setSheet} isBare={isBare} onBareChange={setBare} />
         </View>
         {sheet === 'textNote' && <TextNotePanel onClose={() => setSheet(null)} />}
+        {isNarrow && sheet !== 'textNote' && rail}
       </View>
     </Stage>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, flexDirection: 'row' },
+  body: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
   documents: { flex: 1, minWidth: 0 },
 });

@@ -8,7 +8,7 @@ import { InviteSheet } from '../join/InviteSheet';
 import { AgendaSheet } from './AgendaSheet';
 import { AttendeesSheet } from './AttendeesSheet';
 import { EndDialog } from './EndDialog';
-import { FindOnDemand } from './find/FindButton';
+import { FindSheet } from './find/FindSheet';
 import { OpenedSheet } from './find/OpenedSheet';
 import { HandOverSheet, OfferDialog } from './HandOverSheets';
 import { MinutesSheet } from './MinutesSheet';
@@ -83,7 +83,7 @@ export function RoomSheets({ sheet, onChange }: Props): ReactElement | null {
     invite: <InviteSheet onClose={onClose} />,
     seal: <SealSheet onClose={onClose} />,
     noteIndex: <NoteIndexSheet onClose={onClose} />,
-    find: <FindOnDemand onClose={onClose} />,
+    find: <FindSheet onClose={onClose} />,
     agenda: <AgendaSheet onClose={onClose} />,
     minutes: <MinutesSheet onClose={onClose} />,
     papers: <PapersSheet onClose={onClose} />,

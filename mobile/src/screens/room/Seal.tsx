@@ -9,9 +9,10 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAppSelector } from '../../hooks/useStore';
+import { useWindowShape } from '../../hooks/useWindowShape';
 import type { AppState } from '../../store';
 import { selectSeat } from '../../store/selectors';
-import { RADIUS } from '../../theme';
+import { ICON, RADIUS, useColors } from '../../theme';
 import type { OpensSheets, SheetProps } from './sheets';
 
 const selectSealed = ({ room }: AppState): boolean => Boolean(room.meeting?.keyCheck);
@@ -19,12 +20,21 @@ const selectSealed = ({ room }: AppState): boolean => Boolean(room.meeting?.keyC
 export function SealMark({ onOpen }: OpensSheets): ReactElement {
   const { t } = useTranslation();
   const sealed = useAppSelector(selectSealed);
+  const colors = useColors();
+  const hasRoom = useWindowShape() === 'tablet';
+  const label = t(sealed ? 'common.seal.sealed' : 'common.seal.notSealed');
+  const Icon = sealed ? ShieldCheck : ShieldOff;
   return (
-    <Touchable testID="seal-mark" onPress={() => onOpen('seal')} style={styles.mark}>
-      {sealed ? (
-        <Badge label={t('common.seal.sealed')} icon={ShieldCheck} />
+    <Touchable
+      testID="seal-mark"
+      aria-label={label}
+      onPress={() => onOpen('seal')}
+      style={styles.mark}
+    >
+      {hasRoom ? (
+        <Badge label={label} tone={sealed ? 'neutral' : 'warning'} icon={Icon} />
       ) : (
-        <Badge label={t('common.seal.notSealed')} tone="warning" icon={ShieldOff} />
+        <Icon size={ICON.regular} color={sealed ? colors.muted : colors.warning} />
       )}
     </Touchable>
   );
@@ -47,5 +57,5 @@ export function SealSheet({ onClose }: SheetProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  mark: { justifyContent: 'center', borderRadius: RADIUS.control },
+  mark: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.control },
 });

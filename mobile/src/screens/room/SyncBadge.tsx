@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAttendance } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
+import { useWindowShape } from '../../hooks/useWindowShape';
 import { selectPresents, selectSynced } from '../../store/selectors';
 import { ICON, RADIUS, SPACE, useColors } from '../../theme';
 import { LookAheadButton } from './LookAheadButton';
@@ -19,6 +20,7 @@ function FreeButton(): ReactElement {
   const { t } = useTranslation();
   const { views } = useAttendance();
   const { warning, warningWash } = useColors();
+  const isNarrow = useWindowShape() === 'narrow';
   const place = useAppSelector((state) => {
     const { materialId, page } = state.room.shared.view;
     const { name, kind } = selectDocument(state, materialId) ?? {};
@@ -31,9 +33,13 @@ function FreeButton(): ReactElement {
       testID="sync-badge"
       accessibilityHint={t('room.freeHint')}
       onPress={() => views.follow()}
-      style={[styles.free, { backgroundColor: warningWash, borderColor: warning }]}
+      style={[
+        styles.free,
+        isNarrow && styles.narrow,
+        { backgroundColor: warningWash, borderColor: warning },
+      ]}
     >
-      <LinkOff size={ICON.small} color={warning} />
+      {!isNarrow && <LinkOff size={ICON.small} color={warning} />}
       <View style={styles.lines}>
         <Text size="small" weight="semibold" color="warning">
           {t('room.free')}
@@ -92,5 +98,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },
+  narrow: { maxWidth: '34%', paddingHorizontal: SPACE.sm },
   lines: { flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useAttendance } from '../../hooks/useMeetings';
 import { useAppSelector, useAppStore } from '../../hooks/useStore';
+import { useWindowShape } from '../../hooks/useWindowShape';
 import { useTextScale } from '../../platform/access/textScale';
 import type { AppState } from '../../store';
 import { pageKey, type PageRef } from '../../store/notesSlice';
@@ -58,6 +59,7 @@ export function TextNotePanel({ onClose }: SheetProps): ReactElement {
   const colors = useColors();
   const store = useAppStore();
   const width = PANEL_WIDTH * useTextScale();
+  const place = useWindowShape() === 'narrow' ? styles.under : [styles.beside, { width }];
   const ownPages = useAppSelector(selectOwnPages);
   const [opened] = useState(() => ({ ownPages, pages: selectShownPages(store.getState()) }));
   const [{ ownPages: turnedTo, pages }, setPinned] = useState(opened);
@@ -69,7 +71,7 @@ export function TextNotePanel({ onClose }: SheetProps): ReactElement {
       role="complementary"
       aria-label={t('tools.textNote.title')}
       keyboardShouldPersistTaps="handled"
-      style={[styles.panel, { width, backgroundColor: colors.card, borderColor: colors.border }]}
+      style={[styles.panel, place, { backgroundColor: colors.card, borderColor: colors.border }]}
       contentContainerStyle={styles.content}
     >
       <Text role="heading" weight="semibold">
@@ -87,7 +89,9 @@ export function TextNotePanel({ onClose }: SheetProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 0, flexShrink: 0, maxWidth: '40%', borderStartWidth: 1 },
+  panel: { flexGrow: 0, flexShrink: 0 },
+  beside: { maxWidth: '40%', borderStartWidth: 1 },
+  under: { maxHeight: '50%', borderTopWidth: 1 },
   content: { padding: SPACE.lg, gap: SPACE.md },
   field: { minHeight: 4 * TARGET },
 });

@@ -10,6 +10,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import Presentation from 'lucide-react-native/icons/presentation';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Search from 'lucide-react-native/icons/search';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Vote from 'lucide-react-native/icons/vote';
@@ -20,7 +21,6 @@ import { useAttendance } from '../../hooks/useMeetings';
 import { useAppSelector, useAppStore } from '../../hooks/useStore';
 import { pageKey } from '../../store/notesSlice';
 import { selectOpenVote, selectPresents } from '../../store/selectors';
-import { FindButton } from './find/FindButton';
 import { selectLooksAhead } from './paneSelectors';
 import { PapersButton } from './papers/PapersButton';
 import { Rail, RailGroup } from './Rail';
@@ -176,7 +176,7 @@ export const ToolRail = memo(function ToolRail(props: Props): ReactElement {
           icon={NotebookTabs}
           onPress={() => onOpen('noteIndex')}
         />
-        <FindButton onOpen={onOpen} />
+        <RailButton label={t('find.title')} icon={Search} onPress={() => onOpen('find')} />
         <SplitButton />
         <RailButton
           label={t('tools.agenda.title')}
