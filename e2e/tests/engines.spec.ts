@@ -17,8 +17,11 @@ import { hostThroughScreens } from '../pages/LibraryPage';
 import { RoomPage } from '../pages/RoomPage';
 
 const SECRET = 'quokka';
+/** More than a browser keeps in memory, so it lies sealed in IndexedDB and is read by range. */
+const PACK_BYTES = 12 * 1_048_576;
 
 const test = base.extend<{ home: string; openIn: (kind: EngineKind) => Promise<EnginePage> }>({
+  serverOptions: { env: { MAX_FILE_MB: '20' } },
   // eslint-disable-next-line no-empty-pattern
   home: async ({}, use) => {
     const home = mkdtempSync(join(tmpdir(), 'paperless-engine-'));
@@ -64,7 +67,7 @@ for (const kind of [webKit, firefox]) {
 
     await test.step('it imports, hosts, presents and ends', async () => {
       const path = join(home, 'Own.pdf');
-      writeFileSync(path, await samplePdf({ pages: 5 }));
+      writeFileSync(path, await samplePdf({ pages: 5, bytes: PACK_BYTES }));
       await other.press('Host a meeting');
       await other.tap(testId('library-import'));
       await other.engine.chooseFiles([path]);
@@ -84,13 +87,16 @@ for (const kind of [webKit, firefox]) {
       await new EndingPage(chromium).goHome();
     });
 
-    await test.step('it joins by a link, with a password, and follows', async () => {
+    await test.step('it joins by a link, with a password, and follows a large sealed pack', async () => {
       await hostThroughScreens(chromium, {
         title: `Budget ${SECRET}`,
         agenda: ['Adopt the budget'],
         password: 'secret',
         files: [
-          { name: 'Pack.pdf', content: await samplePdf({ pages: 14, text: SECRET }) },
+          {
+            name: 'Pack.pdf',
+            content: await samplePdf({ pages: 14, text: SECRET, bytes: PACK_BYTES }),
+          },
           { name: 'Site.mp4', content: sampleMp4() },
         ],
       });
@@ -118,6 +124,17 @@ for (const kind of [webKit, firefox]) {
       await other.press('Note index');
       await other.expectText(SECRET, testId('note-row'));
       await other.press('Close');
+    });
+
+    await test.step('it stores nothing readable, and searches the pack', async () => {
+      expect(await placesHolding(other.engine, SECRET)).toEqual(['page']);
+      await other.press('Find', 'Search');
+      await other.fill('search-field', SECRET);
+      await other.expectText('14', testId('search-outcome'));
+      await other.tap(testId('search-result'));
+      await other.expectPage(1);
+      await room.press('Force sync');
+      await other.expectPage(9);
     });
 
     await test.step('it plays the video and votes', async () => {
