@@ -23,6 +23,8 @@ Settings, from the environment or a .env file in this folder:
   PUBLIC_URL                   The address for invitations, such as https://meet.example.org
   TLS_CERT_FILE, TLS_KEY_FILE  Serve HTTPS, to every address
   TRUSTED_PROXIES              The addresses of your reverse proxies
+  MAX_FILES, MAX_FILE_MB       Per meeting (5), and per file (1)
+  MAX_DEVICES                  Per meeting (5)
   HOSTING_KEY                  Needed to create a meeting, if set
 
 docs/self-hosting.md lists the rest.`;
