@@ -41,6 +41,16 @@ export async function prepareMeeting(guide: Guide, proxy: FaultProxy) {
   await page.getByRole('radio').last().click();
   await form.password.fill('budget');
   await guide.stop('register', form.chosen);
+  await guide.press('clerk.links.title');
+  await page.getByRole('dialog').getByText(agenda[1]!).click();
+  await page.getByRole('radio', { name: 'Capital budget.pdf' }).click();
+  await guide.stop('agenda-link');
+  await guide.press('clerk.links.set');
+  await guide.dismiss();
+  await guide.press('clerk.prepared.save');
+  await guide.stop('prepared', page.getByTestId('prepared-meeting'));
+  await page.getByTestId('prepared-meeting').click();
+  await form.password.fill('budget');
   await guide.press('host.review');
   await guide.press('host.start');
   const key = page.getByRole('dialog').locator('input');
