@@ -3,8 +3,10 @@ import type { Page } from '@playwright/test';
 import { joinMeeting } from '../../testkit/scriptedDevice';
 import { expect, test } from '../fixtures';
 import { hostPlan, openMeetings, planPdf } from '../fixtures/meetings';
+import { JoinPage } from '../pages/JoinPage';
 import { RoomPage } from '../pages/RoomPage';
 import { presentFile } from '../pages/ViewerPage';
+import { press } from '../pages/controls';
 
 const SOCKET = { path: '/socket' };
 const noticeNetwork = (page: Page) => page.evaluate(() => dispatchEvent(new Event('online')));
@@ -26,17 +28,18 @@ test('What is cancelled on a dead link never happens, and Leave says what it cou
   await member.next('voteOpen');
 
   // The stalled socket delivers all that it was given once the stall ends.
-  const resume = proxy.inject({ kind: 'stall' }, SOCKET);
-  await room.press('Close vote', 'Close');
-  await room.offerRoleTo('Member');
-  await room.press('Close');
-  await page.getByTestId('attendee-count').click();
-  await room.press('Remove Member', 'Remove', 'Cancel', 'Close');
-  await room.end();
-  await room.press('Cancel');
-  resume();
-  await room.press('Force sync');
-  await member.next('forceSync');
+  for (const changeOfMind of [
+    () => room.press('Close vote', 'Close vote', 'Keep it open', 'Close'),
+    () => room.offerRoleTo('Member').then(() => room.press('Close')),
+    () => room.press('Attendees 2/5', 'Remove Member', 'Remove', 'Cancel', 'Close'),
+    () => room.end().then(() => room.press('Cancel')),
+  ]) {
+    const resume = proxy.inject({ kind: 'stall' }, SOCKET);
+    await changeOfMind();
+    resume();
+    await room.press('Force sync');
+    await member.next('forceSync');
+  }
   expect(await member.connect()).toMatchObject({ offer: null, votes: [{ state: 'open' }] });
 
   // Nor does one that was never cancelled wait for the next connection.
@@ -136,4 +139,32 @@ test("A reload keeps a Free reader's page, and the strokes that were drawn offli
   await page.goto('/');
   await expect(indicator).toHaveText('9 / 14');
   expect((await chair.connect()).whiteboard[0].strokes).toHaveLength(2);
+});
+
+test('A script that failed to load is fetched again by Retry, and no PDF is blamed', async ({
+  openDevice,
+  server,
+}) => {
+  await hostPlan(server);
+  const page = await openDevice({ name: 'Ada' });
+  const block = (pattern: string) => page.context().route(pattern, (route) => route.abort());
+  const retryWith = async (pattern: string, label = 'Retry') => {
+    await page.context().unroute(pattern);
+    await press(page, label);
+  };
+  const scripts = ['paperScreens-*.js', 'pdf-*.js', 'pdf.worker.*', 'pdf.renderer.*'];
+  const [screens, engine, worker] = scripts.map((name) => `**/${name}`);
+  for (const name of scripts) await block(`**/${name}`);
+  await page.reload();
+  await (await JoinPage.open(page)).rows.click();
+  await expect(page.getByText('This screen could not be shown')).toBeVisible();
+  await retryWith(screens, 'Back to the meeting');
+  const missing = page.getByText('The PDF viewer could not be loaded.');
+  await expect(missing).toBeVisible();
+  const asked = page.context().waitForEvent('requestfailed', (r) => r.url().includes('pdf.worker'));
+  await retryWith(engine);
+  await asked;
+  await expect(missing).toBeVisible();
+  await retryWith(worker);
+  await expect(page.locator('canvas[data-page="1"]')).toBeVisible();
 });

@@ -13,6 +13,7 @@ const GRAVE: RoomCommand['type'][] = [
   'remove',
   'freeSeat',
   'voteClose',
+  'voteWithdraw',
   'handOver',
   'materialWithdraw',
 ];

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { loadWrapping } from '../api/sealing/wrapping';
 import { useAppSelector } from '../hooks/useStore';
 import { ExitScreen } from '../screens/ending/ExitScreen';
 import { SummaryScreen } from '../screens/ending/SummaryScreen';
@@ -32,6 +33,12 @@ const RoomScreen = onDemand(
 const RegisterScreen = onDemand(
   async () => (await import('../screens/host/RegisterScreen')).RegisterScreen,
 );
+
+/** Fetched while the user reads or types, so that neither joining nor hosting waits for it. */
+function preloadForMeeting(): void {
+  RoomScreen.preload();
+  loadWrapping().catch(() => undefined);
+}
 
 function Outside(): ReactElement {
   const colors = useColors();
@@ -68,7 +75,7 @@ function Outside(): ReactElement {
         <Stack.Screen
           name="Join"
           component={JoinScreen}
-          listeners={{ focus: RoomScreen.preload }}
+          listeners={{ focus: preloadForMeeting }}
         />
         <Stack.Screen name="Summary" component={SummaryScreen} />
         <Stack.Screen
@@ -76,7 +83,7 @@ function Outside(): ReactElement {
           component={LibraryScreen}
           listeners={{ focus: RegisterScreen.preload }}
         />
-        <Stack.Screen name="Register" component={RegisterScreen} />
+        <Stack.Screen name="Register" component={RegisterScreen} listeners={{ focus: preloadForMeeting }} />
         <Stack.Screen name="Confirm" component={ConfirmScreen} />
         <Stack.Screen
           name="Preview"

@@ -1,10 +1,12 @@
 import { turnedSize, visibleRegion } from '@paperless/shared';
 import FileX from 'lucide-react-native/icons/file-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PdfPage } from './PdfPage';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
+import type { PdfPageProps } from '../platform/pdf/pdfPageProps';
 import { Frame } from './Frame';
 import { PageControls } from './PageControls';
 import type { ViewerDocument, ViewerProps } from './types';
@@ -19,7 +21,7 @@ interface PdfProps {
   document: ViewerDocument;
   shown: PageLayout;
   onWaiting: (isWaiting: boolean) => void;
-  onError: () => void;
+  onError: PdfPageProps['onError'];
 }
 
 function FittedPdf({ handle, uri, document, shown, ...listeners }: PdfProps): ReactElement {
@@ -57,11 +59,14 @@ function FittedPdf({ handle, uri, document, shown, ...listeners }: PdfProps): Re
 export function PagedViewer(props: ViewerProps): ReactElement {
   const { document, view, side = 'left' } = props;
   const { t } = useTranslation();
-  const [failedAt, setFailedAt] = useState<string>();
+  const [failure, setFailure] = useState<{ place: string; cause?: 'engineMissing' }>();
   const [isWaiting, setWaiting] = useState(false);
   const uri = document.kind === 'pdf' ? document.uri : undefined;
   const place = `${uri} ${view.page}`;
-  const hasFailed = failedAt === place;
+  const hasFailed = failure?.place === place;
+  const fault = failure?.cause
+    ? { icon: WifiOff, title: t('offline.viewerMissing'), hint: t('failures.unreachable') }
+    : { icon: FileX, title: t('viewer.cannotOpen'), hint: t('viewer.cannotOpenHint') };
   return (
     <Frame
       {...props}
@@ -75,7 +80,7 @@ export function PagedViewer(props: ViewerProps): ReactElement {
             document={document}
             shown={shown}
             onWaiting={setWaiting}
-            onError={() => setFailedAt(place)}
+            onError={(cause) => setFailure({ place, cause })}
           />
         )
       }
@@ -84,8 +89,8 @@ export function PagedViewer(props: ViewerProps): ReactElement {
       )}
       notice={
         hasFailed && (
-          <EmptyState icon={FileX} title={t('viewer.cannotOpen')} hint={t('viewer.cannotOpenHint')}>
-            <Button label={t('common.retry')} onPress={() => setFailedAt(undefined)} />
+          <EmptyState {...fault}>
+            <Button label={t('common.retry')} onPress={() => setFailure(undefined)} />
           </EmptyState>
         )
       }

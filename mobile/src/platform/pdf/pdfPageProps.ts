@@ -25,5 +25,6 @@ export interface PdfPageProps {
   onShape: (size: PageSize) => void;
   /** Whether the page is still without a picture. */
   onWaiting?: (isWaiting: boolean) => void;
-  onError?: () => void;
+  /** `engineMissing`: a browser could not fetch the code that draws PDFs. */
+  onError?: (cause?: 'engineMissing') => void;
 }

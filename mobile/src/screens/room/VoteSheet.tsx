@@ -19,7 +19,7 @@ interface Props extends SheetProps {
 
 function OpenVote({ vote, onClose, unbidden }: Props & { vote: Vote }): ReactElement {
   const { t } = useTranslation();
-  const { send, busy } = useCommand();
+  const { send, busy, takeBack } = useCommand();
   const presents = useAppSelector(selectPresents);
   const [asking, setAsking] = useState<'voteClose' | 'voteWithdraw'>();
   const missing = vote.tally?.notVoted ?? 0;
@@ -35,7 +35,10 @@ function OpenVote({ vote, onClose, unbidden }: Props & { vote: Vote }): ReactEle
             : t('tools.vote.withdrawMessage')
         }
         cancelLabel={t('tools.vote.keepOpen')}
-        onCancel={() => setAsking(undefined)}
+        onCancel={() => {
+          takeBack();
+          setAsking(undefined);
+        }}
         confirm={{
           label: t(closes ? 'tools.vote.close' : 'tools.vote.withdraw'),
           look: closes ? 'primary' : 'danger',

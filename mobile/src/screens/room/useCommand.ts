@@ -24,16 +24,18 @@ export function useSend(): Send {
 }
 
 /**
- * For a button that must not be pressed again before the server has answered. Closing its sheet
- * takes back a grave command that has not gone out.
+ * For a button that must not be pressed again before the server has answered. Closing its sheet,
+ * or `takeBack`, stops a grave command that has not gone out.
  */
-export function useCommand(): { send: Send; busy: boolean } {
+export function useCommand(): { send: Send; busy: boolean; takeBack: () => void } {
   const send = useSend();
   const [busy, setBusy] = useState(false);
   const pending = useRef<AbortController>(null);
-  useEffect(() => () => pending.current?.abort(), []);
+  const takeBack = useCallback(() => pending.current?.abort(), []);
+  useEffect(() => takeBack, [takeBack]);
   return {
     busy,
+    takeBack,
     send: (command) => {
       setBusy(true);
       pending.current = new AbortController();

@@ -18,14 +18,14 @@ export function Canvases(props: PdfPageProps & { studio: Studio }): ReactElement
   const display = useRef<PageDisplay>(undefined);
   const onShape = useEffectEvent(props.onShape);
   const onWaiting = useEffectEvent((isWaiting: boolean) => props.onWaiting?.(isWaiting));
-  const onError = useEffectEvent(() => props.onError?.());
+  const onError = useEffectEvent((cause?: 'engineMissing') => props.onError?.(cause));
 
   useLayoutEffect(() => {
     if (!holder.current) return;
     const opened = new PageDisplay(holder.current, studio, uri, {
       onShape: (size) => onShape(size),
       onWaiting: (isWaiting) => onWaiting(isWaiting),
-      onError: () => onError(),
+      onError: (cause) => onError(cause),
     });
     display.current = opened;
     return () => opened.close();

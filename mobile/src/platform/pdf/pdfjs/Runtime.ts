@@ -1,4 +1,5 @@
 import { noop } from 'es-toolkit/function';
+import { delay } from 'es-toolkit/promise/delay';
 import type * as PdfJs from 'pdfjs-dist';
 import { largePaperAt } from '../../../device/storage/browserPapers';
 import { largePaperSource } from './largePaperSource';
@@ -6,6 +7,7 @@ import { largePaperSource } from './largePaperSource';
 interface Parser {
   pdfjs: typeof PdfJs;
   worker: PdfJs.PDFWorker;
+  port: Worker;
   assets: string;
 }
 
@@ -21,12 +23,20 @@ const CLOSING_PATIENCE_MS = 1_000;
 async function startParser(): Promise<Parser> {
   const pdfjs = await import('pdfjs-dist/legacy/build/pdf.mjs');
   const assets = `${location.origin}/pdfjs/${pdfjs.version}/`;
-  pdfjs.GlobalWorkerOptions.workerSrc = `${assets}pdf.worker.min.mjs`;
-  return { pdfjs, assets, worker: new pdfjs.PDFWorker({ verbosity: pdfjs.VerbosityLevel.ERRORS }) };
+  // Started here, since pdf.js never tries again once a worker of its own has failed to load.
+  const port = new Worker(`${assets}pdf.worker.min.mjs`, { type: 'module' });
+  await new Promise((resolve, reject) => {
+    port.addEventListener('message', resolve, { once: true });
+    port.addEventListener('error', () => reject(new Error('The PDF worker did not load')));
+  });
+  const worker = pdfjs.PDFWorker.create({ port, verbosity: pdfjs.VerbosityLevel.ERRORS });
+  return { pdfjs, assets, worker, port };
 }
 
 /** pdf.js with its workers, and the files that it may open. One worker parses them all. */
 export class Runtime {
+  /** The last try to fetch pdf.js failed, which is no fault of any file. */
+  isMissing = false;
   private parser: Promise<Parser> | undefined;
   /** Left by the last file that was closed, so that the next finds it running. */
   private idleRenderer: Worker | undefined;
@@ -63,15 +73,15 @@ export class Runtime {
     const { parser } = this;
     const loading = this.files.get(uri);
     this.files.delete(uri);
-    // A document that never opened holds nothing.
-    const opened = await loading?.catch(() => undefined);
+    // A document that never opened holds nothing, and one that waits for pdf.js will not open.
+    const opened = await Promise.race([loading?.catch(() => undefined), delay(CLOSING_PATIENCE_MS)]);
     if (!opened) return;
     const hasAnswered = await Promise.race([
       opened.task.destroy().then(
         () => true,
         () => false,
       ),
-      new Promise((resolve) => setTimeout(resolve, CLOSING_PATIENCE_MS, false)),
+      delay(CLOSING_PATIENCE_MS),
     ]);
     const isKept = hasAnswered && !this.idleRenderer && parser && parser === this.parser;
     if (isKept) this.idleRenderer = opened.renderer;
@@ -87,12 +97,17 @@ export class Runtime {
       void loading?.then(({ renderer }) => renderer.terminate(), noop);
       this.setAside(uri);
     }
-    void parser?.then(({ worker }) => worker.destroy(), noop);
+    void parser?.then(({ worker, port }) => {
+      worker.destroy();
+      port.terminate();
+    }, noop);
   }
 
   private async load(uri: string, content?: Uint8Array): Promise<Opened> {
+    this.isMissing = false;
     this.parser ??= startParser().catch((error: unknown) => {
       this.parser = undefined;
+      this.isMissing = true;
       throw error;
     });
     const large = largePaperAt(uri);
@@ -100,6 +115,7 @@ export class Runtime {
       this.parser,
       large ? undefined : (content ?? fetch(uri).then((response) => response.arrayBuffer())),
     ]);
+    if (!this.files.has(uri)) throw new Error('The file is closed');
     const renderer =
       this.idleRenderer ?? new Worker(`${assets}pdf.renderer.min.mjs`, { type: 'module' });
     this.idleRenderer = undefined;

@@ -121,7 +121,8 @@ export class PageDisplay {
     for (const picture of wanted) if (picture) this.mount(picture, request, whole);
     this.listeners.onWaiting(!base && !closeUp);
     if (base) this.listeners.onShape(base.pageSize);
-    else if (this.studio.hasFailed(whole)) this.listeners.onError();
+    else if (this.studio.hasFailed(whole))
+      this.listeners.onError(this.studio.front.runtime.isMissing ? 'engineMissing' : undefined);
   }
 
   private mount(picture: Picture, request: Request, whole: Order): void {

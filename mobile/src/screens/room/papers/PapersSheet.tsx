@@ -86,7 +86,7 @@ export function PapersSheet({ onClose }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const store = useAppStore();
   const handOut = useHandOut();
-  const { send, busy } = useCommand();
+  const { send, busy, takeBack } = useCommand();
   const withholdings = useAppSelector(({ room }) => room.meeting?.withholdings);
   const [step, setStep] = useState<Step | null>(null);
   const showList = (): void => setStep(null);
@@ -141,7 +141,10 @@ export function PapersSheet({ onClose }: SheetProps): ReactElement {
             busy,
             onPress: () => void withdraw(step.paper),
           }}
-          onCancel={showList}
+          onCancel={() => {
+            takeBack();
+            showList();
+          }}
         />
       );
   }
