@@ -5,6 +5,7 @@ import type { FaultProxy } from '../../testkit/faultProxy';
 import { joinMeeting } from '../../testkit/scriptedDevice';
 import type { TestServer } from '../../testkit/server';
 import type { Guide } from './guide';
+import { correctPaper } from './papers';
 
 export async function leadMeeting(guide: Guide, server: TestServer, proxy: FaultProxy) {
   const { page } = guide;
@@ -24,6 +25,7 @@ export async function leadMeeting(guide: Guide, server: TestServer, proxy: Fault
   await guide.stop('remove-attendee', guide.text('door.remove.message'));
   await guide.press('common.cancel');
   await guide.dismiss();
+  await correctPaper(guide);
   await guide.sheet('invite', 'room.invite');
   await guide.press('tools.handOver.title');
   await guide.stop('hand-over');
