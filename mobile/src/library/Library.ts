@@ -130,10 +130,16 @@ export class Library {
     });
   }
 
-  /** Deletes the user's own file from the shared folder for good, or an imported copy until Undo. */
+  /** Deletes imported copies, or the user's own files from the shared folder, at once and for good. */
+  erase(files: LibraryFile[]): Promise<void> {
+    return inTurn(this.changing, async () => {
+      for (const file of files) await this.discard(file);
+    });
+  }
+
+  /** Deletes an imported copy, whose bytes stay for a moment so that it can be restored. */
   remove(file: LibraryFile): Promise<void> {
     return inTurn(this.changing, async () => {
-      if (file.origin === 'shared') return this.discard(file);
       await this.setDiscardAt(file.id, Date.now() + UNDO_MS);
       setTimeout(() => void inTurn(this.changing, () => this.discardDue()), UNDO_MS);
     });

@@ -1,10 +1,10 @@
 import type { Material } from '@paperless/shared';
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Stamp } from '../device/files/libraryPorts';
-import { sameStamp, type LibraryFile } from '../library/libraryFile';
+import { sameStamp, stateOf, type FileState, type LibraryFile } from '../library/libraryFile';
 import type { Listing } from '../library/listing';
 import { materialName } from '../library/names';
-import { selectFitFiles } from './librarySlice';
+import { selectCircumstances, selectListedFiles } from './librarySlice';
 import type { RoomState } from './roomState';
 
 /** The version of a Library file that the organiser has last sent, or has passed over. */
@@ -78,29 +78,39 @@ interface State {
   room: RoomState;
 }
 
+const UNDECIDED: FileState[] = ['unchecked', 'copying', 'folderLost'];
+
 export interface LateFile {
   id: string;
   file: LibraryFile;
+  /** An unfit one is shown too, or the organiser would wait for it in vain. */
+  state: FileState;
   /** The paper of which it is a new version. */
   replaces?: Material;
 }
 
 /** The files that have changed since they went out, or have reached the shared folder since. */
 export const selectLateFiles = createSelector(
-  [({ handedOut }: State) => handedOut, selectFitFiles, ({ room }: State) => room.meeting],
-  ({ meetingId, since, files }, fitFiles, meeting): LateFile[] => {
+  [
+    ({ handedOut }: State) => handedOut,
+    selectListedFiles,
+    selectCircumstances,
+    ({ room }: State) => room.meeting,
+  ],
+  ({ meetingId, since, files }, listed, circumstances, meeting): LateFile[] => {
     if (meeting?.id !== meetingId) return [];
-    return [...fitFiles.values()].flatMap((file): LateFile[] => {
+    return listed.flatMap((file): LateFile[] => {
       const { id, kind, name, origin, addedAt } = file;
       const settled = files[id];
-      if (settled && sameStamp(settled, file)) return [];
+      const state = stateOf(file, circumstances);
+      if (UNDECIDED.includes(state) || (settled && sameStamp(settled, file))) return [];
       const replaces = meeting.materials.find((paper) => paper.id === settled?.materialId);
-      if (replaces) return [{ id, file, replaces }];
+      if (replaces) return [{ id, file, state, replaces }];
       if (settled?.wasSent || origin !== 'shared' || addedAt <= since) return [];
       const namesake = meeting.materials.find(
         (paper) => paper.name === materialName(name, kind ?? 'pdf'),
       );
-      return [{ id, file, replaces: namesake }];
+      return [{ id, file, state, replaces: namesake }];
     });
   },
 );

@@ -126,3 +126,20 @@ test('the Library of 0.2.0 opens whole, and its files are judged again', async (
     'zeroed',
   ]);
 });
+
+test('an import that the end of the app cuts off leaves no row, and later no bytes', async () => {
+  const { tablet, pick } = await openLibrary();
+  const killed = new Promise<void>((done) => tablet.process.onKill(done));
+  // Android's scratch folder and copy; the record, the empty file, and its first piece.
+  tablet.disk.killAfter(isAndroid ? 5 : 3);
+  void pick([{ name: 'a.pdf', bytes: await samplePdf({ bytes: 2.5 * MEBIBYTE }) }]);
+  await killed;
+  expect(tablet.disk.filesIn(importsOf(tablet))).toHaveLength(1);
+
+  tablet.skipTime(11 * 60_000);
+  const { listing } = await openLibrary(tablet);
+  expect(listing.files).toEqual([]);
+  expect([importsOf(tablet), tablet.disk.cache].flatMap((at) => tablet.disk.filesIn(at))).toEqual(
+    [],
+  );
+});

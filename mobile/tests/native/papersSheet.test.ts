@@ -54,8 +54,7 @@ test('a paper that is saved anew goes out in one tap, and an imported one can be
   await host.pressTestId('end-meeting');
   await host.pressTestId('end-confirm');
   await host.press('Delete the originals too');
-  await host.screen.findByText('“Late.pdf” deleted.');
-  host.skipTime(20_000);
+  await host.screen.findByText('Deleted from the Library: Late.pdf.');
   await until(() =>
     expect(host.search('Late figures').filter((at) => !at.startsWith('external'))).toEqual([]),
   );

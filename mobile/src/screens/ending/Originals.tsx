@@ -1,15 +1,13 @@
-import Trash from 'lucide-react-native/icons/trash';
+import Files from 'lucide-react-native/icons/files';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
-import { Actions } from '../../components/Actions';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Text } from '../../components/Text';
+import { Notice } from '../../components/Notice';
+import { notify } from '../../components/notify';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectImportedOriginals } from '../../store/handedOutSlice';
-import { deleteFiles } from '../library/deleteFiles';
 import { listNames } from '../library/fileText';
 
 /** Offers to delete the imported copies that went into a meeting. */
@@ -22,16 +20,16 @@ export function Originals({ meetingId }: { meetingId: string }): ReactElement | 
   if (files.length === 0) return null;
 
   const names = listNames(files.map(({ name }) => name));
+  // Without Undo, whose bytes would stay if the tab were closed next.
+  const erase = (): void => {
+    library.erase(files).then(
+      () => notify(t('papers.originals.deleted', { names }), 'success'),
+      () => notify(t('library.notDeleted', { name: names }), 'danger'),
+    );
+  };
   return (
-    <Card>
-      <Text>{t('papers.originals.stillThere', { names })}</Text>
-      <Actions>
-        <Button
-          icon={Trash}
-          label={t('papers.originals.delete')}
-          onPress={() => deleteFiles(library, files)}
-        />
-      </Actions>
-    </Card>
+    <Notice tone="neutral" icon={Files} text={t('papers.originals.stillThere', { names })}>
+      <Button label={t('papers.originals.delete')} onPress={erase} />
+    </Notice>
   );
 }

@@ -48,7 +48,7 @@ interface Props extends Omit<ComponentProps<typeof Row>, 'title'> {
 }
 
 /** A file with its facts, its state, and what to do if it is unfit. */
-export function FileRow({ file, state, marksReady, ...row }: Props): ReactElement {
+export function FileRow({ file, state, marksReady, children, ...row }: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const maxBytes = useAppSelector((app) => selectLimits(app).fileBytes);
@@ -76,6 +76,7 @@ export function FileRow({ file, state, marksReady, ...row }: Props): ReactElemen
         </View>
       )}
       {advice !== undefined && <Text size="small">{advice}</Text>}
+      {children}
     </Row>
   );
 }

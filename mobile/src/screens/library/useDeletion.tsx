@@ -1,9 +1,9 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components/Dialog';
+import { notify } from '../../components/notify';
 import { useLibrary } from '../../hooks/useLibrary';
 import type { LibraryFile } from '../../library/libraryFile';
-import { deleteFiles } from './deleteFiles';
 
 interface Deletion {
   request: (file: LibraryFile) => void;
@@ -18,10 +18,19 @@ export function useDeletion(): Deletion {
 
   const remove = useCallback(
     (file: LibraryFile) => {
+      const name = file.name.normalize();
+      const isCopy = file.origin === 'imported';
+      const restore = (): void => {
+        library.restore(file).catch(() => notify(t('library.notRestored', { name }), 'danger'));
+      };
+      const undo = isCopy ? { label: t('common.undo'), onPress: restore } : undefined;
       setAsked(null);
-      deleteFiles(library, [file]);
+      (isCopy ? library.remove(file) : library.erase([file])).then(
+        () => notify(t('library.deleted', { name }), 'success', undo),
+        () => notify(t('library.notDeleted', { name }), 'danger'),
+      );
     },
-    [library],
+    [library, t],
   );
   const request = useCallback(
     (file: LibraryFile) => (file.origin === 'shared' ? setAsked(file) : remove(file)),

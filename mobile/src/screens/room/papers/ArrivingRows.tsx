@@ -13,9 +13,11 @@ import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { useAttendance } from '../../../hooks/useMeetings';
 import { useAppSelector } from '../../../hooks/useStore';
+import { isFit } from '../../../library/libraryFile';
 import { filePassedOver, type LateFile } from '../../../store/handedOutSlice';
 import { SPACE } from '../../../theme';
-import { describeDate, describeFile } from '../../library/fileText';
+import { FileRow } from '../../library/FileRow';
+import { describeFile } from '../../library/fileText';
 import { selectHosts, selectNameOf } from '../roomSelectors';
 import { useCommand } from '../useCommand';
 import { HandOutButton } from './HandOutButton';
@@ -95,25 +97,18 @@ export function OfferRow({ offer }: { offer: IncomingMaterial }): ReactElement {
   );
 }
 
-export function LateFileRow({ file, replaces }: LateFile): ReactElement {
+export function LateFileRow({ file, state, replaces }: LateFile): ReactElement {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const change = replaces && isFit(state) ? 'papers.changed' : 'papers.changedButUnfit';
   return (
-    <Row
-      testID="paper-late"
-      icon={FolderOpen}
-      title={file.name.normalize()}
-      subtitle={`${describeFile(file)} · ${describeDate(file)}`}
-      selected
-    >
-      <Text size="small">
-        {replaces ? t('papers.changed', { name: replaces.name }) : t('papers.landed')}
-      </Text>
+    <FileRow testID="paper-late" file={file} state={state} icon={FolderOpen} selected>
+      <Text size="small">{t(replaces ? change : 'papers.landed', { name: replaces?.name })}</Text>
       <Actions>
         <Button label={t('papers.ignore')} onPress={() => dispatch(filePassedOver(file))} />
-        <HandOutButton file={file} replaces={replaces?.id} />
+        {isFit(state) && <HandOutButton file={file} replaces={replaces?.id} />}
       </Actions>
-    </Row>
+    </FileRow>
   );
 }
 

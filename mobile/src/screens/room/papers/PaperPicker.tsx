@@ -1,6 +1,6 @@
 import type { Material } from '@paperless/shared';
 import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -58,7 +58,7 @@ export function PaperPicker({
         aria-checked={file === chosen}
         file={file}
         state={state}
-        icon={file === chosen ? CircleDot : Circle}
+        icon={file === chosen ? CircleCheck : Circle}
         selected={file === chosen}
         disabled={!isFit(state)}
         onPress={() => setChosenId(file.id)}

@@ -1,8 +1,11 @@
 import type { Material } from '@paperless/shared';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import Film from 'lucide-react-native/icons/film';
+import Replace from 'lucide-react-native/icons/replace';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,8 +19,12 @@ import { selectHosts, selectNameOf } from '../roomSelectors';
 import { useSend } from '../useCommand';
 import { UploadProgress } from './ArrivingRows';
 
-const PAPER_ACTIONS = ['replace', 'withhold', 'withdraw'] as const;
-export type PaperAction = (typeof PAPER_ACTIONS)[number];
+const PAPER_ACTIONS = [
+  ['replace', Replace],
+  ['withhold', EyeOff],
+  ['withdraw', Trash],
+] as const;
+export type PaperAction = (typeof PAPER_ACTIONS)[number][0];
 
 interface Props {
   paper: Material;
@@ -73,10 +80,11 @@ export function PaperRow({ paper, order, onAction }: Props): ReactElement {
       {hosts && <UploadProgress materialId={id} />}
       {hosts && (
         <View style={styles.actions}>
-          {PAPER_ACTIONS.map((action) => (
+          {PAPER_ACTIONS.map(([action, icon]) => (
             <Button
               key={action}
               label={t(`papers.${action}`)}
+              icon={icon}
               accessibilityHint={name}
               onPress={() => onAction(action)}
             />
@@ -88,5 +96,5 @@ export function PaperRow({ paper, order, onAction }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginTop: SPACE.xs },
 });
