@@ -158,12 +158,12 @@ test('a note that cannot be saved says so, and is saved once there is room', asy
   await tablet.type('Plan.pdf, page 1', 'Check the total');
   await tablet.press('Done');
   await screen.findByText(warning);
-  expect(tablet.search('Check the total')).toEqual([]);
+  expect(tablet.disk.search('/notes/')).toEqual([]);
 
   tablet.disk.freeBytes = 2 ** 30;
   tablet.skipTime(5_000);
   await waitFor(() => expect(screen.queryAllByText(warning).length).toBe(0));
-  expect(tablet.search('Check the total')).toHaveLength(1);
+  expect(tablet.disk.search('/notes/')).toHaveLength(1);
 });
 
 test('the presenter sends the first state of a burst at once, and then only the last', async () => {
