@@ -61,8 +61,16 @@ test('writing stays private, whole and on its page, whatever the presenter does'
   const { stroke } = await host.next('stroke');
   expect(stroke.points[0]![1]).toBeCloseTo(0.8, 1);
 
+  // Nor does it when the board changes sides in a split.
+  const materialId = host.snapshot.meeting.materials[0]!.id;
+  host.show({ split: true, materialId: WHITEBOARD_ID, rightMaterialId: materialId });
+  await room.right.expectPage(1);
+  host.show({ split: true, materialId, rightMaterialId: WHITEBOARD_ID });
+  await expect(room.right.control('page-indicator')).toHaveText('1 / 1');
+  await expect(room.button('Undo')).toHaveCount(1);
+
   host.show({ page: 1 });
-  await viewer.expectPage(1);
+  await expect(room.right.pane).toBeHidden();
   await room.expectStrokes(2);
   expect((await viewer.pane.locator('path').boundingBox())!.height).toBeLessThan(5);
 });

@@ -163,7 +163,7 @@ test("a video's own progress is reported apart from the user's actions", async (
   expect(player.seeks).toEqual([]);
 });
 
-test('a follower starts muted, and shows the very frame while paused', async () => {
+test('a follower starts muted, shows the very frame while paused, and lets a playing video drift a second', async () => {
   const document = { kind: 'mp4', pageCount: null };
   const viewer = await showViewer('a.mp4', sampleMp4(), document, { control: 'synced' });
   const { screen } = viewer.tablet;

@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   palette: { flexGrow: 0, borderWidth: 1, borderRadius: RADIUS.card },
-  content: { padding: SPACE.xs },
+  content: { minWidth: 64, padding: SPACE.xs },
   ink: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.control },
   swatch: {
     width: SPACE.xl + SPACE.xs,

@@ -37,10 +37,7 @@ export function selectNotePage(state: AppState, side: Side): PageRef {
   return { materialId, page: recent.length > 0 ? Math.max(...recent) : now };
 }
 
-/** How many of the panes show the whiteboard, and how many a paper. */
-export function selectSurfaces(state: AppState): { boards: number; papers: number } {
+export function selectBoardSides(state: AppState): Side[] {
   const { view } = selectShownView(state);
-  const sides = sidesOf(view);
-  const boards = sides.filter((side) => paneOf(view, side).materialId === WHITEBOARD_ID).length;
-  return { boards, papers: sides.length - boards };
+  return sidesOf(view).filter((side) => paneOf(view, side).materialId === WHITEBOARD_ID);
 }

@@ -51,7 +51,7 @@ export function useMarks(side: Side, shown: PageRef, tools: Tools): [MarkProps, 
     else for (const command of strokeCommands(page, pageId, mark)) void send(command);
   };
   const marks: MarkProps = {
-    tool: isBoard ? tools.onBoard : tools.onPaper,
+    tool: isBoard ? tools.onBoard(side) : tools.onPaper,
     strokes,
     highlight: isHighlighted ? highlight.rect : undefined,
     holdsStill,

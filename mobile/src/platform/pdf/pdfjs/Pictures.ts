@@ -38,10 +38,11 @@ export class Pictures {
   }
 
   trim(wished: Order[]): void {
+    const inUse = wished.map((wanted) => this.covering(wanted) ?? this.standIn(wanted));
     let pixels = this.pixels();
     for (const picture of this.all()) {
       const { order, canvas } = picture;
-      if (canvas.isConnected || wished.some((wanted) => covers(order, wanted))) continue;
+      if (canvas.isConnected || inUse.includes(picture)) continue;
       if (pixels <= KEPT_PIXELS && !order.region) continue;
       pixels -= pixelsOf(picture);
       this.drop(picture);

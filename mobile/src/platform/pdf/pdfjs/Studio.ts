@@ -160,12 +160,12 @@ export class Studio {
     if (read.length === 0) return;
     const unread = [...this.files.values()].filter(({ uri }) => !read.some((r) => r.uri === uri));
     const order = this.stock.nextOrder([...read, ...unread]);
+    for (const { uri } of unread) this.back.runtime.setAside(uri);
     if (!order) return;
     const isOpen = (): boolean => this.files.has(order.uri);
     const painted = this.pictures.exactly(order);
     if (painted) return this.pack(this.stock.pack(painted, isOpen));
     this.back.start(order, (picture) => {
-      if (unread.some(({ uri }) => uri === order.uri)) this.back.runtime.setAside(order.uri);
       // The reader may have turned to it meanwhile.
       const isWanted = this.urgent().some((wanted) => isSamePage(order, wanted));
       // While there is room, the nearest pages need not even be unpacked.
