@@ -65,7 +65,7 @@ function testMeetingOf(title: string, files: CorpusFile[]) {
 
 if (corpus.some(needsAssets)) {
   testMeetingOf(
-    'R6 text without embedded fonts, and JBIG2 and JPEG 2000 scans, are drawn with no internet',
+    'text without embedded fonts, and JBIG2 and JPEG 2000 scans, are drawn with no internet',
     corpus.filter(needsAssets),
   );
 }

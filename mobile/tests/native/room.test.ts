@@ -30,10 +30,11 @@ async function enterRoom() {
   return { host, tablet, screen: tablet.screen, openTab };
 }
 
-async function drag() {
+async function drag(wiggles = 0) {
   // The gesture takes the chosen tool in an effect.
   await new Promise(setImmediate);
   touch.down([0, X, Y]);
+  for (let step = 1; step <= wiggles; step++) touch.move([0, X + (step % 2), Y + step / 10]);
   touch.move([0, X + 60, Y + 40]);
   touch.move([0, X + 120, Y + 80]);
   touch.up([0, X + 120, Y + 80]);
@@ -65,11 +66,13 @@ test('a participant follows, takes notes, draws, asks and votes, and hears of ea
   await screen.findByText('1 / 1');
   await tablet.press('Pen');
   await screen.findByRole('button', { name: 'Pen', selected: true });
-  await drag();
-  const { stroke } = await host.next('stroke');
+  // So long a line travels in two parts, and one Undo takes both.
+  await drag(1_200);
+  const parts = [await host.next('stroke'), await host.next('stroke')];
   await tablet.press('Undo');
   tablet.skipTime(2_000);
-  expect(await host.next('undo')).toMatchObject({ strokeId: stroke.id });
+  for (const { stroke } of parts) await host.next('undo', ({ strokeId }) => strokeId === stroke.id);
+  await screen.findByRole('button', { name: 'Undo', disabled: true });
 
   const voteId = randomUUID();
   await tablet.press('Questions');
