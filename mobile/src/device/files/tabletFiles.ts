@@ -1,22 +1,36 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 import { newId } from '../ids';
 import { removeIfThere } from './removeIfThere';
 
-export function readRange(file: File, offset: number, length: number): Uint8Array {
-  const handle = file.open(FileMode.ReadOnly);
+function withHandle<Result>(
+  file: File,
+  mode: FileMode,
+  offset: number,
+  work: (handle: FileHandle) => Result,
+): Result {
+  const handle = file.open(mode);
   try {
     handle.offset = offset;
-    return handle.readBytes(length);
+    return work(handle);
   } finally {
     handle.close();
   }
+}
+
+export function readRange(file: File, offset: number, length: number): Uint8Array {
+  return withHandle(file, FileMode.ReadOnly, offset, (handle) => handle.readBytes(length));
+}
+
+/** Not `write` with `append`, which on a full iPad raises an exception that nothing catches. */
+export function writeRange(file: File, offset: number, bytes: Uint8Array): void {
+  withHandle(file, FileMode.ReadWrite, offset, (handle) => handle.writeBytes(bytes));
 }
 
 /** Leaves no partial file behind. */
 export async function writePieces(file: File, pieces: AsyncIterable<Uint8Array>): Promise<void> {
   try {
     file.create({ intermediates: true, overwrite: true });
-    for await (const piece of pieces) file.write(piece, { append: true });
+    for await (const piece of pieces) writeRange(file, file.size, piece);
   } catch (error) {
     removeIfThere(file);
     throw error;

@@ -1,24 +1,10 @@
 import { CHUNK_BYTES } from '@paperless/shared';
-import { File, FileMode, type Directory, type FileHandle } from 'expo-file-system';
+import { File, type Directory } from 'expo-file-system';
 import BlobUtil from 'react-native-blob-util';
+import { readRange, writeRange } from '../files/tabletFiles';
 import type { PaperFile, PaperLayout } from './meetingFolder';
 
 export const PART = '.part';
-
-function atChunk<Result>(
-  file: File,
-  mode: FileMode,
-  index: number,
-  work: (handle: FileHandle) => Result,
-): Result {
-  const handle = file.open(mode);
-  try {
-    handle.offset = index * CHUNK_BYTES;
-    return work(handle);
-  } finally {
-    handle.close();
-  }
-}
 
 /** A plain file, as the PDF and video libraries need. It grows under another name. */
 export function paperFile(folder: Directory, layout: PaperLayout, signal: AbortSignal): PaperFile {
@@ -32,7 +18,7 @@ export function paperFile(folder: Directory, layout: PaperLayout, signal: AbortS
       const plain = await chunk.plain();
       if (signal.aborted || held() < index) throw new Error('The file is gone.');
       if (index === 0) part().create({ intermediates: true, overwrite: true });
-      atChunk(part(), FileMode.ReadWrite, index, (handle) => handle.writeBytes(plain));
+      writeRange(part(), index * CHUNK_BYTES, plain);
     },
     // expo-crypto hashes only what is whole in memory.
     sha256: () => BlobUtil.fs.hash(decodeURIComponent(new URL(part().uri).pathname), 'sha256'),
@@ -41,9 +27,6 @@ export function paperFile(folder: Directory, layout: PaperLayout, signal: AbortS
       return whole.uri;
     },
     read: async (index) =>
-      layout.fromPlain(
-        index,
-        atChunk(whole, FileMode.ReadOnly, index, (handle) => handle.readBytes(CHUNK_BYTES)),
-      ),
+      layout.fromPlain(index, readRange(whole, index * CHUNK_BYTES, CHUNK_BYTES)),
   };
 }

@@ -1,6 +1,7 @@
 import * as fs from 'node:fs';
 import { dirname } from 'node:path';
 import type { AppProcess } from '../appProcess';
+import { isAndroid } from './disk';
 import { openHandle } from './fileHandle';
 
 export function createFileClass(app: AppProcess, Entry) {
@@ -38,6 +39,8 @@ export function createFileClass(app: AppProcess, Entry) {
     write(content: string | Uint8Array, { encoding = 'utf8', append = false } = {}) {
       if (!this.exists) this.refuseContentUri('File.create');
       const bytes = typeof content === 'string' ? Buffer.from(content, encoding) : content;
+      // iOS appends with a call that raises an Objective-C exception on a full disk.
+      if (append && !isAndroid && bytes.length > disk.freeBytes) app.device.kill();
       const write = (part) => fs.writeFileSync(this.realPath, part, { flag: append ? 'a' : 'w' });
       this.change('write', this.realPath, () => disk.fill(bytes, write), bytes.length);
     }
