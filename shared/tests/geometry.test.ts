@@ -28,7 +28,7 @@ const SEEDED = { seed: 1, numRuns: 500 };
 const A4: [number, number] = [595, 842];
 const LANDSCAPE = { width: 1200, height: 700 };
 
-test('R1 a pane of any shape shows all that the presenter sees, on the same centre', () => {
+test('a pane of any shape shows all that the presenter sees, on the same centre', () => {
   fc.assert(
     fc.property(pages, panes, panes, rotations, cameras, (page, theirs, ours, rotation, wanted) => {
       const presenter = layOut(page, theirs, rotation);
@@ -63,7 +63,7 @@ test('at zoom 1 every follower fits the whole page', () => {
   );
 });
 
-test("R5 the transform and a finger's position agree on where the page is", () => {
+test("the transform and a finger's position agree on where the page is", () => {
   fc.assert(
     fc.property(pages, panes, rotations, cameras, (page, pane, rotation, camera) => {
       const layout = layOut(page, pane, rotation);
