@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
+import type { Bytes } from '../cipher';
 import { newId } from '../ids';
 import { removeIfThere } from './removeIfThere';
 
@@ -17,7 +18,7 @@ function withHandle<Result>(
   }
 }
 
-export function readRange(file: File, offset: number, length: number): Uint8Array {
+export function readRange(file: File, offset: number, length: number): Bytes {
   return withHandle(file, FileMode.ReadOnly, offset, (handle) => handle.readBytes(length));
 }
 
