@@ -51,7 +51,19 @@ export async function leadMeeting(guide: Guide, server: TestServer, proxy: Fault
   await guide.press('tools.vote.close');
   await guide.stop('vote-result', guide.text('tools.vote.result'));
   await guide.dismiss();
-  await guide.sheet('agenda', 'tools.agenda.title');
+  await guide.press('tools.agenda.title');
+  await page.getByTestId('agenda-item').last().click();
+  await guide.press('clerk.minutes.title');
+  await page.keyboard.type('Adopted without changes.');
+  await guide.stop('minutes');
+  await guide.dismiss();
+  await guide.press('tools.agenda.title');
+  await guide.stop('agenda');
+  await guide.press('tools.break.title');
+  await guide.stop('break');
+  await guide.press('tools.break.start');
+  await guide.stop('on-break', guide.button('tools.break.end'));
+  await guide.press('tools.break.end');
 
   await guide.press('room.highlight');
   await page.getByTestId('zoom-indicator').click();
