@@ -31,11 +31,11 @@ export async function shareFolder(guide: Guide) {
   await guide.stop('drop', guide.text('library.dropHere'));
   await page.addInitScript(`FileSystemHandle.prototype.queryPermission = async () => 'denied'`);
   await page.reload();
-  await guide.press('home.host');
   await guide.stop('folder-lost', guide.text('library.folder.lost'));
   await page.getByRole('searchbox').fill('budget');
   await guide.stop('no-match', guide.text('library.noMatch'));
 
+  await guide.press('common.back');
   await page.reload();
   await expect(guide.button('home.host')).toBeVisible();
   await breakMethod(page, 'IDBDatabase.prototype.transaction');

@@ -37,7 +37,7 @@ export function materialName(name: string, kind: MaterialKind): string {
 }
 
 /** Without case, accents or width, so that "resume" finds "Résumé" and "2" finds "２". */
-export function searchForm(text: string): string {
+function searchForm(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')

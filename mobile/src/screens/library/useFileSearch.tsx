@@ -1,7 +1,6 @@
-import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextField } from '../../components/TextField';
+import { SearchField } from '../../components/SearchField';
 import { useAppSelector } from '../../hooks/useStore';
 import type { LibraryFile } from '../../library/libraryFile';
 import { searchFiles } from '../../library/listing';
@@ -20,18 +19,6 @@ export function useFileSearch(fewest: number): {
   const [query, setQuery] = useState('');
   const settledQuery = useDeferredValue(query);
   const files = useMemo(() => searchFiles(listed, settledQuery), [listed, settledQuery]);
-  const field = (
-    <TextField
-      label={t('library.search')}
-      icon={Search}
-      role="searchbox"
-      value={query}
-      onChangeText={setQuery}
-      autoCapitalize="none"
-      autoCorrect={false}
-      clearButtonMode="while-editing"
-      enterKeyHint="search"
-    />
-  );
+  const field = <SearchField label={t('library.search')} value={query} onChangeText={setQuery} />;
   return { files, field: listed.length >= fewest || query !== '' ? field : null };
 }

@@ -1,10 +1,9 @@
 import type { Attendee } from '@paperless/shared';
-import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
-import { TextField } from '../../components/TextField';
-import { searchForm } from '../../library/names';
+import { matchesQuery } from '../../library/names';
 import { RowList } from './RowList';
 
 interface Props {
@@ -19,22 +18,14 @@ const FEWEST_TO_SEARCH = 12;
 export function AttendeeList({ attendees, header, renderRow }: Props): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const wanted = searchForm(query.trim());
+  const wanted = query.trim();
   const found = attendees
-    .filter(({ displayName }) => wanted === '' || searchForm(displayName).includes(wanted))
+    .filter(({ displayName }) => wanted === '' || matchesQuery(displayName, wanted))
     .map((attendee) => ({ id: attendee.deviceId, attendee }));
   return (
     <>
       {(attendees.length >= FEWEST_TO_SEARCH || query !== '') && (
-        <TextField
-          label={t('door.search')}
-          icon={Search}
-          role="searchbox"
-          value={query}
-          onChangeText={setQuery}
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
+        <SearchField label={t('door.search')} value={query} onChangeText={setQuery} />
       )}
       {found.length === 0 && wanted !== '' && <Text color="muted">{t('door.noMatch')}</Text>}
       <RowList

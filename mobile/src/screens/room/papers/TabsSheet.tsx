@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../../components/Row';
+import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
-import { TextField } from '../../../components/TextField';
 import { useAttendance } from '../../../hooks/useMeetings';
 import { useAppSelector } from '../../../hooks/useStore';
 import { matchesQuery } from '../../../library/names';
@@ -27,13 +27,7 @@ export function TabsSheet({ side, onClose }: SheetProps & { side: Side }): React
   };
   return (
     <Sheet title={t('papers.allTabs')} onClose={onClose} scrolls={false}>
-      <TextField
-        label={t('library.search')}
-        role="searchbox"
-        value={query}
-        onChangeText={setQuery}
-        autoCorrect={false}
-      />
+      <SearchField label={t('library.search')} value={query} onChangeText={setQuery} />
       {documents.length === 0 && <Text color="muted">{t('library.noMatch')}</Text>}
       <RowList
         items={documents}

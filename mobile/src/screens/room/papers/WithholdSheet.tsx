@@ -6,11 +6,8 @@ import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
-import { TextField } from '../../../components/TextField';
 import { useAppSelector } from '../../../hooks/useStore';
-import { matchesQuery } from '../../../library/names';
-import { SEARCHABLE_FROM } from '../../library/useFileSearch';
-import { RowList } from '../RowList';
+import { AttendeeList } from '../AttendeeList';
 import type { SheetProps } from '../sheets';
 
 interface Props extends SheetProps {
@@ -24,11 +21,10 @@ interface Props extends SheetProps {
 export function WithholdSheet({ title, withheldFrom, busy, onSave, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const [chosen, setChosen] = useState(withheldFrom);
-  const [query, setQuery] = useState('');
   const ownId = useAppSelector(({ room }) => room.deviceId);
-  const guests = useAppSelector(({ room }) => room.attendees)
-    .filter(({ deviceId }) => deviceId !== ownId)
-    .map(({ deviceId, displayName }) => ({ id: deviceId, name: displayName }));
+  const guests = useAppSelector(({ room }) => room.attendees).filter(
+    ({ deviceId }) => deviceId !== ownId,
+  );
   const toggle = (id: string): void =>
     setChosen(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id]);
   return (
@@ -48,31 +44,21 @@ export function WithholdSheet({ title, withheldFrom, busy, onSave, onClose }: Pr
         </>
       }
     >
-      <RowList
-        items={guests.filter(({ name }) => matchesQuery(name, query))}
+      <AttendeeList
+        attendees={guests}
         header={
-          <>
-            <Text color="muted">
-              {t(guests.length > 0 ? 'papers.withholdHint' : 'papers.nobodyYet')}
-            </Text>
-            {guests.length >= SEARCHABLE_FROM && (
-              <TextField
-                label={t('papers.findAttendee')}
-                role="searchbox"
-                value={query}
-                onChangeText={setQuery}
-              />
-            )}
-          </>
+          <Text color="muted">
+            {t(guests.length > 0 ? 'papers.withholdHint' : 'papers.nobodyYet')}
+          </Text>
         }
-        renderRow={({ id, name }) => (
+        renderRow={({ deviceId: id, displayName }) => (
           <Row
             testID="withhold-option"
             role="checkbox"
             aria-checked={chosen.includes(id)}
             selected={chosen.includes(id)}
             icon={chosen.includes(id) ? SquareCheck : Square}
-            title={name}
+            title={displayName}
             onPress={() => toggle(id)}
           />
         )}
