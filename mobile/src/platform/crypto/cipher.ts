@@ -1,3 +1,4 @@
+import { SEAL_OVERHEAD } from '@paperless/shared';
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
 import type { Bytes, Cipher } from '../../device/cipher';
 
@@ -11,6 +12,8 @@ export const cipher: Cipher = {
   async open(key, sealed, additionalData) {
     const imported = await AESEncryptionKey.import(key);
     const data = AESSealedData.fromCombined(sealed);
-    return (await aesDecryptAsync(data, imported, { additionalData })) as Bytes;
+    const plain = (await aesDecryptAsync(data, imported, { additionalData })) as Bytes;
+    // Android returns its whole buffer, which Java may size larger than the content.
+    return plain.subarray(0, sealed.length - SEAL_OVERHEAD);
   },
 };

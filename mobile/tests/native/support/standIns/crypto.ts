@@ -59,7 +59,9 @@ export function createCrypto(later: Later) {
           .setAAD(bytesOf(additionalData))
           .setAuthTag(content.subarray(-TAG_BYTES));
         const plain = cipher.update(content.subarray(IV_BYTES, -TAG_BYTES));
-        return new Uint8Array(Buffer.concat([plain, cipher.final()]));
+        // Java's getOutputSize() is an upper bound, and Android returns a buffer of that size.
+        const slack = Buffer.alloc(process.env.EXPO_OS === 'android' ? TAG_BYTES : 0);
+        return new Uint8Array(Buffer.concat([plain, cipher.final(), slack]));
       }),
   };
 }
