@@ -73,10 +73,12 @@ export function SearchTab({ papers, onClose }: SheetProps & { papers: Paper[] })
         data={results}
         keyExtractor={(result) => hitKey(result.hit)}
         ListHeaderComponent={
-          <View style={styles.header}>
-            <Text testID="search-outcome" size="small" color="muted">
-              {outcome()}
-            </Text>
+          <Text testID="search-outcome" size="small" color="muted" style={styles.outcome}>
+            {outcome()}
+          </Text>
+        }
+        ListFooterComponent={
+          <View style={styles.gaps}>
             {(tooOld ? [tooOld] : papers).map((paper) => (
               <Gap key={paper.id} {...paper} />
             ))}
@@ -97,4 +99,7 @@ export function SearchTab({ papers, onClose }: SheetProps & { papers: Paper[] })
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACE.sm, paddingBottom: SPACE.sm } });
+const styles = StyleSheet.create({
+  outcome: { paddingBottom: SPACE.sm },
+  gaps: { gap: SPACE.sm, paddingTop: SPACE.sm },
+});

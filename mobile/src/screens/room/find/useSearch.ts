@@ -28,7 +28,7 @@ export interface Search {
   results: Result[];
   total: number;
   /** Shows a result. A step from one to the next is no new jump to go back from. */
-  pick(result: Result, isStep?: boolean): void;
+  pick: (result: Result, isStep?: boolean) => void;
 }
 
 /** The meeting's PDFs, which are all read from now on. The list is new whenever more is known. */
