@@ -4,8 +4,8 @@ import { SystemTooOld, type PdfFile } from '../platform/pdf/pdfEngine.types';
 import type { Span } from './folding';
 import { SearchableText } from './search';
 
-/** Enough to keep the extractor busy, and few enough for it to turn to a page in view soon. */
-const PAGES_PER_BATCH = 12;
+/** The page in view comes soon, and then enough at a time to keep the extractor busy. */
+const PAGES_PER_BATCH = { first: 4, later: 40 };
 
 export type ReadingFailure = 'unreadable' | 'systemTooOld';
 
@@ -106,8 +106,9 @@ export class PdfDocument extends Observable {
   }
 
   private nextPages(pageCount: number): number[] {
+    const size = PAGES_PER_BATCH[this.contents.size === 0 ? 'first' : 'later'];
     const pages: number[] = [];
-    for (let step = 0; step < pageCount && pages.length < PAGES_PER_BATCH; step += 1) {
+    for (let step = 0; step < pageCount && pages.length < size; step += 1) {
       const page = ((this.wantedPage - 1 + step) % pageCount) + 1;
       if (!this.contents.has(page)) pages.push(page);
     }

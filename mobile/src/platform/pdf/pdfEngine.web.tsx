@@ -1,6 +1,6 @@
-import type { Extractor } from './content';
 import type { Arrival, PdfEngine, PdfFile } from './pdfEngine.types';
 import { Canvases } from './pdfjs/Canvases';
+import { FileExtractor } from './pdfjs/FileExtractor';
 import { orderFor } from './pdfjs/orders';
 import { rehearse } from './pdfjs/rehearsal';
 import { Studio } from './pdfjs/Studio';
@@ -20,13 +20,6 @@ export function createPdfEngine(): PdfEngine {
     studio.paintFirst(orderFor(uri, shownPage, box));
   }
 
-  /** Its work shares a worker with the painting, so it waits for any page that is wanted now. */
-  async function extractorOf(uri: string): Promise<Extractor> {
-    await studio.whenNoneIsUrgent();
-    const { createExtractor } = await import('./extractor');
-    return createExtractor(await runtime.open(uri));
-  }
-
   return {
     warm() {
       if (isWarm) return;
@@ -36,12 +29,16 @@ export function createPdfEngine(): PdfEngine {
     },
     open(uri, arrival): PdfFile {
       paintFirstPicture(uri, arrival);
+      const extractor = new FileExtractor(studio, uri);
       return {
         Picture: (props) => <Canvases {...props} uri={uri} studio={studio} />,
-        structure: async () => (await extractorOf(uri)).structure(),
-        pages: async (pages) => (await extractorOf(uri)).pages(pages),
-        stopExtracting: () => undefined,
-        close: () => studio.close(uri),
+        structure: () => extractor.structure(),
+        pages: (pages) => extractor.pages(pages),
+        stopExtracting: () => extractor.stop(),
+        close() {
+          extractor.stop();
+          return studio.close(uri);
+        },
       };
     },
     async stop() {
