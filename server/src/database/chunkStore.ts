@@ -4,6 +4,7 @@ import { Mutex } from 'es-toolkit';
 import type { SelectQueryBuilder } from 'kysely';
 import type { ChunkStore, FileAddress, FileKey } from '../meetings/ports';
 import type { Database, Sql, Tables } from './database';
+import { RecentChunks, type ChunkKey } from './recentChunks';
 
 /** All that a meeting within the default limits has, which so goes in the commit that ends it. */
 const CHUNKS_WITH_COMMIT = 5;
@@ -24,13 +25,16 @@ function droppedIds(sql: Sql): FileIds {
   return sql.selectFrom('files').select('id').where('dropped', '=', 1);
 }
 
-function chunkKeysOf(
-  sql: Sql,
-  files: FileIds,
-  count: number,
-): Promise<Omit<Tables['chunks'], 'content'>[]> {
+function chunkKeysOf(sql: Sql, files: FileIds, count: number): Promise<ChunkKey[]> {
   const keys = sql.selectFrom('chunks').select(['file_id', 'position']);
   return keys.where('file_id', 'in', files).limit(count).execute();
+}
+
+async function contentOf(sql: Sql, key: ChunkKey): Promise<Buffer | undefined> {
+  const chunks = sql.selectFrom('chunks').select('content');
+  const content = (await chunks.where((row) => row.and(key)).executeTakeFirst())?.content;
+  // SQLite hands back an ArrayBuffer.
+  return content && (Buffer.isBuffer(content) ? content : Buffer.from(content));
 }
 
 /** Deletes up to `count` chunks of these files, and then the files that have none left. */
@@ -75,6 +79,7 @@ export async function dropFiles(
 
 export function chunkStore({ read, write }: Database): ChunkStore {
   const mutex = new Mutex();
+  const recent = new RecentChunks();
 
   /** One chunk for each turn of the event loop, so that no page turn waits behind thirty. */
   async function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
@@ -108,18 +113,10 @@ export function chunkStore({ read, write }: Database): ChunkStore {
     },
 
     read: async (file, position) => {
-      const row = await inTurn(() =>
-        read((sql) =>
-          sql
-            .selectFrom('chunks')
-            .select('content')
-            .where('file_id', '=', idOf(sql, file))
-            .where('position', '=', position)
-            .executeTakeFirst(),
-        ),
-      );
-      // SQLite hands back an ArrayBuffer.
-      return row && (Buffer.isBuffer(row.content) ? row.content : Buffer.from(row.content));
+      const found = await read((sql) => idOf(sql, file).executeTakeFirst());
+      if (!found) return undefined;
+      const key = { file_id: found.id, position };
+      return inTurn(() => recent.get(key, () => read((sql) => contentOf(sql, key))));
     },
 
     readIndexes: async (file) => {
