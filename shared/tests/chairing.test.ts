@@ -49,7 +49,7 @@ test('a closed vote keeps its totals alone, and a withdrawn one nothing', () => 
   act('host', { type: 'voteClose', voteId: 'v' });
   act('host', { type: 'voteOpen', voteId: 'w', subject: 'S' });
   act('host', { type: 'voteWithdraw', voteId: 'w' });
-  expect(live().votes.map(({ id, ballots }) => [id, ballots])).toEqual([['v', {}]]);
+  expect(live().votes.map(({ id, ballots }) => [id, ballots])).toEqual([['v', []]]);
 });
 
 test('a result that the organiser missed outlives the meeting, until it is collected or 12 hours pass', () => {

@@ -143,13 +143,12 @@ function changeOf(meeting: LiveMeeting, outcome: LiveOutcome, at: number): Chang
       return { votes: [...meeting.votes, outcome.vote] };
     case 'ballotSet':
       return changeLastVote(meeting, (vote) => {
-        const ballots = { ...vote.ballots };
-        if (outcome.choice) ballots[outcome.deviceId] = outcome.choice;
-        else delete ballots[outcome.deviceId];
-        return { ballots };
+        const { deviceId, choice } = outcome;
+        const others = vote.ballots.filter((ballot) => ballot.deviceId !== deviceId);
+        return { ballots: choice ? [...others, { deviceId, choice }] : others };
       });
     case 'voteClosed':
-      return changeLastVote(meeting, () => ({ ballots: {}, result: outcome.result }));
+      return changeLastVote(meeting, () => ({ ballots: [], result: outcome.result }));
     case 'voteWithdrawn':
       return { votes: meeting.votes.filter(({ id }) => id !== outcome.voteId) };
     case 'votingSet': {

@@ -66,8 +66,8 @@ export interface VoteRecord {
   subject: string;
   agendaItem?: number;
   openedAt: number;
-  /** By device id. Emptied at closing. */
-  ballots: Record<string, Choice>;
+  /** One for each voter. Emptied at closing. */
+  ballots: { deviceId: string; choice: Choice }[];
   /** Set at closing and never changed, whoever comes or goes. */
   result: { closedAt: number; tally: Tally; entitled: string[] } | null;
 }
@@ -171,6 +171,10 @@ export function hostKeyHashOf(meeting: Meeting): string | null {
 export function openVoteOf(meeting: LiveMeeting): VoteRecord | undefined {
   const last = meeting.votes.at(-1);
   return last?.result === null ? last : undefined;
+}
+
+export function choiceOf(vote: VoteRecord | undefined, deviceId: string): Choice | null {
+  return vote?.ballots.find((ballot) => ballot.deviceId === deviceId)?.choice ?? null;
 }
 
 export function mayVote(meeting: LiveMeeting, seat: Seat): boolean {

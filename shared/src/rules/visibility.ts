@@ -4,6 +4,7 @@ import { LIMITS } from '../limits';
 import type { Door, FormerAttendee, Question, Tally, Vote } from '../model';
 import type { ServerMessageOf, Snapshot } from '../protocol';
 import {
+  choiceOf,
   isWithheld,
   mayVote,
   pointsIn,
@@ -114,9 +115,13 @@ export function doorSeenBy(meeting: LiveMeeting, viewerDeviceId: string): Door {
 /** A ballot counts though its voter has left. Not voted is those present who could, and have not. */
 export function tallyOf(meeting: LiveMeeting, { ballots }: VoteRecord): Tally {
   const tally = { for: 0, against: 0, abstain: 0, notVoted: 0 };
-  for (const choice of Object.values(ballots)) tally[choice] += 1;
+  const voters = new Set<string>();
+  for (const { deviceId, choice } of ballots) {
+    voters.add(deviceId);
+    tally[choice] += 1;
+  }
   for (const seat of meeting.seats) {
-    if (!ballots[seat.deviceId] && mayVote(meeting, seat)) tally.notVoted += 1;
+    if (!voters.has(seat.deviceId) && mayVote(meeting, seat)) tally.notVoted += 1;
   }
   return tally;
 }
@@ -132,7 +137,7 @@ export function voteSeenBy(meeting: LiveMeeting, vote: VoteRecord, deviceId: str
     openedAt,
     closedAt: result?.closedAt ?? null,
     tally: result?.tally ?? (presents ? tallyOf(meeting, vote) : null),
-    ownChoice: vote.ballots[deviceId] ?? null,
+    ownChoice: choiceOf(vote, deviceId),
     entitled: deviceId === meeting.hostDeviceId ? result?.entitled : undefined,
   };
 }

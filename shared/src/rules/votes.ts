@@ -1,11 +1,11 @@
 import { LIMITS } from '../limits';
-import { mayVote, openVoteOf, seatOfDevice, type LiveMeeting } from './meeting';
+import { choiceOf, mayVote, openVoteOf, seatOfDevice, type LiveMeeting } from './meeting';
 import type { Outcome } from './outcomes';
 import { accept, refuse, type Rule } from './verdict';
 import { tallyOf } from './visibility';
 
 export function withdrawBallot(meeting: LiveMeeting, deviceId: string): Outcome[] {
-  return openVoteOf(meeting)?.ballots[deviceId]
+  return choiceOf(openVoteOf(meeting), deviceId)
     ? [{ type: 'ballotSet', deviceId, choice: null }]
     : [];
 }
@@ -22,7 +22,7 @@ export const openVote: Rule<'voteOpen'> = (
   if ((agendaItem ?? -1) >= meeting.agenda.length) return refuse('invalid');
   return accept({
     type: 'voteOpened',
-    vote: { id, subject, agendaItem, openedAt: now, ballots: {}, result: null },
+    vote: { id, subject, agendaItem, openedAt: now, ballots: [], result: null },
   });
 };
 
@@ -39,7 +39,7 @@ export const closeVote: Rule<'voteClose'> = (meeting, { voteId }, _seat, now) =>
   const present = meeting.seats
     .filter((seat) => mayVote(meeting, seat))
     .map(({ deviceId }) => deviceId);
-  const entitled = [...new Set([...present, ...Object.keys(vote.ballots)])];
+  const entitled = [...new Set([...present, ...vote.ballots.map(({ deviceId }) => deviceId)])];
   return accept({
     type: 'voteClosed',
     result: { closedAt: now, tally: tallyOf(meeting, vote), entitled },

@@ -10,6 +10,9 @@ export interface Sent {
   acknowledged: boolean;
 }
 
+const choicesIn = ({ ballots }: LiveMeeting['votes'][number]) =>
+  Object.fromEntries(ballots.map(({ deviceId, choice }) => [deviceId, choice]));
+
 /** Watches every decision and every command, for what must hold at all times. */
 export class Witness {
   readonly sent: Sent[] = [];
@@ -64,13 +67,15 @@ export class Witness {
           .slice(index)
           .filter((later) => later.deviceId === deviceId)
           .map(({ command: c }) => c.type === 'ballot' && c.voteId === vote?.id && c.choice);
-        assert(!vote || thisOrLater.includes(vote.ballots[deviceId]), 'a ballot counts');
+        assert(!vote || thisOrLater.includes(choicesIn(vote)[deviceId]), 'a ballot counts');
       }
     }
   }
 
   private observeVotes({ votes, seats }: LiveMeeting, command: Command, closes: boolean): void {
-    for (const { id, result, ballots } of votes) {
+    for (const vote of votes) {
+      const { id, result } = vote;
+      const ballots = choicesIn(vote);
       const before = this.ballots.get(id) ?? {};
       this.ballots.set(id, ballots);
       if (!result) {

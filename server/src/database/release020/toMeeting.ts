@@ -52,7 +52,10 @@ function liveMeetingOf({ hostName, ...stored }: LiveMeeting020): LiveMeeting {
     ink: { lastSerial, points },
     votes: stored.votes.map(({ result, ballots, ...vote }) => ({
       ...vote,
-      ballots: result ? {} : ballots,
+      ballots: Object.entries(result ? {} : ballots).map(([deviceId, choice]) => ({
+        deviceId,
+        choice,
+      })),
       result: result && {
         ...result,
         entitled: uniq([...presentAt(result.closedAt), ...Object.keys(ballots)]),
