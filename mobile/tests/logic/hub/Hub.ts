@@ -97,7 +97,9 @@ export class Hub {
         now: this.now,
         log: { info: ignore, warn: ignore, error: (...line) => this.errors.push(line) },
         observe: (decision, command, actor) => {
-          this.meetings.set(decision.meeting.id, decision.meeting);
+          // A view may have been relayed while this was being committed.
+          const { id } = decision.meeting;
+          this.meetings.set(id, run.node.rooms.find(id).replica.meeting);
           this.onDecision?.(decision, command, actor);
         },
       },

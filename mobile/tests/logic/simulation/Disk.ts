@@ -80,7 +80,7 @@ export class Disk {
       paperUri: (name) => (files.has(handouts + name) ? handouts + name : null),
       paperNames: async () =>
         this.under(handouts).flatMap((path) => path.match(/[^/]+\.pdf/)?.[0] ?? []),
-      async removePaper(name) {
+      removePaper: async (name) => {
         if (run.alive) for (const path of this.under(handouts + name)) files.delete(path);
       },
       release: () => undefined,

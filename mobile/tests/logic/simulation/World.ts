@@ -6,6 +6,8 @@ import { Witness } from './Witness';
 
 /** Stands in all content that must not outlive a meeting. */
 export const SECRET = 'confidential';
+/** The same in the agenda and the papers' names, which the organiser's summary keeps. */
+export const ON_RECORD = `${SECRET} on record`;
 /** Five take their seats, and one more wants in. */
 export const DEVICE_NAMES = ['Host', 'Ann', 'Bob', 'Cem', 'Dee', 'Eve'] as const;
 /** A note that the app had this long to write must survive a restart. */
@@ -17,6 +19,7 @@ export class World {
   readonly witness = new Witness();
   readonly faults = this.hub.errors;
   readonly everOpen = new Set<string>();
+  readonly hostIds = new Set<string>();
   readonly usedKeyHashes = new Set<string>();
   readonly devices = DEVICE_NAMES.map(
     (name) => new Device(name, this.hub, (fault) => this.faults.push(fault)),
@@ -26,7 +29,10 @@ export class World {
   constructor() {
     this.hub.onDecision = (decision, command, actor) => {
       this.usedKeyHashes.add(actor);
-      if (decision.meeting.state === 'open') this.everOpen.add(decision.meeting.id);
+      if (decision.meeting.state === 'open') {
+        this.everOpen.add(decision.meeting.id);
+        this.hostIds.add(decision.meeting.hostDeviceId);
+      }
       // Thrown from here, it would reach the app as a failed request.
       try {
         this.witness.observe(decision, command);

@@ -1,44 +1,19 @@
 import { TIMINGS, WHITEBOARD_ID, type RoomCommand } from '@paperless/shared';
-import { sourceOf } from '../../../src/device/files/byteSource';
 import type { MeetingPlan } from '../../../src/meeting/hosting';
 import { pause } from '../../../src/meeting/timing';
-import type { RoomState } from '../../../src/store/roomState';
-import { selectPresents, selectWhiteboardStrokes, selectExit } from '../../../src/store/selectors';
-import { newId, type Device } from './Device';
-import { SECRET, type World } from './World';
-
-/** `n` is any whole number, from which an action picks its details. */
-type Action = (world: World, device: Device, n: number) => void;
+import { selectWhiteboardStrokes, selectExit } from '../../../src/store/selectors';
+import { CHAIR_ACTIONS } from './chairActions';
+import { newId } from './Device';
+import { byPresenter, command, paper, pick, type Action } from './moves';
+import { ON_RECORD, SECRET } from './World';
 
 const PAGES = 9;
 const PLAN: MeetingPlan = {
   title: 'Budget',
-  agenda: [SECRET],
+  agenda: [ON_RECORD],
   password: null,
-  files: ['a', 'b'].map((letter) => ({
-    name: `${SECRET} ${letter}.pdf`,
-    kind: 'pdf',
-    pageCount: PAGES,
-    source: sourceOf(new TextEncoder().encode(SECRET + letter)),
-  })),
+  files: ['a', 'b'].map((letter) => paper(letter, PAGES)),
 };
-
-const pick = <Item>(items: readonly Item[], n: number): Item => items[n % items.length];
-
-function command(make: (room: RoomState, n: number) => RoomCommand | undefined): Action {
-  return (world, device, n) => {
-    const made = device.room && make(device.state.room, n);
-    if (made) world.send(device, made);
-  };
-}
-
-/** Hands the action to a device that believes it presents, which may be out of date. */
-function byPresenter(action: Action): Action {
-  return (world, device, n) => {
-    const presenters = world.devices.filter(({ room, state }) => room && selectPresents(state));
-    action(world, pick(presenters, n) ?? device, n);
-  };
-}
 
 function outside(action: Action): Action {
   return (world, device, n) => {
@@ -49,8 +24,9 @@ function outside(action: Action): Action {
 }
 
 const browse: Action = (_world, { room, state }, n) => {
-  const materialId = pick([...(state.room.meeting?.materials ?? []), { id: WHITEBOARD_ID }], n).id;
-  const page = 1 + (n % (materialId === WHITEBOARD_ID ? 1 : PAGES));
+  const shelf = [...(state.room.meeting?.materials ?? []), { id: WHITEBOARD_ID, pageCount: 1 }];
+  const { id: materialId, pageCount } = pick(shelf, n);
+  const page = 1 + (n % pageCount);
   room?.views.change({ materialId, page, zoom: 1 + (n % 5) });
 };
 
@@ -119,7 +95,7 @@ export const ACTIONS = {
   leave: [
     4,
     (_world, device) => {
-      if (['room', 'downloading'].includes(device.phase))
+      if (['room', 'downloading', 'waiting'].includes(device.phase))
         void device.attempt(device.meetings.leave());
     },
   ],
@@ -191,6 +167,7 @@ export const ACTIONS = {
       setTimeout(() => answerOffer(world, device, n), 20);
     },
   ],
+  ...CHAIR_ACTIONS,
 
   cut: [4, (_world, { network }, n) => network.cut(n % 2 === 0)],
   goDown: [4, (_world, { network }) => network.goDown()],

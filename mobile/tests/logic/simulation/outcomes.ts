@@ -1,4 +1,4 @@
-import type { Snapshot, ViewState } from '@paperless/shared';
+import { SEALED_PREFIX, type Snapshot, type ViewState } from '@paperless/shared';
 import { receiptsOf, snapshotFor, type LiveMeeting } from '@paperless/shared/rules';
 import {
   convertEvent,
@@ -17,7 +17,8 @@ import {
   selectSeat,
 } from '../../../src/store/selectors';
 import type { Device } from './Device';
-import { SECRET, type World } from './World';
+import { assertHoldsItsPapers, assertServerHoldsItsPapers } from './papers';
+import { ON_RECORD, SECRET, type World } from './World';
 
 function picture({ seq, meetingId, ...shown }: ViewState) {
   return shown;
@@ -36,8 +37,10 @@ function assertAgrees(world: World, device: Device, meeting: LiveMeeting): void 
   const roster = (attendees: typeof room.attendees) => attendees.map(({ lastSeen, ...a }) => a);
   assert.equal(device.phase, 'room', `${name}'s screen`);
   assert.equal(state.connection.status, 'online', `${name}'s connection`);
-  const { presenterDeviceId, whiteboard, votes, questions } = truth;
-  assert.deepInclude(room, { presenterDeviceId, whiteboard, votes, questions, outbox: [] }, name);
+  const { presenterDeviceId, whiteboard, votes, questions, door, agendaItem } = truth;
+  const shared = { presenterDeviceId, whiteboard, votes, questions, door, agendaItem };
+  assert.deepInclude(room, { ...shared, meeting: truth.meeting, outbox: [] }, name);
+  assertHoldsItsPapers(device);
   assert.deepEqual(roster(room.attendees), roster(truth.attendees), `${name}'s attendees`);
   assert.equal(room.countdown?.cause, truth.countdown?.cause, `${name}'s countdown`);
   const synced = selectSynced(state);
@@ -62,20 +65,23 @@ export function assertAgreement(world: World): void {
     const room = world.devices.filter(({ state }) => selectSeat(state)?.meetingId === meeting.id);
     assert.equal(room.filter(({ state }) => selectPresents(state)).length, 1, 'presenters');
     world.witness.assertNothingLost(meeting);
+    assertServerHoldsItsPapers(world, meeting);
   }
 }
 
 export function assertNothingLeft(world: World): void {
   const { hub } = world;
   const spared = (key: string) => /^summary(Key)?\./.test(key);
-  for (const { name, disk, state, meetings } of world.devices) {
+  for (const { id, name, disk, state, meetings } of world.devices) {
     expect([...disk.files.keys()], `${name}'s files`).toEqual([]);
     // A kill can come between making a key and recording its seat. That key opens nothing.
     const used = [...disk.secrets].filter(([, key]) => world.usedKeyHashes.has(keyHashOf(key)));
     const meetingKeys = [...disk.secrets.keys()].filter((key) => key.startsWith('meetingKey.'));
     const keys = [...disk.records.keys(), ...used.map(([name]) => name), ...meetingKeys];
     expect(keys, `${name}'s records`).toEqual(keys.filter(spared));
-    assert.notInclude(JSON.stringify([state, ...disk.records.values()]), SECRET, name);
+    const left = JSON.stringify([state, ...disk.records.values()]);
+    const hasHosted = world.hostIds.has(id);
+    assert.notInclude(hasHosted ? left.replaceAll(ON_RECORD, '') : left, SECRET, name);
     assert.deepEqual(state.room, emptyRoom, `${name}'s room`);
     assert.isNull(selectSeat(state), `${name}'s seat`);
     assert.isNull(meetings.attendance, `${name}'s attendance`);
@@ -83,7 +89,8 @@ export function assertNothingLeft(world: World): void {
     for (const { end } of Object.values(state.summaries))
       assert.isNotNull(end, `${name}'s summary`);
   }
-  assert.notInclude(JSON.stringify([...hub.storage.meetings.values()]), SECRET, 'the server');
+  const kept = JSON.stringify([...hub.storage.meetings.values()]);
+  for (const content of [SECRET, SEALED_PREFIX]) assert.notInclude(kept, content, 'the server');
   for (const meeting of hub.meetings.values()) {
     if (!world.everOpen.has(meeting.id)) continue;
     assert.equal(meeting.state, 'ended');

@@ -79,6 +79,13 @@ async function playIn(world: World, script: Step[]): Promise<void> {
     if (device.state.room.presenterDeviceId === device.id) world.send(device, { type: 'end' });
   }
   await wait(SETTLE_MS);
+  // As Home does for each past meeting.
+  for (const device of world.devices) {
+    const { meetings, state } = device;
+    for (const id of Object.keys(state.summaries))
+      void device.attempt(meetings.summaries.refresh(id));
+  }
+  await wait(1_000);
   assertNothingLeft(world);
 }
 
