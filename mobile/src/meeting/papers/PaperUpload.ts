@@ -87,7 +87,10 @@ export class PaperUpload {
   private async send(index: number, signal: AbortSignal): Promise<void> {
     const { context, patienceMs } = this;
     const { material } = this.paper;
-    const chunk = await this.paper.file.read(index);
+    // The system purges the folder when the device runs out of space.
+    const chunk = await this.paper.file.read(index).catch(() => {
+      throw new Failure('deviceFull');
+    });
     const content = await (material.sha256 ? chunk.plain() : chunk.sealed());
     const count = (bytes: number): void => {
       this.heardAt = performance.now();

@@ -39,6 +39,10 @@ export const REGRESSIONS: Record<string, Step[]> = {
     ['Bob', 'relaunch', 0, 150],
   ],
   'a gesture that ends after the room has gone leaves nothing': [['Ann', 'leaveMidGesture', 30, 0]],
+  'a paper that is purged while it is handed out is taken back': [
+    ['Host', 'handOut', 0, 0],
+    ['Host', 'purge', 0, 0],
+  ],
   'a restarted app does not repeat a ballot from its cache': [
     ['Host', 'toggleVote', 0, 9_000],
     ['Ann', 'vote', 0, 30],
