@@ -47,6 +47,8 @@ export async function createDatabase(url: string): Promise<string> {
 
 export interface TestPostgres {
   url: string;
+  /** Its data, with the write-ahead log. */
+  folder: string;
   /** Stops it as a crash would. The data stays. */
   crash: () => Promise<void>;
   start: () => Promise<void>;
@@ -87,6 +89,7 @@ export async function startPostgres(): Promise<TestPostgres> {
   process.once('exit', () => child.kill('SIGQUIT'));
   return {
     url: `postgres://test@127.0.0.1:${port}/postgres`,
+    folder,
     start,
     crash,
     stop: async () => {

@@ -13,6 +13,17 @@ import { serverPerTest, Tablet, until } from './support';
 
 const room = serverPerTest(LARGE_FILES);
 
+// As on Hermes, which has no `crypto` until the app supplies its random source.
+const nodeCrypto = Object.getOwnPropertyDescriptor(globalThis, 'crypto')!;
+beforeEach(() => {
+  Object.defineProperty(globalThis, 'crypto', {
+    value: undefined,
+    writable: true,
+    configurable: true,
+  });
+});
+afterEach(() => void Object.defineProperty(globalThis, 'crypto', nodeCrypto));
+
 test('a seat that release 0.2.0 stored opens offline, with its paper and notes', async () => {
   const tablet = new Tablet({});
   tablet.online = false;
@@ -65,6 +76,8 @@ test('notes lie sealed, a readable one is taken over, and all is back after a re
     await until(() => expect(tablet.search('Zebrafinch')).toEqual([]));
   }
   await expectPapers(tablet, [plan]);
+  expect(chair.state().room.meeting!.keyCheck).not.toBeNull();
+  expect(Object.keys(globalThis.crypto)).toEqual(['getRandomValues']);
 });
 
 test('a changed, swapped or repeated chunk is a failed download, and never part of a paper', async () => {

@@ -1,11 +1,11 @@
 import { gcm } from '@noble/ciphers/aes.js';
 import { managedNonce } from '@noble/ciphers/utils.js';
-import type { Bytes, Cipher } from '../../device/cipher';
+import type { Cipher } from '../../device/cipher';
 
 const aes = managedNonce(gcm);
 
 /** Not `crypto.subtle`, which a page served over plain HTTP lacks. */
 export const cipher: Cipher = {
-  seal: async (key, plain, context) => aes(key, context).encrypt(plain) as Bytes,
-  open: async (key, sealed, context) => aes(key, context).decrypt(sealed) as Bytes,
+  seal: async (key, plain, context) => aes(key, context).encrypt(plain),
+  open: async (key, sealed, context) => aes(key, context).decrypt(sealed),
 };
