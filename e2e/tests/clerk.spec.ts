@@ -45,7 +45,9 @@ test('A clerk prepares the evening before, chairs through lunch, and leaves with
     await guest.viewer.expectPage(4);
     await expect(guest.page.getByTestId('current-item')).toHaveText('2. Budget');
     await chair.press('Look ahead', 'Next page', 'Next page', 'Minutes');
-    await chair.page.keyboard.type('Ben declared an interest.');
+    await chair.page.keyboard.type('Ben declared');
+    await chair.press('Done', 'Minutes');
+    await chair.page.keyboard.type(' an interest.');
     await chair.press('Done');
     await chair.viewer.expectPage(6);
     await guest.viewer.expectPage(4);

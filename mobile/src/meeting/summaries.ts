@@ -107,10 +107,11 @@ export class Summaries {
     const isEmpty = Object.values(missed).every(({ length }) => length === 0);
     // An empty record may be one that has lapsed.
     const inTime = !isEmpty || this.ports.now() - summary.heardAt < TIMINGS.missedRecord;
-    const whole = { ...summary, ...withNews(summary, missed) };
-    if (!isEmpty && (await this.save(whole))) await this.ports.api.forgetMissed(seat);
+    if (!isEmpty && (await this.update(seat.meetingId, (known) => withNews(known, missed))))
+      await this.ports.api.forgetMissed(seat);
     const end = { ...summary.end, collected: inTime ? 'inTime' : 'late' } as const;
-    if (await this.save({ ...whole, end })) await this.ports.keys.destroyRecordKey(seat.meetingId);
+    if (await this.update(seat.meetingId, () => ({ end })))
+      await this.ports.keys.destroyRecordKey(seat.meetingId);
   }
 
   private find(meetingId: string): Summary | undefined {

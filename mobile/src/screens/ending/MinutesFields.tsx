@@ -36,15 +36,22 @@ interface Props {
 
 export function MinutesField({ summary, item, autoFocus }: Props): ReactElement {
   const { t } = useTranslation();
+  const text = summary.minutes?.[item] ?? '';
+  // The clerk writes on at the end, where a browser would not put the caret.
+  const [caret, setCaret] = useState(
+    autoFocus ? { start: text.length, end: text.length } : undefined,
+  );
   return (
     <KeptField
       testID="minutes-field"
       multiline
       autoFocus={autoFocus}
+      selection={caret}
+      onSelectionChange={() => setCaret(undefined)}
       label={numbered(summary.agenda ?? [])[item] ?? t('clerk.minutes.general')}
-      value={summary.minutes?.[item] ?? ''}
+      value={text}
       meetingId={summary.meetingId}
-      change={({ minutes }, text) => ({ minutes: { ...minutes, [item]: text } })}
+      change={({ minutes }, typed) => ({ minutes: { ...minutes, [item]: typed } })}
     />
   );
 }

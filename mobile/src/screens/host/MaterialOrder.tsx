@@ -4,13 +4,13 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectFitFiles } from '../../store/librarySlice';
-import { SPACE } from '../../theme';
+import { SPACE, useColors } from '../../theme';
 import { ChoiceMark } from './ChoiceMark';
 import type { ChosenFile, RegistrationForm } from './registration';
 
@@ -21,6 +21,7 @@ export function MaterialOrder({
   control: Control<RegistrationForm>;
 }): ReactElement | null {
   const { t } = useTranslation();
+  const colors = useColors();
   const { field } = useController({ control, name: 'materials' });
   const fitFiles = useAppSelector(selectFitFiles);
   const chosen = field.value;
@@ -33,7 +34,10 @@ export function MaterialOrder({
   };
 
   return (
-    <View style={styles.section}>
+    <ScrollView
+      style={[styles.panel, { borderColor: colors.fieldBorder }]}
+      contentContainerStyle={styles.section}
+    >
       <Text size="small" weight="medium">
         {t('host.order')}
       </Text>
@@ -78,12 +82,13 @@ export function MaterialOrder({
           );
         })}
       </Card>
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACE.xs, paddingBottom: SPACE.xl },
+  panel: { flexGrow: 0, maxHeight: '35%', borderTopWidth: 1 },
+  section: { gap: SPACE.xs, paddingVertical: SPACE.sm },
   card: { gap: 0, paddingVertical: SPACE.xs, paddingEnd: SPACE.xs },
   line: { flexDirection: 'row', alignItems: 'center' },
   name: { flex: 1, marginStart: SPACE.md },

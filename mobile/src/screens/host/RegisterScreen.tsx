@@ -67,8 +67,6 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactEl
     );
   };
   const details = <DetailsFields control={control} onLinkPapers={() => setLinking(true)} />;
-  // Never above the list, where it would move the rows under a finger as it grows.
-  const order = <MaterialOrder control={control} />;
 
   return (
     <Screen
@@ -98,22 +96,23 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactEl
         {twoColumns && (
           <ScrollView keyboardShouldPersistTaps="handled" style={styles.fill}>
             {details}
-            {order}
           </ScrollView>
         )}
-        <MaterialPicker
-          control={control}
-          importing={importing}
-          above={twoColumns ? undefined : details}
-        />
+        <View style={styles.fill}>
+          <MaterialPicker
+            control={control}
+            importing={importing}
+            above={twoColumns ? undefined : details}
+          />
+          {/* Under the list, where it stays in view and moves no row as it grows. */}
+          <MaterialOrder control={control} />
+        </View>
       </View>
-      {!twoColumns && <ScrollView style={styles.underList}>{order}</ScrollView>}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  underList: { flexGrow: 0, maxHeight: '35%' },
   columns: { flex: 1, flexDirection: 'row', gap: SPACE.xxl },
 });

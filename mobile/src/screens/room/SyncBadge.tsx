@@ -12,7 +12,6 @@ import { useAppSelector } from '../../hooks/useStore';
 import { useWindowShape } from '../../hooks/useWindowShape';
 import { selectPresents, selectSynced } from '../../store/selectors';
 import { ICON, RADIUS, SPACE, useColors } from '../../theme';
-import { LookAheadButton } from './LookAheadButton';
 import { selectDocument, selectView } from './roomSelectors';
 
 /** Says where the presenter is, which is where a tap leads. */
@@ -67,12 +66,9 @@ export function SyncBadge(): ReactElement {
     );
   if (presents) {
     return (
-      <>
-        <LookAheadButton />
-        <View testID="sync-badge" style={styles.badge}>
-          {badge}
-        </View>
-      </>
+      <View testID="sync-badge" style={styles.badge}>
+        {badge}
+      </View>
     );
   }
   return (

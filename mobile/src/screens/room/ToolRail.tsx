@@ -21,6 +21,7 @@ import { useAttendance } from '../../hooks/useMeetings';
 import { useAppSelector, useAppStore } from '../../hooks/useStore';
 import { pageKey } from '../../store/notesSlice';
 import { selectOpenVote, selectPresents } from '../../store/selectors';
+import { LookAheadButton } from './LookAheadButton';
 import { selectLooksAhead } from './paneSelectors';
 import { PapersButton } from './papers/PapersButton';
 import { Rail, RailGroup } from './Rail';
@@ -108,6 +109,7 @@ function PresenterTools({ tools, onOpen }: Props): ReactElement {
           else tools.toggleHighlight();
         }}
       />
+      <LookAheadButton />
       <ForceSyncButton />
       <RailButton
         label={t('tools.vote.start')}
