@@ -213,8 +213,10 @@ test.describe('at the ceiling', () => {
       content,
       pageCount: 1,
     }));
-    await hostMeeting(server.url, { files });
+    const host = await hostMeeting(server.url, { files: files.slice(0, 49) });
     const member = await RoomPage.enter(await openDevice());
+    await host.handOut(files[49]);
+    await expect(member.page.getByText('New', { exact: true }).last()).toBeInViewport();
     await member.press('All tabs');
     await member.sheet.getByRole('searchbox').fill('47');
     await member.page.getByTestId('tab-row').click();

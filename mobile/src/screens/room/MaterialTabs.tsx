@@ -12,6 +12,7 @@ import { useAttendance } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTextScale } from '../../platform/access/textScale';
 import { paneOf, type Side } from '../../store/panes';
+import { selectPaperNews } from '../../store/seenPapersSlice';
 import { ICON, RADIUS, SPACE, TARGET, useColors } from '../../theme';
 import { PaperMark } from './papers/PaperMark';
 import { selectDocuments, selectView } from './roomSelectors';
@@ -98,6 +99,10 @@ export function PaneTabs({ side, onOpen }: OpensSheets & { side: Side }): ReactE
   const { t } = useTranslation();
   const { views } = useAttendance();
   const isListed = useAppSelector((state) => selectDocuments(state).length >= LISTED_FROM);
+  // Its own tab may be scrolled out of view.
+  const markedId = useAppSelector(
+    (state) => selectDocuments(state).find(({ id }) => selectPaperNews(state, id))?.id,
+  );
   return (
     <>
       <MaterialTabs
@@ -105,6 +110,7 @@ export function PaneTabs({ side, onOpen }: OpensSheets & { side: Side }): ReactE
         selectedId={useAppSelector((state) => paneOf(selectView(state), side).materialId)}
         onSelect={(materialId) => views.change({ materialId }, side)}
       />
+      {isListed && markedId && <PaperMark materialId={markedId} />}
       {isListed && (
         <Button
           look="plain"

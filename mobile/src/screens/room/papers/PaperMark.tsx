@@ -22,5 +22,10 @@ export function PaperMark({ materialId }: { materialId: string }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  mark: { paddingHorizontal: SPACE.sm, paddingVertical: 2, borderRadius: RADIUS.pill },
+  mark: {
+    alignSelf: 'center',
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: 2,
+    borderRadius: RADIUS.pill,
+  },
 });
