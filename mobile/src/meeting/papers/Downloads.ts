@@ -144,8 +144,8 @@ export class Downloads {
         this.giveTurns();
         this.publishSoon();
       },
-      onReady: (uri) => {
-        this.hand(material, uri);
+      onReady: (uri, content) => {
+        this.hand(material, uri, content);
         settle();
       },
       onFailed: (failure) => {
@@ -158,11 +158,11 @@ export class Downloads {
   }
 
   /** The viewer hears first, so that it works on the page while the room is being built. */
-  private hand(material: Material, uri: string): void {
+  private hand(material: Material, uri: string, content?: Uint8Array): void {
     const { store, viewers } = this.context.ports;
     const { materialId, page } = selectShownView(store.getState()).view;
     const shownPage = materialId === material.id ? page : undefined;
-    if (material.kind === 'pdf') viewers.prepare(uri, { shownPage });
+    if (material.kind === 'pdf') viewers.prepare(uri, { shownPage, content });
     this.uris = { ...this.uris, [paperName(material)]: uri };
   }
 

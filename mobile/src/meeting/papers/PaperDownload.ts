@@ -13,7 +13,8 @@ const RETRY_DELAYS_MS = [500, 1_000, 2_000];
 export interface DownloadListener {
   /** Bytes arrived, or there is room for another request. */
   onChange(): void;
-  onReady(uri: string): void;
+  /** A paper of one chunk is still at hand, and need not be read back. */
+  onReady(uri: string, content?: Uint8Array): void;
   onFailed(failure: TransferFailure): void;
 }
 
@@ -145,13 +146,15 @@ export class PaperDownload {
 
   private async write(attempt: Attempt, index: number, chunk: Chunk): Promise<void> {
     // Waits for the key, and rejects a chunk that was changed or belongs elsewhere.
-    await chunk.plain();
+    const plain = await chunk.plain();
     await attempt.file.append(index, chunk).catch(() => {
       throw new Failure('deviceFull');
     });
     if (attempt !== this.attempt) return;
     attempt.written = index + 1;
-    if (attempt.written === this.count) return this.finish(attempt);
+    if (attempt.written === this.count) {
+      return this.finish(attempt, index === 0 ? plain : undefined);
+    }
     this.keptBytes = attempt.written * CHUNK_BYTES;
     if (attempt.written > this.mostWritten) {
       this.mostWritten = attempt.written;
@@ -160,7 +163,7 @@ export class PaperDownload {
     this.listener.onChange();
   }
 
-  private async finish(attempt: Attempt): Promise<void> {
+  private async finish(attempt: Attempt, content?: Uint8Array): Promise<void> {
     const { material } = this;
     const isSound = !this.layout.hashed || (await attempt.file.sha256()) === material.sha256;
     if (attempt !== this.attempt) return;
@@ -171,7 +174,7 @@ export class PaperDownload {
       throw new Failure('uploadMismatch');
     }
     const uri = await attempt.file.finish();
-    if (attempt === this.attempt) this.listener.onReady(uri);
+    if (attempt === this.attempt) this.listener.onReady(uri, content);
   }
 
   private async fail(abort: AbortController, error: unknown): Promise<void> {

@@ -1,3 +1,4 @@
+import { largePaperAt } from '../../../device/storage/browserPapers';
 import { Easel } from './Easel';
 import { isSamePage, sharpness, type Order } from './orders';
 import { asBitmap, wipe, type Picture } from './paint';
@@ -24,6 +25,8 @@ const AHEAD_DELAY_MS = 50;
 const STILLNESS_MS = 250;
 /** Workers that have finished nothing for this long are taken to be inside a slow page. */
 const STUCK_MS = 700;
+/** A parser may hold all of its file, so a larger one is painted ahead by the front easel. */
+const MOST_BYTES_TWICE = 40_000_000;
 
 /**
  * Decides what is painted when. What is wanted now goes to the front easel. The back easel paints
@@ -144,14 +147,20 @@ export class Studio {
     const wished = [...this.wished('now', this.panes()), ...this.wished('ahead')];
     wished.forEach((order) => this.pictures.covering(order) ?? this.unpack(order));
     wished.forEach((order) => this.convert(order));
-    if (this.back.order || this.isPacking || this.copying.size > 0) return;
+    if (this.isPacking || this.copying.size > 0) return;
 
     const missing = wished.find(
       (order) => !this.pictures.exactly(order) && !this.failures.has(order.key),
     );
-    if (missing) this.paint(this.back, missing);
-    else if (performance.now() - this.stirredAt < STILLNESS_MS) this.schedule();
+    if (missing) {
+      const easel = this.easelAhead(missing);
+      if (!easel.order) this.paint(easel, missing);
+    } else if (performance.now() - this.stirredAt < STILLNESS_MS) this.schedule();
     else this.fillStock();
+  }
+
+  private easelAhead({ uri }: Order): Easel {
+    return (largePaperAt(uri)?.bytes ?? 0) > MOST_BYTES_TWICE ? this.front : this.back;
   }
 
   private fillStock(): void {
@@ -160,12 +169,12 @@ export class Studio {
     if (read.length === 0) return;
     const unread = [...this.files.values()].filter(({ uri }) => !read.some((r) => r.uri === uri));
     const order = this.stock.nextOrder([...read, ...unread]);
-    for (const { uri } of unread) this.back.runtime.setAside(uri);
-    if (!order) return;
+    if (!this.back.order) for (const { uri } of unread) this.back.runtime.setAside(uri);
+    if (!order || this.easelAhead(order).order) return;
     const isOpen = (): boolean => this.files.has(order.uri);
     const painted = this.pictures.exactly(order);
     if (painted) return this.pack(this.stock.pack(painted, isOpen));
-    this.back.start(order, (picture) => {
+    this.easelAhead(order).start(order, (picture) => {
       // The reader may have turned to it meanwhile.
       const isWanted = this.urgent().some((wanted) => isSamePage(order, wanted));
       // While there is room, the nearest pages need not even be unpacked.
