@@ -72,18 +72,18 @@ function Outside(): ReactElement {
         )}
       >
         <Stack.Screen name="Home" component={HomeScreen} />
-        <Stack.Screen
-          name="Join"
-          component={JoinScreen}
-          listeners={{ focus: preloadForMeeting }}
-        />
+        <Stack.Screen name="Join" component={JoinScreen} listeners={{ focus: preloadForMeeting }} />
         <Stack.Screen name="Summary" component={SummaryScreen} />
         <Stack.Screen
           name="Library"
           component={LibraryScreen}
           listeners={{ focus: RegisterScreen.preload }}
         />
-        <Stack.Screen name="Register" component={RegisterScreen} listeners={{ focus: preloadForMeeting }} />
+        <Stack.Screen
+          name="Register"
+          component={RegisterScreen}
+          listeners={{ focus: preloadForMeeting }}
+        />
         <Stack.Screen name="Confirm" component={ConfirmScreen} />
         <Stack.Screen
           name="Preview"

@@ -74,7 +74,10 @@ export class Runtime {
     const loading = this.files.get(uri);
     this.files.delete(uri);
     // A document that never opened holds nothing, and one that waits for pdf.js will not open.
-    const opened = await Promise.race([loading?.catch(() => undefined), delay(CLOSING_PATIENCE_MS)]);
+    const opened = await Promise.race([
+      loading?.catch(() => undefined),
+      delay(CLOSING_PATIENCE_MS),
+    ]);
     if (!opened) return;
     const hasAnswered = await Promise.race([
       opened.task.destroy().then(
