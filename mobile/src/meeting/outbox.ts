@@ -1,4 +1,5 @@
 import { LIMITS, type RoomCommand, type ServerMessage } from '@paperless/shared';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { Failure } from '../api/failure';
 import { waitsForConnection } from '../store/connectionSlice';
 import { commandQueued } from '../store/roomSlice';
@@ -40,7 +41,8 @@ export class Outbox {
 
   /** Takes up what an earlier run left unsent. */
   resume(commands: QueuedCommand[]): void {
-    for (const command of commands) this.ports.store.dispatch(commandQueued(command));
+    for (const command of differenceBy(commands, this.queued(), ({ commandId }) => commandId))
+      this.ports.store.dispatch(commandQueued(command));
     this.flush();
   }
 

@@ -2,6 +2,7 @@ import { LITE_LIMITS } from '@paperless/shared';
 import { throttle } from 'es-toolkit/function/throttle';
 import type { MeetingFolder } from '../device/storage/meetingFolder';
 import type { AppStore } from '../store';
+import { waitsForConnection } from '../store/connectionSlice';
 import { roomRestored } from '../store/roomSlice';
 import type { RoomState } from '../store/roomState';
 import { paused } from '../store/roomView';
@@ -46,8 +47,8 @@ export function keepRoomCached(store: AppStore, folder: MeetingFolder): () => vo
     return encode({
       ...room,
       shared,
-      // These two are the bookmark's, which does not lag.
-      outbox: [],
+      // The cache lags, so it can hold a ballot that was since changed. The rest repeats safely.
+      outbox: room.outbox.filter(waitsForConnection),
       own: null,
       lookAhead: null,
       held: null,

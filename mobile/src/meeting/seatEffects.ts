@@ -185,7 +185,8 @@ export class SeatEffects {
     const attendance: Attendance = new Attendance(ports, seat, {
       onHeard: (message) => {
         clock.heard();
-        if (SUMMARISED.includes(message.type)) summarise();
+        if (!SUMMARISED.includes(message.type)) return;
+        summarise();
         if (message.type === 'voteClose' || message.type === 'materials') summarise.flush();
       },
       onOver: (farewell) => {

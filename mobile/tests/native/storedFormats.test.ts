@@ -1,55 +1,50 @@
 import { join } from 'node:path';
-import { runApp, Tablet } from './support';
+import stored from './released/0.2.0.json';
+import { runApp, Tablet, until } from './support';
 
-test('settings, notes and summaries stored in format 1 open', async () => {
+/** As release 0.2.0 left it: it had hosted one meeting, and sat in another without a connection. */
+function upgradedTablet() {
   const tablet = new Tablet({});
-  const stored = (value) => JSON.stringify({ version: 1, value });
-  const serverUrl = 'http://127.0.0.1:8080';
-  const tally = { for: 2, against: 1, abstain: 0, notVoted: 1 };
-  const summary = {
-    ...{ meetingId: 'm0', serverUrl, title: 'Budget', openedAt: 1, pages: 3, heardAt: 2 },
-    attendees: [{ deviceId: 'd1', displayName: 'Clerk', erasedAt: 3 }],
-    votes: [{ subject: 'Roof', closedAt: 2, tally }],
-    end: { at: 2, cause: 'presenterEnded', witnessed: true },
-  };
-  const stroke = { id: 'k', authorDeviceId: 'd1', color: '#112233', width: 0.1, points: [[0, 1]] };
-  const note = {
-    id: 'n',
-    meetingId: 'm1',
-    materialId: 'f',
-    page: 2,
-    strokes: [stroke],
-    text: 'Ask',
-    updatedAt: 1,
-  };
-  const seat = {
-    ...{ id: 's1', serverUrl, meetingId: 'm1', hosts: false, stage: 'seated', serverId: 'x' },
-    ...{ unheardMs: 0, checkedAt: Date.now(), expired: false, cause: null, erasedAt: null },
-  };
   tablet.online = false;
-  tablet.asyncStorage
-    .set(
-      'persist:device',
-      JSON.stringify({
-        id: '"d1"',
-        name: '"Clerk"',
-        serverUrl: `"${serverUrl}"`,
-        _persist: '{"version":1,"rehydrated":true}',
-      }),
-    )
-    .set('summary.m0', stored(summary))
-    .set('seat.s1', stored(seat));
-  tablet.disk.put(join(tablet.disk.cache, 'meetings/s1/notes/f.2.json'), stored(note));
-  // As a kill in the middle of an earlier save leaves it.
-  tablet.disk.put(
-    join(tablet.disk.cache, 'meetings/s1/notes/z.part'),
-    stored({ ...note, text: 'A' }),
-  );
+  tablet.clockOffsetMs = stored.storedAt - Date.now();
+  for (const [key, text] of Object.entries(stored.asyncStorage)) tablet.asyncStorage.set(key, text);
+  for (const [key, text] of Object.entries(stored.secureStore)) tablet.secureStore.set(key, text);
+  for (const [path, text] of Object.entries(stored.cache)) {
+    tablet.disk.put(join(tablet.disk.cache, path), text);
+    // As a kill in the middle of an earlier save leaves it.
+    if (path.includes('/notes/'))
+      tablet.disk.put(join(tablet.disk.cache, `${path}.part`), text.replace('the roof', 'the'));
+  }
+  return tablet;
+}
 
-  const { device, notes, summaries } = (await runApp(tablet)).store.getState();
-  expect(device).toMatchObject({ id: 'd1', name: 'Clerk', serverUrl });
-  expect(Object.values(notes.byPage)).toEqual([{ ...note, version: 1 }]);
-  expect(tablet.require('src/screens/ending/record').summaryAsText(summaries.m0)).toMatch(
-    /- Clerk: Erased .*\n\nVotes\n- Roof\n {2}For 2 · Against 1 · Abstain 0 · Not voted 1\n/,
-  );
+test('the settings, seat, papers, notes and summary that release 0.2.0 stored open whole', async () => {
+  const tablet = upgradedTablet();
+  const { store } = await runApp(tablet);
+  await until(() => expect(store.getState().seat.stage).toBe('seated'));
+  const { device, seat, room, notes, summaries } = store.getState();
+  expect(device).toMatchObject({ name: 'Clerk', serverUrl: expect.stringContaining('127.0.0.1') });
+  expect(stored.asyncStorage['persist:device']).toContain(device.id);
+  expect(seat).toMatchObject({ seat: { seatKey: Object.values(stored.secureStore)[1] } });
+  expect(room).toMatchObject({
+    votes: [{ subject: 'Adopt?', ownChoice: 'against' }],
+    questions: [{ text: 'Why?' }],
+    whiteboard: [{ strokes: [{ color: '#112233' }] }],
+    outbox: [{ stroke: { color: '#445566' } }],
+  });
+  expect(Object.values(notes.byPage)).toMatchObject([
+    { page: 2, text: 'Ask about the roof', strokes: [{ points: [[0.25, 0.75]] }] },
+  ]);
+  const { summaryAsText } = tablet.require('src/screens/ending/record');
+  const text = summaryAsText(Object.values(summaries)[0]);
+  expect(text).toMatch(/Budget[^]*Clerk.*Erased[^]*Ada.*Not yet confirmed/);
+  expect(text).toMatch(/Roof[^]*For 1 · Against 0 · Abstain 0 · Not voted 1/);
+
+  // The stroke that was waiting is still there after the new release has stored the room its way.
+  tablet.skipTime(2_000);
+  await tablet.relaunch();
+  await tablet.screen.findByText('2 / 3');
+  await tablet.screen.findByText('Audit');
+  expect(tablet.search('#445566')).toHaveLength(1);
+  expect(tablet.search('%PDF plan')).toHaveLength(1);
 });

@@ -5,6 +5,8 @@ const PER_LAUNCH_PACKAGES = [
   '@tanstack/',
   'abort-controller/',
   'axios/',
+  'es-toolkit/dist/function/',
+  'es-toolkit/dist/promise/',
   'expo-file-system/',
   'expo/src/winter/AbortSignal',
   'react-i18next/',
