@@ -4,7 +4,7 @@ import ts from 'typescript';
 import { filesUnder } from './build/step';
 import { fromRoot, root } from './paths';
 
-const WEB_SUFFIX = /\.web(?=\.tsx?$)/;
+const ENDING = /(\.web)?\.tsx?$/;
 
 function appOptions(): ts.CompilerOptions {
   const { config } = ts.readConfigFile(fromRoot('mobile/tsconfig.json'), (path) =>
@@ -22,29 +22,34 @@ function exportsOf(program: ts.Program, path: string): Map<string, ts.Type> {
   return new Map(values.map((value) => [value.name, checker.getTypeOfSymbol(value)]));
 }
 
-function differences(program: ts.Program, web: string, files: string[]): string[] {
-  const stem = web.replace(/\.web\.tsx?$/, '');
-  const tablet = files.find((path) => path === `${stem}.ts` || path === `${stem}.tsx`);
-  if (!tablet) return ['has no twin'];
+function differences(program: ts.Program, paths: string[]): string[] {
+  const [web, tablet] = [true, false].map((forWeb) =>
+    paths.find((path) => /\.web\.tsx?$/.test(path) === forWeb),
+  );
+  if (!web || !tablet) return ['has no twin'];
   const checker = program.getTypeChecker();
   const [wanted, given] = [exportsOf(program, tablet), exportsOf(program, web)];
   return [...new Set([...wanted.keys(), ...given.keys()])].flatMap((name) => {
     const [theirs, ours] = [wanted.get(name), given.get(name)];
-    if (!ours) return `lacks ${name}`;
-    if (!theirs) return `exports ${name}, which its twin lacks`;
+    if (!ours) return `lacks ${name} on the web`;
+    if (!theirs) return `lacks ${name} on tablets`;
     if (checker.isTypeAssignableTo(ours, theirs)) return [];
-    return `exports ${name} as ${checker.typeToString(ours)}, not ${checker.typeToString(theirs)}`;
+    return `has ${name} on the web as ${checker.typeToString(ours)}, not ${checker.typeToString(theirs)}`;
   });
 }
 
-const folder = process.argv[2] ?? fromRoot('mobile/src');
-const files = filesUnder(folder).filter((path) => /\.tsx?$/.test(path));
-const program = ts.createProgram(files, appOptions());
-const problems = files
-  .filter((path) => WEB_SUFFIX.test(path))
-  .flatMap((web) =>
-    differences(program, web, files).map((text) => `${relative(root, web)} ${text}`),
-  );
+const files = filesUnder(process.argv[2] ?? fromRoot('mobile/src/platform'));
+const program = ts.createProgram(
+  [...files, ...filesUnder(fromRoot('mobile/src')).filter((path) => path.endsWith('.d.ts'))],
+  appOptions(),
+);
+const stemOf = (path: string): string => path.replace(ENDING, '');
+const problems = [...new Set(files.map(stemOf))].flatMap((stem) =>
+  differences(
+    program,
+    files.filter((path) => stemOf(path) === stem),
+  ).map((text) => `${relative(root, stem)} ${text}`),
+);
 
 for (const problem of problems) console.error(problem);
 process.exitCode = problems.length > 0 ? 1 : 0;

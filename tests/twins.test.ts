@@ -13,6 +13,7 @@ test('the type check names every way in which twins differ', () => {
     'other.ts': 'export const size = () => 1; export const name = "";',
     'other.web.ts': 'export const size = async () => 1; export const extra = 1;',
     'alone.web.ts': 'export {};',
+    'helper.ts': 'export {};',
   };
   for (const [name, text] of Object.entries(files)) writeFileSync(join(folder, name), text);
 
@@ -24,10 +25,11 @@ test('the type check names every way in which twins differ', () => {
       .trim()
       .split('\n'),
   ).toEqual([
-    'alone.web.ts has no twin',
-    'other.web.ts exports size as () => Promise<number>, not () => number',
-    'other.web.ts lacks name',
-    'other.web.ts exports extra, which its twin lacks',
+    'alone has no twin',
+    'helper has no twin',
+    'other has size on the web as () => Promise<number>, not () => number',
+    'other lacks name on the web',
+    'other lacks extra on tablets',
   ]);
   expect(status).toBe(1);
 });

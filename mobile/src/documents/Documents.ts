@@ -1,5 +1,5 @@
 import { Observable } from '../device/Observable';
-import type { Arrival, PdfEngine } from '../platform/pdf/pdfEngine.types';
+import type { Arrival, PdfEngine } from '../device/pdf/pdfEngine.types';
 import { PdfDocument } from './PdfDocument';
 
 /** The open PDFs of a meeting or a preview. No picture or word of one is kept anywhere else. */

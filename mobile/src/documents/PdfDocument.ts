@@ -1,6 +1,6 @@
 import { Observable } from '../device/Observable';
-import type { PageContent, Structure } from '../platform/pdf/content';
-import { SystemTooOld, type PdfFile } from '../platform/pdf/pdfEngine.types';
+import type { PageContent, Structure } from '../device/pdf/content';
+import { SystemTooOld, type PdfFile } from '../device/pdf/pdfEngine.types';
 import type { Span } from './folding';
 import { SearchableText } from './search';
 

@@ -1,4 +1,4 @@
-import type { Structure } from '../platform/pdf/content';
+import type { Structure } from '../device/pdf/content';
 import { fold } from './folding';
 
 /** The page's number as it is printed, if that is not its place in the file. */

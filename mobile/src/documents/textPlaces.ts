@@ -1,5 +1,5 @@
 import type { Rect } from '@paperless/shared';
-import type { PageContent, Run } from '../platform/pdf/content';
+import type { PageContent, Run } from '../device/pdf/content';
 import type { Span } from './folding';
 
 /** pdf.js measures only whole runs. Within one, letters are taken to be as wide as they usually are. */

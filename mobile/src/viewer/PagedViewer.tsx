@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { PdfPage } from './PdfPage';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
-import type { PdfPageProps } from '../platform/pdf/pdfPageProps';
+import type { PdfPageProps } from '../device/pdf/pdfPageProps';
 import { Frame } from './Frame';
 import { PageControls } from './PageControls';
 import type { ViewerDocument, ViewerProps } from './types';

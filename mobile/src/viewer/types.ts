@@ -8,7 +8,7 @@ import type {
   Stroke,
 } from '@paperless/shared';
 import type { ReactNode, Ref } from 'react';
-import type { PdfPageHandle } from '../platform/pdf/pdfPageProps';
+import type { PdfPageHandle } from '../device/pdf/pdfPageProps';
 
 export interface ViewerDocument {
   id: string;

@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { Stock } from '../../src/platform/pdf/pdfjs/Stock';
+import { Stock } from '../../src/device/pdf/pdfjs/Stock';
 
 vi.stubGlobal('devicePixelRatio', 1);
 

@@ -1,7 +1,7 @@
-import type { PdfEngine } from './pdfEngine.types';
-import { PdfPage } from './PdfPage';
-import { ExtractorViews } from './webview/ExtractorViews';
-import { RemoteExtractors } from './webview/RemoteExtractors';
+import type { PdfEngine } from '../../device/pdf/pdfEngine.types';
+import { PdfPage } from '../../device/pdf/PdfPage';
+import { ExtractorViews } from '../../device/pdf/webview/ExtractorViews';
+import { RemoteExtractors } from '../../device/pdf/webview/RemoteExtractors';
 
 /** react-native-pdf paints, and holds a file only while it shows it. pdf.js extracts. */
 export function createPdfEngine(): PdfEngine {

@@ -1,9 +1,9 @@
-import type { Arrival, PdfEngine, PdfFile } from './pdfEngine.types';
-import { Canvases } from './pdfjs/Canvases';
-import { FileExtractor } from './pdfjs/FileExtractor';
-import { orderFor } from './pdfjs/orders';
-import { rehearse } from './pdfjs/rehearsal';
-import { Studio } from './pdfjs/Studio';
+import type { Arrival, PdfEngine, PdfFile } from '../../device/pdf/pdfEngine.types';
+import { Canvases } from '../../device/pdf/pdfjs/Canvases';
+import { FileExtractor } from '../../device/pdf/pdfjs/FileExtractor';
+import { orderFor } from '../../device/pdf/pdfjs/orders';
+import { rehearse } from '../../device/pdf/pdfjs/rehearsal';
+import { Studio } from '../../device/pdf/pdfjs/Studio';
 
 /** pdf.js paints and extracts in workers. */
 export function createPdfEngine(): PdfEngine {

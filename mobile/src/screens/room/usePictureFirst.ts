@@ -1,7 +1,7 @@
 import { LIMITS, sizeOfPage } from '@paperless/shared';
 import { useCallback, useLayoutEffect, useRef, useSyncExternalStore, type Ref } from 'react';
 import { useAppStore } from '../../hooks/useStore';
-import type { PdfPageHandle } from '../../platform/pdf/pdfPageProps';
+import type { PdfPageHandle } from '../../device/pdf/pdfPageProps';
 import type { AppState } from '../../store';
 import { paneOf, type Side } from '../../store/panes';
 import type { TimedView } from '../../store/roomView';

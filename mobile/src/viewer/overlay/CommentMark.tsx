@@ -2,7 +2,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Comment } from '../../platform/pdf/content';
+import type { Comment } from '../../device/pdf/content';
 import { ICON, RADIUS, SPACE, TARGET } from '../../theme';
 import { PALETTES } from '../../theme/colors';
 import type { OverlaidPage } from '../types';

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { textUnder } from '../../documents/textPlaces';
-import type { PageContent, Target } from '../../platform/pdf/content';
+import type { PageContent, Target } from '../../device/pdf/content';
 import { placed } from './placed';
 import { Spot } from './Spot';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PdfDocument } from '../../documents/PdfDocument';
 import { rectsOf } from '../../documents/textPlaces';
 import { useReading } from '../../hooks/useDocuments';
-import type { Target } from '../../platform/pdf/content';
+import type { Target } from '../../device/pdf/content';
 import type { OverlaidPage } from '../types';
 import { CommentMark } from './CommentMark';
 import { PageLinks } from './PageLinks';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
-import type { PageContent } from '../../platform/pdf/content';
+import type { PageContent } from '../../device/pdf/content';
 
 /** Lines are joined up to one that ends a sentence, so that a voice does not pause within it. */
 function passagesOf(text: string): string[] {

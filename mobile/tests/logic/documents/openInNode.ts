@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import '../../../../testkit/pdfJsOnNode.mjs';
 import { repositoryRoot } from '../../../../testkit/repository';
 import { Documents } from '../../../src/documents/Documents';
-import { createAnswerer } from '../../../src/platform/pdf/webview/answerer';
+import { createAnswerer } from '../../../src/device/pdf/webview/answerer';
 
 const CMAPS = join(repositoryRoot, 'node_modules/pdfjs-dist/cmaps');
 

@@ -10,7 +10,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { printedLabel } from '../../../documents/pageLabels';
 import { usePdf, useReading } from '../../../hooks/useDocuments';
-import type { Bookmark } from '../../../platform/pdf/content';
+import type { Bookmark } from '../../../device/pdf/content';
 import { ICON, SPACE, TARGET, useColors } from '../../../theme';
 import type { ViewerDocument } from '../../../viewer/types';
 import type { SheetProps } from '../sheets';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { notify } from '../../../components/notify';
 import { useAttendance } from '../../../hooks/useMeetings';
 import { useAppStore } from '../../../hooks/useStore';
-import type { Target } from '../../../platform/pdf/content';
+import type { Target } from '../../../device/pdf/content';
 import { findChanged } from '../../../store/findSlice';
 import type { Side } from '../../../store/panes';
 import type { ViewerDocument } from '../../../viewer/types';

@@ -3,7 +3,7 @@ import { memo, useCallback, useEffect, useEffectEvent, useMemo, useRef, useState
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Pdf from 'react-native-pdf';
-import { Magnified } from '../viewing/Magnified';
+import { Magnified } from '../../platform/viewing/Magnified';
 import type { PdfPageProps } from './pdfPageProps';
 
 /** Android crashes if a view goes while it paints, and does not say when it has finished. */

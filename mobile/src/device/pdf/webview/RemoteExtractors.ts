@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { Observable } from '../../../device/Observable';
+import { Observable } from '../../Observable';
 import { SystemTooOld } from '../pdfEngine.types';
 import type { Asked, Question } from './messages';
 

@@ -1,7 +1,7 @@
 import { CHUNK_BYTES } from '@paperless/shared';
 import type * as PdfJs from 'pdfjs-dist';
 import type { DocumentInitParameters } from 'pdfjs-dist/types/src/display/api';
-import type { LargePaper } from '../../../device/storage/browserPapers';
+import type { LargePaper } from '../../storage/browserPapers';
 
 /** Lets pdf.js read only the chunks that the wanted pages lie in. */
 export function largePaperSource(pdfjs: typeof PdfJs, paper: LargePaper): DocumentInitParameters {

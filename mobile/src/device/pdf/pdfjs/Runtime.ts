@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit/function';
 import { delay } from 'es-toolkit/promise/delay';
 import type * as PdfJs from 'pdfjs-dist';
-import { largePaperAt } from '../../../device/storage/browserPapers';
+import { largePaperAt } from '../../storage/browserPapers';
 import { largePaperSource } from './largePaperSource';
 
 interface Parser {

@@ -1,4 +1,4 @@
-import { largePaperAt } from '../../../device/storage/browserPapers';
+import { largePaperAt } from '../../storage/browserPapers';
 import { Easel } from './Easel';
 import { isSamePage, sharpness, type Order } from './orders';
 import { asBitmap, wipe, type Picture } from './paint';
