@@ -22,7 +22,7 @@ export function installStandIns(app: AppProcess) {
   const later = (work) => app.later(work);
   const modules = {
     [FILE_SYSTEM_MODULE]: asDefault(createFileSystemModule(app)),
-    [require.resolve('../../../../src/platform/pdf/webview/cMaps')]: cMaps,
+    [require.resolve('../../../../src/device/pdf/webview/cMaps')]: cMaps,
     '@react-native-async-storage/async-storage': asDefault(createAsyncStorage(app)),
     '@react-native-community/netinfo': { ...netInfo, ...asDefault(netInfo) },
     'expo/dom/internal': { WebView: createDomWebView(app) },

@@ -4,7 +4,7 @@ import { tsImport } from 'tsx/esm/api';
 import '../../../../../testkit/pdfJsOnNode.mjs';
 
 const { createAnswerer } = await tsImport(
-  '../../../../src/platform/pdf/webview/answerer.ts',
+  '../../../../src/device/pdf/webview/answerer.ts',
   import.meta.url,
 );
 
