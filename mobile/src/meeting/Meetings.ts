@@ -56,7 +56,7 @@ export class Meetings {
   /** The meetings in which this device has a seat, or may have. */
   async ownMeetingIds(): Promise<string[]> {
     return (await this.records.all())
-      .filter(({ cause }) => cause === null)
+      .filter(({ cause, wait }) => cause === null && !wait)
       .map(({ meetingId }) => meetingId);
   }
 

@@ -187,7 +187,7 @@ export class SeatEffects {
         clock.heard();
         if (!SUMMARISED.includes(message.type)) return;
         summarise();
-        if (message.type === 'voteClose' || message.type === 'materials') summarise.flush();
+        if (message.type !== 'presence') summarise.flush();
       },
       onOver: (farewell) => {
         const at = 'endedAt' in farewell ? farewell.endedAt : ports.now();
