@@ -100,9 +100,13 @@ export default defineConfig(
       'no-restricted-imports': [
         'error',
         {
-          name: 'lucide-react-native',
-          message: 'Import icons singly: the index adds 262 KB.',
-          allowTypeImports: true,
+          patterns: [
+            {
+              regex: '^(lucide-react-native|es-toolkit(/[a-z]+)?)$',
+              message: 'Import icons and helpers singly: an index brings all of them along.',
+              allowTypeImports: true,
+            },
+          ],
         },
       ],
     },

@@ -1,5 +1,6 @@
 import { readInvitation } from './api/invitation';
 import { Documents } from './documents/Documents';
+import { loadLanguage } from './i18n';
 import { Library } from './library/Library';
 import { devicePorts } from './meeting/devicePorts';
 import { Meetings } from './meeting/Meetings';
@@ -25,6 +26,8 @@ export interface Launched {
 
 /** All that has to happen before anything is shown. */
 export async function launch(): Promise<Launched> {
+  // First, since a new device is named in its language.
+  await loadLanguage();
   const [store] = await Promise.all([openStore(), loadFonts(), startCrashReports()]);
   const library = new Library({
     folder: sharedFolder,

@@ -1,4 +1,4 @@
-import { escapeRegExp } from 'es-toolkit';
+import { escapeRegExp } from 'es-toolkit/string/escapeRegExp';
 import { fold, unfoldSpans, type Span } from './folding';
 
 /** Chinese and Japanese have no spaces, so a line may break or be spaced out anywhere. */

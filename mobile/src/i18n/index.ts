@@ -2,9 +2,7 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { declareLanguage } from '../platform/access/pageLanguage';
-import { de } from './locales/de';
 import { en } from './locales/en';
-import { ja } from './locales/ja';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -12,23 +10,33 @@ declare module 'i18next' {
   }
 }
 
-const resources = { en: { translation: en }, de: { translation: de }, ja: { translation: ja } };
-
-/** The first of the device's languages that we have, with its region for dates and numbers. */
-function deviceLocale(): string {
-  return (
-    getLocales().find(({ languageCode }) => (languageCode ?? '') in resources)?.languageTag ?? 'en'
-  );
-}
+/** A browser fetches only its own language. English is always there, to fall back on. */
+const LANGUAGES: Record<string, () => Promise<object>> = {
+  en: async () => en,
+  de: async () => (await import('./locales/de')).de,
+  ja: async () => (await import('./locales/ja')).ja,
+};
 
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources,
-  lng: deviceLocale(),
+  resources: { en: { translation: en } },
+  lng: 'en',
   fallbackLng: 'en',
   initAsync: false,
   // React shows text as text; escaping here would print "&amp;".
   interpolation: { escapeValue: false },
 });
-declareLanguage(i18n.language);
+
+/** Takes the first of the device's languages that we have, with its region for dates and numbers. */
+export async function loadLanguage(): Promise<void> {
+  const locale = getLocales().find(({ languageCode }) => (languageCode ?? '') in LANGUAGES);
+  if (!locale?.languageCode) return;
+  i18n.addResourceBundle(
+    locale.languageCode,
+    'translation',
+    await LANGUAGES[locale.languageCode]?.(),
+  );
+  await i18n.changeLanguage(locale.languageTag);
+  declareLanguage(locale.languageTag);
+}

@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit/promise';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import { piecesOf } from '../device/files/byteSource';
 import type {
   FileEntry,

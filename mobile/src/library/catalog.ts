@@ -1,4 +1,4 @@
-import { throttle } from 'es-toolkit/function';
+import { throttle } from 'es-toolkit/function/throttle';
 import type { LibraryStorage } from '../device/files/libraryPorts';
 import { libraryFileSchema, type LibraryFile } from './libraryFile';
 import type { Changes } from './reconcile';

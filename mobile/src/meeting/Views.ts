@@ -1,6 +1,6 @@
 import { LIMITS, rounded, TIMINGS, type Rect, type ViewState } from '@paperless/shared';
-import { throttle } from 'es-toolkit/function';
-import { isEqual } from 'es-toolkit/predicate';
+import { throttle } from 'es-toolkit/function/throttle';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { AppState, AppStore } from '../store';
 import type { PageRef } from '../store/notesSlice';
 import { paneOf, type PaneChange, type Side } from '../store/panes';

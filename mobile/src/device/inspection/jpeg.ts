@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit/math';
+import { sum } from 'es-toolkit/math/sum';
 import type { Extent } from './pdfScan';
 import type { Reader } from './Reader';
 import { longestHole } from './zeroes';

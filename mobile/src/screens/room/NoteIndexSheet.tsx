@@ -1,5 +1,5 @@
 import { fitted } from '@paperless/shared';
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import NotebookTabs from 'lucide-react-native/icons/notebook-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

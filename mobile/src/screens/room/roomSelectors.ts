@@ -1,6 +1,6 @@
 import { WHITEBOARD_ID, type Stroke, type ViewState } from '@paperless/shared';
 import { createSelector } from '@reduxjs/toolkit';
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import type { ViewerDocument } from '../../viewer/types';
 import { i18n } from '../../i18n';
 import { formatDuration } from '../../i18n/format';

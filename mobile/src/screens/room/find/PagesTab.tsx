@@ -1,5 +1,5 @@
 import { clamp } from '@paperless/shared';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import Film from 'lucide-react-native/icons/film';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
