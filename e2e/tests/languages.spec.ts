@@ -14,6 +14,6 @@ test('German and Japanese follow the device, refusals included', async ({ openDe
     await page.getByRole('button', { name: wordsOf(locale)('home.join') }).click();
     await expect(page.locator('html')).toHaveAttribute('lang', locale);
     await page.getByTestId('meeting-row').click();
-    await expect(page.getByTestId('toast')).toContainText(full);
+    await expect(page.getByTestId('door-state')).toContainText(full);
   }
 });
