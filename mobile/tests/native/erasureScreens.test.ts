@@ -99,7 +99,9 @@ test('a host that was away at the end collects the vote that it missed, and late
   expect(message).toContain('- Roof\n  For 0 · Against 1 · Abstain 0 · Not voted 2');
   expect(message).not.toContain('Device that joined while you were away');
   expect(message).toContain('21 sheets of paper not printed (7 pages × 3 attendees)');
-  expect(tablet.search(MARKER)).toEqual([]);
+  // The summary names the papers, and holds none of their content.
+  expect(tablet.search(MARKER)).toEqual([`summary.${meetingId}`]);
+  expect(tablet.search(`%PDF ${MARKER}`)).toEqual([]);
   const asHost = Object.assign(new ScriptedDevice(room.server.url), { seatKey });
   const { json } = await asHost.request('GET', `/meetings/${meetingId}/missed`);
   expect(json).toEqual({ votes: [], attendees: [], formerAttendees: [] });
