@@ -154,6 +154,8 @@ export class Conversation implements Member {
     const meeting = room?.replica.meeting;
     if (!room || !meeting || this.dismissed || this.dismissIfOver(meeting)) return;
     if (meeting.state === 'ended') return;
+    // The room had no device in it while the key was wrapped, and may have been let go.
+    if (this.rooms.find(room.id) !== room) return this.dismiss({ reason: 'dropped' });
     this.room = room;
     this.dueAt = performance.now() + TIMINGS.heartbeat;
     this.say(snapshotFor(meeting, deviceId, serverId, now()));

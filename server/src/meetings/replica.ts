@@ -4,6 +4,7 @@ import {
   withPulse,
   type Decision,
   type Meeting,
+  type MeetingEvent,
   type Outcome,
   type Pulse,
 } from '@paperless/shared/rules';
@@ -30,6 +31,14 @@ export function viewPulseOf(meeting: Meeting, heardAt: Pulse['heardAt'] = {}): P
 
 function isConnecting(outcome: Outcome): boolean {
   return outcome.type === 'seatChanged' && Boolean(outcome.change.connection);
+}
+
+/** Of the tallies that one commit has for a device, only the last is worth sending. */
+function withoutOvertakenTallies(effects: Effect[]): (event: MeetingEvent) => boolean {
+  const isTally = ({ message }: MeetingEvent): boolean => message.type === 'tally';
+  const tallies = effects.flatMap(({ events }) => events.filter(isTally));
+  const lastByDevice = new Map(tallies.map((event) => [event.only, event]));
+  return (event) => !isTally(event) || lastByDevice.get(event.only) === event;
 }
 
 /** This node's copy of one meeting. Whatever changes it also reaches the meeting's devices. */
@@ -86,10 +95,11 @@ export class Replica {
   /** Moves on to what was committed from `start`, and keeps the pulses that came meanwhile. */
   adopt(effects: Effect[], position: Position, start?: Meeting): void {
     const pulse = this.meeting === start ? null : this.pulse();
+    const isCurrent = withoutOvertakenTallies(effects);
     for (const { meeting, events } of effects) {
       this.audience.dismissStrangers(this.meeting, meeting, this.node.serverId);
       this.meeting = meeting;
-      this.audience.publish(events);
+      this.audience.publish(events.filter(isCurrent));
     }
     if (this.meeting) this.meeting = withPulse(this.meeting, pulse);
     this.position = position;

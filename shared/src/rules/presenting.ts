@@ -37,7 +37,8 @@ function differences<Shape extends object>(before: Shape, after: Shape): (keyof 
 
 /** A pane changes shape by itself, for one when the warning of the idle end appears above it. */
 export function onlyReshapes(before: ViewState, after: ViewState): boolean {
-  if (before.page !== after.page) return false;
+  const keepsShape = before.paneAspect === after.paneAspect && !after.right;
+  if (keepsShape || before.page !== after.page) return false;
   const changed = differences(before, after).flatMap((key) => {
     if (key === 'seq' || key === 'meetingId') return [];
     return key === 'right' && before.right && after.right
