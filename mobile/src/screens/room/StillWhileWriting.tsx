@@ -1,16 +1,19 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectWriting } from './paneSelectors';
 
 /** Keeps its height while someone writes, so that what comes or goes in it does not shift the page. */
 export function StillWhileWriting({ children }: { children: ReactNode }): ReactElement {
   const isWriting = useAppSelector(selectWriting);
-  const [height, setHeight] = useState(0);
+  const { width } = useWindowDimensions();
+  const [measured, setMeasured] = useState({ height: 0, width });
+  // A device that is turned lays everything out anew.
+  const holds = isWriting && measured.width === width;
   return (
     <View
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      style={isWriting && [styles.still, { height }]}
+      onLayout={({ nativeEvent }) => setMeasured({ height: nativeEvent.layout.height, width })}
+      style={holds && [styles.still, { height: measured.height }]}
     >
       {children}
     </View>
