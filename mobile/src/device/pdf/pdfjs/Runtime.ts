@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import { delay } from 'es-toolkit/promise/delay';
 import type * as PdfJs from 'pdfjs-dist';
 import { largePaperAt } from '../../storage/browserPapers';
