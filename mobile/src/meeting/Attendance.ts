@@ -169,8 +169,12 @@ export class Attendance {
   private receive(message: ServerMessage): void {
     const { store } = this.ports;
     this.heardAt = this.ports.now();
+    const { own } = store.getState().room;
     store.dispatch(messageReceived({ message, now: performance.now() }));
     if (message.type === 'viewstate') return;
+    // The presenter may just have turned to a page that has gone, which the server then refused.
+    const takesPages = message.type === 'materials' || message.type === 'whiteboardPageRemove';
+    if (own && takesPages) this.views.catchUp(own.view);
     this.outbox.observe(message);
     if (message.type === 'snapshot') {
       store.dispatch(connected());

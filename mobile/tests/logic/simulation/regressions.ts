@@ -43,6 +43,14 @@ export const REGRESSIONS: Record<string, Step[]> = {
     ['Host', 'handOut', 0, 0],
     ['Host', 'purge', 0, 0],
   ],
+  'a presenter who turns to a paper as it is withdrawn takes the room along': [
+    ['Dee', 'withdrawPaper', 45, 2_500],
+    ['Dee', 'present', 13, 3],
+    ['Dee', 'handOver', 33, 30],
+    ['Ann', 'handOut', 11, 30],
+    ['Host', 'withdrawPaper', 39, 1],
+    ['Host', 'present', 43, 7],
+  ],
   'a restarted app does not repeat a ballot from its cache': [
     ['Host', 'toggleVote', 0, 9_000],
     ['Ann', 'vote', 0, 30],
