@@ -1,4 +1,4 @@
-import { CHUNK_BYTES, chunkCount, type Material } from '@paperless/shared';
+import { CHUNK_BYTES, chunkCount, type Material, type PageSize } from '@paperless/shared';
 import { Failure } from '../../api/failure';
 import type { ByteSource } from '../../device/files/byteSource';
 import type { Bytes } from '../../device/cipher';
@@ -36,11 +36,13 @@ export interface OutgoingPaper {
  */
 export async function copyIntoFolder(
   context: PaperContext,
-  { source, name, kind, pageCount, pageSizes }: PlannedFile,
+  { source, name, kind, pageCount, pageSizes: exactSizes }: PlannedFile,
   place: Pick<Material, 'id' | 'version' | 'order'>,
   isSealed: boolean,
   { signal, onProgress }: UploadWatcher,
 ): Promise<OutgoingPaper> {
+  // Rounded, so that the sizes of the longest file fit in the frame that declares it.
+  const pageSizes = exactSizes?.map((size) => size.map((side) => +side.toPrecision(6)) as PageSize);
   const material = { ...place, name, kind, pageCount, pageSizes, bytes: source.bytes };
   const layout = layoutOf(context, material, !isSealed);
   const file = context.folder.paper(layout, signal);
