@@ -1,4 +1,5 @@
-import { CHUNK_BYTES, type Material } from '@paperless/shared';
+import { CHUNK_BYTES, chunkCount, type Material } from '@paperless/shared';
+import { clamp } from 'es-toolkit/math/clamp';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { omit } from 'es-toolkit/object/omit';
 import { sortBy } from 'es-toolkit/array/sortBy';
@@ -14,7 +15,8 @@ import {
 import type { PaperContext } from './context';
 import { PaperDownload } from './PaperDownload';
 
-const REQUESTS_AT_ONCE = 3;
+/** A long paper needs more to fill a fast link. Short ones should not all be finished at once. */
+const REQUESTS_AT_ONCE = [3, 5] as const;
 /** Bounds the memory that chunks take while they wait for the disk or for the meeting's key. */
 const UNWRITTEN_CHUNKS = 16;
 /** The other papers start this early, so that the link never rests. */
@@ -186,16 +188,16 @@ export class Downloads {
 
   private giveTurns(): void {
     const all = [...this.running.values()];
-    const hasRoom = (): boolean =>
-      sumBy(all, (download) => download.requestsOpen) < REQUESTS_AT_ONCE &&
+    const hasRoom = ({ bytes }: Material): boolean =>
+      sumBy(all, (download) => download.requestsOpen) <
+        clamp(chunkCount(bytes), ...REQUESTS_AT_ONCE) &&
       sumBy(all, (download) => download.chunksUnwritten) < UNWRITTEN_CHUNKS;
-    if (!hasRoom()) return;
     const shown = this.shownIds();
     for (const download of this.byUrgency(all, ({ material }) => material)) {
-      while (download.wantsTurn && hasRoom()) download.takeTurn();
       const { material, receivedBytes, stalled } = download;
+      while (download.wantsTurn && hasRoom(material)) download.takeTurn();
       const isFarFromDone = material.bytes - receivedBytes > LAST_STRETCH_BYTES;
-      if (shown.includes(material.id) && isFarFromDone && !stalled) return;
+      if (download.wantsTurn || (shown.includes(material.id) && isFarFromDone && !stalled)) return;
     }
   }
 
