@@ -29,7 +29,7 @@ const markedPdf = async (name: string, bytes?: number) => ({
   content: await samplePdf({ text: SECRET, bytes }),
 });
 
-/** Uses every sealed field, and reloads both browsers. */
+/** Uses every sealed field, and reloads both browsers. The guest goes in the middle of a note. */
 async function meet(hostPage: Page, guestPage: Page) {
   const [host, guest] = [new RoomPage(hostPage), new RoomPage(guestPage)];
   const password = `${SECRET} password`;
@@ -87,6 +87,11 @@ async function meet(hostPage: Page, guestPage: Page) {
     await room.page.getByTestId('note-row').click();
     await room.viewer.expectPage(1);
   }
+
+  // A browser saves the fields of a page that it leaves, to restore the tab.
+  await guest.press('Text note');
+  await guestPage.getByTestId('text-note').fill(`${SECRET}, still being typed`);
+  await guestPage.goto('about:blank');
 }
 
 function expectSealedIn(folder: string) {

@@ -13,7 +13,6 @@ export function PasswordField(props: TextFieldProps): ReactElement {
       secureTextEntry={!shown}
       autoCapitalize="none"
       autoCorrect={false}
-      autoComplete="off"
       trailing={
         <Button
           label={t(shown ? 'host.hide' : 'host.show')}

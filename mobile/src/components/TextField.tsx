@@ -41,6 +41,8 @@ export function TextField({
           aria-invalid={error !== undefined}
           placeholder={Icon && label}
           placeholderTextColor={colors.muted}
+          // Otherwise a browser writes what is typed to its profile, readable, to restore the tab.
+          autoComplete="off"
           {...rest}
           style={[
             styles.input,

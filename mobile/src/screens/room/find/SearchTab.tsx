@@ -64,7 +64,6 @@ export function SearchTab({ papers, onClose }: SheetProps & { papers: Paper[] })
         maxLength={LONGEST_QUERY}
         autoFocus={!hit}
         autoCapitalize="none"
-        autoComplete="off"
         autoCorrect={false}
         returnKeyType="search"
         onChangeText={(typed) => store.dispatch(findChanged({ query: typed, hit: null }))}
