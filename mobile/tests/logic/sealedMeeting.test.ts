@@ -1,7 +1,13 @@
 import { pbkdf2Sync, randomBytes, randomUUID } from 'node:crypto';
-import { formatPasswordHash, type ClientMessage, type ServerMessage } from '@paperless/shared';
+import {
+  formatPasswordHash,
+  type ClientMessage,
+  type ServerMessage,
+  type Snapshot,
+} from '@paperless/shared';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
+import { filesHolding } from '../../../testkit/markers';
 import { ScriptedDevice } from '../../../testkit/scriptedDevice';
 import { startTestServer, type TestServer } from '../../../testkit/server';
 import { chunksApi } from '../../src/api/chunks';
@@ -178,6 +184,18 @@ test('a wrong key is refused, and another holder is asked', async () => {
   host.alter = (message) => (message.type === 'keyWrap' ? { ...message, wrappedKey } : message);
   await (await bob.join()).reads();
   expect(bob.wire).toContainEqual({ type: 'keyReject', wrappedKey });
+});
+
+test('the key that was wrapped for a removed seat leaves the server’s disk with it', async () => {
+  const host = await new Edge().host();
+  const ann = await guestOf(host).join();
+  await ann.reads();
+  ann.channel.close();
+  const { wrappedKey } = ann.heard.findLast((heard) => 'wrappedKey' in heard) as Snapshot;
+  expect(filesHolding(server.dataDir, wrappedKey!)).not.toEqual([]);
+  host.channel.send({ type: 'remove', deviceId: ann.deviceId, commandId: 'remove' });
+  await host.hears({ type: 'ack', commandId: 'remove' });
+  expect(filesHolding(server.dataDir, wrappedKey!)).toEqual([]);
 });
 
 test('a recorded join or hosting key is good for no other seat or public key', async () => {

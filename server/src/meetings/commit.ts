@@ -51,6 +51,8 @@ function listingBodyOf(meeting: Meeting | undefined): string | null {
 export function forgets(before: Meeting, after: Meeting, outcomes: Outcome[]): boolean {
   return outcomes.some((outcome) => {
     if (outcome.type === 'papersChanged') return filesOnlyIn(before, after).length > 0;
+    // Its wrapped key. A device that left has already destroyed the private key that opens it.
+    if (outcome.type === 'unseated') return outcome.former.departure !== 'left';
     if (outcome.type === 'remainsChanged') return 'missed' in outcome.change;
     return ['ended', 'voteClosed', 'voteWithdrawn'].includes(outcome.type);
   });
