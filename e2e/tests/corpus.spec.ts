@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { LIMITS } from '@paperless/shared';
+import { LITE_LIMITS } from '@paperless/shared';
 import { corpusFiles, type CorpusFile } from '../../testkit/corpus';
 import { hostMeeting } from '../../testkit/scriptedDevice';
 import { expect, test } from '../fixtures';
@@ -71,7 +71,7 @@ if (corpus.some(needsAssets)) {
 }
 
 const others = corpus.filter((file) => !needsAssets(file));
-for (let first = 0; first < others.length; first += LIMITS.filesPerMeeting) {
-  const files = others.slice(first, first + LIMITS.filesPerMeeting);
+for (let first = 0; first < others.length; first += LITE_LIMITS.files) {
+  const files = others.slice(first, first + LITE_LIMITS.files);
   testMeetingOf(`a participant sees ${files.map(({ file }) => file).join(', ')}`, files);
 }

@@ -21,10 +21,6 @@ export function chunkCount(bytes: number): number {
 
 /** Every other size and count that the app and the server agree on. */
 export const LIMITS = {
-  filesPerMeeting: 5,
-  fileBytes: 1_048_576,
-  devicesPerMeeting: 5,
-
   titleChars: 80,
   agendaItems: 20,
   agendaItemChars: 120,

@@ -13,7 +13,7 @@ export function writeChecked(value: unknown): string {
   return sumOf(json) + json;
 }
 
-export function isIntact(body: string): boolean {
+function isIntact(body: string): boolean {
   return body.startsWith(sumOf(body.slice(SUM_LENGTH)));
 }
 

@@ -15,7 +15,7 @@ export const selectWriting = ({ room }: AppState): boolean => room.held !== null
 
 export const selectLooksAhead = ({ room }: AppState): boolean => room.lookAhead !== null;
 
-export function selectIsVideo({ room }: AppState, materialId: string): boolean {
+function selectIsVideo({ room }: AppState, materialId: string): boolean {
   return room.meeting?.materials.find(({ id }) => id === materialId)?.kind === 'mp4';
 }
 
