@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { linkedPdf, textlessPdf, TURNED_WORDS } from '../../testkit/linkedPdf';
 import { samplePdf } from '../../testkit/samples';
 import { hostMeeting, joinMeeting } from '../../testkit/scriptedDevice';
@@ -82,6 +83,31 @@ test('links, bookmarks and printed page numbers jump, comments open, and one tap
     await viewer.expectPage(8);
     await expect(viewer.control('zoom-indicator')).toHaveText('150%');
     await expect(room.badge).toContainText('Free');
+  });
+
+  await test.step('back from a paper that is withheld, to one that is named', async () => {
+    const tender = await host.handOut({ name: 'Tender.pdf', content: await samplePdf() });
+    const { attendees } = await host.connect();
+    await host.perform({
+      type: 'materialWithhold',
+      materialId: tender.id,
+      deviceIds: [attendees[1]!.deviceId],
+    });
+    host.show({ materialId: tender.id });
+    await expect(room.badge).toHaveText('FreePresenter: a withheld paper');
+    await host.perform({ type: 'forceSync' });
+    await expect(page.getByText(/withheld this paper/)).toBeVisible();
+    await room.press('Back to Pack.pdf, page 8');
+    await viewer.expectPage(8);
+  });
+
+  await test.step('a ballot waits until Find is closed', async () => {
+    await find.open('Search');
+    await host.perform({ type: 'voteOpen', voteId: randomUUID(), subject: 'Adopt it' });
+    await expect(page.getByTestId('toast').filter({ hasText: 'Vote open' })).toBeVisible();
+    await find.search('budget');
+    await room.press('Close');
+    await expect(room.button('Abstain')).toBeVisible();
   });
 });
 

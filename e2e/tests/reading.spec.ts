@@ -35,6 +35,10 @@ test('Fit width makes A4 readable, follows the presenter while Synced, and is re
   await expect.poll(rows).toMatchObject({ top: 0 });
   await page.keyboard.press('Space');
   await expect.poll(async () => (await rows()).top).toBeGreaterThan(0.3);
+  await host.perform({ type: 'forceSync' });
+  await expect.poll(rows).toMatchObject({ top: 0 });
+  await page.keyboard.press('Space');
+  await expect.poll(async () => (await rows()).top).toBeGreaterThan(0.3);
 
   host.show({ page: 2 });
   await viewer.expectPage(2);

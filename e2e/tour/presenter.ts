@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { TIMINGS } from '@paperless/shared';
 import { expect } from '@playwright/test';
 import type { FaultProxy } from '../../testkit/faultProxy';
-import { joinMeeting } from '../../testkit/scriptedDevice';
+import { joinMeeting, ScriptedDevice } from '../../testkit/scriptedDevice';
 import type { TestServer } from '../../testkit/server';
 import type { Guide } from './guide';
 import { correctPaper } from './papers';
@@ -24,7 +24,14 @@ export async function leadMeeting(guide: Guide, server: TestServer, proxy: Fault
   await guide.button('room.attendees.removeNamed', { name: 'Secretary' }).click();
   await guide.stop('remove-attendee', guide.text('door.remove.message'));
   await guide.press('common.cancel');
+  const asksFirst = page.getByRole('switch', { name: guide.say('door.switch') });
+  await asksFirst.click();
+  await expect(asksFirst).toBeChecked();
+  await new ScriptedDevice(serverUrl, 'Auditor').tryJoin(id, 'budget');
+  await guide.stop('door-list', page.getByTestId('waiting-row'));
   await guide.dismiss();
+  await guide.stop('door', guide.button('door.admit'));
+  await guide.press('door.turnAway');
   await correctPaper(guide);
   await guide.sheet('invite', 'room.invite');
   await guide.press('tools.handOver.title');
@@ -65,6 +72,9 @@ export async function leadMeeting(guide: Guide, server: TestServer, proxy: Fault
   await guide.stop('on-break', guide.button('tools.break.end'));
   await guide.press('tools.break.end');
 
+  await guide.press('clerk.lookAhead');
+  await guide.stop('look-ahead', guide.button('viewer.lookAhead.share'));
+  await guide.press('viewer.lookAhead.back');
   await guide.press('room.highlight');
   await page.getByTestId('zoom-indicator').click();
   await page.getByTestId('page-indicator').click();

@@ -27,7 +27,10 @@ function upsert<Item extends { id: string }>(items: Item[], item: Item): void {
 
 function takePresenter(room: RoomState, presenterDeviceId: string, now: number): void {
   const presented = room.presenterDeviceId === room.deviceId;
-  if (presented !== (presenterDeviceId === room.deviceId)) dropOwnView(room, now);
+  if (presented !== (presenterDeviceId === room.deviceId)) {
+    dropOwnView(room, now);
+    room.waysBack = [];
+  }
   room.presenterDeviceId = presenterDeviceId;
 }
 

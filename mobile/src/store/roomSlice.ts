@@ -60,7 +60,11 @@ export const roomSlice = createSlice({
       room.lookAhead ??= { view: viewAt(shownView(room), now), at: now };
     },
     lookAheadShared: (room) => {
-      room.own = room.lookAhead ?? room.own;
+      if (!room.lookAhead) return;
+      // Going back now moves the room, so it leads to no page that was read in private.
+      const { view } = room.own ?? room.shared;
+      room.waysBack = [{ view: paused(view), side: 'left', wasFollowing: false }];
+      room.own = room.lookAhead;
       room.lookAhead = null;
     },
     writingBegan: (room, { payload: now }: PayloadAction<number>) => {

@@ -7,6 +7,7 @@ import { Button } from '../components/Button';
 import { firstSize } from '../platform/viewing/viewerInput';
 import { SPACE, useColors } from '../theme';
 import { revealing } from './fitWidth';
+import { Floating } from './Floating';
 import { Pane } from './Pane';
 import { isSameCamera } from './touches';
 import type { ViewerProps } from './types';
@@ -116,7 +117,7 @@ export function Frame(props: Props): ReactElement {
             </ScrollView>
           ) : null}
         </View>
-        <View style={styles.floating}>{props.floating}</View>
+        <Floating>{props.floating}</Floating>
       </View>
       {!props.hidesBar && (
         <ViewerBar
@@ -151,16 +152,4 @@ const styles = StyleSheet.create({
   room: { flex: 1 },
   notice: { flexGrow: 1 },
   area: { flex: 1, margin: SPACE.sm, overflow: 'hidden' },
-  floating: {
-    position: 'absolute',
-    bottom: SPACE.lg,
-    start: SPACE.lg,
-    end: SPACE.lg,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: SPACE.sm,
-    pointerEvents: 'box-none',
-  },
 });

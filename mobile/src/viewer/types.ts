@@ -68,6 +68,8 @@ export interface ViewerProps extends MarkProps {
   videoAt?: number;
   /** Whose view this is. Only the presenter's video starts with its sound on. */
   control: 'presenter' | 'synced' | 'free';
+  /** Each rise brings back a follower who has scrolled elsewhere on the page. */
+  recalls?: number;
   side?: 'left' | 'right';
   /** The user changed the view. */
   onChange: (change: ViewChange) => void;

@@ -59,11 +59,12 @@ export interface PageLayout {
 
 interface Wandering extends Omit<Camera, 'zoom'> {
   from: string;
+  recalls: number | undefined;
   widths: number;
 }
 
 export function usePageLayout(props: ViewerProps, pane: Size): PageLayout {
-  const { document, view } = props;
+  const { document, view, recalls, holdsStill } = props;
   const { zoom, offsetX, offsetY, rotation, paneAspect } = view;
   const follows = props.control === 'synced';
   const pageWidths = document.kind === 'pdf' ? props.pageWidths : null;
@@ -74,7 +75,8 @@ export function usePageLayout(props: ViewerProps, pane: Size): PageLayout {
 
   const from = [document.id, page, rotation, zoom, offsetX, offsetY, fitsWidth].join();
   const [wandering, setWandering] = useState<Wandering>();
-  if (wandering && wandering.from !== from) setWandering(undefined);
+  const isRecalled = wandering?.recalls !== recalls && !holdsStill;
+  if (wandering && (wandering.from !== from || isRecalled)) setWandering(undefined);
 
   const layout = useMemo(() => {
     const whole = layOut([width, height], pane, rotation);
@@ -98,6 +100,6 @@ export function usePageLayout(props: ViewerProps, pane: Size): PageLayout {
     pageWidths,
     ownAspect: rounded(pane.width / pane.height),
     onShape,
-    wander: (to) => setWandering(to && { ...to, from, widths: widthsAt(layout, to.zoom) }),
+    wander: (to) => setWandering(to && { ...to, from, recalls, widths: widthsAt(layout, to.zoom) }),
   };
 }

@@ -2,12 +2,14 @@ import { openingView } from '@paperless/shared';
 import { expect, test } from 'vitest';
 import { paneOf } from '../../src/store/panes';
 import {
+  jumpBegan,
   lookAheadBegan,
   lookAheadShared,
   messageReceived,
   roomSlice,
   syncResumed,
   viewChanged,
+  wentBack,
   writingBegan,
   writingPaused,
 } from '../../src/store/roomSlice';
@@ -49,6 +51,19 @@ test('a presenter who looks ahead leaves the room where it is, until they show i
   expect([ahead.own.view.page, shownView(ahead).view.page]).toEqual([2, 7]);
   expect(shownView(after([syncResumed(0)], ahead)).view.page).toBe(2);
   expect(after([lookAheadShared()], ahead)).toMatchObject({ own: { view: { page: 7 } } });
+});
+
+test('a way back never takes the room to a page that its presenter read in private', () => {
+  const jump = (page) => [jumpBegan({ side: 'left', now: 0 }), change({ page })];
+  const presenter = { ...emptyRoom, deviceId: 'p', presenterDeviceId: 'p' };
+  const ahead = [change({ page: 2 }), lookAheadBegan(0), ...jump(7), ...jump(9), lookAheadShared()];
+  expect(after([...ahead, wentBack(0), wentBack(0)], presenter).own.view.page).toBe(2);
+  expect(after([...ahead, wentBack(0)], presenter).own.view.page).toBe(2);
+
+  const reader = { ...presenter, presenterDeviceId: 'chair' };
+  const message = { type: 'presence', presenterDeviceId: 'p', attendees: [], formerAttendees: [] };
+  const promoted = [state(1, 2), ...jump(7), ...jump(9), messageReceived({ message, now: 0 })];
+  expect(shownView(after([...promoted, wentBack(0)], reader)).view.page).toBe(2);
 });
 
 test('each paper keeps its place in either pane, and a video waits where it was left', () => {

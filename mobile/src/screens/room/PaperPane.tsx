@@ -8,6 +8,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import type { AppState } from '../../store';
 import { paneOf, type Side } from '../../store/panes';
 import { selectPresents, selectSynced } from '../../store/selectors';
+import { Floating } from '../../viewer/Floating';
 import type { ViewerProps } from '../../viewer/types';
 import { Viewer } from '../../viewer/Viewer';
 import { BoardPageButtons, UndoButton } from './DrawingControls';
@@ -43,11 +44,18 @@ export function PaperPane({ side, tools, barExtras, floating, ...rest }: Props):
   const pageWidths = usePageWidths();
   const [marks, noted] = useMarks(side, pane, tools);
   const isOutdated = useAppSelector((state) => selectIsOutdated(state, noted));
+  const recalls = useAppSelector(({ room }) => room.forceSyncCount);
+  const waysOut = (
+    <>
+      {side === 'left' && <JumpBar />}
+      {floating}
+    </>
+  );
   if (!document || (document.kind !== 'whiteboard' && !document.uri)) {
     return (
       <View testID={`pane-${side}`} style={styles.absence}>
         <PaperOnItsWay materialId={pane.materialId} />
-        {floating}
+        <Floating>{waysOut}</Floating>
       </View>
     );
   }
@@ -63,6 +71,7 @@ export function PaperPane({ side, tools, barExtras, floating, ...rest }: Props):
       pageHandle={pageHandle}
       videoAt={at}
       control={control}
+      recalls={recalls}
       onChange={(change) => views.change(change, side)}
       onJump={() => views.keepWayBack(side)}
       renderOverlay={(shown) => <PaperOverlay {...shown} document={document} side={side} />}
@@ -70,8 +79,7 @@ export function PaperPane({ side, tools, barExtras, floating, ...rest }: Props):
       floating={
         <>
           {isOutdated && <Badge tone="warning" label={t('viewer.notes.earlier')} />}
-          {side === 'left' && <JumpBar />}
-          {floating}
+          {waysOut}
         </>
       }
       barExtras={

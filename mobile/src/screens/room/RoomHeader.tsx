@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useStore';
 import { useWindowShape } from '../../hooks/useWindowShape';
 import { useTextScale } from '../../platform/access/textScale';
-import { selectOnline, selectPresents } from '../../store/selectors';
+import { selectOnline } from '../../store/selectors';
 import { SPACE, TARGET, useColors } from '../../theme';
 import { CurrentItem } from './CurrentItem';
 import { PaneTabs } from './MaterialTabs';
@@ -21,18 +21,16 @@ import { SyncBadge } from './SyncBadge';
 
 /** The title and the buttons, and a usual tab. Tabs that would not fit get a line of their own. */
 const FIXED_WIDTH = 560;
-const LOOK_AHEAD_WIDTH = 135;
 const TAB_WIDTH = 135;
 
 export const RoomHeader = memo(function RoomHeader({ onOpen }: OpensSheets): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const tabs = useAppSelector((state) => selectDocuments(state).length);
-  const fixedWidth = FIXED_WIDTH + (useAppSelector(selectPresents) ? LOOK_AHEAD_WIDTH : 0);
   const shape = useWindowShape();
   const width = useWindowDimensions().width / useTextScale();
   // A phone on its side has no height for a second line.
-  const isWide = shape === 'low' || width >= fixedWidth + tabs * TAB_WIDTH;
+  const isWide = shape === 'low' || width >= FIXED_WIDTH + tabs * TAB_WIDTH;
   // In a split each pane has its own tabs.
   const hasTabs = useAppSelector((state) => !selectView(state).split);
   const title = useAppSelector(({ room }) => room.meeting?.title);

@@ -35,6 +35,7 @@ const VOTE_SHEETS: (SheetName | null)[] = ['startVote', 'vote'];
 const UNINTERRUPTED: (SheetName | null)[] = [
   'textNote',
   'minutes',
+  'find',
   'ask',
   'papers',
   'end',

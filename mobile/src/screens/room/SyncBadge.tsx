@@ -12,7 +12,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { useWindowShape } from '../../hooks/useWindowShape';
 import { selectPresents, selectSynced } from '../../store/selectors';
 import { ICON, RADIUS, SPACE, useColors } from '../../theme';
-import { selectDocument, selectView } from './roomSelectors';
+import { selectDocument, selectPlaceName, selectView } from './roomSelectors';
 
 /** Says where the presenter is, which is where a tap leads. */
 function FreeButton(): ReactElement {
@@ -23,7 +23,7 @@ function FreeButton(): ReactElement {
   const place = useAppSelector((state) => {
     const { materialId, page } = state.room.shared.view;
     const { name, kind } = selectDocument(state, materialId) ?? {};
-    if (kind === 'mp4') return name;
+    if (name === undefined || kind === 'mp4') return selectPlaceName(state, { materialId, page });
     if (materialId === selectView(state).materialId) return t('viewer.page', { page });
     return t('viewer.pageIn', { page, name });
   });

@@ -56,7 +56,8 @@ export function selectStrokes(state: AppState, at: PageRef): Stroke[] {
 
 export function selectPlaceName(state: AppState, { materialId, page }: PageRef): string {
   const { name, kind } = selectDocument(state, materialId) ?? {};
-  return name && kind === 'mp4' ? name : i18n.t('room.place', { name, page });
+  if (name === undefined) return i18n.t('viewer.withheldPaper');
+  return kind === 'mp4' ? name : i18n.t('room.place', { name, page });
 }
 
 /** A note on a video has its time, and one on a withdrawn paper that paper's name. */

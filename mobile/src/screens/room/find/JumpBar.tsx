@@ -9,10 +9,13 @@ import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import { useAttendance } from '../../../hooks/useMeetings';
 import { useAppSelector, useAppStore } from '../../../hooks/useStore';
+import { i18n } from '../../../i18n';
+import type { AppState } from '../../../store';
 import type { Hit } from '../../../store/findSlice';
 import { paneOf } from '../../../store/panes';
 import { waysBackDropped } from '../../../store/roomSlice';
 import { RADIUS, SPACE, useColors } from '../../../theme';
+import { selectDocument, selectPlaceName, selectView } from '../roomSelectors';
 import { hitKey, usePapers, useSearch } from './useSearch';
 
 function ResultSteps({ hit }: { hit: Hit }): ReactElement | null {
@@ -40,6 +43,19 @@ function ResultSteps({ hit }: { hit: Hit }): ReactElement | null {
   );
 }
 
+/** A page number is enough only within the paper that is shown. */
+function selectWayBackLabel(state: AppState): string | undefined {
+  const way = state.room.waysBack.at(-1);
+  if (!way) return undefined;
+  if (way.wasFollowing) return i18n.t('find.backToPresenter');
+  const from = paneOf(way.view, way.side);
+  const document = selectDocument(state, from.materialId);
+  const isShown = paneOf(selectView(state), way.side).materialId === from.materialId;
+  return document && (!isShown || document.kind === 'mp4')
+    ? i18n.t('find.backTo', { place: selectPlaceName(state, from) })
+    : i18n.t('find.backToPage', { page: from.page });
+}
+
 /** After a jump: the way back, and the steps through a search's results. */
 export function JumpBar(): ReactElement | null {
   const { t } = useTranslation();
@@ -47,16 +63,15 @@ export function JumpBar(): ReactElement | null {
   const { views } = useAttendance();
   const store = useAppStore();
   const hit = useAppSelector(({ find }) => find.hit);
-  const wayBack = useAppSelector(({ room }) => room.waysBack.at(-1));
-  if (!wayBack) return null;
-  const { page } = paneOf(wayBack.view, wayBack.side);
+  const label = useAppSelector(selectWayBackLabel);
+  if (label === undefined) return null;
   return (
     <View style={[styles.bar, { backgroundColor: colors.card, borderColor: colors.fieldBorder }]}>
       <Button
         testID="jump-back"
         look="quiet"
         icon={Undo2}
-        label={wayBack.wasFollowing ? t('find.backToPresenter') : t('find.backToPage', { page })}
+        label={label}
         onPress={() => views.goBack()}
         style={styles.shrinks}
       />

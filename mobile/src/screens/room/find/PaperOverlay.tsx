@@ -19,8 +19,9 @@ export function PaperOverlay({ document, side, ...shown }: Props): ReactElement 
   const store = useAppStore();
   const pdf = usePdf(uri);
   const follow = useFollow(document, side);
-  const hit = useAppSelector(({ find }) => find.hit);
-  const query = useAppSelector(({ find }) => (find.hit ? find.query : ''));
+  // Hits are marked only beside the bar that can dismiss them.
+  const hit = useAppSelector(({ find, room }) => (room.waysBack.length > 0 ? find.hit : null));
+  const query = useAppSelector(({ find }) => (hit ? find.query : ''));
   const pattern = useMemo(() => patternFor(query), [query]);
   if (!pdf || !uri) return null;
   return (
