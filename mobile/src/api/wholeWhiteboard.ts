@@ -11,8 +11,12 @@ export function withWholeWhiteboard(open: OpenChannel): OpenChannel {
 
     function askForMore(message: ServerMessage): void {
       const others = (pageId: string): WirePage[] => unfinished.filter(({ id }) => id !== pageId);
-      if (message.type === 'snapshot' || message.type === 'key') unfinished = message.whiteboard;
-      else if (message.type === 'strokes') unfinished = [message.page, ...others(message.page.id)];
+      if (message.type === 'snapshot' || message.type === 'key') {
+        // Without the key no stroke opens, and its arrival starts the whiteboard afresh.
+        const awaitsKey = message.meeting.keyCheck !== null && message.wrappedKey === null;
+        unfinished = awaitsKey ? [] : message.whiteboard;
+      } else if (message.type === 'strokes')
+        unfinished = [message.page, ...others(message.page.id)];
       else if (message.type === 'whiteboardPageRemove') unfinished = others(message.pageId);
       else return;
       const page = unfinished.find(({ moreAfter }) => moreAfter !== undefined);

@@ -1,13 +1,17 @@
 import { pbkdf2Sync, randomBytes, randomUUID } from 'node:crypto';
 import {
   formatPasswordHash,
+  openingView,
+  WHITEBOARD_ID,
   type ClientMessage,
   type ServerMessage,
   type Snapshot,
 } from '@paperless/shared';
-import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
+import { startFaultProxy } from '../../../testkit/faultProxy';
 import { filesHolding } from '../../../testkit/markers';
+import { stroke } from '../../../testkit/scriptedCommands';
 import { ScriptedDevice } from '../../../testkit/scriptedDevice';
 import { startTestServer, type TestServer } from '../../../testkit/server';
 import { chunksApi } from '../../src/api/chunks';
@@ -258,4 +262,32 @@ test('an organiser who missed a vote and the end reads its subject, with the mee
   expect((await host.launch().api.missed(host.seat)).votes).toMatchObject([
     { subject: 'Secret motion' },
   ]);
+});
+
+test('a large whiteboard crosses a slow link once, after the key, and holds up no page turn', async () => {
+  const host = await new Edge().host();
+  const drawn = Array.from({ length: 10 }, () => ({ ...stroke(1_000), commandId: randomUUID() }));
+  for (const command of drawn) host.channel.send(command);
+  await host.hears({ type: 'ack', commandId: drawn[9].commandId });
+  host.channel.close();
+  const link = await startFaultProxy(server.url);
+  onTestFinished(() => link.close());
+  link.slow({ bitsPerSecond: 2_000_000 });
+  const ann = guestOf(host);
+  ann.seat.serverUrl = link.url;
+  await ann.join();
+  await host.connect();
+  await ann.reads();
+  host.channel.send({ type: 'viewstate', view: { ...openingView(WHITEBOARD_ID), zoom: 2 } });
+
+  const batches = () => ann.heard.filter((heard) => heard.type === 'strokes');
+  await expect
+    .poll(() => batches().some(({ page }) => !page.moreAfter), { timeout: 20_000 })
+    .toBe(true);
+  const opened = batches().flatMap(({ page }) =>
+    page.strokes.map((one) => 'points' in one && one.id),
+  );
+  expect(opened).toEqual(drawn.slice(1).map((one) => one.stroke.id));
+  const types = ann.heard.map(({ type }) => type);
+  expect(types.slice(0, types.lastIndexOf('strokes'))).toContain('viewstate');
 });
