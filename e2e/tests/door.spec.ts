@@ -49,6 +49,7 @@ test('A removed device waits for the organiser, who admits it, frees a seat and 
   await expect(host.getByText('4 devices are waiting to be let in.')).toBeVisible();
   await press(host, 'Admit all');
   await expect(button(host, 'Admit all')).toBeHidden();
+  await expect(button(host, 'Make room')).toBeHidden();
   for (const other of others) {
     await other.join(id);
     await other.connect();

@@ -2,7 +2,7 @@ import { TIMINGS } from '@paperless/shared';
 import { sampleMp4, samplePdf } from '../../testkit/samples';
 import { expect, test } from '../fixtures';
 import { openMeetings } from '../fixtures/meetings';
-import { hostThroughScreens, reviewMeeting } from '../pages/LibraryPage';
+import { reviewMeeting } from '../pages/LibraryPage';
 import { RegisterPage } from '../pages/RegisterPage';
 
 const sampleFiles = async () => [
@@ -11,10 +11,16 @@ const sampleFiles = async () => [
 ];
 
 test('Acceptance 4: a meeting that has begun is in the Join list', async ({ openDevice }) => {
-  await hostThroughScreens(await openDevice(), { title: 'Budget', files: await sampleFiles() });
+  const host = await openDevice();
+  const confirm = await reviewMeeting(host, { title: 'Budget', files: await sampleFiles() });
+  await host.goBack();
+  await host.getByTestId('register-name').fill('Kim Park');
+  await new RegisterPage(host).review();
+  await confirm.start();
+  await confirm.begin();
   const guest = await openDevice();
   await guest.getByRole('button', { name: 'Join a meeting' }).click();
-  await expect(guest.getByTestId('meeting-row')).toContainText('Budget');
+  await expect(guest.getByTestId('meeting-row')).toContainText(/Budget.*Kim Park/);
   await expect(guest.getByTestId('meeting-row')).toContainText('1/5');
 });
 

@@ -4,16 +4,18 @@ import { coverInAppSwitcher } from '../platform/system/screenCover';
 import { selectSeat } from '../store/selectors';
 import { useAppSelector } from './useStore';
 
-/** While the device has a seat, its screen stays on and out of the app switcher's picture. */
+/** While the device has a seat or waits for one, its screen stays on and out of the app switcher's picture. */
 export function useSeatedScreen(): void {
-  const isSeated = useAppSelector((state) => selectSeat(state) !== null);
+  const attends = useAppSelector(
+    (state) => selectSeat(state) !== null || state.seat.stage === 'waiting',
+  );
   useEffect(() => {
-    if (!isSeated) return;
+    if (!attends) return;
     const uncover = coverInAppSwitcher();
     const letSleep = keepAwake();
     return () => {
       uncover();
       letSleep();
     };
-  }, [isSeated]);
+  }, [attends]);
 }

@@ -72,6 +72,7 @@ export class Meetings {
     if (signal?.aborted) return;
     if (held) return this.pickUp(held);
     const seat = this.claim({ meetingId, hosts: false, screen });
+    if (this.state.stage === 'waiting') return;
     signal?.addEventListener('abort', () => requests.isOpen(seat) && requests.withdraw(seat));
     await this.records.add(seat, { stage: 'requested' });
     // The server must know that an earlier seat was left before it gives this device another.
@@ -163,10 +164,10 @@ export class Meetings {
   }
 
   /** A wait at the door, or a Begin whose answer was lost. Any other request is given up. */
-  private async takeUp({ wait, ...seat }: SeatRecord): Promise<void> {
+  private async takeUp({ wait, tabId: _, ...seat }: SeatRecord): Promise<void> {
     if (wait) {
       this.tell({ type: 'asked', seat });
-      return this.tell({ type: 'keptWaiting', wait });
+      return this.requests.keepWaiting(seat, wait).catch(() => undefined);
     }
     const status = await this.ports.api.status(seat, LAUNCH_PATIENCE_MS).catch(() => null);
     if (status?.state !== 'open') return;

@@ -14,12 +14,16 @@ function waitIn(error: unknown): Wait | undefined {
 
 /** Asks the server for a seat, and tells the machine the answer unless the user has moved on. */
 export class SeatRequests {
+  private readonly tabId: string;
+
   constructor(
     private readonly ports: Ports,
     private readonly records: SeatRecords,
     private readonly formerSeats: FormerSeats,
     private readonly summaries: Summaries,
-  ) {}
+  ) {
+    this.tabId = ports.newId();
+  }
 
   isOpen(seat: Seat): boolean {
     return selectRequest(this.ports.store.getState())?.id === seat.id;
@@ -35,6 +39,25 @@ export class SeatRequests {
       (error: unknown) => this.hearRefusal(seat, error),
     );
     this.withdrawIfGone(seat);
+  }
+
+  /** Starts to wait at the door, or takes the wait over from a reloaded page or another tab. */
+  async keepWaiting(seat: Seat, wait: Wait): Promise<void> {
+    if (!this.isOpen(seat)) return;
+    const isFirst = this.ports.store.getState().seat.stage === 'joining';
+    this.tell({ type: 'keptWaiting', wait });
+    if (isFirst) await this.records.save(seat, { stage: 'requested', wait, tabId: this.tabId });
+  }
+
+  /** Asks again, unless another tab has taken the wait over, given it up, or sat down. */
+  async knock(seat: Seat): Promise<void> {
+    const stored = await this.records.all();
+    if (!this.isOpen(seat)) return;
+    const own = stored.find(({ id }) => id === seat.id);
+    if (own?.stage !== 'requested' || (own.tabId ?? this.tabId) !== this.tabId)
+      return this.tell({ type: 'withdrawn' });
+    if (stored.some(({ stage }) => stage === 'seated')) return this.withdraw(seat);
+    await this.join(seat);
   }
 
   async begin(seat: Seat): Promise<void> {
@@ -71,13 +94,6 @@ export class SeatRequests {
       else this.withdraw(seat);
     }
     throw error;
-  }
-
-  private async keepWaiting(seat: Seat, wait: Wait): Promise<void> {
-    if (!this.isOpen(seat)) return;
-    const isFirst = this.ports.store.getState().seat.stage === 'joining';
-    this.tell({ type: 'keptWaiting', wait });
-    if (isFirst) await this.records.save(seat, { stage: 'requested', wait });
   }
 
   private async enter(asked: Seat, admission: Admission): Promise<void> {

@@ -11,7 +11,11 @@ import { meetingFolders } from '../platform/storage/meetingFolders';
 import { randomBytes } from '../device/random';
 import { keychain, secrets } from '../platform/storage/secrets';
 import { cipher } from '../platform/crypto/cipher';
-import { answerOtherTabs, isUsedByOtherTab } from '../platform/system/otherTabs';
+import {
+  answerOtherTabs,
+  isUsedByOtherTab,
+  onStoredByOtherTab,
+} from '../platform/system/otherTabs';
 import type { Ports } from './ports';
 
 export const devicePorts: Omit<Ports, 'store' | 'viewers'> = {
@@ -24,7 +28,7 @@ export const devicePorts: Omit<Ports, 'store' | 'viewers'> = {
   secrets,
   cipher,
   folders: meetingFolders,
-  otherTabs: { answer: answerOtherTabs, use: isUsedByOtherTab },
+  otherTabs: { answer: answerOtherTabs, use: isUsedByOtherTab, onStored: onStoredByOtherTab },
   now: () => Date.now(),
   newId,
   randomHex: (bytes) => bytesToHex(randomBytes(bytes)),

@@ -8,17 +8,6 @@ import { selectSynced } from '../store/selectors';
 import type { Link } from './link';
 import type { Ports } from './ports';
 
-/** What cannot be undone, and so must not happen after the user has thought better of it. */
-const GRAVE: RoomCommand['type'][] = [
-  'end',
-  'remove',
-  'freeSeat',
-  'voteClose',
-  'voteWithdraw',
-  'handOver',
-  'materialWithdraw',
-];
-
 /** Sends each command until it is answered. Its id makes the server apply it once. */
 export class Outbox {
   private readonly sent = new Set<string>();
@@ -29,9 +18,9 @@ export class Outbox {
     private readonly link: Link,
   ) {}
 
-  /** `signal` takes a grave command back for as long as the link has not shown that it lives. */
+  /** `signal` takes the command back for as long as the link has not shown that it lives. */
   async send(command: RoomCommand, signal?: AbortSignal): Promise<void> {
-    if (signal && GRAVE.includes(command.type)) {
+    if (signal) {
       // A frame given to a stalled socket arrives when the stall ends, so a harmless one goes first.
       await this.queue({ type: 'sync', synced: selectSynced(this.ports.store.getState()) });
       if (signal.aborted) throw new Failure('cancelled');

@@ -21,10 +21,12 @@ export interface Ports {
   cipher: Cipher;
   folders: MeetingFolders;
   viewers: Pick<Documents, 'warm' | 'prepare' | 'forget' | 'release'>;
-  /** A browser's tabs share the seat records, so one must not clear away what another is using. */
+  /** A browser's tabs share the records, so one must not clear away or write over another's. */
   otherTabs: {
     answer(uses: (seatId: string) => boolean): void;
     use(seatId: string): Promise<boolean>;
+    /** The text is null for a record that was removed. */
+    onStored(listener: (key: string, text: string | null) => void): void;
   };
   /** The wall clock, which the user can set. */
   now(): number;

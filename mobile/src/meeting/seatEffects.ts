@@ -2,6 +2,7 @@ import { TIMINGS, type Admission, type ServerMessage } from '@paperless/shared';
 import { addListener, createAction, type ListenerEffectAPI } from '@reduxjs/toolkit';
 import { throttle } from 'es-toolkit/function/throttle';
 import type { AppState, AppStore } from '../store';
+import { invitationChanged } from '../store/invitationSlice';
 import {
   seatEvent,
   vacated,
@@ -10,7 +11,7 @@ import {
   type SeatEvent,
   type SeatState,
 } from '../store/seatSlice';
-import { selectRivalInvitation, selectSeat } from '../store/selectors';
+import { selectOnline, selectRivalInvitation, selectSeat } from '../store/selectors';
 import { selectMayEnter } from '../store/transfersSlice';
 import { Attendance } from './Attendance';
 import { erase, ERASE_RETRY_MS } from './erasure';
@@ -47,6 +48,16 @@ const listen = addListener.withTypes<AppState, Dispatch>();
 /** Downloading and sitting in the room are one piece of work. */
 function workOf({ stage }: SeatState): SeatState['stage'] {
   return stage === 'seated' ? 'downloading' : stage;
+}
+
+/** It names the meeting in which the device has turned out to sit, or which it is leaving. */
+function isInvitationAnswered(state: AppState): boolean {
+  const { invitation, seat } = state;
+  if (invitation === null || invitation === 'broken' || selectRivalInvitation(state)) return false;
+  if (seat.stage === 'erasing') return seat.ending.witnessed || seat.ending.cause === 'left';
+  // The room says why a seat cannot become the projector's.
+  const isRefused = invitation.screen && !selectSeat(state)?.screen;
+  return seat.stage === 'replaced' || (selectOnline(state) && !isRefused);
 }
 
 function tell(task: Task, event: SeatEvent): void {
@@ -90,6 +101,13 @@ export class SeatEffects {
         predicate: (_action, state) =>
           ['leaving', 'erased'].includes(state.seat.stage) && selectRivalInvitation(state) !== null,
         effect: (_action, task) => tell(task, { type: 'dismissed' }),
+      }),
+    );
+    // Or it would lead back into the meeting as soon as the device is out of it.
+    ports.store.dispatch(
+      listen({
+        predicate: (_action, state) => isInvitationAnswered(state),
+        effect: (_action, task) => void task.dispatch(invitationChanged(null)),
       }),
     );
   }
@@ -143,7 +161,7 @@ export class SeatEffects {
     for (;;) {
       await task.delay(TIMINGS.knock);
       // The machine has been told of any refusal.
-      await this.requests.join(seat).catch(() => undefined);
+      await this.requests.knock(seat).catch(() => undefined);
     }
   }
 

@@ -11,6 +11,8 @@ export interface SeatRecord extends Seat {
   erasedAt: number | null;
   /** Set on a request that is waiting at the door, which a reload takes up again. */
   wait?: Wait;
+  /** Which of a browser's tabs does the waiting: the one that was opened last. */
+  tabId?: string;
 }
 
 type Standing = Pick<SeatRecord, 'stage'> & Partial<SeatRecord>;

@@ -6,14 +6,20 @@ import type { Seat } from '../store/seatSlice';
 import { summaryChanged, summaryDeleted, type Summary } from '../store/summariesSlice';
 import type { Ports } from './ports';
 import { withAttendees, withNews, withPapers } from './proceedings';
-import { encode, KEY_PREFIXES, readAllUnder } from './storedFormat';
+import { decode, encode, KEY_PREFIXES, readAllUnder } from './storedFormat';
 
 /** The server has dropped the receipts, or lost the meeting. */
 const FORGOTTEN: (FailureCode | null)[] = ['hostOnly', 'unknownMeeting'];
 
 /** The host's summaries, in private storage that erasure leaves alone. */
 export class Summaries {
-  constructor(private readonly ports: Ports) {}
+  constructor(private readonly ports: Ports) {
+    // Or this tab's next write, if only of a receipt, would undo the minutes typed in another.
+    ports.otherTabs.onStored((key, text) => {
+      const summary = key.startsWith(KEY_PREFIXES.summary) && decode<Summary>(text);
+      if (summary) ports.store.dispatch(summaryChanged(summary));
+    });
+  }
 
   async load(): Promise<void> {
     for (const summary of await readAllUnder<Summary>(this.ports.records, KEY_PREFIXES.summary)) {

@@ -77,6 +77,10 @@ export const selectShownView = ({ room }: AppState): TimedView => shownView(room
 export const selectHasNotes = ({ notes }: AppState): boolean =>
   notes.locked || Object.keys(notes.byPage).length > 0;
 
+/** Whether a way of leaving asks first. A returning seat's notes have not been looked for yet. */
+export const selectLeavingCosts = (state: AppState): boolean =>
+  selectHasNotes(state) || state.seat.stage === 'returning' || selectSeat(state)?.hosts === true;
+
 export function selectOpenVote({ room }: AppState): Vote | undefined {
   const last = room.votes.at(-1);
   return last?.state === 'open' ? last : undefined;

@@ -19,3 +19,7 @@ export function isUsedByOtherTab(seatId: string): Promise<boolean> {
     channel.postMessage({ asks: seatId });
   });
 }
+
+export function onStoredByOtherTab(listener: (key: string, text: string | null) => void): void {
+  addEventListener('storage', ({ key, newValue }) => key !== null && listener(key, newValue));
+}

@@ -5,11 +5,16 @@ import { TextField, type TextFieldProps } from '../../components/TextField';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { deviceRenamed, isDeviceName } from '../../store/deviceSlice';
 
+interface Props extends Partial<TextFieldProps> {
+  /** The stored name is only the placeholder. */
+  startsEmpty?: boolean;
+}
+
 /**
  * Saves as it is typed, so that a tap on a meeting never loses a correction. While the field holds
  * no name, the one from before the edit counts.
  */
-export function DeviceNameField(props: Partial<TextFieldProps>): ReactElement {
+export function DeviceNameField({ startsEmpty, ...props }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const name = useAppSelector(({ device }) => device.name);
@@ -21,7 +26,8 @@ export function DeviceNameField(props: Partial<TextFieldProps>): ReactElement {
       label={t('home.name.label')}
       hint={t('home.name.hint')}
       error={invalid ? t('home.name.invalid', { max: LIMITS.deviceNameChars, name }) : undefined}
-      value={edit?.typed ?? name}
+      value={edit?.typed ?? (startsEmpty ? '' : name)}
+      placeholder={startsEmpty ? name : undefined}
       autoCorrect={false}
       returnKeyType="done"
       onChangeText={(text) => {

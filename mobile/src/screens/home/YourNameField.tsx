@@ -12,13 +12,6 @@ export const selectIsUnnamed = ({ device }: AppState): boolean =>
 /** Asks for a person's name, so "Tablet 3F2A" is only its placeholder. */
 export function YourNameField(props: Partial<TextFieldProps>): ReactElement {
   const { t } = useTranslation();
-  const name = useAppSelector(({ device }) => device.name);
   const isUnnamed = useAppSelector(selectIsUnnamed);
-  return (
-    <DeviceNameField
-      label={t('door.yourName')}
-      {...(isUnnamed && { value: '', placeholder: name })}
-      {...props}
-    />
-  );
+  return <DeviceNameField label={t('door.yourName')} startsEmpty={isUnnamed} {...props} />;
 }

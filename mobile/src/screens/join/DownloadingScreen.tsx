@@ -29,7 +29,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { i18n } from '../../i18n';
 import { formatBytes } from '../../i18n/format';
 import type { AppState } from '../../store';
-import { selectHasNotes, selectSeat } from '../../store/selectors';
+import { selectLeavingCosts, selectSeat } from '../../store/selectors';
 import { selectPaper, type TransferFailure } from '../../store/transfersSlice';
 import { SPACE } from '../../theme';
 
@@ -104,7 +104,7 @@ export const DownloadingScreen = memo(function DownloadingScreen(): ReactElement
   const needed = useAppSelector((state) =>
     failure ? selectTotal(state) - selectReceived(state) : 0,
   );
-  const leavingCosts = useAppSelector(selectHasNotes) || seat?.hosts;
+  const leavingCosts = useAppSelector(selectLeavingCosts);
   const [asking, setAsking] = useState(false);
   const leave = (): void => (leavingCosts ? setAsking(true) : void meetings.leave());
   useBack(leave);

@@ -10,7 +10,7 @@ import { useBack } from '../../hooks/useBack';
 import { useMeetings } from '../../hooks/useMeetings';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { invitationChanged } from '../../store/invitationSlice';
-import { selectHasNotes, selectSeat } from '../../store/selectors';
+import { selectLeavingCosts, selectSeat } from '../../store/selectors';
 import { useWhenOver } from './useWhenOver';
 
 /** For a device that sits in one meeting and opens an invitation to another. */
@@ -20,7 +20,7 @@ export function OtherMeetingScreen({ invitation }: { invitation: MeetingAddress 
   const meetings = useMeetings();
   const title = useAppSelector(({ room }) => room.meeting?.title);
   const seat = useAppSelector(selectSeat);
-  const leavingCosts = useAppSelector(selectHasNotes) || seat?.hosts;
+  const leavingCosts = useAppSelector(selectLeavingCosts);
   const [asking, setAsking] = useState(false);
   const stay = (): void => void dispatch(invitationChanged(null));
   useBack(stay);

@@ -6,7 +6,7 @@ import { TextField } from '../../components/TextField';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { deviceRenamed, isDeviceName } from '../../store/deviceSlice';
 import type { SheetProps } from './sheets';
-import { useCommand } from './useCommand';
+import { useCancellable } from './useCommand';
 
 interface Props extends SheetProps {
   attendee: Attendee;
@@ -15,7 +15,7 @@ interface Props extends SheetProps {
 /** Removing also shuts the door; freeing an offline device's seat does not. */
 export function UnseatDialog(props: Props & { type: 'remove' | 'freeSeat' }): ReactElement {
   const { t } = useTranslation();
-  const { send, busy } = useCommand();
+  const { send, busy } = useCancellable();
   const { attendee, type, onClose } = props;
   return (
     <Dialog
@@ -35,7 +35,7 @@ export function UnseatDialog(props: Props & { type: 'remove' | 'freeSeat' }): Re
 export function RenameDialog({ attendee, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { send, busy } = useCommand();
+  const { send, busy } = useCancellable();
   const { deviceId, displayName: name } = attendee;
   const isOwn = useAppSelector(({ room }) => room.deviceId === deviceId);
   const [typed, setTyped] = useState(name);

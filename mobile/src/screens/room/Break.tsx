@@ -13,7 +13,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { formatTime } from '../../i18n/format';
 import { selectHosts } from './roomSelectors';
 import type { SheetProps } from './sheets';
-import { useCommand, useSend } from './useCommand';
+import { useCancellable, useSend } from './useCommand';
 
 const LENGTHS_IN_MINUTES = [10, 15, 30, 45, 60, 90, 120, LIMITS.breakMinutes];
 
@@ -24,7 +24,7 @@ function clockTimeAt(moment: number): string {
 
 export function BreakSheet({ onClose }: SheetProps): ReactElement {
   const { t } = useTranslation();
-  const { send, busy } = useCommand();
+  const { send, busy } = useCancellable();
   const [minutes, setMinutes] = useState(15);
   const start = async (): Promise<void> => {
     if (await send({ type: 'break', minutes })) onClose();

@@ -28,9 +28,13 @@ function useWaiting(): Record<Waiting[number]['waitsFor'], Waiting> {
   const waiting = useAppSelector((state) =>
     selectOnline(state) ? state.room.door.waiting : NOBODY,
   );
+  // While there is room, whoever waits for a seat is on the way in.
+  const isFull = useAppSelector(
+    ({ room }) => room.attendees.length >= (room.meeting?.maxDevices ?? Infinity),
+  );
   return {
     admission: waiting.filter(({ waitsFor }) => waitsFor === 'admission'),
-    seat: waiting.filter(({ waitsFor }) => waitsFor === 'seat'),
+    seat: waiting.filter(({ waitsFor }) => waitsFor === 'seat' && isFull),
   };
 }
 

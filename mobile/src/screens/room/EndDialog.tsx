@@ -11,12 +11,12 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectOnline } from '../../store/selectors';
 import { selectHosts, selectNameOf } from './roomSelectors';
 import type { SheetProps } from './sheets';
-import { useCommand } from './useCommand';
+import { useCancellable } from './useCommand';
 
 /** A guest who has finished presenting seldom means to end the meeting. */
 function HandBack(): ReactElement {
   const { t } = useTranslation();
-  const { send, busy } = useCommand();
+  const { send, busy } = useCancellable();
   const name = useAppSelector((state) => selectNameOf(state, state.room.meeting?.hostDeviceId));
   return (
     <>
@@ -34,7 +34,7 @@ function HandBack(): ReactElement {
 
 export function EndDialog({ onClose }: SheetProps): ReactElement {
   const { t } = useTranslation();
-  const { send, busy } = useCommand();
+  const { send, busy } = useCancellable();
   const hosts = useAppSelector(selectHosts);
   const online = useAppSelector(selectOnline);
   const [leaving, setLeaving] = useState(false);

@@ -13,11 +13,11 @@ import { AttendeeList } from './AttendeeList';
 import { AttendeeBadges } from './AttendeesSheet';
 import { selectNameOf } from './roomSelectors';
 import type { SheetProps } from './sheets';
-import { useCommand } from './useCommand';
+import { useCancellable, useSend } from './useCommand';
 
 export function HandOverSheet({ onClose }: SheetProps): ReactElement {
   const { t } = useTranslation();
-  const { send, busy } = useCommand();
+  const { send, busy } = useCancellable();
   const others = useAppSelector(({ room }) => room.attendees).filter(
     ({ role, screen }) => role !== 'presenter' && !screen,
   );
@@ -55,11 +55,14 @@ export function HandOverSheet({ onClose }: SheetProps): ReactElement {
 
 export function OfferDialog(): ReactElement {
   const { t } = useTranslation();
-  const { send, busy } = useCommand();
+  const { send, busy } = useCancellable();
   const name = useAppSelector((state) => selectNameOf(state, state.room.presenterDeviceId));
   const message = t('tools.handOver.offerMessage', { name });
   useAnnouncement(message);
-  const answer = (accept: boolean): void => void send({ type: 'handOverAnswer', accept });
+  // Declining closes the dialog at once, which takes back an Accept that has not gone out.
+  const sendAtOnce = useSend();
+  const answer = (accept: boolean): void =>
+    void (accept ? send : sendAtOnce)({ type: 'handOverAnswer', accept });
   return (
     <Dialog
       title={t('tools.handOver.offerTitle')}

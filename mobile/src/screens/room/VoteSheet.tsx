@@ -11,7 +11,7 @@ import { selectPresents } from '../../store/selectors';
 import { Ballot } from './Ballot';
 import type { SheetProps } from './sheets';
 import { TallyBars } from './TallyBars';
-import { useCommand } from './useCommand';
+import { useCancellable } from './useCommand';
 
 interface Props extends SheetProps {
   unbidden: boolean;
@@ -19,7 +19,7 @@ interface Props extends SheetProps {
 
 function OpenVote({ vote, onClose, unbidden }: Props & { vote: Vote }): ReactElement {
   const { t } = useTranslation();
-  const { send, busy, takeBack } = useCommand();
+  const { send, busy, takeBack } = useCancellable();
   const presents = useAppSelector(selectPresents);
   const [asking, setAsking] = useState<'voteClose' | 'voteWithdraw'>();
   const missing = vote.tally?.notVoted ?? 0;

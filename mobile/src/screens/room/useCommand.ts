@@ -23,23 +23,34 @@ export function useSend(): Send {
   );
 }
 
-/**
- * For a button that must not be pressed again before the server has answered. Closing its sheet,
- * or `takeBack`, stops a grave command that has not gone out.
- */
-export function useCommand(): { send: Send; busy: boolean; takeBack: () => void } {
+/** For a button that must not be pressed again before the server has answered. */
+export function useCommand(): { send: Send; busy: boolean } {
   const send = useSend();
   const [busy, setBusy] = useState(false);
+  return {
+    busy,
+    send: (command, signal) => {
+      setBusy(true);
+      return send(command, signal).finally(() => setBusy(false));
+    },
+  };
+}
+
+/**
+ * For a sheet that stays until its command is answered, so that closing it means Cancel. That, or
+ * `takeBack`, stops every command of it that has not gone out.
+ */
+export function useCancellable(): { send: Send; busy: boolean; takeBack: () => void } {
+  const { send, busy } = useCommand();
   const pending = useRef<AbortController>(null);
-  const takeBack = useCallback(() => pending.current?.abort(), []);
+  const takeBack = useCallback(() => {
+    pending.current?.abort();
+    pending.current = null;
+  }, []);
   useEffect(() => takeBack, [takeBack]);
   return {
     busy,
     takeBack,
-    send: (command) => {
-      setBusy(true);
-      pending.current = new AbortController();
-      return send(command, pending.current.signal).finally(() => setBusy(false));
-    },
+    send: (command) => send(command, (pending.current ??= new AbortController()).signal),
   };
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { waitsForConnection } from '../../store/connectionSlice';
 import type { TypingProps } from './sheets';
-import { useCommand, useSend } from './useCommand';
+import { useCancellable, useSend } from './useCommand';
 
 interface Submission {
   submit: () => void;
@@ -18,7 +18,7 @@ export function useSubmission(
   commandFor: (text: string) => RoomCommand,
 ): Submission {
   const { t } = useTranslation();
-  const { send, busy } = useCommand();
+  const { send, busy } = useCancellable();
   const queue = useSend();
   const [triedEmpty, setTriedEmpty] = useState(false);
   const text = tidyText(typed);

@@ -26,8 +26,6 @@ export function newId(): string {
 
 /** A tablet that runs the app's own meeting logic and store. */
 export class Device {
-  readonly id = newId();
-  readonly disk = new Disk();
   readonly network: Network;
   clockOffsetMs = 0;
   store!: AppStore;
@@ -40,6 +38,8 @@ export class Device {
     readonly name: string,
     hub: Hub,
     private readonly onFault: (error: unknown) => void,
+    readonly id = newId(),
+    readonly disk = new Disk(),
   ) {
     this.network = new Network(hub);
   }
@@ -89,7 +89,11 @@ export class Device {
         forget: async () => undefined,
         release: async () => undefined,
       },
-      otherTabs: { answer: () => undefined, use: async () => false },
+      otherTabs: {
+        answer: () => undefined,
+        use: async () => false,
+        onStored: (listener) => disk.watchers.set(run, listener),
+      },
       now: () => Date.now() + this.clockOffsetMs,
       newId,
       randomHex,

@@ -22,12 +22,19 @@ export class Disk {
   readonly secrets = new Map<string, string>();
   /** By `folder/handouts/name` and `folder/notes/name`. `folder/handouts/` is the directory. */
   readonly files = new Map<string, string | Uint8Array>();
+  /** As a browser's tabs hear of each other's writes. */
+  readonly watchers = new Map<Run, (key: string, text: string) => void>();
   failingDeletes = 0;
 
   keyValue(run: Run, map: Map<string, string>): KeyValue {
     return {
       getItem: (key) => slowly(run, () => map.get(key) ?? null),
-      setItem: (key, value) => slowly(run, () => void map.set(key, value)),
+      setItem: (key, value) =>
+        slowly(run, () => {
+          map.set(key, value);
+          for (const [other, hear] of this.watchers)
+            if (other !== run && other.alive) hear(key, value);
+        }),
       removeItem: (key) => slowly(run, () => void map.delete(key)),
       getAllKeys: () => slowly(run, () => [...map.keys()]),
     };

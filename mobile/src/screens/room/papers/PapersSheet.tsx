@@ -16,7 +16,7 @@ import { selectPresents } from '../../../store/selectors';
 import { selectHosts } from '../roomSelectors';
 import { RowList } from '../RowList';
 import type { SheetProps } from '../sheets';
-import { useCommand } from '../useCommand';
+import { useCancellable } from '../useCommand';
 import { LateFileRow, OfferRow, UploadRow } from './ArrivingRows';
 import { PaperPicker } from './PaperPicker';
 import { PaperRow, type PaperAction } from './PaperRow';
@@ -86,10 +86,14 @@ export function PapersSheet({ onClose }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const store = useAppStore();
   const handOut = useHandOut();
-  const { send, busy, takeBack } = useCommand();
+  const { send, busy, takeBack } = useCancellable();
   const withholdings = useAppSelector(({ room }) => room.meeting?.withholdings);
   const [step, setStep] = useState<Step | null>(null);
   const showList = (): void => setStep(null);
+  const cancel = (): void => {
+    takeBack();
+    showList();
+  };
 
   const withdraw = async ({ id, name }: Material): Promise<void> => {
     const original = selectOriginal(store.getState(), id);
@@ -126,7 +130,7 @@ export function PapersSheet({ onClose }: SheetProps): ReactElement {
           withheldFrom={withholdings?.[materialId] ?? []}
           busy={busy}
           onSave={(deviceIds) => void save(deviceIds)}
-          onClose={showList}
+          onClose={cancel}
         />
       );
     }
@@ -141,10 +145,7 @@ export function PapersSheet({ onClose }: SheetProps): ReactElement {
             busy,
             onPress: () => void withdraw(step.paper),
           }}
-          onCancel={() => {
-            takeBack();
-            showList();
-          }}
+          onCancel={cancel}
         />
       );
   }
