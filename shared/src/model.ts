@@ -249,6 +249,8 @@ export const tallySchema = z.object({
 });
 export type Tally = z.infer<typeof tallySchema>;
 
+export const isTied = (tally: Tally): boolean => tally.for === tally.against;
+
 /** A vote as one device may see it. */
 export const voteSchema = z.object({
   id: idSchema,

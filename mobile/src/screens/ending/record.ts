@@ -1,4 +1,5 @@
 // The summary in words, as its screen and both exports show it.
+import { isTied } from '@paperless/shared';
 import { escape } from 'es-toolkit/string/escape';
 import { i18n } from '../../i18n';
 import { numbered } from '../../i18n/agenda';
@@ -54,7 +55,7 @@ export function voteLines(vote: SummaryVote, summary: Summary): string[] {
     .filter(({ deviceId }) => entitled.has(deviceId))
     .map(attendeeName);
   return said([
-    tallyText(tally) + (tally.for === tally.against ? ` · ${i18n.t('tools.vote.tied')}` : ''),
+    tallyText(tally) + (isTied(tally) ? ` · ${i18n.t('tools.vote.tied')}` : ''),
     said([
       numbered(summary.agenda ?? [])[agendaItem],
       i18n.t('clerk.record.closedAt', { time: moment(closedAt, summary) }),

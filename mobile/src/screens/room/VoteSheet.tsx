@@ -1,4 +1,4 @@
-import type { Vote } from '@paperless/shared';
+import { isTied, type Vote } from '@paperless/shared';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -83,9 +83,7 @@ export function VoteResult({ subject, tally }: Vote): ReactElement {
   return (
     <Card>
       <Text weight="medium">{subject}</Text>
-      {tally && tally.for === tally.against && (
-        <Text weight="semibold">{t('tools.vote.tied')}</Text>
-      )}
+      {tally && isTied(tally) && <Text weight="semibold">{t('tools.vote.tied')}</Text>}
       {tally && <TallyBars tally={tally} />}
     </Card>
   );
