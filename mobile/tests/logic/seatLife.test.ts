@@ -32,6 +32,9 @@ async function waitAtTheDoor() {
   await wait();
   await join(guest);
   expect(guest.state.seat.stage).toBe('waiting');
+  const ownIds = guest.meetings.ownMeetingIds();
+  await wait();
+  expect(await ownIds).toEqual([]);
 }
 
 async function admit() {
@@ -166,4 +169,15 @@ test('an organiser whose server has lost the meeting is told so, leaves, and hos
   ACTIONS.host[1](world, host, 0);
   await wait();
   expect([host.phase, world.openMeetings().length]).toEqual(['room', 1]);
+});
+
+test("a projector shows the presenter's paper by itself while another is held up", async () => {
+  const { id, version } = meeting().materials[1];
+  world.hub.storage.meetings.get(meetingId).files.get(`${id}/${version}`).set(0, Buffer.alloc(1));
+  const wall = world.devices[2];
+  wall.launch();
+  await join(guest);
+  wall.waitFor(wall.meetings.join(meetingId, undefined, undefined, { name: 'Screen' }));
+  await wait(20_000);
+  expect([guest.state.transfers.entry, wall.phase]).toEqual(['offered', 'room']);
 });

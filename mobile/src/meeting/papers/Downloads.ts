@@ -5,7 +5,7 @@ import { omit } from 'es-toolkit/object/omit';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { throttle } from 'es-toolkit/function/throttle';
-import { selectOnline, selectShownView } from '../../store/selectors';
+import { selectOnline, selectSeat, selectShownView } from '../../store/selectors';
 import {
   downloadsChanged,
   paperName,
@@ -233,8 +233,11 @@ export class Downloads {
     const takesLong = this.restTakesLong(downloads);
     if (this.mayOpen && this.entry !== 'entered') {
       const shownId = store.getState().room.shared.view.materialId;
-      if (missing.length === 0) this.entry = 'entered';
-      else if (takesLong && missing.every(([, { id }]) => id !== shownId)) this.entry = 'offered';
+      const hasShown = missing.every(([, { id }]) => id !== shownId);
+      // Nobody stands at a projector to take up an offer.
+      const isScreen = selectSeat(store.getState())?.screen !== undefined;
+      if (missing.length === 0 || (hasShown && isScreen)) this.entry = 'entered';
+      else if (takesLong && hasShown) this.entry = 'offered';
     }
     const { uploads, ...known } = store.getState().transfers;
     const current = { uris: this.uris, downloads, entry: this.entry, awaitsKey: this.awaitsKey };
