@@ -8,6 +8,7 @@ const FEW_PAGES = 16;
 /** Reads a few pages with the workers that paint, and a long paper with one of its own. */
 export class FileExtractor implements Extractor {
   private own: Runtime | undefined;
+  private resumeStock: (() => void) | undefined;
 
   constructor(
     private readonly studio: Studio,
@@ -22,13 +23,15 @@ export class FileExtractor implements Extractor {
     if (!this.own && pages.length > FEW_PAGES) {
       this.own = new Runtime();
       this.own.admit(this.uri);
+      this.resumeStock = this.studio.pauseStock();
     }
     return (await (this.own ? this.extractorIn(this.own) : this.shared())).pages(pages);
   }
 
   stop(): void {
     const { own } = this;
-    this.own = undefined;
+    this.resumeStock?.();
+    this.own = this.resumeStock = undefined;
     own?.restart();
     void own?.close(this.uri);
   }

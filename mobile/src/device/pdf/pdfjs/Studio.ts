@@ -45,6 +45,7 @@ export class Studio {
   private readonly copying = new Set<string>();
   private readonly waiting: (() => void)[] = [];
   private isPacking = false;
+  private stockPauses = 0;
   private stirredAt = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -95,6 +96,15 @@ export class Studio {
   stir(): void {
     this.stirredAt = performance.now();
     this.schedule();
+  }
+
+  /** Leaves the processor to other work, until the returned function is called. */
+  pauseStock(): () => void {
+    this.stockPauses += 1;
+    return () => {
+      this.stockPauses -= 1;
+      this.schedule();
+    };
   }
 
   async whenNoneIsUrgent(): Promise<void> {
@@ -166,7 +176,7 @@ export class Studio {
   private fillStock(): void {
     const read = this.panes().flatMap(({ reading }) => reading ?? []);
     // The first page in view has the processor to itself.
-    if (read.length === 0) return;
+    if (read.length === 0 || this.stockPauses > 0) return;
     const unread = [...this.files.values()].filter(({ uri }) => !read.some((r) => r.uri === uri));
     const order = this.stock.nextOrder([...read, ...unread]);
     if (!this.back.order) for (const { uri } of unread) this.back.runtime.setAside(uri);
