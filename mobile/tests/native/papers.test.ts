@@ -1,3 +1,4 @@
+import { ask } from '../../../testkit/serverRequests';
 import {
   chunkPath,
   expectPapers,
@@ -188,4 +189,22 @@ test('a guest’s paper waits for the organiser, and a cancelled or declined one
   await chair.attendance.send({ type: 'materialAccept', materialId });
   await Promise.all([chair, guest].map(({ tablet }) => expectPapers(tablet, [plan, offer])));
   expect(room.proxy.count({ method: 'GET', ...chunkPath(0, materialId) })).toBe(0);
+});
+
+test('a meeting that ends during a large upload leaves no chunk on the tablet or the server', async () => {
+  const chair = await hostOnTablet(room.proxy.url, [await paper('Plan.pdf')]);
+  const lastChunk = { method: 'PUT', ...chunkPath(5) };
+  const release = room.proxy.inject({ kind: 'stall' }, lastChunk);
+  const upload = chair.attendance.uploads.send(await paper('Late.pdf', { chunks: 6 }));
+  const outcome = upload.catch(({ code }) => code);
+  await until(() => expect(room.proxy.count(lastChunk)).toBe(1));
+  await chair.meetings.leave();
+  release();
+  expect(await outcome).toBe('cancelled');
+  await until(() => expect(chair.state().seat.stage).toBe('erased'));
+  expect(paperFiles(chair.tablet)).toEqual([]);
+  await until(async () => {
+    const { json } = await ask('GET', `${room.server.url}/meetings/${chair.meetingId}`);
+    expect(json).toHaveProperty('deletedAt');
+  });
 });
