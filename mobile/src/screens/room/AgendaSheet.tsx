@@ -42,7 +42,7 @@ function AgendaItem({ index, title, onClose }: ItemProps): ReactElement {
       // Out of any looking ahead, or the room would not come along.
       attendance.views.follow();
     }
-    if (paper) attendance.views.jump({ materialId: paper.id, page, isStep: presents });
+    if (paper) attendance.views.jump({ materialId: paper.id, page });
     onClose();
   };
   return (

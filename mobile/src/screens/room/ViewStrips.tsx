@@ -1,4 +1,4 @@
-import { layOut, LIMITS, visibleRegion, type Highlight } from '@paperless/shared';
+import { layOut, LIMITS, visibleRegion, WHITEBOARD_ID, type Highlight } from '@paperless/shared';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -58,7 +58,13 @@ export function LookAheadStrip(): ReactElement | null {
       ? selectPlaceName(state, (state.room.own ?? state.room.shared).view)
       : undefined,
   );
-  const text = place !== undefined && t('viewer.lookAhead.only', { place });
+  const showsWhiteboard = useAppSelector((state) => {
+    const view = selectView(state);
+    return sidesOf(view).some((side) => paneOf(view, side).materialId === WHITEBOARD_ID);
+  });
+  const text =
+    place !== undefined &&
+    t(`viewer.lookAhead.${showsWhiteboard ? 'whiteboard' : 'only'}`, { place });
   useAnnouncement(text);
   if (!text) return null;
   return (
