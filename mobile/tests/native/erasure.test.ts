@@ -174,7 +174,9 @@ test.each(
   await until(() => expect([...tablet.asyncStorage.values()].join()).toMatch(/unheardMs":39\d{6}/));
   expectAllKept(tablet);
   await pass(app);
-  await until(() => expect(tablet.disk.filesIn(tablet.disk.cache)).toEqual(noteFiles(tablet)));
+  // The bookmark holds what could not be sent yet, which can no more be fetched again than a note.
+  const kept = [expect.stringMatching(/bookmark\.json$/), ...noteFiles(tablet)];
+  await until(() => expect(tablet.disk.filesIn(tablet.disk.cache)).toEqual(kept));
   expect([tablet.search(MARKER).length, noteFiles(tablet).length]).toEqual([0, 1]);
 
   tablet.setOnline(true);
