@@ -93,7 +93,9 @@ export class Attendance {
   async start(admission?: Admission): Promise<void> {
     const { store } = this.ports;
     const { signal } = this.running;
-    await this.notes.load();
+    const notesLoaded = this.notes.load();
+    // A seat that was just granted has no notes to wait for.
+    if (!admission) await notesLoaded;
     if (this.stopped) return;
     store.dispatch(seated({ deviceId: store.getState().device.id }));
     this.stopCaching = keepRoomCached(store, this.papers.folder);
@@ -103,6 +105,7 @@ export class Attendance {
     this.downloads.start(Promise.all([fit, restored]));
     void whenState(store, () => !this.downloading(), signal).then(() => this.reportSeat());
     this.link.connect();
+    await notesLoaded;
   }
 
   /** Resolves once nothing more will be written. */

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
-import { loadWrapping } from '../api/sealing/wrapping';
+import { warmWrapping } from '../api/sealing/wrapping';
 import { useAppSelector } from '../hooks/useStore';
 import { ExitScreen } from '../screens/ending/ExitScreen';
 import { SummaryScreen } from '../screens/ending/SummaryScreen';
@@ -34,10 +34,13 @@ const RegisterScreen = onDemand(
   async () => (await import('../screens/host/RegisterScreen')).RegisterScreen,
 );
 
+/** So that a guest who opens a link does not wait for Home to be drawn first. */
+const STEPS_TO_JOIN = { routes: [{ name: 'Home' }, { name: 'Join' }] };
+
 /** Fetched while the user reads or types, so that neither joining nor hosting waits for it. */
 function preloadForMeeting(): void {
   RoomScreen.preload();
-  loadWrapping().catch(() => undefined);
+  warmWrapping().catch(() => undefined);
 }
 
 function Outside(): ReactElement {
@@ -45,11 +48,11 @@ function Outside(): ReactElement {
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } };
   const navigation = useNavigationContainerRef<Routes>();
   const [ready, setReady] = useState(false);
-  const [steps] = useState(recallSteps);
   const joins = useAppSelector(
     ({ invitation, seat }) =>
       invitation !== null || seat.stage === 'waiting' || seat.stage === 'refused',
   );
+  const [steps] = useState(() => recallSteps() ?? (joins ? STEPS_TO_JOIN : undefined));
   useEffect(() => {
     if (ready && joins) navigation.navigate('Join', undefined, { pop: true });
   }, [ready, joins, navigation]);

@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit/function/noop';
 import { delay } from 'es-toolkit/promise/delay';
 import type * as PdfJs from 'pdfjs-dist';
+import manifest from 'pdfjs-dist/package.json';
 import { largePaperAt } from '../../storage/browserPapers';
 import { largePaperSource } from './largePaperSource';
 
@@ -8,7 +9,6 @@ interface Parser {
   pdfjs: typeof PdfJs;
   worker: PdfJs.PDFWorker;
   port: Worker;
-  assets: string;
 }
 
 interface Opened {
@@ -20,17 +20,25 @@ interface Opened {
 /** A worker that is stuck in a page never answers, and must not hold up an erasure. */
 const CLOSING_PATIENCE_MS = 1_000;
 
+function assetUrl(path: string): string {
+  return `${location.origin}/pdfjs/${manifest.version}/${path}`;
+}
+
 async function startParser(): Promise<Parser> {
-  const pdfjs = await import('pdfjs-dist/legacy/build/pdf.mjs');
-  const assets = `${location.origin}/pdfjs/${pdfjs.version}/`;
   // Started here, since pdf.js never tries again once a worker of its own has failed to load.
-  const port = new Worker(`${assets}pdf.worker.min.mjs`, { type: 'module' });
-  await new Promise((resolve, reject) => {
+  const port = new Worker(assetUrl('pdf.worker.min.mjs'), { type: 'module' });
+  const started = new Promise((resolve, reject) => {
     port.addEventListener('message', resolve, { once: true });
     port.addEventListener('error', () => reject(new Error('The PDF worker did not load')));
   });
-  const worker = pdfjs.PDFWorker.create({ port, verbosity: pdfjs.VerbosityLevel.ERRORS });
-  return { pdfjs, assets, worker, port };
+  try {
+    const [pdfjs] = await Promise.all([import('pdfjs-dist/legacy/build/pdf.mjs'), started]);
+    const worker = pdfjs.PDFWorker.create({ port, verbosity: pdfjs.VerbosityLevel.ERRORS });
+    return { pdfjs, worker, port };
+  } catch (error) {
+    port.terminate();
+    throw error;
+  }
 }
 
 /** pdf.js with its workers, and the files that it may open. One worker parses them all. */
@@ -107,30 +115,30 @@ export class Runtime {
   }
 
   private async load(uri: string, content?: Uint8Array): Promise<Opened> {
-    this.isMissing = false;
     this.parser ??= startParser().catch((error: unknown) => {
       this.parser = undefined;
       this.isMissing = true;
       throw error;
     });
     const large = largePaperAt(uri);
-    const [{ pdfjs, worker, assets }, data] = await Promise.all([
+    const [{ pdfjs, worker }, data] = await Promise.all([
       this.parser,
       large ? undefined : (content ?? fetch(uri).then((response) => response.arrayBuffer())),
     ]);
+    this.isMissing = false;
     if (!this.files.has(uri)) throw new Error('The file is closed');
     const renderer =
-      this.idleRenderer ?? new Worker(`${assets}pdf.renderer.min.mjs`, { type: 'module' });
+      this.idleRenderer ?? new Worker(assetUrl('pdf.renderer.min.mjs'), { type: 'module' });
     this.idleRenderer = undefined;
     pdfjs.GlobalWorkerOptions.rendererPorts = [renderer];
     const task = pdfjs.getDocument({
       ...(large ? largePaperSource(pdfjs, large) : { data }),
       worker,
       verbosity: pdfjs.VerbosityLevel.ERRORS,
-      cMapUrl: `${assets}cmaps/`,
-      standardFontDataUrl: `${assets}standard_fonts/`,
-      wasmUrl: `${assets}wasm/`,
-      iccUrl: `${assets}iccs/`,
+      cMapUrl: assetUrl('cmaps/'),
+      standardFontDataUrl: assetUrl('standard_fonts/'),
+      wasmUrl: assetUrl('wasm/'),
+      iccUrl: assetUrl('iccs/'),
     });
     return { task, renderer };
   }
