@@ -68,7 +68,7 @@ function addTurnedWords(page: PDFPage, font: PDFFont, linkTo: PDFPage): void {
   annotate(page, { Subtype: 'Square', Rect: comment, Contents });
 }
 
-function addOutline(pdf: PDFDocument, entries: [title: string, action: Entries][]): void {
+export function addOutline(pdf: PDFDocument, entries: [title: string, action: Entries][]): void {
   const { context } = pdf;
   const Parent = context.nextRef();
   const refs = entries.map(() => context.nextRef());
