@@ -48,6 +48,8 @@ export class Runtime {
   private parser: Promise<Parser> | undefined;
   /** Left by the last file that was closed, so that the next finds it running. */
   private idleRenderer: Worker | undefined;
+  /** Aborted when the workers are ended, after which none of them will answer. */
+  private running = new AbortController();
   private readonly files = new Map<string, Promise<Opened> | undefined>();
 
   /** Only an admitted file opens, so that nothing late can bring a closed one back. */
@@ -79,6 +81,7 @@ export class Runtime {
 
   async close(uri: string): Promise<void> {
     const { parser } = this;
+    const { signal } = this.running;
     const loading = this.files.get(uri);
     this.files.delete(uri);
     // A document that never opened holds nothing, and one that waits for pdf.js will not open.
@@ -92,7 +95,7 @@ export class Runtime {
         () => true,
         () => false,
       ),
-      delay(CLOSING_PATIENCE_MS),
+      delay(CLOSING_PATIENCE_MS, { signal }).catch(noop),
     ]);
     const isKept = hasAnswered && !this.idleRenderer && parser && parser === this.parser;
     if (isKept) this.idleRenderer = opened.renderer;
@@ -112,6 +115,8 @@ export class Runtime {
       worker.destroy();
       port.terminate();
     }, noop);
+    this.running.abort();
+    this.running = new AbortController();
   }
 
   private async load(uri: string, content?: Uint8Array): Promise<Opened> {
