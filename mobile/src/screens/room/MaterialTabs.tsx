@@ -2,18 +2,20 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Film from 'lucide-react-native/icons/film';
 import List from 'lucide-react-native/icons/list';
 import Presentation from 'lucide-react-native/icons/presentation';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { useAttendance } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTextScale } from '../../platform/access/textScale';
 import { paneOf, type Side } from '../../store/panes';
 import { selectPaperNews } from '../../store/seenPapersSlice';
 import { ICON, RADIUS, SPACE, TARGET, useColors } from '../../theme';
+import type { ViewerDocument } from '../../viewer/types';
 import { PaperMark } from './papers/PaperMark';
 import { selectDocuments, selectView } from './roomSelectors';
 import type { OpensSheets } from './sheets';
@@ -25,6 +27,44 @@ const TAB_FRAME = ICON.small + SPACE.sm + 2 * (SPACE.md + 1);
 /** This many tabs take too long to scroll through. */
 const LISTED_FROM = 8;
 
+interface TabProps extends Pick<ViewerDocument, 'id' | 'name' | 'kind'> {
+  isSelected: boolean;
+  maxWidth: number;
+  onSelect: (materialId: string) => void;
+  onWidth: (materialId: string, width: number) => void;
+}
+
+const Tab = memo(function Tab(props: TabProps): ReactElement {
+  const { id, name, kind, isSelected, maxWidth, onSelect, onWidth } = props;
+  const colors = useColors();
+  const Icon = TAB_ICONS[kind];
+  const ink = isSelected ? 'accentText' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => isSelected || onSelect(id)}
+      onLayout={({ nativeEvent }) => onWidth(id, nativeEvent.layout.width)}
+      style={[
+        styles.tab,
+        isSelected && { backgroundColor: colors.accentWash, borderColor: colors.accent },
+      ]}
+    >
+      <Icon size={ICON.small} color={colors[ink]} />
+      <Text
+        size="small"
+        weight="medium"
+        color={ink}
+        numberOfLines={1}
+        style={{ maxWidth: maxWidth - TAB_FRAME }}
+      >
+        {name}
+      </Text>
+      <PaperMark materialId={id} />
+    </Touchable>
+  );
+});
+
 interface Props {
   label: string;
   selectedId: string;
@@ -33,11 +73,15 @@ interface Props {
 
 /** Long names shrink first. If the tabs still overflow, the strip scrolls to the selected one. */
 function MaterialTabs({ label, selectedId, onSelect }: Props): ReactElement {
-  const colors = useColors();
   const documents = useAppSelector(selectDocuments);
   const strip = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
   const [tabWidths, setTabWidths] = useState<Record<string, number>>({});
+  const select = useLatestCallback(onSelect);
+  const noteWidth = useCallback(
+    (id: string, tabWidth: number) => setTabWidths((known) => ({ ...known, [id]: tabWidth })),
+    [],
+  );
   const before = documents.slice(
     0,
     documents.findIndex(({ id }) => id === selectedId),
@@ -59,38 +103,18 @@ function MaterialTabs({ label, selectedId, onSelect }: Props): ReactElement {
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={styles.strip}
     >
-      {documents.map(({ id, name, kind }) => {
-        const Icon = TAB_ICONS[kind];
-        const isSelected = id === selectedId;
-        const ink = isSelected ? 'accentText' : 'muted';
-        return (
-          <Touchable
-            key={id}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => isSelected || onSelect(id)}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setTabWidths((known) => ({ ...known, [id]: layout.width }))
-            }
-            style={[
-              styles.tab,
-              isSelected && { backgroundColor: colors.accentWash, borderColor: colors.accent },
-            ]}
-          >
-            <Icon size={ICON.small} color={colors[ink]} />
-            <Text
-              size="small"
-              weight="medium"
-              color={ink}
-              numberOfLines={1}
-              style={{ maxWidth: maxWidth - TAB_FRAME }}
-            >
-              {name}
-            </Text>
-            <PaperMark materialId={id} />
-          </Touchable>
-        );
-      })}
+      {documents.map(({ id, name, kind }) => (
+        <Tab
+          key={id}
+          id={id}
+          name={name}
+          kind={kind}
+          isSelected={id === selectedId}
+          maxWidth={maxWidth}
+          onSelect={select}
+          onWidth={noteWidth}
+        />
+      ))}
     </ScrollView>
   );
 }

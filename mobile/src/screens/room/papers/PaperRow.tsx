@@ -1,4 +1,5 @@
 import type { Material } from '@paperless/shared';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -6,7 +7,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Film from 'lucide-react-native/icons/film';
 import Replace from 'lucide-react-native/icons/replace';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -16,7 +17,6 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { SPACE } from '../../../theme';
 import { describeFile, listNames } from '../../library/fileText';
 import { selectHosts, selectNameOf } from '../roomSelectors';
-import { useSend } from '../useCommand';
 import { UploadProgress } from './ArrivingRows';
 
 const PAPER_ACTIONS = [
@@ -28,34 +28,36 @@ export type PaperAction = (typeof PAPER_ACTIONS)[number][0];
 
 interface Props {
   paper: Material;
-  /** The ids of all papers, in their order. */
-  order: string[];
-  onAction: (action: PaperAction) => void;
+  isFirst: boolean;
+  isLast: boolean;
+  onMove: (materialId: string, step: -1 | 1) => void;
+  onAction: (step: { name: PaperAction; paper: Material }) => void;
 }
 
-export function PaperRow({ paper, order, onAction }: Props): ReactElement {
+/** Compared by value, since each change to one paper brings new copies of all. */
+export const PaperRow = memo(function PaperRow({
+  paper,
+  isFirst,
+  isLast,
+  onMove,
+  onAction,
+}: Props): ReactElement {
   const { id, name, kind, version } = paper;
   const { t } = useTranslation();
-  const send = useSend();
   const hosts = useAppSelector(selectHosts);
   const withheldFrom = useAppSelector((state) =>
     listNames(state.room.meeting?.withholdings[id]?.map((one) => selectNameOf(state, one)) ?? []),
   );
-  const place = order.indexOf(id);
-  const moveButton = (step: -1 | 1): ReactElement => {
-    const materialIds = order.filter((other) => other !== id);
-    materialIds.splice(place + step, 0, id);
-    return (
-      <Button
-        label={t(step < 0 ? 'host.moveUp' : 'host.moveDown', { name })}
-        icon={step < 0 ? ArrowUp : ArrowDown}
-        iconOnly
-        look="plain"
-        disabled={order[place + step] === undefined}
-        onPress={() => void send({ type: 'materialOrder', materialIds })}
-      />
-    );
-  };
+  const moveButton = (step: -1 | 1): ReactElement => (
+    <Button
+      label={t(step < 0 ? 'host.moveUp' : 'host.moveDown', { name })}
+      icon={step < 0 ? ArrowUp : ArrowDown}
+      iconOnly
+      look="plain"
+      disabled={step < 0 ? isFirst : isLast}
+      onPress={() => onMove(id, step)}
+    />
+  );
   const facts = [describeFile(paper), version > 1 && t('papers.version', { version })];
   return (
     <Row
@@ -64,7 +66,7 @@ export function PaperRow({ paper, order, onAction }: Props): ReactElement {
       title={name}
       subtitle={facts.filter(Boolean).join(' · ')}
       trailing={
-        hosts && order.length > 1 ? (
+        hosts && !(isFirst && isLast) ? (
           <>
             {moveButton(-1)}
             {moveButton(1)}
@@ -86,14 +88,14 @@ export function PaperRow({ paper, order, onAction }: Props): ReactElement {
               label={t(`papers.${action}`)}
               icon={icon}
               accessibilityHint={name}
-              onPress={() => onAction(action)}
+              onPress={() => onAction({ name: action, paper })}
             />
           ))}
         </View>
       )}
     </Row>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginTop: SPACE.xs },

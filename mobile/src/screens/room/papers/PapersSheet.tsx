@@ -9,6 +9,7 @@ import { Dialog } from '../../../components/Dialog';
 import { notify } from '../../../components/notify';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
+import { useLatestCallback } from '../../../hooks/useLatestCallback';
 import { useAppSelector, useAppStore } from '../../../hooks/useStore';
 import { selectLateFiles, selectOriginal } from '../../../store/handedOutSlice';
 import { selectLimits } from '../../../store/librarySlice';
@@ -16,7 +17,7 @@ import { selectPresents } from '../../../store/selectors';
 import { selectHosts } from '../roomSelectors';
 import { RowList } from '../RowList';
 import type { SheetProps } from '../sheets';
-import { useCancellable } from '../useCommand';
+import { useCancellable, useSend } from '../useCommand';
 import { LateFileRow, OfferRow, UploadRow } from './ArrivingRows';
 import { PaperPicker } from './PaperPicker';
 import { PaperRow, type PaperAction } from './PaperRow';
@@ -42,6 +43,13 @@ function PaperList({ onStep, onClose }: ListProps): ReactElement {
   const max = useAppSelector(selectLimits).files;
   const { materials = [], incoming = [] } = meeting ?? {};
   const order = materials.map(({ id }) => id);
+  const send = useSend();
+  const move = useLatestCallback((id: string, step: -1 | 1) => {
+    const materialIds = order.filter((other) => other !== id);
+    materialIds.splice(order.indexOf(id) + step, 0, id);
+    void send({ type: 'materialOrder', materialIds });
+  });
+  const takeStep = useLatestCallback(onStep);
   const offers = incoming.filter(({ material, fromDeviceId }) =>
     hosts ? fromDeviceId !== ownId : !uploadIds.includes(material.id),
   );
@@ -51,9 +59,17 @@ function PaperList({ onStep, onClose }: ListProps): ReactElement {
     ...uploadIds
       .filter((id) => !order.includes(id))
       .map((id) => ({ id: `upload ${id}`, row: <UploadRow materialId={id} /> })),
-    ...materials.map((paper) => ({
+    ...materials.map((paper, place) => ({
       id: paper.id,
-      row: <PaperRow paper={paper} order={order} onAction={(name) => onStep({ name, paper })} />,
+      row: (
+        <PaperRow
+          paper={paper}
+          isFirst={place === 0}
+          isLast={place === materials.length - 1}
+          onMove={move}
+          onAction={takeStep}
+        />
+      ),
     })),
   ];
   return (
