@@ -100,7 +100,7 @@ test('Acceptance 12: the end erases a participant, and the host sees the receipt
   const saving = host.waitForEvent('download');
   await button(host, 'Share as text').click();
   const shared = await readFile(await (await saving).path(), 'utf8');
-  expect(shared).toContain(`- ${MARKER} vote: For 1 · Against 0 · Abstain 0 · Not voted 2`);
+  expect(shared).toContain(`- ${MARKER} vote\n  For 1 · Against 0 · Abstain 0 · Not voted 2`);
   expect(shared).toContain('9 sheets of paper not printed (3 pages × 3 attendees)');
   await button(host, 'Delete summary').click();
   await button(host, 'Delete').click();
@@ -116,9 +116,10 @@ test('removal erases, and a closed tab erases when it is next opened', async ({
 }) => {
   const removed = await openDevice({ prepare });
   await enterWithNote(removed);
-  const { attendees } = await chair.next('presence', (now) => now.attendees.length === 2);
-  await chair.perform({ type: 'remove', deviceId: attendees[1].deviceId });
+  const { attendees } = await chair.next('presence');
+  await chair.perform({ type: 'remove', deviceId: attendees[0].deviceId });
   await expectErased(removed, 'You were removed from the meeting');
+  await chair.perform({ type: 'door', askToAdmit: false });
 
   const closed = await openDevice({ prepare });
   await enterWithNote(closed);
