@@ -24,7 +24,7 @@ test('Acceptance 5: three wrong passwords lock joining for 60 s', async ({
 
   await server.advanceClock(40_000);
   await page.reload();
-  await (await JoinPage.open(page)).rows.click();
+  await list.rows.click();
   await expect(page.getByText(/locked for (20|1\d) s/)).toBeVisible();
   await expect(join).toBeDisabled();
 
@@ -42,7 +42,8 @@ test('Acceptance 6: a sixth device is refused as full', async ({ openDevice, ser
   const list = await JoinPage.open(page);
   await expect(list.rows).toContainText('Full5/5');
   await list.rows.click();
-  await expect(list.toast).toHaveText('Meeting is full (5 devices).');
+  await expect(page.getByText('Meeting is full (5 devices).', { exact: true })).toBeVisible();
+  await page.getByRole('button', { name: 'Cancel' }).click();
 
   await members[0].leave();
   await expect(list.rows).toContainText('4/5');
