@@ -109,7 +109,14 @@ test('a burst of zoom updates and then a page turn end on the last state', async
     await device.expectPage(2);
     await expect(device.control('zoom-indicator')).toHaveText('200%');
   }
-  expect(await follower.sheetBox()).toEqual(await presenter.sheetBox());
+  // The organiser's rail is wider, so the panes' centres differ.
+  const [followed, presented] = await Promise.all(
+    [follower, presenter].map(async (device) => {
+      const sheet = await device.sheetBox();
+      return { ...sheet, x: sheet.x - centreOf(await device.paneBox())[0] };
+    }),
+  );
+  expect(followed).toEqual(presented);
 });
 
 test('a reader pages, zooms and moves by swipe, key, wheel and button', async ({

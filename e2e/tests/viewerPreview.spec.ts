@@ -25,6 +25,8 @@ test("the Library's preview gives each page its shape, plays video, and frees wh
   await viewer.expectPage(2);
   const { width, height } = await viewer.sheetBox();
   expect(width / height).toBeCloseTo(2, 2);
+  // On a narrow screen the zoom's button opens the rest of the bar.
+  await viewer.control('zoom-indicator').click();
   await viewer.control('rotate').click();
   await viewer.expectColorAt(SAMPLE_MARKS.red.rgb, 0.9, 0.1);
   await expectUsable();
@@ -36,5 +38,6 @@ test("the Library's preview gives each page its shape, plays video, and frees wh
   await library.row('Site.mp4').getByText('0:20').click();
   await viewer.control('video-play').click();
   await expect(viewer.control('video-time')).toHaveText(/^0:0[1-9] \/ 0:20$/);
+  await viewer.control('zoom-indicator').click();
   await expectUsable();
 });
