@@ -49,9 +49,9 @@ export async function meetTrouble(
   await guide.stop('organiser-away', guide.textAround('room.ending.hostAbsent', 'time'));
 
   const release = await holdNotes(page);
-  const mendStorage = await breakMethod(page, 'IDBObjectStore.prototype.delete');
   await server.advanceClock(TIMINGS.endingWarning);
   await guide.stop('erasing', guide.text('ending.erasing'));
+  const mendStorage = await breakMethod(page, 'IDBObjectStore.prototype.delete');
   await release();
   await guide.stop('erase-failed', guide.text('ending.failed.title'));
   await mendStorage();

@@ -9,15 +9,15 @@ export function StillWhileWriting({ children }: { children: ReactNode }): ReactE
   const isWriting = useAppSelector(selectWriting);
   const { width } = useWindowDimensions();
   const scale = useTextScale();
-  const [measured, setMeasured] = useState({ height: 0, width, scale });
+  const [height, setHeight] = useState(0);
+  const [held, setHeld] = useState<{ height: number; width: number; scale: number } | null>(null);
+  if (isWriting !== (held !== null)) setHeld(isWriting ? { height, width, scale } : null);
   // A device that is turned, or given larger text, lays everything out anew.
-  const holds = isWriting && measured.width === width && measured.scale === scale;
+  const holds = held?.width === width && held.scale === scale;
   return (
     <View
-      onLayout={({ nativeEvent }) =>
-        setMeasured({ height: nativeEvent.layout.height, width, scale })
-      }
-      style={holds && [styles.still, { height: measured.height }]}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={holds && [styles.still, { height: held.height }]}
     >
       {children}
     </View>
