@@ -1,6 +1,11 @@
-import { LITE_LIMITS, meetingLimitsSchema, type MeetingLimits } from '@paperless/shared';
-import axios from 'axios';
+import {
+  healthSchema,
+  LITE_LIMITS,
+  meetingLimitsSchema,
+  type MeetingLimits,
+} from '@paperless/shared';
 import { keyValue } from '../device/keyValue';
+import { request } from './http';
 
 const TIMEOUT_MS = 5_000;
 
@@ -13,10 +18,8 @@ export async function rememberedLimits(serverUrl: string): Promise<MeetingLimits
 }
 
 export async function fetchLimits(serverUrl: string): Promise<MeetingLimits> {
-  const { data } = await axios.get<{ limits: unknown }>(`${serverUrl}/health`, {
-    timeout: TIMEOUT_MS,
-  });
-  const limits = meetingLimitsSchema.parse(data.limits);
+  const health = { url: `${serverUrl}/health`, timeout: TIMEOUT_MS };
+  const { limits } = await request(healthSchema.pick({ limits: true }), health);
   keyValue.setItem(keyOf(serverUrl), JSON.stringify(limits)).catch(() => undefined);
   return limits;
 }
