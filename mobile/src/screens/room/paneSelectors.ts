@@ -1,7 +1,7 @@
 import { WHITEBOARD_ID } from '@paperless/shared';
 import type { AppState } from '../../store';
 import { pageKey, type PageRef } from '../../store/notesSlice';
-import { paneOf, sidesOf, type Side } from '../../store/panes';
+import { paneOf, sidesOf, type PaneState, type Side } from '../../store/panes';
 import { selectShownView } from '../../store/selectors';
 
 /** Notes on a video are kept by the second, as if each were a page. */
@@ -26,8 +26,8 @@ export function selectIsOutdated({ room, notes }: AppState, at: PageRef): boolea
 }
 
 /** The page whose notes a pane shows, and on which new ones land. */
-export function selectNotePage(state: AppState, side: Side): PageRef {
-  const { materialId, page, videoPosMs } = paneOf(selectShownView(state).view, side);
+export function selectNotePage(state: AppState, pane: PaneState): PageRef {
+  const { materialId, page, videoPosMs } = pane;
   if (!selectIsVideo(state, materialId)) return { materialId, page };
   const now = Math.round(videoPosMs / VIDEO_PAGE_MS) + 1;
   const recent = Object.values(state.notes.byPage)

@@ -6,7 +6,7 @@ import { i18n } from '../../i18n';
 import { formatDuration } from '../../i18n/format';
 import type { AppState } from '../../store';
 import { pageKey, type PageRef } from '../../store/notesSlice';
-import { sidesOf } from '../../store/panes';
+import { paneOf, sidesOf } from '../../store/panes';
 import { selectShownView, selectWhiteboardStrokes } from '../../store/selectors';
 import { paperName } from '../../store/transfersSlice';
 import { selectNotePage, timeOfVideoPage } from './paneSelectors';
@@ -71,8 +71,9 @@ export function selectNoteName(state: AppState, at: PageRef): string {
 
 /** The pages whose notes are shown: one, or two in a split that shows different ones. */
 export function selectShownPages(state: AppState): PageRef[] {
+  const view = selectView(state);
   return uniqBy(
-    sidesOf(selectView(state)).map((side) => selectNotePage(state, side)),
+    sidesOf(view).map((side) => selectNotePage(state, paneOf(view, side))),
     pageKey,
   );
 }

@@ -4,7 +4,7 @@ import { newId } from '../../device/ids';
 import { useAttendance } from '../../hooks/useMeetings';
 import { useAppSelector } from '../../hooks/useStore';
 import type { PageRef } from '../../store/notesSlice';
-import type { Side } from '../../store/panes';
+import type { PaneState, Side } from '../../store/panes';
 import type { Line } from '../../viewer/strokePaths';
 import type { Mark, MarkProps } from '../../viewer/types';
 import { selectNotePage, selectWriting } from './paneSelectors';
@@ -26,12 +26,13 @@ function strokeCommands(page: number, pageId: string | undefined, line: Line): R
 }
 
 /** What a pane shows on its page, where the marks go that are drawn there, and the page of its notes. */
-export function useMarks(side: Side, shown: PageRef, tools: Tools): [MarkProps, PageRef] {
+export function useMarks(side: Side, shown: PaneState, tools: Tools): [MarkProps, PageRef] {
   const { materialId, page } = shown;
   const { notes, views } = useAttendance();
   const send = useSend();
   const isBoard = materialId === WHITEBOARD_ID;
-  const noted = useAppSelector((state) => selectNotePage(state, side), shallowEqual);
+  // Not from the store's view, which would render the pane ahead of its picture.
+  const noted = useAppSelector((state) => selectNotePage(state, shown), shallowEqual);
   const strokes = useAppSelector((state) => selectStrokes(state, noted));
   const pageId = useAppSelector(({ room }) =>
     isBoard ? room.whiteboard[page - 1]?.id : undefined,
