@@ -134,3 +134,59 @@ test('an upload that is cut at 90% resumes, and its sender reads it without a do
   expect([0, 9].map((index) => proxy.count(chunk(index)))).toEqual([1, 3]);
   expect(proxy.count({ method: 'GET', ...chunk('\\d+') })).toBe(0);
 });
+
+test('a large paper that has just arrived is shown without being read back', async ({
+  openDevice,
+  server,
+}) => {
+  await hostMeeting(server.url, { files: [await pdf('Pack.pdf', 'Pack', 9, LARGE)] });
+  const page = await openDevice();
+  await page.evaluate(() => {
+    const { get } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.get = function (key) {
+      const neverAnswered = {} as IDBRequest;
+      return this.name === 'chunks' ? neverAnswered : get.call(this, key);
+    };
+  });
+  await (await JoinPage.open(page)).rows.click();
+  await new RoomPage(page).viewer.expectPage(1);
+});
+
+test('a large paper is sealed and opened also where no worker can be fetched for that', async ({
+  openDevice,
+  server,
+}) => {
+  await hostMeeting(server.url, { files: [await pdf('Pack.pdf', 'Pack', 9, LARGE)] });
+  const page = await openDevice();
+  let refusals = 0;
+  await page.context().route('**/cipherWorker-*.js', (route) => (refusals++, route.abort()));
+  await (await JoinPage.open(page)).rows.click();
+  const { viewer } = new RoomPage(page);
+  await viewer.expectPage(1);
+  await page.reload();
+  await viewer.expectPage(1);
+  expect(refusals).toBeGreaterThan(0);
+});
+
+test('a browser that runs out of space in a large paper says so, and Retry finishes it', async ({
+  openDevice,
+  server,
+}) => {
+  await hostMeeting(server.url, { files: [await pdf('Pack.pdf', 'Pack', 9, LARGE)] });
+  const page = await openDevice();
+  const mend = await page.evaluateHandle(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (value, key) {
+      const isLast = this.name === 'chunks' && (key as unknown[])[2] === 9;
+      if (isLast) throw new DOMException('Full', 'QuotaExceededError');
+      return put.call(this, value, key);
+    };
+    return () => void (IDBObjectStore.prototype.put = put);
+  });
+  await (await JoinPage.open(page)).rows.click();
+  await expect(page.getByText(/space/)).toBeVisible();
+  await mend.evaluate((restore) => restore());
+  const room = new RoomPage(page);
+  await room.press('Retry');
+  await room.viewer.expectPage(1);
+});

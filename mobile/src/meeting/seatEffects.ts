@@ -240,6 +240,7 @@ export class SeatEffects {
 
   private async release(): Promise<void> {
     await this.stopped;
+    this.ports.cipher.release?.();
     await this.ports.viewers.release();
   }
 

@@ -3,7 +3,7 @@ import { CHUNK_BYTES, SEAL_OVERHEAD } from '@paperless/shared';
 import { expect, test, vi } from 'vitest';
 import { layoutOf } from '../../src/meeting/papers/context';
 import { cipher as tablet } from '../../src/platform/crypto/cipher';
-import { cipher as browser } from '../../src/platform/crypto/cipher.web';
+import { nobleCipher as browser } from '../../src/device/workers/nobleCipher';
 
 vi.mock('expo-crypto', async () => {
   const { createCrypto } = await import('../native/support/standIns/crypto');

@@ -1,4 +1,6 @@
 import { CHUNK_BYTES, chunkCount } from '@paperless/shared';
+import { noop } from 'es-toolkit/function/noop';
+import { once } from 'es-toolkit/function/once';
 import { createSHA256 } from 'hash-wasm/dist/sha256.umd.min.js';
 import type { Bytes } from '../cipher';
 import type { PaperFile, PaperLayout } from './meetingFolder';
@@ -6,6 +8,8 @@ import { BlobChunks, removeStoredChunks, sealedInDatabase, type ChunkStore } fro
 
 /** A full meeting of papers this size still fits in a tablet's browser. */
 const MEMORY_BYTES_PER_PAPER = 4 * CHUNK_BYTES;
+/** pdf.js reads nearly every chunk to open a file. One of up to this size is spared that. */
+const MOST_BYTES_AT_HAND = 128 * CHUNK_BYTES;
 
 interface Paper {
   folderId: string;
@@ -74,33 +78,45 @@ function paperFor(folderId: string, layout: PaperLayout): Paper {
 export function paperFile(folderId: string, layout: PaperLayout, signal: AbortSignal): PaperFile {
   const paper = paperFor(folderId, layout);
   const { chunks } = paper;
-  let hasher: ReturnType<typeof createSHA256> | undefined;
+  const hasher = once(createSHA256);
+  // Compiled while the first chunk is on its way.
+  if (layout.hashed) hasher().catch(noop);
   let hashed = 0;
+  let content: Bytes | undefined;
 
   /** Hashed as they arrive, so only the chunks of an earlier try are read back. */
   async function hashUpTo(end: number): ReturnType<typeof createSHA256> {
-    const running = await (hasher ??= createSHA256());
+    const running = await hasher();
     for (; hashed < end; hashed++) running.update(await readBack(paper, hashed));
     return running;
   }
 
   return {
+    keepsSealed: !(chunks instanceof BlobChunks),
     chunksHeld: () => chunks.count(),
     async append(index, chunk) {
+      const plain = await chunk.plain();
       if (layout.hashed) {
-        (await hashUpTo(index)).update(await chunk.plain());
+        (await hashUpTo(index)).update(plain);
         hashed++;
       }
+      if (index === 0 && layout.isAwaited && layout.bytes <= MOST_BYTES_AT_HAND) {
+        content = new Uint8Array(layout.bytes);
+      }
+      content?.set(plain, index * CHUNK_BYTES);
       await chunks.put(index, chunk, signal);
     },
     sha256: async () => (await hashUpTo(chunkCount(layout.bytes))).digest(),
     async finish() {
       const isWhole = (await chunks.count()) === chunkCount(layout.bytes);
       if (!isWhole || !papers.has(paper)) throw new Error('The file is gone.');
-      return (paper.uri ??=
+      paper.uri ??=
         chunks instanceof BlobChunks
           ? blobUri([chunks.blob], layout.name.endsWith('.mp4'))
-          : `sealed:${folderId}/${layout.name}`);
+          : `sealed:${folderId}/${layout.name}`;
+      const finished = { uri: paper.uri, content };
+      content = undefined;
+      return finished;
     },
     read: (index) => chunks.get(index),
   };

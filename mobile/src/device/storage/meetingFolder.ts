@@ -15,20 +15,29 @@ export interface PaperLayout {
   bytes: number;
   /** Whether `sha256` will be asked for. */
   hashed: boolean;
+  /** A viewer will open it the moment that it is finished. */
+  isAwaited?: boolean;
   fromPlain(index: number, plain: Bytes): Chunk;
   fromSealed(index: number, sealed: Bytes): Chunk;
 }
 
+export interface FinishedPaper {
+  uri: string;
+  /** The bytes of an awaited paper, where the viewer can take them over and read nothing back. */
+  content?: Bytes;
+}
+
 /** One version of a paper. It is filled in order, and has no uri until it is finished. */
 export interface PaperFile {
+  /** Whether `append` will ask a chunk for its sealed form. */
+  keepsSealed?: boolean;
   /** How many chunks an earlier try has left. */
   chunksHeld(): Promise<number>;
   /** Rejects if the chunks before it are gone. */
   append(index: number, chunk: Chunk): Promise<void>;
   /** Once every chunk is in. */
   sha256(): Promise<string>;
-  /** Returns the uri. */
-  finish(): Promise<string>;
+  finish(): Promise<FinishedPaper>;
   /** Once it is finished. */
   read(index: number): Promise<Chunk>;
 }

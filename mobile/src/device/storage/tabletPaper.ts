@@ -24,7 +24,7 @@ export function paperFile(folder: Directory, layout: PaperLayout, signal: AbortS
     sha256: () => BlobUtil.fs.hash(decodeURIComponent(new URL(part().uri).pathname), 'sha256'),
     async finish() {
       part().moveSync(whole, { overwrite: true });
-      return whole.uri;
+      return { uri: whole.uri };
     },
     read: async (index) =>
       layout.fromPlain(index, readRange(whole, index * CHUNK_BYTES, CHUNK_BYTES)),

@@ -5,6 +5,7 @@ import { omit } from 'es-toolkit/object/omit';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { throttle } from 'es-toolkit/function/throttle';
+import type { FinishedPaper } from '../../device/storage/meetingFolder';
 import { selectOnline, selectSeat, selectShownView } from '../../store/selectors';
 import {
   downloadsChanged,
@@ -113,7 +114,7 @@ export class Downloads {
       const name = paperName(material);
       if (this.uris[name] || this.running.has(name) || this.failed.has(name)) continue;
       const uri = folder.paperUri(name);
-      if (uri) this.hand(material, uri);
+      if (uri) this.hand(material, { uri });
       else this.fetch(material);
     }
     this.publish();
@@ -141,13 +142,14 @@ export class Downloads {
       this.giveTurns();
       this.publish();
     };
-    const download: PaperDownload = new PaperDownload(this.context, material, {
+    const isAwaited = material.kind === 'pdf' && this.shownIds().includes(material.id);
+    const download: PaperDownload = new PaperDownload(this.context, material, isAwaited, {
       onChange: () => {
         this.giveTurns();
         this.publishSoon();
       },
-      onReady: (uri, content) => {
-        this.hand(material, uri, content);
+      onReady: (paper) => {
+        this.hand(material, paper);
         settle();
       },
       onFailed: (failure) => {
@@ -160,7 +162,7 @@ export class Downloads {
   }
 
   /** The viewer hears first, so that it works on the page while the room is being built. */
-  private hand(material: Material, uri: string, content?: Uint8Array): void {
+  private hand(material: Material, { uri, content }: FinishedPaper): void {
     const { store, viewers } = this.context.ports;
     const { materialId, page } = selectShownView(store.getState()).view;
     const shownPage = materialId === material.id ? page : undefined;

@@ -1,7 +1,12 @@
 import { CHUNK_BYTES, chunkCount, type Material } from '@paperless/shared';
 import { sum } from 'es-toolkit/math/sum';
 import { Failure, failureCode } from '../../api/failure';
-import type { Chunk, PaperFile, PaperLayout } from '../../device/storage/meetingFolder';
+import type {
+  Chunk,
+  FinishedPaper,
+  PaperFile,
+  PaperLayout,
+} from '../../device/storage/meetingFolder';
 import { paperName, type TransferFailure } from '../../store/transfersSlice';
 import { pause } from '../timing';
 import { layoutOf, wireBytes, type PaperContext } from './context';
@@ -13,8 +18,7 @@ const RETRY_DELAYS_MS = [500, 1_000, 2_000];
 export interface DownloadListener {
   /** Bytes arrived, or there is room for another request. */
   onChange(): void;
-  /** A paper of one chunk is still at hand, and need not be read back. */
-  onReady(uri: string, content?: Uint8Array): void;
+  onReady(paper: FinishedPaper): void;
   onFailed(failure: TransferFailure): void;
 }
 
@@ -46,9 +50,10 @@ export class PaperDownload {
   constructor(
     private readonly context: PaperContext,
     readonly material: Material,
+    isAwaited: boolean,
     private readonly listener: DownloadListener,
   ) {
-    this.layout = layoutOf(context, material, material.sha256 !== null);
+    this.layout = { ...layoutOf(context, material, material.sha256 !== null), isAwaited };
     this.count = chunkCount(material.bytes);
     void this.begin();
   }
@@ -134,7 +139,10 @@ export class PaperDownload {
         ports.chunks.download(seat, material, wanted, transfer),
       );
       attempt.arrivedBytes += content.length;
-      return layout.hashed ? layout.fromPlain(index, content) : layout.fromSealed(index, content);
+      const chunk = layout[layout.hashed ? 'fromPlain' : 'fromSealed'](index, content);
+      // Begun while the chunks before it are written. `write` hears of a failure.
+      void Promise.allSettled([chunk.plain(), attempt.file.keepsSealed && chunk.sealed()]);
+      return chunk;
     } catch (error) {
       attempt.broken = true;
       throw error;
@@ -146,15 +154,13 @@ export class PaperDownload {
 
   private async write(attempt: Attempt, index: number, chunk: Chunk): Promise<void> {
     // Waits for the key, and rejects a chunk that was changed or belongs elsewhere.
-    const plain = await chunk.plain();
+    await chunk.plain();
     await attempt.file.append(index, chunk).catch(() => {
       throw new Failure('deviceFull');
     });
     if (attempt !== this.attempt) return;
     attempt.written = index + 1;
-    if (attempt.written === this.count) {
-      return this.finish(attempt, index === 0 ? plain : undefined);
-    }
+    if (attempt.written === this.count) return this.finish(attempt);
     this.keptBytes = attempt.written * CHUNK_BYTES;
     if (attempt.written > this.mostWritten) {
       this.mostWritten = attempt.written;
@@ -163,7 +169,7 @@ export class PaperDownload {
     this.listener.onChange();
   }
 
-  private async finish(attempt: Attempt, content?: Uint8Array): Promise<void> {
+  private async finish(attempt: Attempt): Promise<void> {
     const { material } = this;
     const isSound = !this.layout.hashed || (await attempt.file.sha256()) === material.sha256;
     if (attempt !== this.attempt) return;
@@ -173,8 +179,8 @@ export class PaperDownload {
       await this.context.folder.removePaper(paperName(material));
       throw new Failure('uploadMismatch');
     }
-    const uri = await attempt.file.finish();
-    if (attempt === this.attempt) this.listener.onReady(uri, content);
+    const paper = await attempt.file.finish();
+    if (attempt === this.attempt) this.listener.onReady(paper);
   }
 
   private async fail(abort: AbortController, error: unknown): Promise<void> {

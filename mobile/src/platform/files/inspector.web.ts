@@ -1,24 +1,13 @@
-import { proxy, transfer, wrap, type Remote } from 'comlink';
+import { proxy, transfer } from 'comlink';
 import { InspectorMissingError, type Inspector } from '../../device/inspection/inspection';
 import type { InspectRemotely } from '../../device/inspection/worker';
+import { LazyWorker, WorkerMissing } from '../../device/workers/LazyWorker';
 
-let starting: Promise<Remote<InspectRemotely>> | undefined;
+const worker = new LazyWorker<InspectRemotely>(
+  () => new Worker(new URL('../../device/inspection/worker', window.location.href)),
+);
 
-/** The worker's first message says that it runs. One that failed to load is started anew. */
-function startWorker(): Promise<Remote<InspectRemotely>> {
-  return (starting ??= new Promise((resolve, reject) => {
-    const worker = new Worker(new URL('../../device/inspection/worker', window.location.href));
-    worker.onmessage = () => resolve(wrap<InspectRemotely>(worker));
-    worker.onerror = () => {
-      starting = undefined;
-      worker.terminate();
-      reject(new InspectorMissingError());
-    };
-  }));
-}
-
-export const inspect: Inspector = async (source) => {
-  const inspectRemotely = await startWorker();
+export const inspect: Inspector = (source) => {
   // An error would lose its class on the way through the worker.
   let readFailure: unknown;
   const read = async (offset: number, length: number): Promise<Uint8Array> => {
@@ -27,7 +16,9 @@ export const inspect: Inspector = async (source) => {
     });
     return transfer(piece, [piece.buffer]);
   };
-  return inspectRemotely(source.bytes, proxy(read)).catch((error: unknown) => {
-    throw readFailure ?? error;
-  });
+  return worker
+    .run((inspectRemotely) => inspectRemotely(source.bytes, proxy(read)))
+    .catch((error: unknown) => {
+      throw error instanceof WorkerMissing ? new InspectorMissingError() : (readFailure ?? error);
+    });
 };

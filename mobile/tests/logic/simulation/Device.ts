@@ -3,7 +3,7 @@ import { Failure } from '../../../src/api/failure';
 import { withSealing } from '../../../src/api/sealing';
 import { Meetings } from '../../../src/meeting/Meetings';
 import type { Attendance } from '../../../src/meeting/Attendance';
-import { cipher } from '../../../src/platform/crypto/cipher.web';
+import { nobleCipher as cipher } from '../../../src/device/workers/nobleCipher';
 import { createAppStore, type AppState, type AppStore } from '../../../src/store';
 import { deviceDefaulted } from '../../../src/store/deviceSlice';
 import { selectPhase, type Phase } from '../../../src/store/selectors';

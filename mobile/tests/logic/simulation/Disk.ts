@@ -79,7 +79,7 @@ export class Disk {
           async finish() {
             const uri = put(name, content(part));
             if (run.alive) files.delete(handouts + part);
-            return uri;
+            return { uri };
           },
           read: (index) => slowly(run, () => fromPlain(index, content(name))),
         };

@@ -125,7 +125,7 @@ export class Runtime {
       this.isMissing = true;
       throw error;
     });
-    const large = largePaperAt(uri);
+    const large = content ? undefined : largePaperAt(uri);
     const [{ pdfjs, worker }, data] = await Promise.all([
       this.parser,
       large ? undefined : (content ?? fetch(uri).then((response) => response.arrayBuffer())),
