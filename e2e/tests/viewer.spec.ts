@@ -76,9 +76,45 @@ test('a latecomer opens on the page shown, and a turn that is taken back leaves 
   await follower.page.evaluate(() => void (window.requestAnimationFrame = () => 0));
   presenter.show({ page: 8 });
   await expect(follower.picture(8)).toBeAttached();
+  expect(await follower.control('page-indicator').textContent()).toBe('7 / 14');
   presenter.show({ page: 7, zoom: 1.01 });
   await follower.expectPage(7);
   await expect(follower.picture(8)).toHaveCount(0);
+});
+
+test('a far page that was painted ahead takes the place of the last with no blank sheet', async ({
+  openDevice,
+  server,
+}) => {
+  // More than are kept decoded at this density.
+  const PAGES = 24;
+  const presenter = await hostMeeting(server.url, { files: [await agenda(PAGES)] });
+  const page = await openDevice({ deviceScaleFactor: 2 });
+  const seen = await page.evaluateHandle(() => {
+    const counts = { compressed: 0, blanks: 0 };
+    window.Worker = class extends Worker {
+      constructor(...given: ConstructorParameters<typeof Worker>) {
+        super(...given);
+        this.addEventListener('message', ({ data }) => data.value?.bytes && counts.compressed++);
+      }
+    };
+    return counts;
+  });
+  const follower = await enterMeeting(page);
+  await expect
+    .poll(() => seen.evaluate(({ compressed }) => compressed), { timeout: 60_000 })
+    .toBeGreaterThanOrEqual(PAGES);
+
+  await seen.evaluate((counts) => {
+    // pdf.js paints nothing without frames.
+    window.requestAnimationFrame = () => 0;
+    new MutationObserver(() => {
+      if (!document.querySelector('canvas[data-page]')) counts.blanks++;
+    }).observe(document.body, { subtree: true, childList: true, attributes: true });
+  });
+  presenter.show({ page: PAGES });
+  await expect(follower.picture(PAGES)).toBeAttached();
+  expect(await seen.evaluate(({ blanks }) => blanks)).toBe(0);
 });
 
 test('a burst of zoom updates and then a page turn end on the last state', async ({

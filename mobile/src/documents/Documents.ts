@@ -1,5 +1,5 @@
 import { Observable } from '../device/Observable';
-import type { Arrival, PdfEngine } from '../device/pdf/pdfEngine.types';
+import type { Arrival, FirstPageStep, PdfEngine } from '../device/pdf/pdfEngine.types';
 import { PdfDocument } from './PdfDocument';
 
 /** The open PDFs of a meeting or a preview. No picture or word of one is kept anywhere else. */
@@ -25,6 +25,10 @@ export class Documents extends Observable {
     if (this.byUri.has(uri)) return;
     this.byUri.set(uri, new PdfDocument(this.engine.open(uri, arrival)));
     this.changed();
+  }
+
+  whenFirstPage(step: FirstPageStep): Promise<unknown> {
+    return this.engine.whenFirstPage(step);
   }
 
   async forget(uri: string): Promise<void> {

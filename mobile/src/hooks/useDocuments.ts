@@ -1,4 +1,12 @@
-import { createContext, use, useSyncExternalStore } from 'react';
+import {
+  createContext,
+  startTransition,
+  use,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+import type { FirstPageStep } from '../device/pdf/pdfEngine.types';
 import type { Documents } from '../documents/Documents';
 import type { PdfDocument } from '../documents/PdfDocument';
 
@@ -8,6 +16,21 @@ export function useDocuments(): Documents {
   const documents = use(DocumentsContext);
   if (!documents) throw new Error('useDocuments needs a DocumentsProvider');
   return documents;
+}
+
+/**
+ * Turns true once a page that is on its way has got this far, in a render that gives way to others.
+ * pdf.js passes each of its steps through this thread, and would wait for whatever is built here.
+ */
+export function useAfterFirstPage(step: FirstPageStep, isWanted = true): boolean {
+  const documents = useDocuments();
+  const [isDue, setIsDue] = useState(false);
+  if (isDue && !isWanted) setIsDue(false);
+  useEffect(() => {
+    if (!isWanted) return;
+    void documents.whenFirstPage(step).then(() => startTransition(() => setIsDue(true)));
+  }, [documents, step, isWanted]);
+  return isDue;
 }
 
 /** The open PDF at this address, for as long as it is open. */

@@ -4,8 +4,9 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
-import { warmWrapping } from '../api/sealing/wrapping';
+import { useEffect, useState, type ReactElement } from 'react';
+import { warmUp } from '../api/sealing/warmUp';
+import { useAfterFirstPage } from '../hooks/useDocuments';
 import { useAppSelector } from '../hooks/useStore';
 import { ExitScreen } from '../screens/ending/ExitScreen';
 import { SummaryScreen } from '../screens/ending/SummaryScreen';
@@ -40,7 +41,7 @@ const STEPS_TO_JOIN = { routes: [{ name: 'Home' }, { name: 'Join' }] };
 /** Fetched while the user reads or types, so that neither joining nor hosting waits for it. */
 function preloadForMeeting(): void {
   RoomScreen.preload();
-  warmWrapping().catch(() => undefined);
+  warmUp().catch(() => undefined);
 }
 
 function Outside(): ReactElement {
@@ -103,8 +104,7 @@ function Inside({ phase }: { phase: Exclude<Phase, 'outside'> }): ReactElement {
   useEffect(() => {
     if (phase === 'downloading') RoomScreen.preload();
   }, [phase]);
-  // The room is built in slices, between which the first page's painting can go on.
-  const isRoomBuilt = useDeferredValue(phase === 'room');
+  const isRoomDue = useAfterFirstPage('begun', phase === 'room');
   const rival = useAppSelector(selectRivalInvitation);
   if (rival && phase !== 'exit') return <OtherMeetingScreen invitation={rival} />;
   switch (phase) {
@@ -113,7 +113,7 @@ function Inside({ phase }: { phase: Exclude<Phase, 'outside'> }): ReactElement {
     case 'replaced':
       return <ReplacedScreen />;
     case 'room':
-      return isRoomBuilt ? <RoomScreen /> : <DownloadingScreen />;
+      return isRoomDue ? <RoomScreen /> : <DownloadingScreen />;
     case 'exit':
       return <ExitScreen />;
   }

@@ -8,8 +8,3 @@ export async function loadWrapping(): Promise<Wrapping> {
   });
   return wrappingOn(suite);
 }
-
-/** A run's first key pair builds the curve's tables and is slow, so this one is thrown away. */
-export async function warmWrapping(): Promise<void> {
-  await (await loadWrapping()).newKeyPair();
-}

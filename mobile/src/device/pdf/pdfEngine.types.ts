@@ -9,6 +9,8 @@ export interface Arrival {
   shownPage?: number;
 }
 
+export type FirstPageStep = 'begun' | 'painted';
+
 /** Nothing but its pictures can be had of a PDF on this system. */
 export class SystemTooOld extends Error {}
 
@@ -23,6 +25,8 @@ export interface PdfEngine {
   /** Starts the engine, so that the first page does not wait for it. */
   warm(): void;
   open(uri: string, arrival: Arrival): PdfFile;
+  /** Resolves when the `shownPage` that was opened last has got this far, or has proved slow. */
+  whenFirstPage(step: FirstPageStep): Promise<unknown>;
   /** Stops the engine until it is next needed. */
   stop(): Promise<void>;
   /** Whatever the engine needs mounted. It shows nothing. */

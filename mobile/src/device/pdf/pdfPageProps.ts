@@ -3,6 +3,8 @@ import type { Ref } from 'react';
 
 /** A PdfPage fills its parent, which has the page's shape, and takes no touches. */
 export interface PdfPageHandle {
+  /** Unpacks a page that was painted ahead, so that a turn to it shows no blank sheet between. */
+  bringOut: (page: number) => Promise<void>;
   /** Shows another page of the same shape at once, ahead of the props. Only browsers can. */
   turnTo: (page: number) => void;
 }

@@ -15,6 +15,7 @@ export function createPdfEngine(): PdfEngine {
       stopExtracting: () => extractors.stop(uri),
       close: async () => extractors.stop(uri),
     }),
+    whenFirstPage: async () => undefined,
     stop: async () => undefined,
     Backstage: () => <ExtractorViews extractors={extractors} />,
   };

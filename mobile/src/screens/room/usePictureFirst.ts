@@ -34,12 +34,17 @@ export function usePictureFirst(side: Side): [TimedView, Ref<PdfPageHandle>] {
   const subscribe = useCallback(
     (render: () => void) => {
       let now = store.getState();
+      const page = (): number => paneOf(selectView(now), side).page;
       return store.subscribe(() => {
         const before = now;
         now = store.getState();
         if (!handle.current || !isPlainTurn(before, now, side)) return render();
-        handle.current.turnTo(paneOf(selectView(now), side).page);
-        requestAnimationFrame(() => setTimeout(render));
+        const turned = now;
+        void handle.current.bringOut(page()).then(() => {
+          // Whatever has happened since has seen to the picture itself.
+          if (now === turned) handle.current?.turnTo(page());
+          requestAnimationFrame(() => setTimeout(render));
+        });
       });
     },
     [store, side],

@@ -34,7 +34,14 @@ export function Canvases(props: PdfPageProps & { studio: Studio }): ReactElement
     () => display.current?.show({ page, pageCount, box, readingBox, sheet, focus }),
     [uri, page, pageCount, box, readingBox, sheet, focus],
   );
-  useImperativeHandle(props.handle, () => ({ turnTo: (to) => display.current?.turnTo(to) }), []);
+  useImperativeHandle(
+    props.handle,
+    () => ({
+      bringOut: async (to) => display.current?.bringOut(to),
+      turnTo: (to) => display.current?.turnTo(to),
+    }),
+    [],
+  );
 
   return <div ref={holder} style={FILL} />;
 }

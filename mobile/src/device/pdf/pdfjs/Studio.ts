@@ -1,6 +1,7 @@
 import { largePaperAt } from '../../storage/browserPapers';
 import { Easel } from './Easel';
 import { isSamePage, sharpness, type Order } from './orders';
+import { createPacker } from './packer';
 import { asBitmap, wipe, type Picture } from './paint';
 import { Pictures } from './Pictures';
 import { Runtime } from './Runtime';
@@ -21,7 +22,7 @@ export interface Wishes {
 
 /** Painting ahead waits this long, so that the frame that was asked for goes out first. */
 const AHEAD_DELAY_MS = 50;
-/** Packing takes the thread that handles input, so it waits until the reader has been still. */
+/** Each picture passes through the thread that handles input, so the stock waits for stillness. */
 const STILLNESS_MS = 250;
 /** Workers that have finished nothing for this long are taken to be inside a slow page. */
 const STUCK_MS = 700;
@@ -36,13 +37,14 @@ export class Studio {
   readonly pictures = new Pictures();
   readonly front = new Easel(new Runtime());
   private readonly back = new Easel(new Runtime());
-  private readonly stock = new Stock();
+  private readonly packer = createPacker();
+  private readonly stock = new Stock(this.packer);
   /** Each open file, with the page at which it will first be shown. */
   private readonly files = new Map<string, Reading>();
   private readonly wishers = new Set<Wishes>();
   private readonly failures = new Map<string, { easel: Easel; uri: string }>();
-  /** The keys of pictures that are being unpacked or converted. */
-  private readonly copying = new Set<string>();
+  /** The pictures that are being unpacked or converted, by key. */
+  private readonly copying = new Map<string, Promise<void>>();
   private readonly waiting: (() => void)[] = [];
   private isPacking = false;
   private stockPauses = 0;
@@ -56,8 +58,9 @@ export class Studio {
   }
 
   /** Starts on the picture that a pane will want, while the room is still being built. */
-  paintFirst(order: Order): void {
-    if (this.urgent().length === 0) this.paint(this.front, order);
+  async paintFirst(order: Order): Promise<void> {
+    if (this.urgent().length > 0) return;
+    await new Promise<void>((done) => this.paint(this.front, order, done));
   }
 
   async close(uri: string): Promise<void> {
@@ -75,6 +78,14 @@ export class Studio {
     clearTimeout(this.timer);
     this.front.restart();
     this.back.restart();
+    this.packer.stop();
+  }
+
+  /** Resolves as soon as the picture is as ready as it can be without painting. */
+  async bringOut(order: Order): Promise<void> {
+    if (this.pictures.covering(order)) return;
+    this.unpack(order);
+    await this.copying.get(order.key);
   }
 
   hasFailed({ key }: Order): boolean {
@@ -221,16 +232,17 @@ export class Studio {
 
   private copy({ key }: Order, make: () => Promise<Picture | undefined>): void {
     if (this.copying.has(key)) return;
-    this.copying.add(key);
-    void make().then((picture) => {
+    const copied = make().then((picture) => {
       this.copying.delete(key);
       if (picture) this.take(picture);
       else this.schedule();
     });
+    this.copying.set(key, copied);
   }
 
-  private paint(easel: Easel, order: Order): void {
+  private paint(easel: Easel, order: Order, onDone?: () => void): void {
     easel.start(order, (picture) => {
+      onDone?.();
       if (picture) return this.take(picture);
       this.failures.set(order.key, { easel, uri: order.uri });
       this.tell(order);

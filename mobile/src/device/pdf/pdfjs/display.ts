@@ -67,6 +67,12 @@ export class PageDisplay {
     this.refresh();
   }
 
+  async bringOut(page: number): Promise<void> {
+    if (!this.request || this.isClosed) return;
+    const { box, readingBox = box } = this.request;
+    await this.studio.bringOut(orderFor(this.uri, page, readingBox));
+  }
+
   turnTo(page: number): void {
     if (this.request && this.request.page !== page) this.show({ ...this.request, page });
   }

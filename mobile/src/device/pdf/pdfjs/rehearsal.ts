@@ -2,9 +2,12 @@ import { orderFor } from './orders';
 import { paint, wipe } from './paint';
 import type { Runtime } from './Runtime';
 
-/** At the first image wider than 2,048 pixels, as any scan is, pdf.js probes the largest canvas. */
-const WIDE_IMAGE = `BI /W 2056 /H 1 /BPC 1 /CS /G /F /AHx ID ${'0F'.repeat(257)}> EI`;
-const CONTENT = `BT /F 9 Tf 1 1 Td [(Warm)-200(up)] TJ ET 0 0 9 9 re f ${WIDE_IMAGE}`;
+/** One line of a scan. pdf.js fetches the decoder, and probes for a canvas wider than 2,048. */
+const SCAN = `BI /W 2056 /H 1 /BPC 1 /CS /G /F [/AHx /CCF] /DP [null <</K -1 /Columns 2056>>]
+ID 80080080> EI`;
+/** For a print colour, it fetches and prepares the colour profile. */
+const SHAPE = '0 0 0 1 k 0 0 9 9 re f';
+const CONTENT = `BT /F 9 Tf 1 1 Td [(Warm)-200(up)] TJ ET ${SHAPE} ${SCAN}`;
 
 /** A page with a word, a shape and an image. pdf.js rebuilds the missing index. */
 const SAMPLE = `%PDF-1.7
