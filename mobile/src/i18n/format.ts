@@ -1,16 +1,23 @@
+import { memoize } from 'es-toolkit/function/memoize';
 import { i18n } from './index';
 
 const KIB = 1024;
 const BYTE_UNITS = ['B', 'KB', 'MB', 'GB'] as const;
-const formats = new Map<string, Intl.NumberFormat>();
 
-function formatNumber(value: number, maximumFractionDigits: number): string {
-  const key = `${i18n.language} ${maximumFractionDigits}`;
-  const format =
-    formats.get(key) ?? new Intl.NumberFormat(i18n.language, { maximumFractionDigits });
-  formats.set(key, format);
-  return format.format(value);
+type Format = (value: number) => string;
+
+/** Making a format takes far longer than using it, and a list uses one for each row. */
+function perLanguage(make: (language: string) => { format: Format }): Format {
+  const formatIn = memoize(make);
+  return (value) => formatIn(i18n.language).format(value);
 }
+
+const numberFormat = (maximumFractionDigits: number): Format =>
+  perLanguage((language) => new Intl.NumberFormat(language, { maximumFractionDigits }));
+const dateFormat = (options: Intl.DateTimeFormatOptions): Format =>
+  perLanguage((language) => new Intl.DateTimeFormat(language, options));
+
+const NUMBER_FORMATS = [numberFormat(0), numberFormat(1)] as const;
 
 /** Rounded up, so that a file over the limit never reads as "1 MB". */
 export function formatBytes(bytes: number): string {
@@ -20,7 +27,7 @@ export function formatBytes(bytes: number): string {
   for (; Math.ceil(value) >= KIB && unit < BYTE_UNITS.length - 1; unit += 1) value /= KIB;
   const digits = unit < 2 ? 0 : 1;
   const rounded = Math.ceil(value * 10 ** digits) / 10 ** digits;
-  return `${formatNumber(rounded, digits)} ${BYTE_UNITS[unit]}`;
+  return `${NUMBER_FORMATS[digits](rounded)} ${BYTE_UNITS[unit]}`;
 }
 
 /** "4:05" */
@@ -29,14 +36,6 @@ export function formatDuration(ms: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
-export function formatTime(at: number): string {
-  return new Date(at).toLocaleTimeString(i18n.language, { hour: 'numeric', minute: '2-digit' });
-}
+export const formatTime = dateFormat({ hour: 'numeric', minute: '2-digit' });
 
-export function formatDate(at: number): string {
-  return new Date(at).toLocaleDateString(i18n.language, {
-    year: 'numeric',
-    month: 'short',
-    day: 'numeric',
-  });
-}
+export const formatDate = dateFormat({ year: 'numeric', month: 'short', day: 'numeric' });

@@ -12,13 +12,16 @@ const gauge = document.body.appendChild(document.createElement('div'));
 gauge.style.cssText = 'position:fixed;width:1rem;height:1px;visibility:hidden';
 let scale = gauge.offsetWidth / USUAL_REM;
 
+// One observer for all, since every row of a list asks.
+const watchers = new Set<() => void>();
+new ResizeObserver(() => {
+  scale = gauge.offsetWidth / USUAL_REM;
+  for (const tell of watchers) tell();
+}).observe(gauge);
+
 function watchScale(onChange: () => void): () => void {
-  const observer = new ResizeObserver(() => {
-    scale = gauge.offsetWidth / USUAL_REM;
-    onChange();
-  });
-  observer.observe(gauge);
-  return () => observer.disconnect();
+  watchers.add(onChange);
+  return () => void watchers.delete(onChange);
 }
 
 export function useTextScale(): number {

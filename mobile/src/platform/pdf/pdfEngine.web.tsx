@@ -24,7 +24,7 @@ export function createPdfEngine(): PdfEngine {
     const box = { width: innerWidth, height: innerHeight - LEAST_BARS_HEIGHT };
     studio.open({ uri, page: 1, pageCount: 1, box });
     if (!shownPage) return;
-    const begun = runtime.open(uri, content).then((pdf) => pdf.getPage(shownPage));
+    const begun = runtime.use(uri, (pdf) => pdf.getPage(shownPage), content);
     const painted = studio.paintFirst(orderFor(uri, shownPage, box));
     firstPage = {
       begun: Promise.race([begun.then(noop, noop), delay(PATIENCE_MS.begun)]),

@@ -53,12 +53,14 @@ export class Easel {
     this.wasInterrupted = false;
   }
 
-  private async paint(order: Order, signal: AbortSignal): Promise<Picture> {
-    const source = await (await this.runtime.open(order.uri)).getPage(order.page);
-    signal.throwIfAborted();
-    // A parsed page is quick to paint again, but a scan's decoded image outweighs many pictures.
-    if (source !== this.parsed) this.parsed?.cleanup();
-    this.parsed = source;
-    return paint(source, order, signal);
+  private paint(order: Order, signal: AbortSignal): Promise<Picture> {
+    return this.runtime.use(order.uri, async (pdf) => {
+      const source = await pdf.getPage(order.page);
+      signal.throwIfAborted();
+      // A parsed page is quick to paint again, but a scan's decoded image outweighs many pictures.
+      if (source !== this.parsed) this.parsed?.cleanup();
+      this.parsed = source;
+      return paint(source, order, signal);
+    });
   }
 }

@@ -15,17 +15,17 @@ export class FileExtractor implements Extractor {
     private readonly uri: string,
   ) {}
 
-  async structure(): Promise<Structure> {
-    return (await this.shared()).structure();
+  structure(): Promise<Structure> {
+    return this.extract(undefined, (extractor) => extractor.structure());
   }
 
-  async pages(pages: number[]): Promise<PageContent[]> {
+  pages(pages: number[]): Promise<PageContent[]> {
     if (!this.own && pages.length > FEW_PAGES) {
       this.own = new Runtime();
       this.own.admit(this.uri);
       this.resumeStock = this.studio.pauseStock();
     }
-    return (await (this.own ? this.extractorIn(this.own) : this.shared())).pages(pages);
+    return this.extract(this.own, (extractor) => extractor.pages(pages));
   }
 
   stop(): void {
@@ -36,14 +36,13 @@ export class FileExtractor implements Extractor {
     void own?.close(this.uri);
   }
 
-  /** Waits for any picture that is wanted now. */
-  private async shared(): Promise<Extractor> {
-    await this.studio.whenNoneIsUrgent();
-    return this.extractorIn(this.studio.front.runtime);
-  }
-
-  private async extractorIn(runtime: Runtime): Promise<Extractor> {
+  /** Without a runtime of its own, it waits for any picture that is wanted now. */
+  private async extract<Result>(
+    own: Runtime | undefined,
+    work: (extractor: Extractor) => Promise<Result>,
+  ): Promise<Result> {
+    if (!own) await this.studio.whenNoneIsUrgent();
     const { createExtractor } = await import('../extractor');
-    return createExtractor(await runtime.open(this.uri));
+    return (own ?? this.studio.front.runtime).use(this.uri, (pdf) => work(createExtractor(pdf)));
   }
 }

@@ -19,6 +19,8 @@ interface Opened {
 
 /** A worker that is stuck in a page never answers, and must not hold up an erasure. */
 const CLOSING_PATIENCE_MS = 1_000;
+/** Each open file has a worker of its own, and a search opens every paper of the meeting. */
+const FILES_KEPT_OPEN = 4;
 
 function assetUrl(path: string): string {
   return `${location.origin}/pdfjs/${manifest.version}/${path}`;
@@ -50,25 +52,33 @@ export class Runtime {
   private idleRenderer: Worker | undefined;
   /** Aborted when the workers are ended, after which none of them will answer. */
   private running = new AbortController();
+  /** The one that was used last comes last. */
   private readonly files = new Map<string, Promise<Opened> | undefined>();
+  private readonly inUse: string[] = [];
 
   /** Only an admitted file opens, so that nothing late can bring a closed one back. */
   admit(uri: string): void {
     this.files.set(uri, undefined);
   }
 
-  /** Given the file's `content`, which pdf.js then takes over, it is not read again. */
-  async open(uri: string, content?: Uint8Array): Promise<PdfJs.PDFDocumentProxy> {
-    if (!this.files.has(uri)) throw new Error('The file is closed');
-    const loading = this.files.get(uri) ?? this.load(uri, content);
-    this.files.set(uri, loading);
+  /**
+   * Keeps the file open while `work` runs. Given the file's `content`, which pdf.js then takes over,
+   * it is not read again.
+   */
+  async use<Result>(
+    uri: string,
+    work: (pdf: PdfJs.PDFDocumentProxy) => Promise<Result>,
+    content?: Uint8Array,
+  ): Promise<Result> {
+    this.inUse.push(uri);
     try {
-      return await (
-        await loading
-      ).task.promise;
-    } catch (error) {
-      if (this.files.get(uri) === loading) this.setAside(uri);
-      throw error;
+      return await work(await this.open(uri, content));
+    } finally {
+      this.inUse.splice(this.inUse.indexOf(uri), 1);
+      const opened = [...this.files].filter(([, loading]) => loading).map(([one]) => one);
+      for (const old of opened.slice(0, -FILES_KEPT_OPEN)) {
+        if (!this.inUse.includes(old)) this.setAside(old);
+      }
     }
   }
 
@@ -117,6 +127,21 @@ export class Runtime {
     }, noop);
     this.running.abort();
     this.running = new AbortController();
+  }
+
+  private async open(uri: string, content?: Uint8Array): Promise<PdfJs.PDFDocumentProxy> {
+    if (!this.files.has(uri)) throw new Error('The file is closed');
+    const loading = this.files.get(uri) ?? this.load(uri, content);
+    this.files.delete(uri);
+    this.files.set(uri, loading);
+    try {
+      return await (
+        await loading
+      ).task.promise;
+    } catch (error) {
+      if (this.files.get(uri) === loading) this.setAside(uri);
+      throw error;
+    }
   }
 
   private async load(uri: string, content?: Uint8Array): Promise<Opened> {

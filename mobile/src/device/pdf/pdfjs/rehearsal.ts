@@ -25,9 +25,10 @@ export async function rehearse(runtime: Runtime): Promise<void> {
   const uri = URL.createObjectURL(new Blob([SAMPLE]));
   runtime.admit(uri);
   try {
-    const page = await (await runtime.open(uri)).getPage(1);
     const order = orderFor(uri, 1, { width: 400, height: 20 });
-    wipe((await paint(page, order, new AbortController().signal)).canvas);
+    await runtime.use(uri, async (pdf) => {
+      wipe((await paint(await pdf.getPage(1), order, new AbortController().signal)).canvas);
+    });
   } finally {
     URL.revokeObjectURL(uri);
     await runtime.close(uri);
