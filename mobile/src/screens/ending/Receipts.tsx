@@ -10,6 +10,7 @@ import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHeadFirst } from '../../hooks/useHeadFirst';
 import type { Summary } from '../../store/summariesSlice';
 import { SPACE, useColors } from '../../theme';
 import { attendanceText, deletionText } from './record';
@@ -31,6 +32,7 @@ export function Receipts({ summary }: { summary: Summary }): ReactElement {
     attendees.length > SHOWN_AT_FIRST
       ? [...attendees].sort((a, b) => Number(a.erasedAt !== null) - Number(b.erasedAt !== null))
       : attendees;
+  const rows = useHeadFirst(listed.slice(0, shown));
   const outlook = asking === 'over' ? 'over' : 'waiting';
   const deletion = deletionText(summary);
   const count = receiptCountText(summary);
@@ -41,7 +43,7 @@ export function Receipts({ summary }: { summary: Summary }): ReactElement {
         <Text size="heading">{t('ending.receipts.title')}</Text>
         <Text color={complete ? 'success' : 'muted'}>{count}</Text>
       </View>
-      {listed.slice(0, shown).map((attendee) => (
+      {rows.map((attendee) => (
         <View
           key={attendee.deviceId}
           testID="receipt"

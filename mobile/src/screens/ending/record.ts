@@ -48,7 +48,12 @@ export function paperFacts({ version, pageCount, fate }: SummaryPaper): string {
   ]).join(' · ');
 }
 
-export function voteLines(vote: SummaryVote, summary: Summary): string[] {
+/** What the lines of a vote take from its meeting. */
+export interface VoteSetting extends Pick<Summary, 'meetingId' | 'openedAt' | 'agenda'> {
+  attendees: Pick<SummaryAttendee, 'deviceId' | 'displayName'>[];
+}
+
+export function voteLines(vote: SummaryVote, summary: VoteSetting): string[] {
   const { tally, closedAt, agendaItem = -1 } = vote;
   const entitled = new Set(vote.entitled);
   const names = summary.attendees

@@ -4,7 +4,7 @@ import { formatDate, formatTime } from '../../i18n/format';
 import type { Summary, SummaryAttendee } from '../../store/summariesSlice';
 
 /** With its date only if that differs from the meeting's. */
-export function moment(at: number, { openedAt }: Summary): string {
+export function moment(at: number, { openedAt }: Pick<Summary, 'openedAt'>): string {
   const date = formatDate(at);
   return date === formatDate(openedAt) ? formatTime(at) : `${date} ${formatTime(at)}`;
 }
@@ -37,7 +37,7 @@ export function paperText({ pages, attendees }: Summary): { saved: string; sum: 
   };
 }
 
-export function attendeeName({ displayName }: SummaryAttendee): string {
+export function attendeeName({ displayName }: Pick<SummaryAttendee, 'displayName'>): string {
   return displayName ?? i18n.t('ending.receipts.unnamed');
 }
 
