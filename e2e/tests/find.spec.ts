@@ -237,3 +237,24 @@ test("of a thousand thumbnails those in view are painted, and they mark the pres
   await tile('Page 1000').click();
   await room.viewer.expectPage(1_000);
 });
+
+test.describe('with many papers', () => {
+  const PAPERS = 20;
+  test.use({ serverOptions: { env: { MAX_FILES: String(PAPERS) } } });
+
+  test('a search reads them all, and leaves no worker running for each', async ({
+    openDevice,
+    server,
+  }) => {
+    const content = await samplePdf({ pages: 1, text: 'Zebrafinch' });
+    const files = Array.from({ length: PAPERS }, (_, n) => ({ name: `${n}.pdf`, content }));
+    await hostMeeting(server.url, { files: files.map((file) => ({ ...file, pageCount: 1 })) });
+    const { page } = await RoomPage.enter(await openDevice());
+    const find = new FindPage(page);
+    await find.open('Search');
+    await find.search('Zebrafinch');
+    await expect(find.outcome).toHaveText(`${PAPERS} results`);
+    const renderers = () => page.workers().filter((worker) => worker.url().includes('renderer'));
+    await expect.poll(() => renderers().length).toBeLessThan(PAPERS / 2);
+  });
+});

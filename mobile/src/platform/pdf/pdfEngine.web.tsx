@@ -18,6 +18,9 @@ export function createPdfEngine(): PdfEngine {
   const { runtime } = studio.front;
   let isWarm = false;
   let firstPage: Record<FirstPageStep, Promise<unknown>> | undefined;
+  // Painting ahead gives way to whatever the reader is about to do.
+  for (const input of ['pointerdown', 'keydown'])
+    addEventListener(input, () => studio.stir(), true);
 
   function paintFirstPicture(uri: string, { content, shownPage }: Arrival): void {
     // The pane has no size until the room is laid out, but it is no larger than this.

@@ -7,6 +7,7 @@ import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useDocuments } from '../../hooks/useDocuments';
 import { useWatchedLibrary } from '../../hooks/useLibrary';
 import type { ScreenProps } from '../../navigation/routes';
 import { keepAwake } from '../../platform/system/keepAwake';
@@ -43,6 +44,8 @@ export function ConfirmScreen({ navigation, route }: ScreenProps<'Confirm'>): Re
   const uploading = step.name === 'uploading';
   // Through the upload. It also lets Safari start inside the tap on Begin, the last one for an hour.
   useEffect(keepAwake, []);
+  const documents = useDocuments();
+  useEffect(() => documents.warm(), [documents]);
 
   return (
     <Screen

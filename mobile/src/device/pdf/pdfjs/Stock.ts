@@ -47,13 +47,16 @@ export class Stock {
   nextOrder(readings: Reading[]): Order | undefined {
     let best: { order: Order; away: number } | undefined;
     for (const reading of readings) {
-      const first = orderFor(reading.uri, 1, reading.box);
-      for (let page = 1; page <= reading.pageCount; page++) {
-        const away = distance({ ...first, page }, reading);
+      const { uri, pageCount, box } = reading;
+      const sized = orderFor(uri, 1, box);
+      for (let page = 1; page <= pageCount; page++) {
+        const away = distance({ uri, page }, reading);
         if (best && away >= best.away) continue;
-        if (this.givenUp.has(keyOf({ ...first, page }))) continue;
-        if (this.sharpnessFor({ ...first, page }) >= SHARP_ENOUGH) continue;
-        best = { order: orderFor(reading.uri, page, reading.box), away };
+        const key = keyOf({ uri, page });
+        const packed = this.pages.get(key);
+        if (this.givenUp.has(key) || (packed && sharpness(packed.order, sized) >= SHARP_ENOUGH))
+          continue;
+        best = { order: orderFor(uri, page, box), away };
       }
     }
     if (!best || this.bytes() < BUDGET_BYTES) return best?.order;
