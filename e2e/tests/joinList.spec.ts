@@ -57,3 +57,19 @@ test('an invitation made on localhost says so, and notes come back after a reloa
   await press(page, 'Note index');
   await expect(page.getByTestId('note-row')).toContainText('Ask about the roof');
 });
+
+test('a long list mounts only the rows near those in view', async ({ server, openDevice }) => {
+  const MEETINGS = 40;
+  for (let count = 0; count < MEETINGS; count++) await hostMeeting(server.url);
+  const page = await openDevice();
+  const { rows } = await JoinPage.open(page);
+  await expect(rows.nth(8)).toBeAttached();
+
+  // FlatList mounts the rest of a list if the end of its window lies in no row's cell.
+  const gaps = await page.getByTestId('meeting-list').evaluate((list) => {
+    const cells = [...list.children[0].children].map((cell) => cell.getBoundingClientRect());
+    return cells.slice(1).map(({ top }, index) => top - cells[index].bottom);
+  });
+  expect([...new Set(gaps)]).toEqual([0]);
+  expect(await rows.count()).toBeLessThan(MEETINGS / 2);
+});

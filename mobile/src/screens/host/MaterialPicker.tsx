@@ -4,8 +4,8 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { List } from '../../components/List';
 import { notify } from '../../components/notify';
+import { RowList } from '../../components/RowList';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useStore';
 import { isFit, stateOf, type LibraryFile } from '../../library/libraryFile';
@@ -42,7 +42,7 @@ export function MaterialPicker({ control, importing, above }: Props): ReactEleme
     else notify(t('host.problems.materialsMany', { max }), 'danger');
   };
 
-  const renderOption = ({ item }: { item: LibraryFile }): ReactElement => {
+  const renderOption = (item: LibraryFile): ReactElement => {
     const state = stateOf(item, circumstances);
     const place = 1 + chosen.findIndex(({ id }) => id === item.id);
     const disabled = place === 0 && !isFit(state);
@@ -62,10 +62,11 @@ export function MaterialPicker({ control, importing, above }: Props): ReactEleme
   };
 
   return (
-    <List
-      data={search.files}
-      renderItem={renderOption}
-      ListHeaderComponent={
+    <RowList
+      fills
+      items={search.files}
+      renderRow={renderOption}
+      header={
         <>
           {above}
           <View style={styles.heading}>
@@ -87,17 +88,12 @@ export function MaterialPicker({ control, importing, above }: Props): ReactEleme
           {search.field}
         </>
       }
-      ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={<LibraryPlaceholder />}
-      style={styles.fill}
-      contentContainerStyle={styles.list}
+      empty={<LibraryPlaceholder />}
     />
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { gap: SPACE.md, marginBottom: SPACE.xs },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  list: { gap: SPACE.sm, paddingBottom: SPACE.xl },
 });

@@ -3,19 +3,17 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { List } from '../../components/List';
 import { Notice } from '../../components/Notice';
+import { RowList } from '../../components/RowList';
 import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import { Text } from '../../components/Text';
 import { useDocuments } from '../../hooks/useDocuments';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
-import { SPACE } from '../../theme';
 import { DeviceNameField } from '../home/DeviceNameField';
 import { FollowInvitation } from './FollowInvitation';
 import { MeetingRow } from './MeetingRow';
@@ -90,21 +88,21 @@ export function JoinScreen({ navigation }: ScreenProps<'Join'>): ReactElement {
       <Card>
         <DeviceNameField />
       </Card>
-      <List
+      <RowList
+        fills
         testID="meeting-list"
-        data={meetings}
+        items={meetings ?? []}
         refreshing={refreshing}
         onRefresh={refresh}
-        contentContainerStyle={styles.rows}
-        ListHeaderComponent={
+        header={
           meetings?.length ? (
             <Text role="heading" weight="semibold">
               {t('join.list.pick')}
             </Text>
           ) : null
         }
-        ListEmptyComponent={meetings ? empty : unlisted}
-        renderItem={({ item }) => (
+        empty={meetings ? empty : unlisted}
+        renderRow={(item) => (
           <MeetingRow
             {...item}
             own={ownIds.includes(item.id)}
@@ -116,5 +114,3 @@ export function JoinScreen({ navigation }: ScreenProps<'Join'>): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ rows: { flexGrow: 1, gap: SPACE.sm, paddingBottom: SPACE.xl } });

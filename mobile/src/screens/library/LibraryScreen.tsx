@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { List } from '../../components/List';
+import { RowList } from '../../components/RowList';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -15,7 +15,6 @@ import { useAppSelector } from '../../hooks/useStore';
 import { stateOf } from '../../library/libraryFile';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectFitFiles, selectCircumstances, selectListedFiles } from '../../store/librarySlice';
-import { SPACE } from '../../theme';
 import { AddingSteps } from './AddingSteps';
 import { ImportOverlays, ImportStatus } from './ImportStatus';
 import { LibraryNotices } from './LibraryNotices';
@@ -95,10 +94,10 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
       }
     >
       <ImportStatus importing={importing} />
-      <List
-        data={search.files}
-        extraData={circumstances}
-        renderItem={({ item }) => (
+      <RowList
+        fills
+        items={search.files}
+        renderRow={(item) => (
           <LibraryRow
             file={item}
             state={stateOf(item, circumstances)}
@@ -106,25 +105,19 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
             onDelete={deletion.request}
           />
         )}
-        ListHeaderComponent={
+        header={
           <>
             <LibraryNotices />
             <SkippedNotice />
             {search.field}
           </>
         }
-        ListHeaderComponentStyle={styles.header}
-        ListEmptyComponent={<LibraryPlaceholder withSteps />}
+        empty={<LibraryPlaceholder withSteps />}
         refreshing={refreshing}
         onRefresh={refresh}
-        contentContainerStyle={styles.list}
       />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  header: { gap: SPACE.md, marginBottom: SPACE.xs },
-  list: { flexGrow: 1, gap: SPACE.sm, paddingBottom: SPACE.xl },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });

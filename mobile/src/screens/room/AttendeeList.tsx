@@ -1,10 +1,10 @@
 import type { Attendee } from '@paperless/shared';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RowList } from '../../components/RowList';
 import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
 import { matchesQuery } from '../../library/names';
-import { RowList } from './RowList';
 
 interface Props {
   attendees: Attendee[];
@@ -30,7 +30,7 @@ export function AttendeeList({ attendees, header, renderRow }: Props): ReactElem
       {found.length === 0 && wanted !== '' && <Text color="muted">{t('door.noMatch')}</Text>}
       <RowList
         items={found}
-        header={header && wanted === '' ? <>{header}</> : undefined}
+        header={wanted === '' && header}
         renderRow={({ attendee }) => renderRow(attendee)}
       />
     </>

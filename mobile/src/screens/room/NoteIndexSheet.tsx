@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Row } from '../../components/Row';
+import { RowList } from '../../components/RowList';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useAttendance } from '../../hooks/useMeetings';
@@ -18,7 +19,6 @@ import { Thumbnail } from '../../viewer/Thumbnail';
 import { shapeOfPage } from '../../viewer/usePageLayout';
 import { selectIsOutdated, timeOfVideoPage } from './paneSelectors';
 import { selectDocument, selectDocuments, selectNoteName, selectShows } from './roomSelectors';
-import { RowList } from './RowList';
 import type { SheetProps } from './sheets';
 
 const LOOSE_SHEET = { width: 400, height: 400 };

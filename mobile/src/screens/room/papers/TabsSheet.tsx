@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../../components/Row';
+import { RowList } from '../../../components/RowList';
 import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
@@ -10,7 +11,6 @@ import { matchesQuery } from '../../../library/names';
 import { paneOf, type Side } from '../../../store/panes';
 import { TAB_ICONS } from '../MaterialTabs';
 import { selectDocuments, selectView } from '../roomSelectors';
-import { RowList } from '../RowList';
 import type { SheetProps } from '../sheets';
 import { PaperMark } from './PaperMark';
 
