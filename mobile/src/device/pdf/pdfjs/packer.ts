@@ -19,10 +19,12 @@ export function createPacker(): Packer {
     () => new Worker(new URL('./packingWorker', window.location.href)),
   );
   return {
-    async compress(canvas) {
-      const bitmap = await createImageBitmap(canvas);
-      return worker.run((work) => work.compress(transfer(bitmap, [bitmap])));
-    },
+    // The call begins before the copy, so that a stop meanwhile starts no new worker.
+    compress: (canvas) =>
+      worker.run(async (work) => {
+        const bitmap = await createImageBitmap(canvas);
+        return work.compress(transfer(bitmap, [bitmap]));
+      }),
     expand: (compressed, to) => worker.run((work) => work.expand(compressed, to)),
     stop: () => worker.stop(),
   };

@@ -8,12 +8,15 @@ const JPEG = { type: 'image/jpeg', quality: 0.88 };
 
 async function compress(bitmap: ImageBitmap): Promise<Compressed> {
   const canvas = new OffscreenCanvas(bitmap.width, bitmap.height);
-  canvas.getContext('bitmaprenderer', { alpha: false })?.transferFromImageBitmap(bitmap);
+  const context = canvas.getContext('2d', { alpha: false });
+  if (!context) throw new Error('No memory for a canvas');
+  context.drawImage(bitmap, 0, 0);
+  bitmap.close();
   const png = await canvas.convertToBlob();
   const isPhoto = png.size > MOST_PNG_BYTES_PER_PIXEL * canvas.width * canvas.height;
   const blob = isPhoto ? await canvas.convertToBlob(JPEG) : png;
   // Frees the pixels now, and not when they happen to be collected.
-  canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(null);
+  canvas.width = canvas.height = 0;
   const bytes = await blob.arrayBuffer();
   return transfer({ type: blob.type, bytes }, [bytes]);
 }
