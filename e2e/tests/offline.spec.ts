@@ -26,6 +26,7 @@ test('What is cancelled on a dead link never happens, and Leave says what it cou
   await page.getByLabel('Question to vote on').fill('Adopt?');
   await room.press('Open vote');
   await member.next('voteOpen');
+  await expect(room.button('Close vote')).toBeVisible();
 
   // The stalled socket delivers all that it was given once the stall ends.
   for (const changeOfMind of [

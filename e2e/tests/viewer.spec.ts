@@ -88,15 +88,15 @@ test('a far page that was painted ahead takes the place of the last with no blan
 }) => {
   // More than are kept decoded at this density.
   const PAGES = 24;
+  const FAR = PAGES - 1;
   const presenter = await hostMeeting(server.url, { files: [await agenda(PAGES)] });
   const page = await openDevice({ deviceScaleFactor: 2 });
   const seen = await page.evaluateHandle(() => {
     const counts = { compressed: 0, blanks: 0 };
-    window.Worker = class extends Worker {
-      constructor(...given: ConstructorParameters<typeof Worker>) {
-        super(...given);
-        this.addEventListener('message', ({ data }) => data.value?.bytes && counts.compressed++);
-      }
+    const { toBlob } = HTMLCanvasElement.prototype;
+    HTMLCanvasElement.prototype.toBlob = function (...given) {
+      counts.compressed++;
+      toBlob.apply(this, given);
     };
     return counts;
   });
@@ -112,8 +112,8 @@ test('a far page that was painted ahead takes the place of the last with no blan
       if (!document.querySelector('canvas[data-page]')) counts.blanks++;
     }).observe(document.body, { subtree: true, childList: true, attributes: true });
   });
-  presenter.show({ page: PAGES });
-  await expect(follower.picture(PAGES)).toBeAttached();
+  presenter.show({ page: FAR });
+  await expect(follower.picture(FAR)).toBeAttached();
   expect(await seen.evaluate(({ blanks }) => blanks)).toBe(0);
 });
 

@@ -14,13 +14,17 @@ export function askForServer(page: Page) {
 const onLoopback = (url: string) => Object.assign(new URL(url), { hostname: '127.0.0.1' }).href;
 
 /** Makes a method of the browser's throw, until the returned function mends it. */
-export async function breakMethod(page: Page, method: string) {
-  const original = await page.evaluateHandle(`({ method: ${method} })`);
-  await page.evaluate(`void (${method} = () => { throw new Error('Broken for the tour'); })`);
-  const restore = await page.evaluateHandle<(saved: unknown) => void>(
-    `({ method }) => void (${method} = method)`,
-  );
-  return () => restore.evaluate((put, saved) => put(saved), original);
+export async function breakMethod(page: Page, owner: string, name: string) {
+  const prototype = await page.evaluateHandle<object>(`${owner}.prototype`);
+  const mend = await prototype.evaluateHandle((holder, key) => {
+    const original = Object.getOwnPropertyDescriptor(holder, key)!;
+    const value = () => {
+      throw new Error('Broken for the tour');
+    };
+    Object.defineProperty(holder, key, { value });
+    return () => void Object.defineProperty(holder, key, original);
+  }, name);
+  return () => mend.evaluate((restore) => restore());
 }
 
 /** Keeps the notes' storage busy, until the returned function lets go. */

@@ -38,7 +38,7 @@ export async function shareFolder(guide: Guide) {
   await guide.press('common.back');
   await page.reload();
   await expect(guide.button('home.host')).toBeVisible();
-  await breakMethod(page, 'IDBDatabase.prototype.transaction');
+  await breakMethod(page, 'IDBDatabase', 'transaction');
   await guide.press('home.host');
   await guide.stop('library-failed', guide.text('library.failed'));
   await page.addInitScript('FontFace = undefined');

@@ -14,7 +14,7 @@ export async function meetTrouble(
   chair: ScriptedDevice,
 ) {
   const { page } = guide;
-  const mendClock = await breakMethod(page, 'Date.prototype.toLocaleTimeString');
+  const mendClock = await breakMethod(page, 'Intl.DateTimeFormat', 'format');
   await guide.press('tools.questions.title');
   await guide.stop('crash', guide.text('ending.crash.title'));
   await guide.sheet('crash-leave', 'common.leave');
@@ -27,7 +27,7 @@ export async function meetTrouble(
   await guide.stop('reconnecting', guide.text('join.reconnecting'));
   await guide.sheet('ballot-offline', 'tools.vote.show');
   proxy.heal();
-  const mendNotes = await breakMethod(page, 'IDBObjectStore.prototype.put');
+  const mendNotes = await breakMethod(page, 'IDBObjectStore', 'put');
   await guide.press('tools.textNote.title');
   await page.getByRole('textbox').fill('Ask about the tunnel.');
   await guide.dismiss();
@@ -51,7 +51,7 @@ export async function meetTrouble(
   const release = await holdNotes(page);
   await server.advanceClock(TIMINGS.endingWarning);
   await guide.stop('erasing', guide.text('ending.erasing'));
-  const mendStorage = await breakMethod(page, 'IDBObjectStore.prototype.delete');
+  const mendStorage = await breakMethod(page, 'IDBObjectStore', 'delete');
   await release();
   await guide.stop('erase-failed', guide.text('ending.failed.title'));
   await mendStorage();

@@ -75,7 +75,9 @@ export class Runtime {
       return await work(await this.open(uri, content));
     } finally {
       this.inUse.splice(this.inUse.indexOf(uri), 1);
-      const opened = [...this.files].filter(([, loading]) => loading).map(([one]) => one);
+      const opened = [...this.files]
+        .filter(([, loading]) => loading !== undefined)
+        .map(([one]) => one);
       for (const old of opened.slice(0, -FILES_KEPT_OPEN)) {
         if (!this.inUse.includes(old)) this.setAside(old);
       }

@@ -1,6 +1,5 @@
 import { fitted, type PageSize, type Size } from '@paperless/shared';
 import { orderFor, sharpness, type Order } from './orders';
-import type { Compressed, Packer } from './packer';
 import { canvasOf, type Picture } from './paint';
 
 /** Where a view is in its file. The pages around it are worth painting while nothing else is. */
@@ -14,15 +13,24 @@ export interface Reading {
 interface Packed {
   order: Order;
   pageSize: PageSize;
-  compressed: Compressed;
+  type: string;
+  /** Not a Blob, which a browser may move to its disk. */
+  bytes: ArrayBuffer;
 }
 
 /** About 300 pages of text on a tablet's screen. */
 const BUDGET_BYTES = 96_000_000;
+/** PNG keeps text exact. A page that takes more than this is a photograph, and JPEG suits it. */
+const MOST_PNG_BYTES_PER_PIXEL = 0.5;
+const JPEG_QUALITY = 0.88;
 /** A pane that has grown by less does not have the whole file painted again. */
 const SHARP_ENOUGH = 0.8;
 
 const keyOf = ({ uri, page }: Pick<Order, 'uri' | 'page'>): string => `${uri} ${page}`;
+
+function encoded(canvas: HTMLCanvasElement, type: string): Promise<Blob | null> {
+  return new Promise((resolve) => canvas.toBlob(resolve, type, JPEG_QUALITY));
+}
 
 /** How unlikely a reader is to want a page next. People read forwards. */
 function distance({ uri, page }: Pick<Order, 'uri' | 'page'>, from: Reading): number {
@@ -34,8 +42,6 @@ function distance({ uri, page }: Pick<Order, 'uri' | 'page'>, from: Reading): nu
 export class Stock {
   private readonly pages = new Map<string, Packed>();
   private readonly givenUp = new Map<string, string>();
-
-  constructor(private readonly packer: Packer) {}
 
   /** The share of the pixels that `wanted` needs which are in stock, from 0. */
   sharpnessFor(wanted: Order): number {
@@ -72,9 +78,12 @@ export class Stock {
 
   /** `isOpen` is asked last, since the file may be closed while its page is being packed. */
   async pack({ order, canvas, pageSize }: Picture, isOpen: () => boolean): Promise<void> {
-    const compressed = await this.packer.compress(canvas).catch(() => undefined);
+    const png = await encoded(canvas, 'image/png');
+    const isPhoto = png && png.size > MOST_PNG_BYTES_PER_PIXEL * canvas.width * canvas.height;
+    const blob = isPhoto ? await encoded(canvas, 'image/jpeg') : png;
+    const bytes = await blob?.arrayBuffer();
     if (!isOpen()) return;
-    if (compressed) this.pages.set(keyOf(order), { order, pageSize, compressed });
+    if (blob && bytes) this.pages.set(keyOf(order), { order, pageSize, type: blob.type, bytes });
     else this.giveUp(order);
   }
 
@@ -82,16 +91,17 @@ export class Stock {
   async unpack(wanted: Order): Promise<Picture | undefined> {
     const packed = this.pages.get(keyOf(wanted));
     if (!packed) return undefined;
-    const { pageSize, compressed } = packed;
+    const { pageSize, type, bytes } = packed;
     const shrinks = sharpness(packed.order, wanted) > 2;
     const { width, height } = fitted(pageSize, wanted.box);
     const size = { resizeWidth: Math.ceil(width), resizeHeight: Math.ceil(height) };
-    const bitmap = await this.packer
-      .expand(compressed, shrinks ? { ...size, resizeQuality: 'high' } : {})
-      .catch(() => {
-        this.pages.delete(keyOf(wanted));
-        this.giveUp(wanted);
-      });
+    const bitmap = await createImageBitmap(
+      new Blob([bytes], { type }),
+      shrinks ? { ...size, resizeQuality: 'high' } : {},
+    ).catch(() => {
+      this.pages.delete(keyOf(wanted));
+      this.giveUp(wanted);
+    });
     const order = shrinks ? wanted : packed.order;
     return bitmap ? { order, pageSize, canvas: canvasOf(bitmap), isBitmap: true } : undefined;
   }
@@ -102,10 +112,7 @@ export class Stock {
   }
 
   private bytes(): number {
-    return [...this.pages.values()].reduce(
-      (sum, { compressed }) => sum + compressed.bytes.byteLength,
-      0,
-    );
+    return [...this.pages.values()].reduce((sum, { bytes }) => sum + bytes.byteLength, 0);
   }
 
   /** Farthest first. */

@@ -1,7 +1,6 @@
 import { largePaperAt } from '../../storage/browserPapers';
 import { Easel } from './Easel';
 import { isSamePage, sharpness, type Order } from './orders';
-import { createPacker } from './packer';
 import { asBitmap, wipe, type Picture } from './paint';
 import { Pictures } from './Pictures';
 import { Runtime } from './Runtime';
@@ -22,7 +21,7 @@ export interface Wishes {
 
 /** Painting ahead waits this long, so that the frame that was asked for goes out first. */
 const AHEAD_DELAY_MS = 50;
-/** Each picture passes through the thread that handles input, so the stock waits for stillness. */
+/** Packing takes the thread that handles input, so it waits until the reader has been still. */
 const STILLNESS_MS = 250;
 /** Workers that have finished nothing for this long are taken to be inside a slow page. */
 const STUCK_MS = 700;
@@ -37,8 +36,7 @@ export class Studio {
   readonly pictures = new Pictures();
   readonly front = new Easel(new Runtime());
   private readonly back = new Easel(new Runtime());
-  private readonly packer = createPacker();
-  private readonly stock = new Stock(this.packer);
+  private readonly stock = new Stock();
   /** Each open file, with the page at which it will first be shown. */
   private readonly files = new Map<string, Reading>();
   private readonly wishers = new Set<Wishes>();
@@ -78,7 +76,6 @@ export class Studio {
     clearTimeout(this.timer);
     this.front.restart();
     this.back.restart();
-    this.packer.stop();
   }
 
   /** Resolves as soon as the picture is as ready as it can be without painting. */
