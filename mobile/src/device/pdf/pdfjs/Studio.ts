@@ -171,7 +171,9 @@ export class Studio {
       (order) => !this.pictures.exactly(order) && !this.failures.has(order.key),
     );
     if (missing) {
-      const easel = this.easelAhead(missing);
+      const usual = this.easelAhead(missing);
+      // The next page does not wait behind a far one, which may be a slow scan.
+      const easel = usual.order && !usual.isPainting(missing) ? this.front : usual;
       if (!easel.order) this.paint(easel, missing);
     } else if (performance.now() - this.stirredAt < STILLNESS_MS) this.schedule();
     else this.fillStock();
